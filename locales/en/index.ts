@@ -1,0 +1,12 @@
+import common from './common.json';
+import auth from './auth.json';
+import rooms from './rooms.json';
+import roomInfo from './roomInfo.json';
+import timeline from './timeline.json';
+import media from './media.json';
+import security from './security.json';
+import search from './search.json';
+import settings from './settings.json';
+
+/** One i18next namespace per feature. */
+export const en = { common, auth, rooms, roomInfo, timeline, media, security, search, settings };

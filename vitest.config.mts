@@ -1,0 +1,26 @@
+import { defineConfig } from 'vitest/config';
+
+const suites = {
+  unit: { include: ['{protocol,utils,database,platform}/**/*.test.ts'], testTimeout: 30_000 },
+  server: { include: ['server/**/*.test.ts'], testTimeout: 30_000 },
+  client: { include: ['services/**/*.test.ts'], testTimeout: 60_000 },
+  browser: { include: ['e2e/browser/**/*.test.ts'], testTimeout: 150_000 },
+  peers: { include: ['e2e/peers/**/*.test.ts'], testTimeout: 150_000 },
+};
+
+export default defineConfig({
+  resolve: {
+    alias: { '@': import.meta.dirname },
+    // As Metro prefers `.web.ts` and `.native.ts`, tests prefer a capability's Node twin.
+    extensions: ['.node.ts', '.ts', '.tsx', '.mjs', '.js', '.json'],
+  },
+  oxc: { decorator: { legacy: true } },
+  test: {
+    hookTimeout: 120_000,
+    expect: { requireAssertions: true, poll: { timeout: 15_000, interval: 25 } },
+    projects: Object.entries(suites).map(([name, suite]) => ({
+      extends: true,
+      test: { name, ...suite },
+    })),
+  },
+});
