@@ -4,8 +4,16 @@ const suites = {
   unit: { include: ['{protocol,utils,database,platform}/**/*.test.ts'], testTimeout: 30_000 },
   server: { include: ['server/**/*.test.ts'], testTimeout: 30_000 },
   client: { include: ['services/**/*.test.ts'], testTimeout: 60_000 },
-  browser: { include: ['e2e/browser/**/*.test.ts'], testTimeout: 150_000 },
-  peers: { include: ['e2e/peers/**/*.test.ts'], testTimeout: 150_000 },
+  browser: {
+    include: ['e2e/browser/**/*.test.ts'],
+    globalSetup: 'e2e/support/prepareBrowser.ts',
+    testTimeout: 150_000,
+  },
+  peers: {
+    include: ['e2e/peers/**/*.test.ts'],
+    globalSetup: 'e2e/support/preparePeers.ts',
+    testTimeout: 150_000,
+  },
 };
 
 export default defineConfig({

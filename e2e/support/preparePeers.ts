@@ -1,0 +1,1 @@
+export { installPeers as setup } from '@/scripts/peers';

@@ -1,0 +1,20 @@
+import { buildPhoneBundles } from './build/phones';
+import { buildServer } from './build/server';
+import { buildWeb } from './build/web';
+import { buildWorkers } from './build/workers';
+import { runScript } from './steps';
+
+const TARGETS: Record<string, () => Promise<void>> = {
+  server: buildServer,
+  web: buildWeb,
+  workers: buildWorkers,
+  phones: buildPhoneBundles,
+};
+
+runScript(async () => {
+  for (const name of process.argv.slice(2)) {
+    const build = TARGETS[name];
+    if (!build) throw new Error(`No target "${name}". Choose from: ${Object.keys(TARGETS)}`);
+    await build();
+  }
+});
