@@ -1,0 +1,41 @@
+import { badJson } from './MatrixError';
+
+export const MAX_JSON_DEPTH = 100;
+
+/** Surrogates stand for code points above all other UTF-16 units, so they must sort last. */
+function codePointRank(unit: number): number {
+  return unit >= 0xd800 && unit <= 0xdfff ? unit + 0x10000 : unit;
+}
+
+/** Orders strings by Unicode code point, as the standard does. The default sort does not. */
+export function compareCodePoints(left: string, right: string): number {
+  const shared = Math.min(left.length, right.length);
+  for (let index = 0; index < shared; index++) {
+    const leftUnit = left.charCodeAt(index);
+    const rightUnit = right.charCodeAt(index);
+    if (leftUnit !== rightUnit) return codePointRank(leftUnit) - codePointRank(rightUnit);
+  }
+  return left.length - right.length;
+}
+
+function encode(value: unknown, depth: number): string {
+  if (typeof value === 'number' && !Number.isSafeInteger(value)) {
+    throw badJson('Numbers must be whole, and between -(2^53 - 1) and 2^53 - 1.');
+  }
+  if (typeof value !== 'object' || value === null) return JSON.stringify(value ?? null);
+  if (depth >= MAX_JSON_DEPTH) throw badJson(`JSON may be nested ${MAX_JSON_DEPTH} deep at most.`);
+  if (Array.isArray(value)) return `[${value.map((item) => encode(item, depth + 1)).join(',')}]`;
+
+  let members = '';
+  for (const key of Object.keys(value).sort(compareCodePoints)) {
+    const member = (value as Record<string, unknown>)[key];
+    if (member === undefined) continue;
+    members += `${members && ','}${JSON.stringify(key)}:${encode(member, depth + 1)}`;
+  }
+  return `{${members}}`;
+}
+
+/** The one spelling of a value that is hashed and signed. Throws `M_BAD_JSON` if it has none. */
+export function canonicalJson(value: unknown): string {
+  return encode(value, 0);
+}
