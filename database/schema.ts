@@ -1,0 +1,6 @@
+import type { EntitySchema, MigrationInterface } from 'typeorm';
+import { createRooms } from './migrations/createRooms';
+
+export const entities: EntitySchema[] = [];
+
+export const migrations: (new () => MigrationInterface)[] = [createRooms];

@@ -1,0 +1,54 @@
+import type { JsonObject } from '@/protocol/json';
+import type { Observable } from '@/utils/Observable';
+
+export interface SendFailure {
+  /** The server's `errcode`, or the name of the error, such as `ConnectionError`. */
+  code: string;
+  message: string;
+}
+
+export interface TextMessage {
+  body: string;
+  html?: string;
+  msgtype?: 'm.text' | 'm.emote' | 'm.notice';
+  mentions?: { userIds?: string[]; room?: boolean };
+  /** The `id` and sender of the entry replied to. */
+  replyTo?: { id: string; sender: string };
+}
+
+export interface UploadContext {
+  roomId: string;
+  txnId: string;
+  encrypted: boolean;
+  /** Aborts on cancel and when the session closes. */
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+export interface Uploader {
+  /** Returns fields to lay over the message's content. Transient errors are retried. */
+  upload(job: JsonObject, context: UploadContext): Promise<JsonObject>;
+  /** The message was confirmed or cancelled, so the job's files can go. */
+  release(job: JsonObject): Promise<void>;
+}
+
+/**
+ * A stored queue for each room. Sending resolves with the transaction ID once the message is
+ * on disk. A `targetId` is an entry's `id`, and may name a message that is still unsent.
+ */
+export interface Outbox {
+  /** `upload` is a JSON job for the uploader, run when the message's turn comes. */
+  send(roomId: string, type: string, content: JsonObject, upload?: JsonObject): Promise<string>;
+  sendText(roomId: string, message: TextMessage): Promise<string>;
+  edit(roomId: string, targetId: string, message: TextMessage): Promise<string>;
+  react(roomId: string, targetId: string, key: string): Promise<string>;
+  /** Deletes a message or takes back a reaction. One that never left the device just goes. */
+  redact(roomId: string, targetId: string, reason?: string): Promise<void>;
+  /** Tries all of the room's failed messages again, in order, under their first transaction IDs. */
+  resend(roomId: string): Promise<void>;
+  /** Withdraws an unsent message, and stops its upload. */
+  cancel(txnId: string): Promise<void>;
+  /** From 0 to 1 while the message's file is uploading. */
+  progress(txnId: string): Observable<number | undefined>;
+  setUploader(uploader: Uploader): void;
+}
