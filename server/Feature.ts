@@ -1,0 +1,17 @@
+import type { Homeserver } from './Homeserver';
+import type { Route } from './http/route';
+import type { EntityDefinition, Migration } from './storage/migration';
+import type { SyncSection } from './sync/SyncSection';
+
+export interface Feature {
+  routes?: Route[];
+  entities?: EntityDefinition[];
+  migrations?: Migration[];
+  /** Names to advertise in `/versions`. */
+  unstableFeatures?: string[];
+  /** Runs after the migrations and before the first request, in the order of the feature list. */
+  start?(server: Homeserver): Promise<void> | void;
+  /** Runs after the last request and before the database closes, in the reverse order. */
+  stop?(server: Homeserver): Promise<void> | void;
+  sync?: SyncSection;
+}

@@ -1,0 +1,41 @@
+import type { Transaction } from './storage/sql';
+
+/** Whom a change concerns. */
+export type Topic = `room ${string}` | `user ${string}` | `device ${string}`;
+
+export const topics = {
+  room: (roomId: string): Topic => `room ${roomId}`,
+  user: (userId: string): Topic => `user ${userId}`,
+  device: (userId: string, deviceId: string): Topic => `device ${userId} ${deviceId}`,
+};
+
+type Listener = (topic: Topic) => void;
+
+/** Wakes those who wait for changes. It carries no data: listeners read the database. */
+export class Notifier {
+  private readonly listeners = new Map<Topic, Set<Listener>>();
+
+  /** Returns the function that unsubscribes. */
+  subscribe(subscribed: readonly Topic[], listener: Listener): () => void {
+    for (const topic of subscribed) {
+      this.listeners.set(topic, (this.listeners.get(topic) ?? new Set()).add(listener));
+    }
+    return () => {
+      for (const topic of subscribed) {
+        const listeners = this.listeners.get(topic);
+        listeners?.delete(listener);
+        if (listeners?.size === 0) this.listeners.delete(topic);
+      }
+    };
+  }
+
+  notify(topic: Topic): void {
+    for (const listener of this.listeners.get(topic) ?? []) listener(topic);
+  }
+
+  notifyAfterCommit(tx: Transaction, ...changed: Topic[]): void {
+    tx.afterCommit(() => {
+      for (const topic of changed) this.notify(topic);
+    });
+  }
+}

@@ -1,0 +1,11 @@
+import { Hook } from '@/server/Hook';
+
+export interface DeviceRef {
+  userId: string;
+  deviceId: string;
+}
+
+export const deviceDeleted = new Hook<DeviceRef>();
+export const deviceRenamed = new Hook<DeviceRef>();
+/** The device's token stopped working: it was deleted, or signed in anew. */
+export const tokenRevoked = new Hook<DeviceRef>();

@@ -1,0 +1,94 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { Type, type Static } from 'typebox';
+import { MatrixError } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+import type { Transaction } from '@/server/storage/sql';
+import { Device } from './entities';
+import { tokenRevoked, type DeviceRef } from './hooks';
+
+const LAST_SEEN_PRECISION_MS = 60_000;
+
+/** Who is making a request. */
+export interface Session extends DeviceRef {
+  isGuest: boolean;
+}
+
+export interface Credentials {
+  user_id: string;
+  device_id: string;
+  access_token: string;
+  home_server: string;
+}
+
+export const DeviceName = Type.String({ maxLength: 256 });
+
+/** What login and registration may say about the device. */
+export const NewDevice = Type.Object({
+  device_id: Type.Optional(Type.String({ minLength: 1, maxLength: 255 })),
+  initial_device_display_name: Type.Optional(DeviceName),
+});
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+export async function openSession(
+  server: Homeserver,
+  tx: Transaction,
+  userId: string,
+  device: Static<typeof NewDevice>,
+): Promise<Credentials> {
+  const deviceId = device.device_id ?? randomBytes(6).toString('hex').toUpperCase();
+  const token = `parley_${randomBytes(32).toString('base64url')}`;
+  const devices = tx.repository(Device);
+  const session = { tokenHash: hashToken(token), lastSeenTs: server.now() };
+  if (await devices.existsBy({ userId, deviceId })) {
+    await devices.update({ userId, deviceId }, session);
+    await tokenRevoked.run(server, tx, { userId, deviceId });
+  } else {
+    const displayName = device.initial_device_display_name ?? null;
+    await devices.insert({ userId, deviceId, displayName, ...session });
+  }
+  return {
+    user_id: userId,
+    device_id: deviceId,
+    access_token: token,
+    home_server: server.settings.serverName,
+  };
+}
+
+export async function authenticate(
+  server: Homeserver,
+  token: string | undefined,
+  address: string,
+): Promise<Session> {
+  if (!token) throw new MatrixError(401, 'M_MISSING_TOKEN', 'This request needs an access token.');
+  const row = await server.db.get<{
+    user_id: string;
+    device_id: string;
+    is_guest: number;
+    last_seen_ts: number;
+    last_seen_ip: string | null;
+  }>(
+    `SELECT user_id, device_id, is_guest, last_seen_ts, last_seen_ip
+     FROM devices JOIN users USING (user_id) WHERE token_hash = ?`,
+    [hashToken(token)],
+  );
+  if (!row) {
+    throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'This session has ended. Sign in again.', {
+      soft_logout: false,
+    });
+  }
+  const now = server.now();
+  if (!row.last_seen_ip || now - row.last_seen_ts > LAST_SEEN_PRECISION_MS) {
+    server.db
+      .write((tx) =>
+        tx.run(
+          'UPDATE devices SET last_seen_ts = ?, last_seen_ip = ? WHERE user_id = ? AND device_id = ?',
+          [now, address, row.user_id, row.device_id],
+        ),
+      )
+      .catch(() => server.log.warn('Could not record when a device was last seen'));
+  }
+  return { userId: row.user_id, deviceId: row.device_id, isGuest: row.is_guest === 1 };
+}

@@ -1,0 +1,27 @@
+import { asString, type JsonObject } from '@/protocol/json';
+import type { Sql } from '@/server/storage/sql';
+
+export interface Account {
+  isGuest: boolean;
+  profile: JsonObject;
+}
+
+/** A local account, or undefined if there is none. */
+export async function findAccount(sql: Sql, userId: string): Promise<Account | undefined> {
+  const row = await sql.get<{ is_guest: number; profile: string }>(
+    'SELECT is_guest, profile FROM users WHERE user_id = ?',
+    [userId],
+  );
+  return row && { isGuest: row.is_guest === 1, profile: JSON.parse(row.profile) as JsonObject };
+}
+
+/** The part of a profile that member events carry. */
+export async function memberProfile(
+  sql: Sql,
+  userId: string,
+): Promise<{ displayname?: string; avatar_url?: string }> {
+  const { profile } = (await findAccount(sql, userId)) ?? {};
+  const displayname = asString(profile?.displayname);
+  const avatarUrl = asString(profile?.avatar_url);
+  return { ...(displayname && { displayname }), ...(avatarUrl && { avatar_url: avatarUrl }) };
+}

@@ -1,0 +1,14 @@
+import { accountsFeature } from './accounts/accountsFeature';
+import type { Feature } from './Feature';
+import { keysFeature } from './keys/keysFeature';
+import { mediaFeature } from './media/mediaFeature';
+import { roomsFeature } from './rooms/roomsFeature';
+import { searchFeature } from './search/searchFeature';
+
+export const FEATURES: readonly Feature[] = [
+  accountsFeature,
+  roomsFeature,
+  keysFeature,
+  searchFeature,
+  mediaFeature,
+];

@@ -1,0 +1,81 @@
+import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastify';
+import { asObject, asString } from '@/protocol/json';
+import { invalidParam, MatrixError } from '@/protocol/MatrixError';
+import { ROUTES, type RouteName, type RoutePair } from '@/protocol/routes';
+import { authenticate, type Session } from '@/server/accounts/sessions';
+import type { Homeserver } from '@/server/Homeserver';
+import { isStorableText, parseJson } from './parseJson';
+import { limitRate } from './rateLimits';
+import { PREFIXES, type AuthLevel, type Route } from './route';
+import { TRANSLATIONS, type Input, type Translation } from './shortRoutes';
+import { validate, validateQuery } from './validate';
+
+async function authorise(
+  server: Homeserver,
+  request: FastifyRequest,
+  level: AuthLevel,
+): Promise<Session | undefined> {
+  if (level === 'none') return undefined;
+  const token =
+    /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ??
+    asString(asObject(request.query).access_token);
+  if (!token && level === 'optional') return undefined;
+  const session = await authenticate(server, token, request.ip);
+  if (session.isGuest && level === 'user') {
+    throw new MatrixError(
+      403,
+      'M_GUEST_ACCESS_FORBIDDEN',
+      'Guests cannot do this. Register first.',
+    );
+  }
+  return session;
+}
+
+function readInput(request: FastifyRequest): Input {
+  const params = asObject(request.params);
+  const query = asObject(request.query);
+  if (!isStorableText([...Object.values(params), ...Object.values(query)].join())) {
+    throw invalidParam('The address must not hold NUL.');
+  }
+  const { body } = request;
+  return { params, query, body: body instanceof Buffer && body.length > 0 ? parseJson(body) : {} };
+}
+
+function handlerFor(server: Homeserver, route: Route, short?: Translation): RouteHandlerMethod {
+  return async (request, reply) => {
+    const session = await authorise(server, request, route.auth);
+    const rate = route.rate ?? (route.method === 'GET' ? undefined : 'write');
+    if (rate) await limitRate(server, rate, session?.userId ?? request.ip);
+    const input = readInput(request);
+    const { params, query, body } = { ...input, ...short?.request?.(input, server) };
+    const result = await route.handle({
+      server,
+      session,
+      params,
+      query: route.query && validateQuery(route.query, query),
+      body: route.body && validate(route.body, body),
+      request,
+      reply,
+    });
+    if (reply.sent || reply.raw.destroyed) return reply;
+    reply.type('application/json');
+    return short?.reply?.(result) ?? result ?? {};
+  };
+}
+
+/** Mounts a route under each of its prefixes, and under its short routes. */
+export function mountRoute(app: FastifyInstance, server: Homeserver, route: Route): void {
+  const { method, maxBodyBytes: bodyLimit } = route;
+  for (const prefix of PREFIXES[route.under ?? 'client']) {
+    const url = prefix + route.path;
+    app.route({ method, url, bodyLimit, handler: handlerFor(server, route) });
+
+    const withoutOptional = url.replace(/\/:\w+\?$/, '');
+    for (const [name, pair] of Object.entries<RoutePair>(ROUTES)) {
+      if (pair.matrix !== withoutOptional || (pair.matrixMethod ?? pair.method) !== method)
+        continue;
+      const handler = handlerFor(server, route, TRANSLATIONS[name as RouteName]);
+      app.route({ method: pair.method, url: pair.short, bodyLimit, handler });
+    }
+  }
+}

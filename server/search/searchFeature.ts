@@ -1,0 +1,3 @@
+import type { Feature } from '@/server/Feature';
+
+export const searchFeature: Feature = {};

@@ -1,0 +1,86 @@
+import { resolve } from 'node:path';
+import { StartupError } from './StartupError';
+
+export type Environment = Record<string, string | undefined>;
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  serverName: string;
+  /** Only as configured. `Homeserver.publicUrl` also knows the default. */
+  publicUrl: string | undefined;
+  registration: 'open' | 'token' | 'closed';
+  registrationSharedSecret: string | undefined;
+  maxUploadBytes: number;
+  rateLimits: boolean;
+  logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
+}
+
+/** Turns a setting's text into its value, or into undefined if it is not `expected`. */
+interface Format<Value> {
+  expected: string;
+  parse(text: string): Value | undefined;
+}
+
+const anyText: Format<string> = { expected: 'text', parse: (text) => text };
+
+const serverName: Format<string> = {
+  expected: 'a host name with an optional port, such as example.org',
+  parse: (text) =>
+    /^([a-z\d.-]{1,200}|\[[a-f\d:.]{2,45}\])(:\d{1,5})?$/.exec(text.toLowerCase())?.[0],
+};
+
+const webAddress: Format<string> = {
+  expected: 'an http or https address, such as https://chat.example.org',
+  parse: (text) =>
+    /^https?:\/\/[^?#]+$/i.test(text) && URL.canParse(text)
+      ? new URL(text).href.replace(/\/+$/, '')
+      : undefined,
+};
+
+function integer(min: number, max: number): Format<number> {
+  return {
+    expected: `a whole number from ${min} to ${max}`,
+    parse: (text) => (/^\d+$/.test(text) && +text >= min && +text <= max ? +text : undefined),
+  };
+}
+
+function oneOf<const Choice extends string>(...choices: Choice[]): Format<Choice> {
+  return {
+    expected: `one of ${choices.join(', ')}`,
+    parse: (text) => choices.find((choice) => choice === text.toLowerCase()),
+  };
+}
+
+function isLoopback(host: string): boolean {
+  return /^(::1|(localhost|127(\.\d+){3}|\[::1\])(:\d+)?)$/i.test(host);
+}
+
+export function readSettings(env: Environment): Settings {
+  function read<Value>(name: string, format: Format<Value>): Value | undefined {
+    const text = env[name]?.trim();
+    if (!text) return undefined;
+    const value = format.parse(text);
+    if (value === undefined) throw new StartupError(`${name} must be ${format.expected}.`);
+    return value;
+  }
+
+  const host = read('HOST', anyText) ?? '127.0.0.1';
+  const name = read('SERVER_NAME', serverName) ?? 'localhost';
+  const publicUrl = read('PUBLIC_URL', webAddress);
+  const isPrivate = [host, name, publicUrl ? new URL(publicUrl).host : host].every(isLoopback);
+  return {
+    port: read('PORT', integer(0, 65_535)) ?? 8008,
+    host,
+    dataDir: resolve(read('DATA_DIR', anyText) ?? 'data'),
+    serverName: name,
+    publicUrl,
+    registration:
+      read('REGISTRATION', oneOf('open', 'token', 'closed')) ?? (isPrivate ? 'open' : 'token'),
+    registrationSharedSecret: read('REGISTRATION_SHARED_SECRET', anyText),
+    maxUploadBytes: (read('MAX_UPLOAD_MB', integer(1, 100_000)) ?? 100) * 1024 * 1024,
+    rateLimits: read('RATE_LIMITS', oneOf('on', 'off')) !== 'off',
+    logLevel: read('LOG_LEVEL', oneOf('debug', 'info', 'warn', 'error', 'silent')) ?? 'warn',
+  };
+}

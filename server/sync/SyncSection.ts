@@ -1,0 +1,26 @@
+import type { SyncResponse } from '@/protocol/syncResponse';
+import type { Session } from '@/server/accounts/sessions';
+import type { Homeserver } from '@/server/Homeserver';
+import type { Cursors, StreamToken } from '@/server/storage/stream';
+
+/** One look at the stream for one device: what lies after `since`, up to and including `upTo`. */
+export interface SyncWindow {
+  server: Homeserver;
+  session: Session;
+  /** Absent in a first sync. */
+  since: StreamToken | undefined;
+  upTo: number;
+  /** What a section sets here comes back in the next request's `since.cursors`. */
+  nextCursors: Cursors;
+  /** The user's rooms, joined now or left within the window, that have new events in it. */
+  changedRoomIds: readonly string[];
+}
+
+/**
+ * Adds a feature's part to the reply, and resolves to whether that is news that ends a long poll.
+ * It runs again at each wake-up, so it must cost little when nothing has changed.
+ */
+export type SyncSection = (
+  window: SyncWindow,
+  response: Omit<SyncResponse, 'rooms' | 'next_batch'>,
+) => Promise<boolean>;

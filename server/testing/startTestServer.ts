@@ -1,0 +1,63 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { readSettings, type Environment } from '@/server/settings';
+import { startServer, type StartOptions } from '@/server/startServer';
+import { sendRequest, TestUser } from './TestUser';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server, on a free loopback port and a temporary directory, with rate limits off. */
+export async function startTestServer(env: Environment = {}, options: StartOptions = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'parley-'));
+  const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', ...env });
+  let running = await startServer(settings, options);
+  let isRunning = true;
+  let users = 0;
+  const { url } = running;
+
+  async function signIn(path: string, body: any) {
+    const reply = await sendRequest(url, 'POST', path, body);
+    if (reply.status !== 200) throw new Error(`${path}: ${JSON.stringify(reply.body)}`);
+    return new TestUser(url, reply.body, body.password);
+  }
+
+  async function stop() {
+    if (isRunning) await running.close();
+    isRunning = false;
+  }
+
+  return {
+    url,
+    dataDir: settings.dataDir,
+    serverName: settings.serverName,
+    get homeserver() {
+      return running.homeserver;
+    },
+    /** A request with no access token. */
+    request: (method: string, path: string, body?: unknown) => sendRequest(url, method, path, body),
+    register: (username = `user${++users}`, password = 'correct horse battery') =>
+      signIn('/register', { username, password, auth: { type: 'm.login.dummy' } }),
+    guest: () => signIn('/register?kind=guest', {}),
+    /** Another device of the same account. */
+    login: ({ userId, password }: TestUser, device: object = {}) =>
+      signIn('/login', {
+        type: 'm.login.password',
+        identifier: { type: 'm.id.user', user: userId },
+        password,
+        ...device,
+      }),
+    /** Keeps the data, for `restart`. */
+    stop,
+    /** On the same port, with the same data. */
+    async restart() {
+      await stop();
+      running = await startServer({ ...settings, port: Number(new URL(url).port) }, options);
+      isRunning = true;
+    },
+    async close() {
+      await stop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
