@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** In place of the icon, such as an avatar. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Marks a row that opens another screen. */
+  chevron?: boolean;
+  danger?: boolean;
+}
+
+const ROW = 'min-h-[52px] flex-row items-center gap-3.5 px-4 py-2.5';
+
+/** A row of a group, a sheet or a list. It is a button when it has `onPress`. */
+export function ListRow(props: ListRowProps): ReactNode {
+  const { title, subtitle, icon, leading, trailing, chevron, danger, ...touchable } = props;
+  const content = (
+    <>
+      {icon && <Icon icon={icon} size={22} tone={danger ? 'danger-ink' : 'accent-ink'} />}
+      {leading}
+      <View className="flex-1">
+        <Text size="label" tone={danger ? 'danger-ink' : 'ink'} numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text size="small" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {chevron && <Icon icon={ChevronRight} size={20} tone="muted" />}
+    </>
+  );
+  if (!touchable.onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Touchable className={`${ROW} hover:bg-ink/5`} {...touchable}>
+      {content}
+    </Touchable>
+  );
+}

@@ -1,0 +1,64 @@
+import { router, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from './IconButton';
+import { SyncDot } from './SyncDot';
+import { Text } from './Text';
+
+export interface TitleBarProps {
+  title: string;
+  subtitle?: string;
+  /** A small icon before the title, such as a room's lock. */
+  adornment?: ReactNode;
+  /** Shows Back. The value is where it leads when the screen was opened by a link. */
+  back?: Href;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function goBack(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export function TitleBar(props: TitleBarProps): ReactNode {
+  const { title, subtitle, adornment, back, leading, actions } = props;
+  const { t } = useTranslation();
+  // Both ends grow alike, which centres the title until it needs their room.
+  const [actionsWidth, setActionsWidth] = useState(0);
+  return (
+    <View className="min-h-14 flex-row items-center gap-1 bg-bar px-1.5">
+      <View className="min-w-11 grow basis-0 flex-row items-center">
+        {back && <IconButton icon={ArrowLeft} label={t('back')} onPress={() => goBack(back)} />}
+        {leading}
+      </View>
+      <View className="shrink items-center px-1">
+        <View className="max-w-full flex-row items-center gap-2">
+          {adornment}
+          <Text role="heading" size="title" weight="medium" numberOfLines={1} className="shrink">
+            {title}
+          </Text>
+          <SyncDot />
+        </View>
+        {!!subtitle && (
+          <Text size="caption" tone="muted" numberOfLines={1} className="-mt-1 max-w-full">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View
+        className="grow basis-0 flex-row justify-end"
+        style={{ minWidth: Math.max(actionsWidth, 44) }}
+      >
+        <View
+          className="flex-row items-center"
+          onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+        >
+          {actions}
+        </View>
+      </View>
+    </View>
+  );
+}

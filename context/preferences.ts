@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { ColorScheme } from '@/utils/theme';
+
+export type ThemePreference = ColorScheme | 'system';
+
+interface Preferences {
+  theme: ThemePreference;
+}
+
+/** Choices that belong to this device rather than to an account. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ theme: 'dark' }), {
+    name: 'parley.preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

@@ -1,0 +1,3 @@
+import type { ApplyAppearance } from './types';
+
+export const applyAppearance: ApplyAppearance;

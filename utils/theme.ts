@@ -1,0 +1,59 @@
+const shared = {
+  accent: '#61BA82',
+  'on-accent': '#181818',
+  danger: '#EF4444',
+  code: '#282C34',
+  'on-code': '#ABB2BF',
+};
+
+const dark = {
+  ...shared,
+  page: '#1E1E1E',
+  bar: '#181818',
+  raised: '#2A2A2C',
+  line: '#333336',
+  ink: '#EBE9FC',
+  muted: '#A3A3A3',
+  'accent-ink': '#61BA82',
+  'danger-ink': '#F87171',
+  warning: '#FBBF24',
+};
+
+export type ColorToken = keyof typeof dark;
+export type Palette = Record<ColorToken, string>;
+export type ColorScheme = 'dark' | 'light';
+
+const light: Palette = {
+  ...shared,
+  page: '#FFFFFF',
+  bar: '#F1F1F4',
+  raised: '#E7E7EC',
+  line: '#D9D9DF',
+  ink: '#181818',
+  muted: '#5F5F66',
+  'accent-ink': '#1F7A47',
+  'danger-ink': '#B91C1C',
+  warning: '#92400E',
+};
+
+/** Every colour of the app. Tailwind turns each token into classes such as `bg-page`. */
+export const palettes: Record<ColorScheme, Palette> = { dark, light };
+
+/** Grounds for avatars without a picture. Each holds `on-accent` text at 7:1 or better. */
+export const avatarColors = ['#61BA82', '#7FB4E8', '#C7A2EE', '#EE9FB4', '#E9B872', '#6CC7C4'];
+
+export const fontFamilies = {
+  sans: 'Poppins_400Regular',
+  medium: 'Poppins_500Medium',
+  bold: 'Poppins_700Bold',
+};
+
+/** A scheme as CSS variables of "r g b", the form that lets a class add opacity (`bg-accent/20`). */
+export function themeVariables(scheme: ColorScheme): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(palettes[scheme]).map(([token, hex]) => [
+      `--${token}`,
+      [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16)).join(' '),
+    ]),
+  );
+}
