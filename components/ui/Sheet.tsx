@@ -1,10 +1,11 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
+import { lazyComponent } from './lazyComponent';
 import { Overlay } from './Overlay';
 import type { SheetPanelProps } from './SheetPanel';
 
 // The gesture and animation libraries are a fifth of the app's script, so they load on first use.
-const SheetPanel = lazy(async () => ({ default: (await import('./SheetPanel')).SheetPanel }));
+const SheetPanel = lazyComponent(async () => (await import('./SheetPanel')).SheetPanel);
 
 interface SheetProps extends SheetPanelProps {
   visible: boolean;
@@ -15,9 +16,8 @@ export function Sheet({ visible, ...panel }: SheetProps): ReactNode {
   if (!visible) return null;
   return (
     <Overlay label={panel.title} onClose={panel.onClose}>
-      <Suspense>
-        <SheetPanel {...panel} />
-      </Suspense>
+      <SheetPanel {...panel} />
+
       <ConfirmDialog />
     </Overlay>
   );
