@@ -1,4 +1,6 @@
+import { accountDataFeature } from './accountData/accountDataFeature';
 import { accountsFeature } from './accounts/accountsFeature';
+import { discoveryFeature } from './discovery/discoveryFeature';
 import type { Feature } from './Feature';
 import { keysFeature } from './keys/keysFeature';
 import { mediaFeature } from './media/mediaFeature';
@@ -11,4 +13,6 @@ export const FEATURES: readonly Feature[] = [
   keysFeature,
   searchFeature,
   mediaFeature,
+  discoveryFeature,
+  accountDataFeature,
 ];

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { isServerName } from '@/protocol/ids';
 import { StartupError } from './StartupError';
 
 export type Environment = Record<string, string | undefined>;
@@ -11,6 +12,7 @@ export interface Settings {
   /** Only as configured. `Homeserver.publicUrl` also knows the default. */
   publicUrl: string | undefined;
   registration: 'open' | 'token' | 'closed';
+  registrationToken: string | undefined;
   registrationSharedSecret: string | undefined;
   maxUploadBytes: number;
   rateLimits: boolean;
@@ -27,8 +29,7 @@ const anyText: Format<string> = { expected: 'text', parse: (text) => text };
 
 const serverName: Format<string> = {
   expected: 'a host name with an optional port, such as example.org',
-  parse: (text) =>
-    /^([a-z\d.-]{1,200}|\[[a-f\d:.]{2,45}\])(:\d{1,5})?$/.exec(text.toLowerCase())?.[0],
+  parse: (text) => (isServerName(text) ? text.toLowerCase() : undefined),
 };
 
 const webAddress: Format<string> = {
@@ -78,6 +79,7 @@ export function readSettings(env: Environment): Settings {
     publicUrl,
     registration:
       read('REGISTRATION', oneOf('open', 'token', 'closed')) ?? (isPrivate ? 'open' : 'token'),
+    registrationToken: read('REGISTRATION_TOKEN', anyText),
     registrationSharedSecret: read('REGISTRATION_SHARED_SECRET', anyText),
     maxUploadBytes: (read('MAX_UPLOAD_MB', integer(1, 100_000)) ?? 100) * 1024 * 1024,
     rateLimits: read('RATE_LIMITS', oneOf('on', 'off')) !== 'off',

@@ -1,7 +1,14 @@
 import type { Feature } from '@/server/Feature';
+import { deviceRoutes } from './devices';
 import { createAccounts, Device, User } from './entities';
+import { loginRoutes } from './login';
+import { registerRoutes } from './register';
+import { prepareRegistrationToken } from './registrationToken';
+import { sharedSecretRoutes } from './sharedSecret';
 
 export const accountsFeature: Feature = {
+  routes: [...registerRoutes, ...sharedSecretRoutes, ...loginRoutes, ...deviceRoutes],
   entities: [User, Device],
   migrations: [createAccounts],
+  start: prepareRegistrationToken,
 };

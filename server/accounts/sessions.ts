@@ -1,11 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { Type, type Static } from 'typebox';
-import { MatrixError } from '@/protocol/MatrixError';
+import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import type { Transaction } from '@/server/storage/sql';
 import { Device } from './entities';
-import { tokenRevoked, type DeviceRef } from './hooks';
+import { deviceDeleted, tokenRevoked, type DeviceRef } from './hooks';
 
+export const MAX_DEVICES = 500;
 const LAST_SEEN_PRECISION_MS = 60_000;
 
 /** Who is making a request. */
@@ -28,7 +29,7 @@ export const NewDevice = Type.Object({
   initial_device_display_name: Type.Optional(DeviceName),
 });
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
@@ -46,6 +47,7 @@ export async function openSession(
     await devices.update({ userId, deviceId }, session);
     await tokenRevoked.run(server, tx, { userId, deviceId });
   } else {
+    await makeRoomForDevice(server, tx, userId);
     const displayName = device.initial_device_display_name ?? null;
     await devices.insert({ userId, deviceId, displayName, ...session });
   }
@@ -91,4 +93,36 @@ export async function authenticate(
       .catch(() => server.log.warn('Could not record when a device was last seen'));
   }
   return { userId: row.user_id, deviceId: row.device_id, isGuest: row.is_guest === 1 };
+}
+
+export function requireSelf(session: Session, userId: string): void {
+  if (session.userId !== userId) throw forbidden('This belongs to another user.');
+}
+
+export async function deleteDevices(
+  server: Homeserver,
+  tx: Transaction,
+  userId: string,
+  deviceIds: readonly string[],
+): Promise<void> {
+  for (const deviceId of deviceIds) {
+    const { affected } = await tx.repository(Device).delete({ userId, deviceId });
+    if (!affected) continue;
+    await tokenRevoked.run(server, tx, { userId, deviceId });
+    await deviceDeleted.run(server, tx, { userId, deviceId });
+  }
+}
+
+/** Refusing a login past the limit would lock the user out, so the stalest device goes instead. */
+async function makeRoomForDevice(
+  server: Homeserver,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  const stalest = await tx.get<{ device_id: string }>(
+    `SELECT device_id FROM devices WHERE user_id = ? AND token_hash IS NOT NULL
+     ORDER BY last_seen_ts DESC LIMIT 1 OFFSET ${MAX_DEVICES - 1}`,
+    [userId],
+  );
+  if (stalest) await deleteDevices(server, tx, userId, [stalest.device_id]);
 }

@@ -1,0 +1,85 @@
+import { Type } from 'typebox';
+import { notFound } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+import { route } from '@/server/http/route';
+import type { Sql } from '@/server/storage/sql';
+import { Device } from './entities';
+import { deviceRenamed } from './hooks';
+import { confirmIdentity } from './interactiveAuth';
+import { deleteDevices, DeviceName, MAX_DEVICES, type Session } from './sessions';
+
+const auth = Type.Optional(Type.Unknown());
+
+function describe(device: Device): object {
+  return {
+    device_id: device.deviceId,
+    display_name: device.displayName ?? undefined,
+    last_seen_ip: device.lastSeenIp ?? undefined,
+    last_seen_ts: device.lastSeenTs,
+  };
+}
+
+async function requireDevice(sql: Sql, userId: string, deviceId: string): Promise<Device> {
+  const device = await sql.repository(Device).findOneBy({ userId, deviceId });
+  if (!device) throw notFound('You have no such device.');
+  return device;
+}
+
+async function signOut(
+  server: Homeserver,
+  session: Session,
+  deviceIds: string[],
+  proof: unknown,
+): Promise<void> {
+  await confirmIdentity(server, session, proof);
+  await server.db.write((tx) => deleteDevices(server, tx, session.userId, deviceIds));
+}
+
+export const deviceRoutes = [
+  route({
+    method: 'GET',
+    path: '/devices',
+    auth: 'guest',
+    async handle({ server, session: { userId } }) {
+      const devices = await server.db.repository(Device).findBy({ userId });
+      return { devices: devices.map(describe) };
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/devices/:deviceId',
+    auth: 'guest',
+    handle: async ({ server, session, params }) =>
+      describe(await requireDevice(server.db, session.userId, params.deviceId)),
+  }),
+  route({
+    method: 'PUT',
+    path: '/devices/:deviceId',
+    auth: 'guest',
+    body: Type.Object({ display_name: Type.Optional(DeviceName) }),
+    handle: ({ server, session: { userId }, params: { deviceId }, body }) =>
+      server.db.write(async (tx) => {
+        await requireDevice(tx, userId, deviceId);
+        if (body.display_name === undefined) return;
+        await tx
+          .repository(Device)
+          .update({ userId, deviceId }, { displayName: body.display_name });
+        await deviceRenamed.run(server, tx, { userId, deviceId });
+      }),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/devices/:deviceId',
+    auth: 'user',
+    body: Type.Object({ auth }),
+    handle: ({ server, session, params, body }) =>
+      signOut(server, session, [params.deviceId], body.auth),
+  }),
+  route({
+    method: 'POST',
+    path: '/delete_devices',
+    auth: 'user',
+    body: Type.Object({ auth, devices: Type.Array(Type.String(), { maxItems: MAX_DEVICES }) }),
+    handle: ({ server, session, body }) => signOut(server, session, body.devices, body.auth),
+  }),
+];

@@ -1,0 +1,53 @@
+import { hash, verify } from '@node-rs/argon2';
+import { Type, type Static } from 'typebox';
+import { MatrixError } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+import { limitRate, resetRate } from '@/server/http/rateLimits';
+import { User } from './entities';
+
+export const Password = Type.String({ minLength: 1, maxLength: 1024 });
+
+/** The fields of `m.login.password`, in a login or in user-interactive auth. */
+export const PasswordClaim = Type.Object({
+  identifier: Type.Optional(
+    Type.Object({ type: Type.String(), user: Type.Optional(Type.String()) }),
+  ),
+  user: Type.Optional(Type.String()),
+  password: Type.Optional(Type.String({ maxLength: 1024 })),
+});
+
+/** Keyboards differ in how they compose accents. The library's default is Argon2id. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize('NFKC'));
+}
+
+/** Takes `alice`, `Alice ` or `@alice:example.org`. */
+export function toUserId(server: Homeserver, typed: string): string {
+  const name = typed.trim().toLowerCase().replace(/^@/, '');
+  return name.includes(':') ? `@${name}` : `@${name}:${server.settings.serverName}`;
+}
+
+export function claimedUserId(
+  server: Homeserver,
+  { identifier, user }: Static<typeof PasswordClaim>,
+): string {
+  const name = identifier?.user ?? user;
+  if (name === undefined) throw new MatrixError(400, 'M_MISSING_PARAM', 'A username is required.');
+  return toUserId(server, name.slice(0, 512));
+}
+
+/** Guesses are limited per account and address, so that a stranger cannot lock someone out. */
+export async function isCorrectPassword(
+  server: Homeserver,
+  userId: string,
+  password: string | undefined,
+  address = '',
+): Promise<boolean> {
+  const guesser = `${userId} ${address}`;
+  await limitRate(server, 'wrongPassword', guesser);
+  const user = await server.db.repository(User).findOneBy({ userId });
+  if (!user?.passwordHash || !password) return false;
+  const isCorrect = await verify(user.passwordHash, password.normalize('NFKC'));
+  if (isCorrect) await resetRate(server, 'wrongPassword', guesser);
+  return isCorrect;
+}

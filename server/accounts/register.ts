@@ -1,0 +1,151 @@
+import { randomBytes } from 'node:crypto';
+import { Type, type Static } from 'typebox';
+import { isNewLocalpart, isUserId, localpartOf, serverNameOf } from '@/protocol/ids';
+import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+import { limitRate } from '@/server/http/rateLimits';
+import { route } from '@/server/http/route';
+import type { Sql, Transaction } from '@/server/storage/sql';
+import { User } from './entities';
+import { requireStage, type Stage } from './interactiveAuth';
+import { hashPassword, Password, toUserId } from './passwords';
+import { isRegistrationToken } from './registrationToken';
+import { authenticate, NewDevice, openSession } from './sessions';
+import { findAccount } from './users';
+
+const Registration = Type.Object({
+  ...NewDevice.properties,
+  username: Type.Optional(Type.String()),
+  password: Type.Optional(Password),
+  inhibit_login: Type.Optional(Type.Boolean()),
+  guest_access_token: Type.Optional(Type.String()),
+  auth: Type.Optional(Type.Unknown()),
+});
+
+async function checkAvailable(server: Homeserver, sql: Sql, userId: string): Promise<void> {
+  const isLocal = serverNameOf(userId) === server.settings.serverName;
+  if (!isLocal || !isUserId(userId) || !isNewLocalpart(localpartOf(userId))) {
+    const rule = 'A username holds only a–z, digits and . _ = - / +, in an ID of up to 255 bytes.';
+    throw new MatrixError(400, 'M_INVALID_USERNAME', rule);
+  }
+  if (await findAccount(sql, userId)) {
+    throw new MatrixError(400, 'M_USER_IN_USE', 'This username is taken.');
+  }
+}
+
+/** With no password hash, the account is a guest's. */
+export async function createAccount(
+  server: Homeserver,
+  tx: Transaction,
+  userId: string,
+  passwordHash: string | null,
+): Promise<void> {
+  await checkAvailable(server, tx, userId);
+  await tx.repository(User).insert({
+    userId,
+    passwordHash,
+    isGuest: passwordHash ? 0 : 1,
+    profile: JSON.stringify({ displayname: localpartOf(userId) }),
+    createdTs: server.now(),
+  });
+}
+
+function randomUserId(server: Homeserver, kind: string): string {
+  return toUserId(server, `${kind}-${randomBytes(5).toString('hex')}`);
+}
+
+function registrationStage(server: Homeserver): Stage {
+  if (server.settings.registration === 'open') {
+    return { type: 'm.login.dummy', objection: async () => undefined };
+  }
+  return {
+    type: 'm.login.registration_token',
+    objection: async ({ token }) =>
+      isRegistrationToken(server, token) ? undefined : 'This registration token is not valid.',
+  };
+}
+
+/** The guest whose account is to become a full one. It keeps its ID, and so its rooms. */
+async function guestToUpgrade(
+  server: Homeserver,
+  { guest_access_token: token, username }: Static<typeof Registration>,
+  address: string,
+): Promise<string | undefined> {
+  if (token === undefined) return undefined;
+  const { userId, isGuest } = await authenticate(server, token, address);
+  if (!isGuest) throw forbidden('This account is already registered.');
+  if (username !== undefined && toUserId(server, username) !== userId) {
+    throw forbidden(`A guest registers under the name that they already have, ${userId}.`);
+  }
+  return userId;
+}
+
+async function registerUser(
+  server: Homeserver,
+  body: Static<typeof Registration>,
+  address: string,
+): Promise<object> {
+  const guestId = await guestToUpgrade(server, body, address);
+  const { username, password } = body;
+  const userId =
+    guestId ?? (username === undefined ? randomUserId(server, 'user') : toUserId(server, username));
+  if (!guestId) await checkAvailable(server, server.db, userId);
+  await requireStage(registrationStage(server), body.auth);
+  if (!password) throw new MatrixError(400, 'M_MISSING_PARAM', 'A password is required.');
+  const passwordHash = await hashPassword(password);
+  return server.db.write(async (tx) => {
+    if (guestId) await tx.repository(User).update({ userId }, { passwordHash, isGuest: 0 });
+    else await createAccount(server, tx, userId, passwordHash);
+    return body.inhibit_login ? { user_id: userId } : openSession(server, tx, userId, body);
+  });
+}
+
+function refuseIfClosed(server: Homeserver): void {
+  if (server.settings.registration === 'closed') {
+    throw forbidden('This server does not take new accounts.');
+  }
+}
+
+export const registerRoutes = [
+  route({
+    method: 'POST',
+    path: '/register',
+    auth: 'none',
+    query: Type.Object({ kind: Type.Optional(Type.Enum(['user', 'guest'])) }),
+    body: Registration,
+    async handle({ server, query, body, request }) {
+      refuseIfClosed(server);
+      await limitRate(server, query.kind === 'guest' ? 'guest' : 'register', request.ip);
+      if (query.kind !== 'guest') return registerUser(server, body, request.ip);
+      return server.db.write(async (tx) => {
+        const userId = randomUserId(server, 'guest');
+        await createAccount(server, tx, userId, null);
+        return openSession(server, tx, userId, { ...body, device_id: undefined });
+      });
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/register/available',
+    auth: 'none',
+    rate: 'search',
+    query: Type.Object({ username: Type.String() }),
+    async handle({ server, query }) {
+      refuseIfClosed(server);
+      await checkAvailable(server, server.db, toUserId(server, query.username));
+      return { available: true };
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/register/m.login.registration_token/validity',
+    under: 'v1',
+    auth: 'none',
+    rate: 'register',
+    query: Type.Object({ token: Type.String() }),
+    handle({ server, query }) {
+      refuseIfClosed(server);
+      return { valid: isRegistrationToken(server, query.token) };
+    },
+  }),
+];

@@ -1,0 +1,64 @@
+import { createHmac, randomUUID } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { Type } from 'typebox';
+import { forbidden, invalidParam } from '@/protocol/MatrixError';
+import { perServer, type Homeserver } from '@/server/Homeserver';
+import { route } from '@/server/http/route';
+import { hashPassword, Password, toUserId } from './passwords';
+import { createAccount } from './register';
+import { hashToken, openSession } from './sessions';
+
+/** Synapse's path and protocol, which existing admin tools speak. */
+const PATH = '/_synapse/admin/v1/register';
+
+const noncesOf = perServer(() => new LRUCache<string, true>({ max: 1000, ttl: 60_000 }));
+
+function secretOf({ settings }: Homeserver): string {
+  if (settings.registrationSharedSecret) return settings.registrationSharedSecret;
+  throw forbidden('REGISTRATION_SHARED_SECRET is not set on this server.');
+}
+
+export const sharedSecretRoutes = [
+  route({
+    method: 'GET',
+    path: PATH,
+    under: 'root',
+    auth: 'none',
+    rate: 'register',
+    handle({ server }) {
+      secretOf(server);
+      const nonce = randomUUID();
+      noncesOf(server).set(nonce, true);
+      return { nonce };
+    },
+  }),
+  route({
+    method: 'POST',
+    path: PATH,
+    under: 'root',
+    auth: 'none',
+    rate: 'register',
+    body: Type.Object({
+      nonce: Type.String(),
+      username: Type.String(),
+      password: Password,
+      admin: Type.Optional(Type.Boolean()),
+      mac: Type.String(),
+    }),
+    async handle({ server, body: { nonce, username, password, admin, mac } }) {
+      const expected = createHmac('sha1', secretOf(server))
+        .update([nonce, username, password, admin ? 'admin' : 'notadmin'].join('\0'))
+        .digest('hex');
+      const isFresh = noncesOf(server).has(nonce) && noncesOf(server).delete(nonce);
+      if (!isFresh) throw invalidParam('This nonce is unknown, used or too old.');
+      // Comparing hashes keeps the time taken from telling how much of the MAC was right.
+      if (hashToken(mac) !== hashToken(expected)) throw forbidden('The MAC is not right.');
+      const userId = toUserId(server, username);
+      const passwordHash = await hashPassword(password);
+      return server.db.write(async (tx) => {
+        await createAccount(server, tx, userId, passwordHash);
+        return openSession(server, tx, userId, {});
+      });
+    },
+  }),
+];

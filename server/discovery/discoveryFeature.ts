@@ -1,0 +1,65 @@
+import { DEFAULT_ROOM_VERSION, ROOM_VERSIONS } from '@/protocol/roomVersions';
+import { SHORT_ROUTES_FEATURE } from '@/protocol/routes';
+import type { Feature } from '@/server/Feature';
+import { route } from '@/server/http/route';
+
+/** Clients look for exact names, so every release up to the newest supported is listed. */
+const VERSIONS = ['r0.6.1', ...Array.from({ length: 19 }, (_, index) => `v1.${index + 1}`)];
+
+export const discoveryFeature: Feature = {
+  unstableFeatures: [SHORT_ROUTES_FEATURE],
+  routes: [
+    route({
+      method: 'GET',
+      path: '/_matrix/client/versions',
+      under: 'root',
+      auth: 'none',
+      handle({ server }) {
+        const names = server.features.flatMap((feature) => feature.unstableFeatures ?? []);
+        return {
+          versions: VERSIONS,
+          unstable_features: Object.fromEntries(names.map((name) => [name, true])),
+        };
+      },
+    }),
+    route({
+      method: 'GET',
+      path: '/.well-known/matrix/client',
+      under: 'root',
+      auth: 'none',
+      // Without PUBLIC_URL, the address that reached the server is the one known to work.
+      handle: ({ server, request }) => ({
+        'm.homeserver': {
+          base_url: server.settings.publicUrl ?? `${request.protocol}://${request.host}`,
+        },
+      }),
+    }),
+    route({
+      method: 'GET',
+      path: '/capabilities',
+      auth: 'guest',
+      handle: () => ({
+        capabilities: {
+          'm.room_versions': {
+            default: DEFAULT_ROOM_VERSION.id,
+            available: Object.fromEntries(ROOM_VERSIONS.map(({ id }) => [id, 'stable'])),
+          },
+          'm.change_password': { enabled: false },
+          'm.3pid_changes': { enabled: false },
+          'm.profile_fields': { enabled: true },
+        },
+      }),
+    }),
+    route({
+      method: 'GET',
+      path: '/health',
+      under: 'root',
+      auth: 'none',
+      async handle({ server, reply }) {
+        await server.db.position();
+        if (!server.stopping.aborted) return { status: 'ok' };
+        return reply.code(503).send({ status: 'stopping' });
+      },
+    }),
+  ],
+};
