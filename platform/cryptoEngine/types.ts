@@ -106,6 +106,7 @@ export interface CryptoEngine {
   signWithAccount(account: Pickle, messages: string[]): Promise<string[]>;
   /** A new fallback key keeps the one before it usable, and drops any older one. */
   generateKeys(account: Pickle, oneTimeKeys: number, fallbackKey: boolean): Promise<GeneratedKeys>;
+  forgetOldFallbackKey(account: Pickle): Promise<Pickle>;
   /** Pickles an account under another key, as a dehydrated device's `device_pickle`. */
   exportAccount(account: Pickle, key: string): Promise<string>;
   importAccount(exported: string, key: string): Promise<OlmAccount>;
@@ -119,10 +120,11 @@ export interface CryptoEngine {
   ): Promise<{ account: Pickle; results: (OlmDecrypted | Failure)[] }>;
 
   createGroupSession(): Promise<OutboundGroupSession>;
+  describeGroupSession(session: Pickle): Promise<OutboundGroupSession>;
   encryptGroup(
     session: Pickle,
     plaintext: string,
-  ): Promise<{ session: OutboundGroupSession; ciphertext: string }>;
+  ): Promise<{ session: Pickle; ciphertext: string }>;
   importGroupSessions(keys: GroupKey[]): Promise<(InboundGroupSession | Failure)[]>;
   /** Exports from `index`, or from the first known index. */
   exportGroupSessions(requests: { session: Pickle; index?: number }[]): Promise<string[]>;
@@ -156,3 +158,5 @@ export interface CryptoEngine {
   ): Promise<string[]>;
   releaseSas(ourKey: string): Promise<void>;
 }
+
+export type CreateCryptoEngine = (pickleKey: string) => CryptoEngine;

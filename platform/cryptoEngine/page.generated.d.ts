@@ -1,0 +1,2 @@
+/** Written by the build, from scripts/enginePage.ts. */
+export declare const html: string;
