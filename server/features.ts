@@ -4,6 +4,7 @@ import { discoveryFeature } from './discovery/discoveryFeature';
 import type { Feature } from './Feature';
 import { keysFeature } from './keys/keysFeature';
 import { mediaFeature } from './media/mediaFeature';
+import { pushFeature } from './push/pushFeature';
 import { roomsFeature } from './rooms/roomsFeature';
 import { searchFeature } from './search/searchFeature';
 
@@ -15,4 +16,5 @@ export const FEATURES: readonly Feature[] = [
   mediaFeature,
   discoveryFeature,
   accountDataFeature,
+  pushFeature,
 ];

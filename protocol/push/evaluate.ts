@@ -1,0 +1,118 @@
+import type { BasicEvent } from '@/protocol/events';
+import { asArray, asObject, asString } from '@/protocol/json';
+import { containsWords, wholeGlob, wordGlob } from './glob';
+import {
+  RULE_KINDS,
+  type PushAction,
+  type PushCondition,
+  type PushRule,
+  type RuleKind,
+  type Ruleset,
+} from './pushRules';
+
+export interface PushEvent extends BasicEvent {
+  room_id: string;
+  sender: string;
+  state_key?: string;
+}
+
+/** What rules may ask about the room and the user. */
+export interface PushContext {
+  userId: string;
+  displayName: string | undefined;
+  memberCount: number;
+  mayNotify(sender: string, key: string): boolean;
+}
+
+export interface PushOutcome {
+  notify: boolean;
+  highlight: boolean;
+  sound?: string;
+}
+
+export type PushEvaluator = (event: PushEvent, context: PushContext) => PushOutcome;
+type Test = (event: PushEvent, context: PushContext) => boolean;
+
+const SILENT: PushOutcome = { notify: false, highlight: false };
+const never: Test = () => false;
+
+/** Reads a dot-separated path, in which a backslash escapes a dot or a backslash. */
+function propertyAt(key: string): (event: PushEvent) => unknown {
+  const path = (`${key}.`.match(/(?:\\[\\.]|[^.])*\./g) ?? []).map((step) =>
+    step.slice(0, -1).replace(/\\([\\.])/g, '$1'),
+  );
+  return (event) => path.reduce<unknown>((value, step) => asObject(value)[step], event);
+}
+
+function memberCountTest(is: string): Test {
+  const [, operator = '==', bound] = /^(==|<=?|>=?)?(\d+)$/.exec(is) ?? [];
+  if (bound === undefined) return never;
+  return (_event, { memberCount }) => {
+    if (memberCount === Number(bound)) return operator.includes('=');
+    return operator.includes(memberCount < Number(bound) ? '<' : '>');
+  };
+}
+
+function conditionTest({ kind, key = '', pattern, value, is = '' }: PushCondition): Test {
+  const read = propertyAt(key);
+  switch (kind) {
+    case 'event_match': {
+      if (typeof pattern !== 'string') return never;
+      const matches = key === 'content.body' ? wordGlob(pattern) : wholeGlob(pattern);
+      return (event) => {
+        const text = read(event);
+        return typeof text === 'string' && matches(text);
+      };
+    }
+    case 'event_property_is':
+      return value === undefined ? never : (event) => read(event) === value;
+    case 'event_property_contains':
+      return (event) => asArray(read(event)).includes(value);
+    case 'contains_display_name':
+      return ({ content }, { displayName }) =>
+        !!displayName && containsWords(asString(content.body) ?? '', displayName);
+    case 'room_member_count':
+      return memberCountTest(is);
+    case 'sender_notification_permission':
+      return ({ sender }, context) => context.mayNotify(sender, key);
+    default:
+      return never;
+  }
+}
+
+function ruleTests(kind: RuleKind, rule: PushRule): Test[] {
+  switch (kind) {
+    case 'room':
+      return [(event) => event.room_id === rule.rule_id];
+    case 'sender':
+      return [(event) => event.sender === rule.rule_id];
+    case 'content':
+      return [conditionTest({ kind: 'event_match', key: 'content.body', pattern: rule.pattern })];
+    default:
+      return (rule.conditions ?? []).map(conditionTest);
+  }
+}
+
+function outcomeOf(actions: PushAction[]): PushOutcome {
+  const tweaks = actions.map(asObject);
+  const highlight = tweaks.find((tweak) => tweak.set_tweak === 'highlight');
+  return {
+    notify: actions.includes('notify'),
+    highlight: highlight !== undefined && highlight.value !== false,
+    sound: asString(tweaks.find((tweak) => tweak.set_tweak === 'sound')?.value),
+  };
+}
+
+/** Prepares a user's rules once, to be run on many events. */
+export function compileRules(ruleset: Partial<Ruleset>): PushEvaluator {
+  const rules = RULE_KINDS.flatMap((kind) =>
+    (ruleset[kind] ?? [])
+      .filter((rule) => rule.enabled)
+      .map((rule) => ({ tests: ruleTests(kind, rule), outcome: outcomeOf(rule.actions) })),
+  );
+  return (event, context) => {
+    if (event.sender === context.userId) return SILENT;
+    const match = rules.find(({ tests }) => tests.every((test) => test(event, context)));
+    return match?.outcome ?? SILENT;
+  };
+}
