@@ -1,0 +1,116 @@
+import BetterSqlite from 'better-sqlite3';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { searchableOf } from './document';
+import { addDocuments, findDocuments, FTS_SCHEMA, removeDocuments } from './ftsIndex';
+import { matchesWords } from './highlight';
+import { asksForSomething, parseQuery } from './query';
+import { indexContract } from './testing/contract';
+
+function openIndex() {
+  const database = new BetterSqlite(':memory:');
+  FTS_SCHEMA.forEach((statement) => database.exec(statement));
+  const sql = {
+    all: async (text, params = []) => database.prepare(text).all(params),
+    run: (text, params = []) => database.prepare(text).run(params),
+  };
+  async function search(typed, page = {}) {
+    const query = { ...parseQuery(typed), rooms: ['!room'] };
+    if (!asksForSomething(query)) return [];
+    return findDocuments(sql, query, { limit: 5000, ...page });
+  }
+  return { database, sql, search };
+}
+
+const documentOf = (eventId, text, ts = Date.now()) => ({
+  roomId: '!room',
+  eventId,
+  sender: '@ann:test',
+  type: 'm.room.message',
+  kinds: [],
+  text,
+  ts,
+});
+const idsOf = (hits) => hits.map((hit) => hit.eventId);
+
+describe('the contract', () => {
+  indexContract(async () => {
+    const { sql, search } = openIndex();
+    let sent = 0;
+    return {
+      async send(content) {
+        const eventId = `$${sent++}`;
+        const searchable = searchableOf({ type: 'm.room.message', content });
+        await addDocuments(sql, [{ ...documentOf(eventId, ''), ...searchable }]);
+        return eventId;
+      },
+      search: async (typed) => idsOf(await search(typed)),
+    };
+  });
+});
+
+it('finds exactly what reading every message would', async () => {
+  const unit = fc.constantFrom(...'ab É吃饭起ガ학กิ้الكب🎉‍"-*.  ');
+  const text = (maxLength) => fc.string({ unit, maxLength });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(text(20), { minLength: 30, maxLength: 40 }),
+      fc.array(text(5), { minLength: 20, maxLength: 30 }),
+      async (texts, queries) => {
+        const { sql, search } = openIndex();
+        const documents = texts.map((each, at) => documentOf(`$${at}`, each, at));
+        await addDocuments(sql, documents);
+        for (const typed of queries) {
+          const query = parseQuery(typed);
+          const expected = documents.filter(
+            (each) => asksForSomething(query) && matchesWords(each.text, query),
+          );
+          expect(idsOf(await search(typed)), typed).toEqual(idsOf(expected).reverse());
+        }
+      },
+    ),
+    { seed: 5, numRuns: 60 },
+  );
+});
+
+it('answers any input at all', async () => {
+  const { sql, search } = openIndex();
+  await addDocuments(sql, [documentOf('$a', 'something')]);
+  const piece = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('"', '-', 'before:', 'has:', '9999', ' ', '\uD800'),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(piece), async (pieces) => {
+      expect((await search(pieces.join(''))).length).toBeLessThanOrEqual(1);
+    }),
+    { seed: 5, numRuns: 500 },
+  );
+});
+
+it('keeps thousands of messages of one millisecond, and absurd times', async () => {
+  const { sql, search } = openIndex();
+  const batch = (name, ts) =>
+    Array.from({ length: 1100 }, (_, n) => documentOf(`$${name}${n}`, 'same', ts));
+  await addDocuments(sql, batch('a', 7));
+  await addDocuments(sql, [
+    ...batch('b', 7),
+    documentOf('$past', 'same', -5),
+    documentOf('$future', 'same', 2 ** 53),
+  ]);
+  expect(idsOf(await search('same')).reverse()).toEqual([
+    '$past',
+    ...idsOf(batch('a', 7)),
+    ...idsOf(batch('b', 7)),
+    '$future',
+  ]);
+});
+
+it('leaves nothing of a removed message in the file', async () => {
+  const { database, sql } = openIndex();
+  database.pragma('secure_delete = ON');
+  await addDocuments(sql, [documentOf('$a', 'xylophone'), documentOf('$b', 'kept')]);
+  expect(database.serialize().includes('ylophone')).toBe(true);
+  await removeDocuments(sql, [{ roomId: '!room', eventId: '$a' }]);
+  expect(database.serialize().includes('ylophone')).toBe(false);
+});

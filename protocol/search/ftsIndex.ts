@@ -1,0 +1,167 @@
+import type { Searchable } from './document';
+import { indexTokens, matchOf, type Match } from './indexTokens';
+import type { SearchQuery, Term } from './query';
+
+type Param = string | number | null;
+
+export interface IndexReader {
+  all<Row>(sql: string, params?: Param[]): Promise<Row[]>;
+}
+
+export interface IndexWriter extends IndexReader {
+  run(sql: string, params?: Param[]): unknown;
+}
+
+interface EventFacts {
+  roomId: string;
+  eventId: string;
+  sender: string;
+  type: string;
+  /** On a server, where the event and the edit that gave its text stand in the stream. */
+  position?: number | null;
+  editPosition?: number | null;
+}
+
+export interface IndexDocument extends EventFacts, Searchable {
+  ts: number;
+}
+
+export interface IndexHit extends EventFacts {
+  /** Grows with time. Pass the last one as `below` for the next page. */
+  id: number;
+}
+
+/**
+ * The SQLite index of both the server and the device. Row IDs are in time order, so the newest
+ * matches are read first and the rest never. The table keeps its tokens, because only then can
+ * `secure-delete` take them out of the index at once instead of marking them as deleted.
+ */
+export const FTS_SCHEMA = [
+  `CREATE TABLE search_documents (
+    id INTEGER PRIMARY KEY, room_id TEXT NOT NULL, event_id TEXT NOT NULL, sender TEXT NOT NULL,
+    type TEXT NOT NULL, position INTEGER, edit_position INTEGER, UNIQUE (event_id, room_id))`,
+  `CREATE VIRTUAL TABLE search_words USING fts5(
+    tokens, tokenize = 'ascii', prefix = '1 2 3 4', columnsize = 0)`,
+  `INSERT INTO search_words (search_words, rank) VALUES ('secure-delete', 1)`,
+];
+
+const IDS_PER_MS = 1024;
+const LATEST_TS = Date.UTC(2200, 0);
+const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+function firstIdAt(ts: number): number {
+  return Math.min(Math.max(Math.floor(ts), 0), LATEST_TS) * IDS_PER_MS;
+}
+
+/** The first free IDs at or after each document's time, in the documents' own order. */
+async function allocateIds(sql: IndexReader, documents: IndexDocument[]): Promise<number[]> {
+  const ids = documents.map(({ ts }) => firstIdAt(ts));
+  const taken = new Set<number>();
+  const examined = new Set<number>();
+  for (;;) {
+    let next = 0;
+    for (const [at, wanted] of ids.entries()) {
+      next = Math.max(next, wanted);
+      while (taken.has(next)) next++;
+      ids[at] = next++;
+    }
+    const unseen = new Set(
+      ids.map((id) => id - (id % IDS_PER_MS)).filter((ms) => !examined.has(ms)),
+    );
+    if (unseen.size === 0) return ids;
+    const rows = await sql.all<{ id: number }>(
+      `SELECT d.id FROM json_each(?) ms CROSS JOIN search_documents d
+       ON d.id >= ms.value AND d.id < ms.value + ${IDS_PER_MS}`,
+      [JSON.stringify([...unseen])],
+    );
+    for (const ms of unseen) examined.add(ms);
+    for (const { id } of rows) taken.add(id);
+  }
+}
+
+/** The events must not be in the index yet. Those of one millisecond keep their order. */
+export async function addDocuments(sql: IndexWriter, documents: IndexDocument[]): Promise<void> {
+  if (documents.length === 0) return;
+  // FTS5 starts a new segment whenever a row ID is lower than the one before.
+  const sorted = [...documents].sort((a, b) => a.ts - b.ts);
+  const ids = await allocateIds(sql, sorted);
+  const rows = sorted.map(({ roomId, eventId, sender, type, position, editPosition }, at) => [
+    ids[at],
+    roomId,
+    eventId,
+    sender,
+    type,
+    position,
+    editPosition,
+  ]);
+  await sql.run(
+    `INSERT INTO search_documents SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3,
+       value ->> 4, value ->> 5, value ->> 6 FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+  await sql.run(
+    'INSERT INTO search_words (rowid, tokens) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+    [JSON.stringify(sorted.map((document, at) => [ids[at], indexTokens(document).join(' ')]))],
+  );
+}
+
+async function removeWhere(sql: IndexWriter, where: string, params: Param[]): Promise<void> {
+  await sql.run(
+    `DELETE FROM search_words WHERE rowid IN (SELECT id FROM search_documents WHERE ${where})`,
+    params,
+  );
+  await sql.run(`DELETE FROM search_documents WHERE ${where}`, params);
+}
+
+export function removeDocuments(
+  sql: IndexWriter,
+  events: { roomId: string; eventId: string }[],
+): Promise<void> {
+  return removeWhere(
+    sql,
+    '(event_id, room_id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
+    [JSON.stringify(events.map(({ eventId, roomId }) => [eventId, roomId]))],
+  );
+}
+
+export function removeRoom(sql: IndexWriter, roomId: string): Promise<void> {
+  return removeWhere(sql, 'room_id = ?', [roomId]);
+}
+
+export async function clearIndex(sql: IndexWriter): Promise<void> {
+  const drops = ['DROP TABLE search_words', 'DROP TABLE search_documents'];
+  for (const statement of [...drops, ...FTS_SCHEMA]) await sql.run(statement);
+}
+
+/** Tokens hold no quotes or spaces, so nothing that was typed can act as FTS5 syntax. */
+function ftsMatch({ required, excluded }: Match): string {
+  const anyOf = (terms: Term[]): string =>
+    `(${terms.map(({ tokens, prefix }) => `"${tokens.join(' ')}"${prefix ? '*' : ''}`).join(' OR ')})`;
+  const wanted = required.map(anyOf).join(' AND ');
+  return excluded.length > 0 ? `(${wanted}) NOT ${anyOf(excluded)}` : wanted;
+}
+
+/** Newest first. The query's rooms and senders are IDs, and only its rooms are searched. */
+export function findDocuments(
+  sql: IndexReader,
+  query: SearchQuery,
+  { limit, below = Number.MAX_SAFE_INTEGER }: { limit: number; below?: number },
+): Promise<IndexHit[]> {
+  const bySender = query.senders.length > 0;
+  return sql.all<IndexHit>(
+    `SELECT d.id, d.room_id AS roomId, d.event_id AS eventId, d.sender, d.type, d.position,
+       d.edit_position AS editPosition
+     FROM search_words w CROSS JOIN search_documents d ON d.id = w.rowid
+     WHERE search_words MATCH ? AND w.rowid >= CAST(? AS INTEGER) AND w.rowid < CAST(? AS INTEGER)
+       AND d.room_id ${IN_LIST} ${bySender ? `AND d.sender ${IN_LIST}` : ''}
+     ORDER BY w.rowid DESC LIMIT ?`,
+    [
+      ftsMatch(matchOf(query)),
+      firstIdAt(query.after ?? 0),
+      query.before === undefined ? below : Math.min(below, firstIdAt(query.before)),
+      JSON.stringify(query.rooms),
+      ...(bySender ? [JSON.stringify(query.senders)] : []),
+      limit,
+    ],
+  );
+}

@@ -1,0 +1,110 @@
+import { beforeAll, expect, it } from 'vitest';
+import type { JsonObject } from '@/protocol/json';
+
+/** One way of storing messages and finding them again. */
+export interface IndexUnderTest {
+  /** Resolves to the event's ID. */
+  send(content: JsonObject): Promise<string>;
+  /** Event IDs, newest first. */
+  search(typed: string): Promise<string[]>;
+}
+
+type Case = [written: string | JsonObject, hits: string[], misses?: string[]];
+
+export const CASES: Case[] = [
+  ['晚上一起吃饭', ['吃饭', '一起吃', '饭', '晚', '晚上 吃饭'], ['晚饭', '起饭']],
+  ['庭の鈴虫', ['鈴虫', '庭', 'の鈴']],
+  ['我买iPhone手机', ['iphone', '买iphone手', '手机']],
+  ['ガイドブック', ['ｶﾞｲﾄﾞ', 'がいど', 'ガイド'.normalize('NFD')], ['カイト']],
+  ['학교에서 만나요', ['학교', '학교'.normalize('NFD'), '만나'], ['학생']],
+  ['ฉันชอบกินข้าว', ['ข้าว', 'กิน'], ['ขาว']],
+  ['किताब पढ़ो', ['किताब'], ['कताब']],
+  ['قرأتُ وَالْكِتَابَ', ['كتاب', 'الكتاب', 'قرات', 'كِتَاب']],
+  ['וּבַבַּיִת שָׁלוֹם', ['בית', 'שלום']],
+  ['می‌خواهم ۱۲۳', ['میخواهم 123']],
+  ['Café', ['cafe', 'CAFÉ', 'Café'.normalize('NFD'), 'ｃａｆｅ', '  caf\n']],
+  ['Привет, ёжик', ['привет', 'ЕЖИК']],
+  ['ΟΔΥΣΣΕΎΣ', ['οδυσσευς']],
+  ['Łódź, Tromsø, Straße, Đà Nẵng', ['lodz tromso strasse da nang']],
+  ['İstanbul’da ılık', ['istanbul', 'ILIK', "istanbul'da"]],
+  [
+    'it is my turn',
+    ['my', 'it is', '"is my"', '“my turn”', 'turn my', '"my tu'],
+    ['"turn my"', '"my tu"', 'tu my', 'my -turn', 'my -"is my"'],
+  ],
+  ['don’t panic', ["don't", 'panic -towel']],
+  [
+    'see https://example.org/maps/Oslo?q=1',
+    ['https://example.org/maps/Oslo?q=1', 'example.org', 'oslo', 'has:link oslo'],
+    ['has:image oslo'],
+  ],
+  ['mail ann.lee@post.test', ['ann.lee@post.test', 'lee']],
+  ['ratio a:b (NOT) "x* OR', ['a:b', 'ratio NOT', '(NOT) OR', 'ratio x* ^', 'ratio "']],
+  ['party🎉 👍🏽 ❤️ 🇳🇴 👩‍💻', ['🎉', 'party', '👍', '❤', '🇳🇴', '👩‍💻'], ['🇳🇱', '🎂']],
+  [
+    { msgtype: 'm.file', body: 'Q3_budget-final.xlsx' },
+    ['Q3_budget-final.xlsx', 'budget', 'has:file', 'HAS:Files xlsx'],
+  ],
+  [
+    { msgtype: 'm.image', body: 'Sunset at the pier', filename: 'IMG_0042.jpg' },
+    ['sunset', 'img_0042', 'has:image', 'pier after:2020'],
+    ['pier before:2020-01-01'],
+  ],
+  [
+    {
+      msgtype: 'm.text',
+      body: '> <@a:b> quoted\n\nanswered',
+      'm.relates_to': { 'm.in_reply_to': { event_id: '$x' } },
+    },
+    ['answered'],
+    ['quoted'],
+  ],
+];
+
+const NOT_SYNTAX = [
+  '"',
+  '*',
+  '-',
+  '()',
+  'NEAR(zz',
+  "'; --",
+  'tokens:zz',
+  '\\',
+  '\u0000',
+  '\uE000',
+  'in:',
+];
+
+/** What every index must answer, whatever holds it. */
+export function indexContract(open: () => Promise<IndexUnderTest>): void {
+  let index: IndexUnderTest;
+  const ids: string[] = [];
+
+  beforeAll(async () => {
+    index = await open();
+    for (const [written] of CASES) {
+      ids.push(
+        await index.send(
+          typeof written === 'string' ? { msgtype: 'm.text', body: written } : written,
+        ),
+      );
+    }
+  });
+
+  it.each(CASES.map((each, at) => [each[0], at] as const))('finds %j', async (_, at) => {
+    const [, hits, misses = []] = CASES[at]!;
+    for (const typed of hits) expect(await index.search(typed), typed).toEqual([ids[at]]);
+    for (const typed of misses) expect(await index.search(typed), typed).toEqual([]);
+  });
+
+  it('takes no input as syntax', async () => {
+    for (const typed of NOT_SYNTAX) expect(await index.search(typed), typed).toEqual([]);
+  });
+
+  it('lists the newest first', async () => {
+    const sent = [];
+    for (let n = 0; n < 5; n++)
+      sent.unshift(await index.send({ msgtype: 'm.text', body: `walrus ${n}` }));
+    expect(await index.search('walrus')).toEqual(sent);
+  });
+}
