@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import type { Homeserver } from './Homeserver';
 import type { Route } from './http/route';
 import type { EntityDefinition, Migration } from './storage/migration';
@@ -5,6 +6,8 @@ import type { SyncSection } from './sync/SyncSection';
 
 export interface Feature {
   routes?: Route[];
+  /** For what is not a JSON route, such as files. */
+  mount?(app: FastifyInstance, server: Homeserver): Promise<void>;
   entities?: EntityDefinition[];
   migrations?: Migration[];
   /** Names to advertise in `/versions`. */

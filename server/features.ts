@@ -7,6 +7,7 @@ import { mediaFeature } from './media/mediaFeature';
 import { pushFeature } from './push/pushFeature';
 import { roomsFeature } from './rooms/roomsFeature';
 import { searchFeature } from './search/searchFeature';
+import { webAppFeature } from './webApp/webAppFeature';
 
 export const FEATURES: readonly Feature[] = [
   accountsFeature,
@@ -17,4 +18,5 @@ export const FEATURES: readonly Feature[] = [
   discoveryFeature,
   accountDataFeature,
   pushFeature,
+  webAppFeature,
 ];

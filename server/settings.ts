@@ -8,6 +8,8 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** The built web app. */
+  webDir: string;
   serverName: string;
   /** Only as configured. `Homeserver.publicUrl` also knows the default. */
   publicUrl: string | undefined;
@@ -75,6 +77,7 @@ export function readSettings(env: Environment): Settings {
     port: read('PORT', integer(0, 65_535)) ?? 8008,
     host,
     dataDir: resolve(read('DATA_DIR', anyText) ?? 'data'),
+    webDir: resolve(read('WEB_DIR', anyText) ?? 'dist/web'),
     serverName: name,
     publicUrl,
     registration:

@@ -33,6 +33,7 @@ export async function mountFeatures(app: FastifyInstance, server: Homeserver): P
     strictPreflight: false,
     maxAge: 86_400,
   });
+  for (const feature of server.features) await feature.mount?.(app, server);
   const routes = server.features.flatMap((feature) => feature.routes ?? []);
   for (const route of routes) if (route.stream) mountRoute(app, server, route);
 
