@@ -44,7 +44,18 @@ function restrictImports(folder, forbiddenFolders, ...otherPatterns) {
 }
 
 export default defineConfig(
-  { ignores: ['dist', 'data', '.expo', 'ios', 'android', 'expo-env.d.ts'] },
+  {
+    ignores: [
+      'dist',
+      'data',
+      '.expo',
+      'ios',
+      'android',
+      'expo-env.d.ts',
+      'public/workers',
+      '**/*.generated.js',
+    ],
+  },
   js.configs.recommended,
   typescript.configs.strict,
   { rules: { eqeqeq: ['error', 'smart'] } },

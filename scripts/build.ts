@@ -1,4 +1,4 @@
-import { buildPhoneBundles } from './build/phones';
+import { buildPhoneBundles, writeEnginePage } from './build/phones';
 import { buildServer } from './build/server';
 import { buildWeb } from './build/web';
 import { buildWorkers } from './build/workers';
@@ -8,6 +8,7 @@ const TARGETS: Record<string, () => Promise<void>> = {
   server: buildServer,
   web: buildWeb,
   workers: buildWorkers,
+  enginePage: writeEnginePage,
   phones: buildPhoneBundles,
 };
 

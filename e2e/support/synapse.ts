@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -9,6 +9,7 @@ import { freePort } from './freePort';
 export interface Homeserver {
   url: string;
   serverName: string;
+  pid: number;
   close(): Promise<void>;
 }
 
@@ -34,6 +35,7 @@ export async function startSynapse(config: object = {}): Promise<Homeserver> {
   return {
     url: `http://127.0.0.1:${port}`,
     serverName: `localhost:${port}`,
+    pid: Number(await readFile(path.join(directory, 'pid'), 'utf8')),
     async close() {
       await control('stop', directory);
       await rm(directory, { recursive: true });

@@ -1,9 +1,18 @@
+import { buildEnginePage } from '@/scripts/enginePage';
 import { run, step } from '@/scripts/steps';
+import { writeFile } from 'node:fs/promises';
 import { EXPO_ENV } from './web';
 
+/** The page that phones run Olm in. Metro needs it for any iOS or Android build. */
+export async function writeEnginePage(): Promise<void> {
+  const html = JSON.stringify(await buildEnginePage());
+  await writeFile('platform/cryptoEngine/page.generated.js', `export const html = ${html};\n`);
+}
+
 /** Exporting both bundles catches imports that only the web accepts. */
-export function buildPhoneBundles(): Promise<void> {
-  return step('Exporting the iOS and Android bundles', () =>
+export async function buildPhoneBundles(): Promise<void> {
+  await writeEnginePage();
+  await step('Exporting the iOS and Android bundles', () =>
     // Hermes has no bytecode compiler for Linux on Arm.
     run('npx expo export -p ios -p android --no-bytecode --output-dir dist/phones', EXPO_ENV),
   );

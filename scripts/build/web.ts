@@ -19,7 +19,9 @@ const SOURCES = [
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 async function hashSources(): Promise<string> {
-  const files = await glob(SOURCES, { ignore: ['**/*.test.*', '**/testing/**', WORKERS_DIR] });
+  const files = await glob(SOURCES, {
+    ignore: ['**/*.test.*', '**/*.generated.js', '**/testing/**', WORKERS_DIR],
+  });
   const hash = createHash('sha256');
   for (const file of files.sort()) hash.update(file).update(await readFile(file));
   return hash.digest('hex');

@@ -1,0 +1,69 @@
+import { startTestServer, type TestServer } from '@/server/testing/startTestServer';
+import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { launchChromium } from './chromium';
+import { signIn, type Login } from './signIn';
+
+export const PHONE = { width: 390, height: 844 };
+export const PHONE_LANDSCAPE = { width: 844, height: 390 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+/**
+ * Gives a test file the real server and Chromium. Each page is a device of its own, closed after
+ * its test; an uncaught error in any of them fails that test.
+ */
+export function useApp(...serverOptions: Parameters<typeof startTestServer>) {
+  let server: TestServer;
+  let browser: Browser;
+  const uncaught: string[] = [];
+
+  beforeAll(async () => {
+    [server, browser] = await Promise.all([startTestServer(...serverOptions), launchChromium()]);
+  });
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(uncaught.splice(0)).toEqual([]);
+  });
+  afterAll(async () => {
+    await browser?.close();
+    await server?.close();
+  });
+
+  /** A blank page on a new device. Pass `serviceWorkers: 'allow'` to test opening offline. */
+  async function newDevice(options: BrowserContextOptions = {}): Promise<Page> {
+    const context = await browser.newContext({
+      baseURL: `${server.url}/app/`,
+      viewport: PHONE,
+      locale: 'en-US',
+      serviceWorkers: 'block',
+      permissions: ['clipboard-read', 'clipboard-write'],
+      ...options,
+    });
+    context.setDefaultTimeout(40_000);
+    context.on('weberror', (error) => uncaught.push(error.error().stack ?? String(error.error())));
+    return context.newPage();
+  }
+
+  return {
+    get server() {
+      return server;
+    },
+    newDevice,
+    /** A new device, signed in through the form and showing the room list. */
+    async signedIn(user: Login, options?: BrowserContextOptions): Promise<Page> {
+      const page = await newDevice(options);
+      await page.goto('');
+      await signIn(page, user);
+      return page;
+    },
+  };
+}
+
+/** Waits until the first match is on screen. Screens further back in the stack do not count. */
+export async function see(locator: Locator): Promise<void> {
+  await locator.filter({ visible: true }).first().waitFor();
+}
+
+export async function seeNo(locator: Locator): Promise<void> {
+  await locator.filter({ visible: true }).first().waitFor({ state: 'detached' });
+}
