@@ -1,0 +1,62 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import type { Bytes } from '@/platform/primitives/types';
+import { CHUNK_BYTES } from './blobs';
+import { PhoneFolder } from './PhoneFolder';
+import type { Files } from './types';
+
+/** Exports and shared copies are plaintext, so those of an earlier launch are removed. */
+const temporary = new PhoneFolder(new Directory(Paths.cache, 'temporary'));
+const emptied = temporary.clear();
+
+/** Another person chose the name, and it becomes part of a path. */
+const safeName = (name: string): string =>
+  name.replace(/[/\\:*?"<>|%#\0]|^\.+/g, '_').slice(-80) || 'file';
+
+// The library's own streams read a kilobyte at a time, and its `slice` reads the whole file.
+async function* chunks(file: Blob): AsyncIterable<Bytes> {
+  const handle = (file as File).open(FileMode.ReadOnly);
+  try {
+    for (let left = file.size; left > 0; left -= CHUNK_BYTES) {
+      yield handle.readBytes(Math.min(left, CHUNK_BYTES));
+      // Reading is synchronous, so the screen gets a turn between chunks.
+      await new Promise((resume) => setTimeout(resume));
+    }
+  } finally {
+    handle.close();
+  }
+}
+
+async function share(file: Blob, name: string, mimeType: string): Promise<void> {
+  const named = await files.fromChunks(name, chunks(file));
+  await shareAsync((named as File).uri, { mimeType });
+}
+
+/** Android's share sheet has no "Save to Files", so there the user picks a folder. */
+async function saveToFolder(file: Blob, name: string, mimetype: string): Promise<void> {
+  const directory = await Directory.pickDirectoryAsync().catch(() => undefined);
+  if (!directory) return;
+  await (file as File).copy(directory.createFile(safeName(name), mimetype), { overwrite: true });
+}
+
+export const files: Files = {
+  folder: (name, kind) =>
+    new PhoneFolder(new Directory(kind === 'kept' ? Paths.document : Paths.cache, name)),
+  chunks,
+  fromChunks: (name, content) => emptied.then(() => temporary.write(safeName(name), content)),
+  fromUri: async (uri) => new File(uri),
+  uriOf: (file) => (file as File).uri,
+  releaseUri: () => undefined,
+  upload: (file, { url, headers, signal, onProgress }) =>
+    (file as File).upload(url, {
+      headers,
+      signal,
+      // A background session waits for the network instead of failing, which would stall retries.
+      sessionType: 'foreground',
+      onProgress: ({ bytesSent, totalBytes }) =>
+        onProgress(totalBytes ? bytesSent / totalBytes : 0),
+    }),
+  save: Platform.OS === 'android' ? saveToFolder : share,
+  share,
+};

@@ -1,0 +1,5 @@
+export interface PickedFile {
+  blob: Blob;
+  name: string;
+  mimetype?: string;
+}

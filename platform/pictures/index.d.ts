@@ -1,0 +1,3 @@
+import type { Pictures } from './types';
+
+export const pictures: Pictures;

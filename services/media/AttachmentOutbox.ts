@@ -1,0 +1,119 @@
+import { files } from '@/platform/files';
+import type { Folder } from '@/platform/files/types';
+import type { Picture } from '@/platform/pictures/types';
+import type { AttachmentKind, MediaSource } from '@/protocol/attachments';
+import type { JsonObject } from '@/protocol/json';
+import { isTransient } from '@/services/http/errors';
+import type { UploadContext, Uploader } from '@/services/sending/types';
+import type { SessionCore } from '@/services/session/types';
+import { cacheKeyOf } from './MediaRequest';
+import type { MediaService } from './MediaService';
+import { randomName } from './randomName';
+
+export interface OutgoingAttachment {
+  kind: AttachmentKind;
+  blob: Blob;
+  name: string;
+  mimetype: string;
+  width?: number;
+  height?: number;
+  durationMs?: number;
+  thumbnail?: Picture;
+}
+
+/** Stored with the queued message. The files themselves wait in the outbox's folder. */
+export type AttachmentJob = {
+  file: string;
+  name: string;
+  mimetype: string;
+  info: JsonObject;
+  thumbnail?: { file: string; mimetype: string };
+};
+
+/** Keeps a copy of each queued file, so that it is still sent after a restart. */
+export class AttachmentOutbox implements Uploader {
+  private readonly folder: Folder;
+
+  constructor(
+    private readonly core: SessionCore,
+    private readonly media: MediaService,
+  ) {
+    this.folder = files.folder(`outbox-${core.storageId}`, 'kept');
+  }
+
+  /** Resolves with the transaction ID once queued. Offline, the size is checked at upload. */
+  async send(roomId: string, attachment: OutgoingAttachment): Promise<string> {
+    const { kind, blob, name, mimetype, thumbnail, durationMs } = attachment;
+    await this.media.checkSize(blob.size).catch((error: unknown) => {
+      if (!isTransient(error)) throw error;
+    });
+    const info = {
+      mimetype,
+      size: blob.size,
+      w: attachment.width,
+      h: attachment.height,
+      duration: durationMs && Math.round(durationMs),
+      thumbnail_info: thumbnail && {
+        mimetype: thumbnail.mimetype,
+        size: thumbnail.blob.size,
+        w: thumbnail.width,
+        h: thumbnail.height,
+      },
+    };
+    const job: AttachmentJob = {
+      file: await this.keep(blob),
+      name,
+      mimetype,
+      info,
+      thumbnail: thumbnail && {
+        file: await this.keep(thumbnail.blob),
+        mimetype: thumbnail.mimetype,
+      },
+    };
+    const content = { msgtype: `m.${kind}`, body: name, filename: name, info };
+    return this.core.outbox.send(roomId, 'm.room.message', content, job);
+  }
+
+  async upload(stored: JsonObject, context: UploadContext): Promise<JsonObject> {
+    const { info, thumbnail, ...main } = stored as AttachmentJob;
+    const source = await this.uploadPart(main, context);
+    if (!thumbnail) return source;
+    const small = await this.uploadPart(thumbnail, { ...context, onProgress: () => undefined });
+    const fields = 'file' in small ? { thumbnail_file: small.file } : { thumbnail_url: small.url };
+    return { ...source, info: { ...info, ...fields } };
+  }
+
+  async release(stored: JsonObject): Promise<void> {
+    const { file, thumbnail } = stored as AttachmentJob;
+    await this.folder.remove(file);
+    if (thumbnail) await this.folder.remove(thumbnail.file);
+  }
+
+  async read(file: string): Promise<Blob> {
+    const blob = await this.folder.read(file);
+    if (!blob) throw new Error('The file to send is no longer on this device.');
+    return blob;
+  }
+
+  clear(): Promise<void> {
+    return this.folder.clear();
+  }
+
+  private async keep(blob: Blob): Promise<string> {
+    const name = randomName();
+    await this.folder.write(name, files.chunks(blob));
+    return name;
+  }
+
+  private async uploadPart(
+    { file, mimetype, name }: { file: string; mimetype: string; name?: string },
+    { encrypted: encrypt, signal, onProgress }: UploadContext,
+  ): Promise<MediaSource> {
+    const blob = await this.read(file);
+    const source = await this.media.upload(blob, { encrypt, mimetype, name, signal, onProgress });
+    if (mimetype.startsWith('image/')) {
+      await this.media.cache.file(cacheKeyOf({ source, mimetype }), () => files.chunks(blob));
+    }
+    return source;
+  }
+}

@@ -1,0 +1,23 @@
+export class FileTooLarge extends Error {
+  override readonly name = 'FileTooLarge';
+  readonly maxMegabytes: number;
+
+  constructor(maxBytes: number) {
+    super('The file is over the size limit.');
+    this.maxMegabytes = Math.floor((maxBytes / 1024 / 1024) * 10) / 10;
+  }
+}
+
+/** The address is invalid, or the bytes are not those that the sender hashed. */
+export class DamagedFile extends Error {
+  override readonly name = 'DamagedFile';
+}
+
+/** The photo holds a location, and this device cannot decode it to take that out. */
+export class LocationNotRemovable extends Error {
+  override readonly name = 'LocationNotRemovable';
+}
+
+export class UnreadablePicture extends Error {
+  override readonly name = 'UnreadablePicture';
+}
