@@ -1,0 +1,165 @@
+import { NOT_A_MEMBER } from '@/protocol/auth/membershipRules';
+import type { Membership } from '@/protocol/events';
+import { forbidden } from '@/protocol/MatrixError';
+import { ignoredUsers } from '@/server/accountData/accountData';
+import type { Sql } from '@/server/storage/sql';
+
+export const FIRST_POSITION = Number.MIN_SAFE_INTEGER;
+export const LAST_POSITION = Number.MAX_SAFE_INTEGER;
+
+export interface Viewer {
+  userId: string;
+  deviceId?: string;
+}
+
+/** Both ends belong to it. */
+export interface PositionRange {
+  from: number;
+  to: number;
+}
+
+/** A change to the viewer's membership, or to the room's history visibility. */
+interface Change {
+  roomId: string;
+  position: number;
+  type: string;
+  value: string | null;
+}
+
+const isMembership = (change: Change): boolean => change.type === 'm.room.member';
+
+function allows(visibility: string | null, membership: string | null, joinsLater: boolean): boolean {
+  if (visibility === 'world_readable' || membership === 'join') return true;
+  if (visibility === 'invited') return membership === 'invite';
+  return visibility !== 'joined' && joinsLater;
+}
+
+/**
+ * What one person may see of one room. Every read of a room's events or state asks here.
+ *
+ * The standard's rules depend only on the history visibility and the viewer's membership at each
+ * event, so the answer is a few ranges of stream positions, however long the history is.
+ */
+export class RoomView {
+  /** In ascending order, and never touching. */
+  readonly ranges: PositionRange[] = [];
+  readonly membership: Membership | undefined;
+  /** Whose state they may read: the present's, that of the moment when they left, or none. */
+  readonly statePosition: number | undefined;
+  /** False for strangers, who see nothing but the changes to their own membership. */
+  readonly mayRead: boolean;
+  private readonly own: Change[];
+
+  constructor(
+    readonly viewer: Viewer,
+    readonly roomId: string,
+    changes: Change[],
+    private readonly ignored: ReadonlySet<string>,
+  ) {
+    this.own = changes.filter(isMembership);
+    this.membership = this.own.length > 0 ? this.membershipAt(LAST_POSITION) : undefined;
+    const lastJoin = this.own.findLastIndex(({ value }) => value === 'join');
+    const isOpen = changes.findLast((change) => !isMembership(change))?.value === 'world_readable';
+    if (isOpen || this.membership === 'join') this.statePosition = LAST_POSITION;
+    else if (lastJoin >= 0) this.statePosition = this.own[lastJoin + 1]?.position;
+    this.mayRead = this.statePosition !== undefined || this.membership === 'invite';
+
+    if (this.mayRead) this.traceRanges(changes, this.own[lastJoin]?.position ?? FIRST_POSITION);
+    else for (const { position } of this.own) this.addRange(position, position);
+  }
+
+  seesPosition(position: number): boolean {
+    return this.ranges.some(({ from, to }) => from <= position && position <= to);
+  }
+
+  /** Also hides what ignored people say, but not the state that they set. */
+  sees(event: { position: number; sender: string; stateKey?: string | null }): boolean {
+    return (
+      this.seesPosition(event.position) && (event.stateKey != null || !this.ignores(event.sender))
+    );
+  }
+
+  ignores(userId: string): boolean {
+    return this.ignored.has(userId);
+  }
+
+  membershipAt(position: number): Membership {
+    return (this.own.findLast((own) => own.position <= position)?.value ?? 'leave') as Membership;
+  }
+
+  private traceRanges(changes: Change[], lastJoinPosition: number): void {
+    let visibility: string | null = 'shared';
+    let membership: string | null = 'leave';
+    let from = FIRST_POSITION;
+    for (const change of changes) {
+      const joinsLater = change.position <= lastJoinPosition;
+      const before = allows(visibility, membership, joinsLater);
+      if (before) this.addRange(from, change.position - 1);
+      if (isMembership(change)) membership = change.value;
+      else visibility = change.value;
+      if (isMembership(change) || before || allows(visibility, membership, joinsLater)) {
+        this.addRange(change.position, change.position);
+      }
+      from = change.position + 1;
+    }
+    if (allows(visibility, membership, false)) this.addRange(from, LAST_POSITION);
+  }
+
+  private addRange(from: number, to: number): void {
+    if (from > to) return;
+    const last = this.ranges.at(-1);
+    if (last && last.to + 1 >= from) last.to = to;
+    else this.ranges.push({ from, to });
+  }
+}
+
+// Someone who has forgotten a room is a stranger to it.
+function readChanges(sql: Sql, userId: string, rooms: string | string[]): Promise<Change[]> {
+  const select = `SELECT room_id AS "roomId", position, type, value FROM state_changes AS c
+    WHERE room_id ${Array.isArray(rooms) ? 'IN (?)' : '= ?'}`;
+  return sql.all<Change>(
+    `${select} AND type = 'm.room.history_visibility' AND state_key = ''
+    UNION ALL ${select} AND type = 'm.room.member' AND state_key = ? AND NOT EXISTS (
+      SELECT 1 FROM memberships AS m
+      WHERE m.user_id = c.state_key AND m.room_id = c.room_id AND m.forgotten = 1)
+    ORDER BY position`,
+    [rooms, rooms, userId],
+  );
+}
+
+export async function viewRoom(
+  sql: Sql,
+  viewer: Viewer,
+  roomId: string,
+  ignored?: ReadonlySet<string>,
+): Promise<RoomView> {
+  const changes = await readChanges(sql, viewer.userId, roomId);
+  return new RoomView(viewer, roomId, changes, ignored ?? (await ignoredUsers(sql, viewer.userId)));
+}
+
+export async function viewRooms(
+  sql: Sql,
+  viewer: Viewer,
+  roomIds: string[],
+): Promise<Map<string, RoomView>> {
+  const ignored = await ignoredUsers(sql, viewer.userId);
+  const byRoom = new Map(roomIds.map((roomId): [string, Change[]] => [roomId, []]));
+  for (const change of await readChanges(sql, viewer.userId, roomIds)) {
+    byRoom.get(change.roomId)?.push(change);
+  }
+  return new Map(
+    [...byRoom].map(([roomId, changes]) => [roomId, new RoomView(viewer, roomId, changes, ignored)]),
+  );
+}
+
+/** Refuses strangers, in the same words whether or not the room exists. */
+export async function requireView(sql: Sql, viewer: Viewer, roomId: string): Promise<RoomView> {
+  const view = await viewRoom(sql, viewer, roomId);
+  if (!view.mayRead) throw forbidden(NOT_A_MEMBER);
+  return view;
+}
+
+export function requireStatePosition({ statePosition }: RoomView): number {
+  if (statePosition === undefined) throw forbidden(NOT_A_MEMBER);
+  return statePosition;
+}

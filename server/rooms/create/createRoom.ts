@@ -1,0 +1,64 @@
+import type { JsonObject } from '@/protocol/json';
+import { MatrixError } from '@/protocol/MatrixError';
+import { DEFAULT_ROOM_VERSION, type RoomVersion } from '@/protocol/roomVersions';
+import type { Homeserver } from '@/server/Homeserver';
+import { route } from '@/server/http/route';
+import { addAlias } from '@/server/rooms/directory/aliases';
+import { setPublished } from '@/server/rooms/directory/publicRooms';
+import { appendEvent } from '@/server/rooms/events/appendEvent';
+import { changeMembership } from '@/server/rooms/members/changeMembership';
+import type { Transaction } from '@/server/storage/sql';
+import { foundRoom, requireRoomVersion } from './foundRoom';
+import { CreateRoomBody, initialState, peersOf, type RoomOptions } from './initialState';
+
+function creationContent(options: RoomOptions, version: RoomVersion): JsonObject {
+  const content = options.creation_content ?? {};
+  const named = content.additional_creators ?? [];
+  const peers = version.privilegedCreators ? peersOf(options) : [];
+  if (peers.length === 0 || !Array.isArray(named)) return content;
+  return { ...content, additional_creators: [...new Set([...named, ...peers])] };
+}
+
+/** One transaction: if any part is refused, no room is left behind. */
+async function createRoom(
+  server: Homeserver,
+  tx: Transaction,
+  creator: string,
+  options: RoomOptions,
+): Promise<string> {
+  const version = requireRoomVersion(options.room_version ?? DEFAULT_ROOM_VERSION.id);
+  const content = creationContent(options, version);
+  const roomId = await foundRoom(server, tx, { creator, version, content });
+
+  const aliasName = options.room_alias_name;
+  const alias = aliasName ? `#${aliasName}:${server.settings.serverName}` : undefined;
+  if (alias && !(await addAlias(server, tx, { alias, roomId, creator }))) {
+    throw new MatrixError(400, 'M_ROOM_IN_USE', `The address ${alias} is taken.`);
+  }
+  try {
+    for (const event of initialState(creator, version, options, alias)) {
+      await appendEvent(server, tx, { ...event, roomId, sender: creator });
+    }
+  } catch (error) {
+    if (!(error instanceof MatrixError && error.status === 403)) throw error;
+    throw new MatrixError(400, 'M_INVALID_ROOM_STATE', error.message);
+  }
+
+  const invitation = { membership: 'invite', ...(options.is_direct && { is_direct: true }) };
+  for (const target of options.invite ?? []) {
+    await changeMembership(server, tx, { roomId, sender: creator, target, content: invitation });
+  }
+  if (options.visibility === 'public') await setPublished(tx, roomId, true);
+  return roomId;
+}
+
+export const createRoomRoute = route({
+  method: 'POST',
+  path: '/createRoom',
+  auth: 'user',
+  rate: 'createRoom',
+  body: CreateRoomBody,
+  handle: async ({ server, session, body }) => ({
+    room_id: await server.db.write((tx) => createRoom(server, tx, session.userId, body)),
+  }),
+});

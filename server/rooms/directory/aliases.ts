@@ -1,0 +1,65 @@
+import { isRoomAlias, isRoomId, serverNameOf } from '@/protocol/ids';
+import { asArray, type JsonObject } from '@/protocol/json';
+import { invalidParam, MatrixError, notFound } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+import type { Proposal } from '@/server/rooms/events/localRules';
+import type { Sql, Transaction } from '@/server/storage/sql';
+
+export interface RoomAlias {
+  alias: string;
+  roomId: string;
+  creator: string;
+}
+
+export function findAlias(sql: Sql, alias: string): Promise<RoomAlias | undefined> {
+  return sql.get('SELECT alias, room_id AS "roomId", creator FROM room_aliases WHERE alias = ?', [
+    alias,
+  ]);
+}
+
+export async function requireAlias(sql: Sql, alias: string): Promise<RoomAlias> {
+  if (!isRoomAlias(alias)) throw invalidParam('A room address looks like #name:example.org.');
+  const found = await findAlias(sql, alias);
+  if (!found) throw notFound(`No room has the address ${alias}.`);
+  return found;
+}
+
+export async function resolveRoomId(sql: Sql, idOrAlias: string): Promise<string> {
+  return isRoomId(idOrAlias) ? idOrAlias : (await requireAlias(sql, idOrAlias)).roomId;
+}
+
+/** Resolves to false if the address is taken. */
+export async function addAlias(
+  server: Homeserver,
+  tx: Transaction,
+  { alias, roomId, creator }: RoomAlias,
+): Promise<boolean> {
+  const { serverName } = server.settings;
+  if (!isRoomAlias(alias) || /\s/.test(alias) || serverNameOf(alias) !== serverName) {
+    throw invalidParam(`An address here looks like #name:${serverName}, with no spaces.`);
+  }
+  const added = await tx.run(
+    'INSERT INTO room_aliases (alias, room_id, creator) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
+    [alias, roomId, creator],
+  );
+  return added > 0;
+}
+
+export function advertisedAliases({ alias, alt_aliases }: JsonObject): unknown[] {
+  return [...(alias == null || alias === '' ? [] : [alias]), ...asArray(alt_aliases)];
+}
+
+/** A room may newly advertise only addresses that lead to it. */
+export async function checkCanonicalAlias(sql: Sql, { draft, replaced }: Proposal): Promise<void> {
+  if (!Array.isArray(draft.content.alt_aliases ?? [])) {
+    throw invalidParam('alt_aliases must be a list of room addresses.');
+  }
+  const known = advertisedAliases(replaced?.content ?? {});
+  for (const alias of advertisedAliases(draft.content)) {
+    if (known.includes(alias)) continue;
+    if (!isRoomAlias(alias)) throw invalidParam('A room address looks like #name:example.org.');
+    if ((await findAlias(sql, String(alias)))?.roomId !== draft.roomId) {
+      throw new MatrixError(400, 'M_BAD_ALIAS', `${String(alias)} does not lead to this room.`);
+    }
+  }
+}

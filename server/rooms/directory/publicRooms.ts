@@ -1,0 +1,79 @@
+import type { JsonObject } from '@/protocol/json';
+import { invalidParam } from '@/protocol/MatrixError';
+import { selectRooms, type Room } from '@/server/rooms/roomRecords';
+import { foldForDirectory } from '@/server/rooms/state/roomSummary';
+import type { Sql, SqlParam, Transaction } from '@/server/storage/sql';
+
+const MAX_PAGE = 500;
+const MAX_SEARCH_WORDS = 8;
+
+/** A listed room that has since been made private, or that everyone has left, is not shown. */
+const LISTED = `WHERE published = 1 AND joined_count > 0
+  AND (join_rule IN ('public', 'knock', 'knock_restricted') OR history_visibility = 'world_readable')`;
+
+export interface DirectoryQuery {
+  limit?: number;
+  since?: string;
+  search?: string;
+  /** Null stands for ordinary rooms. */
+  roomTypes?: (string | null)[];
+}
+
+export async function setPublished(tx: Transaction, roomId: string, listed: boolean): Promise<void> {
+  await tx.run('UPDATE rooms SET published = ? WHERE room_id = ?', [Number(listed), roomId]);
+}
+
+export function directoryEntry(room: Room): JsonObject {
+  return {
+    room_id: room.roomId,
+    name: room.name ?? undefined,
+    topic: room.topic ?? undefined,
+    avatar_url: room.avatarUrl ?? undefined,
+    canonical_alias: room.canonicalAlias ?? undefined,
+    room_type: room.roomType ?? undefined,
+    join_rule: room.joinRule ?? 'invite',
+    num_joined_members: room.joinedCount,
+    world_readable: room.historyVisibility === 'world_readable',
+    guest_can_join: room.guestAccess === 'can_join',
+  };
+}
+
+export function parseOffset(token: string | undefined): number {
+  if (token && !/^o\d{1,9}$/.test(token)) {
+    throw invalidParam('This token did not come from this server.');
+  }
+  return token ? Number(token.slice(1)) : 0;
+}
+
+export const formatOffset = (offset: number): string => `o${offset}`;
+
+/** Largest rooms first. Every word searched for must be in the name, the topic or the address. */
+export async function listPublicRooms(sql: Sql, query: DirectoryQuery): Promise<JsonObject> {
+  const limit = Math.min(query.limit || MAX_PAGE, MAX_PAGE);
+  const offset = parseOffset(query.since);
+  const words = foldForDirectory(query.search ?? '').match(/\S{1,100}/g) ?? [];
+  let where = LISTED;
+  const params: SqlParam[] = [];
+  for (const word of words.slice(0, MAX_SEARCH_WORDS)) {
+    where += ` AND search_text LIKE ? ESCAPE '!'`;
+    params.push(`%${word.replace(/[!%_]/g, '!$&')}%`);
+  }
+  if (query.roomTypes?.length) {
+    where += ` AND COALESCE(room_type, '') IN (?)`;
+    params.push(query.roomTypes.map((type) => type ?? ''));
+  }
+
+  const page = `${where} ORDER BY joined_count DESC, room_id LIMIT ? OFFSET ?`;
+  const rooms = await selectRooms(sql, page, [...params, limit, offset]);
+  const counted = await sql.get<{ total: number }>(
+    `SELECT COUNT(*) AS total FROM rooms ${where}`,
+    params,
+  );
+  const total = counted?.total ?? 0;
+  return {
+    chunk: rooms.map(directoryEntry),
+    total_room_count_estimate: total,
+    next_batch: offset + limit < total ? formatOffset(offset + limit) : undefined,
+    prev_batch: offset > 0 ? formatOffset(Math.max(0, offset - limit)) : undefined,
+  };
+}

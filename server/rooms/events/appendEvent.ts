@@ -1,0 +1,86 @@
+import { authEventKeys } from '@/protocol/auth/authEvents';
+import { authorise } from '@/protocol/auth/authorise';
+import { NOT_A_MEMBER } from '@/protocol/auth/membershipRules';
+import { powerLevelsIn } from '@/protocol/auth/roomState';
+import { canonicalJson } from '@/protocol/canonicalJson';
+import type { JsonObject } from '@/protocol/json';
+import { forbidden } from '@/protocol/MatrixError';
+import type { UnsignedPdu } from '@/protocol/pdu';
+import { hashAndSignEvent } from '@/protocol/signing';
+import type { Homeserver } from '@/server/Homeserver';
+import { findRoom } from '@/server/rooms/roomRecords';
+import { sha256, signerOf, verifySignature } from '@/server/rooms/signingKey';
+import { currentStateLookup } from '@/server/rooms/state/readState';
+import type { Transaction } from '@/server/storage/sql';
+import { checkContent, checkLocalRules } from './localRules';
+import type { StoredEvent } from './storedEvents';
+import { storeEvent, type ClientTransaction } from './storeEvent';
+
+const MAX_PREV_EVENTS = 10;
+
+/** An event that one of this server's users wants to send. */
+export interface EventDraft {
+  roomId: string;
+  sender: string;
+  type: string;
+  stateKey?: string;
+  content: JsonObject;
+  transaction?: ClientTransaction;
+}
+
+function repeats(draft: EventDraft, existing: StoredEvent): boolean {
+  return (
+    existing.sender === draft.sender &&
+    canonicalJson(existing.content) === canonicalJson(draft.content)
+  );
+}
+
+/**
+ * Authorises, signs and stores an event at the live end of its room. Setting a piece of state to
+ * what the same sender has already set adds nothing, and resolves to the earlier event.
+ */
+export async function appendEvent(
+  server: Homeserver,
+  tx: Transaction,
+  draft: EventDraft,
+): Promise<StoredEvent> {
+  const { roomId, sender, type, stateKey, content } = draft;
+  const room = await findRoom(tx, roomId);
+  if (!room) throw forbidden(NOT_A_MEMBER);
+  const { version } = room;
+
+  const event: UnsignedPdu = {
+    room_id: roomId,
+    sender,
+    type,
+    content,
+    origin_server_ts: server.now(),
+    depth: Math.min(room.depth + 1, Number.MAX_SAFE_INTEGER),
+    prev_events: room.extremities.slice(-MAX_PREV_EVENTS),
+    auth_events: [],
+  };
+  if (stateKey !== undefined) event.state_key = stateKey;
+  if (type === 'm.room.redaction' && !version.revisedRedaction) {
+    event.redacts = String(content.redacts);
+  }
+
+  const authKeys = authEventKeys(event, version);
+  const state = await currentStateLookup(tx, roomId, [
+    ['m.room.create', ''],
+    ...authKeys,
+    ...(stateKey === undefined ? [] : [[type, stateKey] as [string, string]]),
+  ]);
+  event.auth_events = authKeys.flatMap((key) => state(...key)?.eventId ?? []);
+  const levels = powerLevelsIn(state);
+  const createEventId = state('m.room.create', '')?.eventId ?? '';
+
+  checkContent(draft);
+  const refusal = authorise(event, { version, state, createEventId, verify: verifySignature });
+  if (refusal) throw forbidden(refusal);
+  const replaced = stateKey === undefined ? undefined : state(type, stateKey);
+  if (replaced && repeats(draft, replaced)) return replaced;
+  await checkLocalRules(server, tx, { draft, room, levels, replaced });
+
+  const signed = hashAndSignEvent(event, version, signerOf(server), sha256);
+  return storeEvent(server, tx, signed, { room, levels, replaced, transaction: draft.transaction });
+}

@@ -1,0 +1,76 @@
+import { Type } from 'typebox';
+import { fitsIdLength } from '@/protocol/ids';
+import { invalidParam } from '@/protocol/MatrixError';
+import type { Session } from '@/server/accounts/sessions';
+import type { Homeserver } from '@/server/Homeserver';
+import { route } from '@/server/http/route';
+import { AnyObject } from '@/server/http/schemas';
+import { requireJoined } from '@/server/rooms/members/memberships';
+import type { Sql } from '@/server/storage/sql';
+import { appendEvent, type EventDraft } from './appendEvent';
+import { findEvent } from './storedEvents';
+
+type Message = Pick<EventDraft, 'roomId' | 'type' | 'content'>;
+
+/** The ID of the event that already does what is asked, if there is one. */
+async function findEarlier(
+  sql: Sql,
+  { userId, deviceId }: Session,
+  txnId: string,
+  { roomId, type, content }: Message,
+): Promise<string | undefined> {
+  const redacts = type === 'm.room.redaction' ? String(content.redacts) : null;
+  const sent = await sql.all<{ event_id: string; type: string; redacts: string | null }>(
+    `SELECT event_id, type, redacts FROM events
+    WHERE sender = ? AND txn_device = ? AND txn_id = ? AND room_id = ?`,
+    [userId, deviceId, txnId, roomId],
+  );
+  const same = sent.find((event) => event.type === type && event.redacts === redacts);
+  if (same || !redacts) return same?.event_id;
+
+  await requireJoined(sql, roomId, userId);
+  const target = await findEvent(sql, redacts);
+  return target?.roomId === roomId ? target.redactedBy : undefined;
+}
+
+/** Sends once, however often the same device repeats the request. */
+async function sendOnce(
+  server: Homeserver,
+  session: Session,
+  txnId: string,
+  message: Message,
+): Promise<{ event_id: string }> {
+  if (!fitsIdLength(txnId)) throw invalidParam('A transaction ID may take 255 bytes at most.');
+  const transaction = { deviceId: session.deviceId, txnId };
+  const eventId = await server.db.write(
+    async (tx) =>
+      (await findEarlier(tx, session, txnId, message)) ??
+      (await appendEvent(server, tx, { ...message, sender: session.userId, transaction })).eventId,
+  );
+  return { event_id: eventId };
+}
+
+export const sendRoutes = [
+  route({
+    method: 'PUT',
+    path: '/rooms/:roomId/send/:eventType/:txnId',
+    auth: 'guest',
+    rate: 'send',
+    body: AnyObject,
+    handle: ({ server, session, params: { roomId, eventType, txnId }, body }) =>
+      sendOnce(server, session, txnId, { roomId, type: eventType, content: body }),
+  }),
+  route({
+    method: 'PUT',
+    path: '/rooms/:roomId/redact/:eventId/:txnId',
+    auth: 'guest',
+    rate: 'send',
+    body: Type.Object({ reason: Type.Optional(Type.String()) }),
+    handle: ({ server, session, params: { roomId, eventId, txnId }, body }) =>
+      sendOnce(server, session, txnId, {
+        roomId,
+        type: 'm.room.redaction',
+        content: { ...body, redacts: eventId },
+      }),
+  }),
+];

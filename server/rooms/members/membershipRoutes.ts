@@ -1,0 +1,119 @@
+import { Type } from 'typebox';
+import type { Membership } from '@/protocol/events';
+import type { JsonObject } from '@/protocol/json';
+import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+import { route, type Route } from '@/server/http/route';
+import { UserId } from '@/server/http/schemas';
+import { resolveRoomId } from '@/server/rooms/directory/aliases';
+import { requireRoom } from '@/server/rooms/roomRecords';
+import { changeMembership } from './changeMembership';
+import { membershipOf, requireJoined } from './memberships';
+
+const Reason = Type.Optional(Type.Union([Type.String(), Type.Null()]));
+const OwnBody = Type.Object({ reason: Reason });
+const TargetBody = Type.Object({ user_id: UserId, reason: Reason });
+
+function contentOf(membership: Membership, reason: string | null | undefined): JsonObject {
+  return reason ? { membership, reason } : { membership };
+}
+
+const isGone = (membership: Membership | undefined): boolean =>
+  membership === 'leave' || membership === 'ban';
+
+async function enter(
+  server: Homeserver,
+  userId: string,
+  address: string,
+  membership: 'join' | 'knock',
+  reason: string | null | undefined,
+): Promise<{ room_id: string }> {
+  const roomId = await resolveRoomId(server.db, address);
+  await server.db.write(async (tx) => {
+    await requireRoom(tx, roomId);
+    // Joining again must not undo a name that was chosen for this room.
+    if (membership === 'join' && (await membershipOf(tx, roomId, userId)) === 'join') return;
+    const content = contentOf(membership, reason);
+    await changeMembership(server, tx, { roomId, sender: userId, target: userId, content });
+  });
+  return { room_id: roomId };
+}
+
+function entryRoute(
+  path: '/join/:address' | '/rooms/:address/join' | '/knock/:address',
+  membership: 'join' | 'knock',
+): Route {
+  return route({
+    method: 'POST',
+    path,
+    auth: 'guest',
+    rate: 'join',
+    body: OwnBody,
+    handle: ({ server, session, params, body }) =>
+      enter(server, session.userId, params.address, membership, body.reason),
+  });
+}
+
+/** @param objection Why the action makes no sense for someone with that membership, if so. */
+function moderationRoute(
+  action: 'invite' | 'kick' | 'ban' | 'unban',
+  membership: Membership,
+  objection?: (current: Membership | undefined) => string | false,
+): Route {
+  return route({
+    method: 'POST',
+    path: `/rooms/:roomId/${action}`,
+    auth: 'user',
+    rate: action === 'invite' ? 'invite' : 'send',
+    body: TargetBody,
+    handle: ({ server, session: { userId: sender }, params: { roomId }, body }) =>
+      server.db.write(async (tx) => {
+        const target = body.user_id;
+        await requireJoined(tx, roomId, sender);
+        const refusal = objection?.(await membershipOf(tx, roomId, target));
+        if (refusal) throw forbidden(refusal);
+        const content = contentOf(membership, body.reason);
+        await changeMembership(server, tx, { roomId, sender, target, content });
+      }),
+  });
+}
+
+export const membershipRoutes = [
+  entryRoute('/join/:address', 'join'),
+  entryRoute('/rooms/:address/join', 'join'),
+  entryRoute('/knock/:address', 'knock'),
+  moderationRoute('invite', 'invite'),
+  moderationRoute('ban', 'ban'),
+  moderationRoute('kick', 'leave', (now) => (!now || isGone(now)) && 'That person is not in this room.'),
+  moderationRoute('unban', 'leave', (now) => now !== 'ban' && 'That person is not banned.'),
+  route({
+    method: 'POST',
+    path: '/rooms/:roomId/leave',
+    auth: 'guest',
+    rate: 'write',
+    body: OwnBody,
+    handle: ({ server, session: { userId }, params: { roomId }, body }) =>
+      server.db.write(async (tx) => {
+        if ((await membershipOf(tx, roomId, userId)) === 'leave') return;
+        const content = contentOf('leave', body.reason);
+        await changeMembership(server, tx, { roomId, sender: userId, target: userId, content });
+      }),
+  }),
+  route({
+    method: 'POST',
+    path: '/rooms/:roomId/forget',
+    auth: 'guest',
+    rate: 'write',
+    handle: ({ server, session: { userId }, params: { roomId } }) =>
+      server.db.write(async (tx) => {
+        const membership = await membershipOf(tx, roomId, userId);
+        if (membership && !isGone(membership)) {
+          throw new MatrixError(400, 'M_UNKNOWN', 'Leave the room before you forget it.');
+        }
+        await tx.run('UPDATE memberships SET forgotten = 1 WHERE user_id = ? AND room_id = ?', [
+          userId,
+          roomId,
+        ]);
+      }),
+  }),
+];

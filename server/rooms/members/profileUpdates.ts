@@ -1,0 +1,22 @@
+import { MatrixError } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+import { changeMembership } from './changeMembership';
+import { joinedRoomIds, membershipOf } from './memberships';
+
+/** Shows a user's present name and avatar in each of their rooms. */
+export async function announceProfile(server: Homeserver, userId: string): Promise<void> {
+  async function announceIn(roomId: string): Promise<void> {
+    try {
+      await server.db.write(async (tx) => {
+        // They may have left since the list was read, and this must not join them again.
+        if ((await membershipOf(tx, roomId, userId)) !== 'join') return;
+        const content = { membership: 'join' };
+        await changeMembership(server, tx, { roomId, sender: userId, target: userId, content });
+      });
+    } catch (error) {
+      // A room whose join rule admits nobody also refuses its members' new names.
+      if (!(error instanceof MatrixError && error.status === 403)) throw error;
+    }
+  }
+  await Promise.all((await joinedRoomIds(server.db, userId)).map(announceIn));
+}

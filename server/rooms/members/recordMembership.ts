@@ -1,0 +1,52 @@
+import type { Membership } from '@/protocol/events';
+import { asString } from '@/protocol/json';
+import type { Homeserver } from '@/server/Homeserver';
+import { topics } from '@/server/Notifier';
+import type { StoredEvent } from '@/server/rooms/events/storedEvents';
+import { membershipChanged } from '@/server/rooms/hooks';
+import type { Room } from '@/server/rooms/roomRecords';
+import type { Transaction } from '@/server/storage/sql';
+
+/** Follows a member event that became current: the member's row, and the room's counts. */
+export async function recordMembership(
+  server: Homeserver,
+  tx: Transaction,
+  room: Room,
+  event: StoredEvent,
+  replaced: StoredEvent | undefined,
+): Promise<void> {
+  const { roomId, stateKey: userId = '', position, content } = event;
+  const membership = content.membership as Membership;
+  const previous = replaced?.content.membership as Membership | undefined;
+  // A forgotten room comes back with an invitation, a knock or a join, but not with a ban.
+  await tx.run(
+    `INSERT INTO memberships (user_id, room_id, membership, position, event_id, sender,
+      display_name, avatar_url, forgotten) VALUES (?, ?, ?, ?, ?, ?, ?, ?, 0)
+    ON CONFLICT (user_id, room_id) DO UPDATE SET membership = excluded.membership,
+      position = excluded.position, event_id = excluded.event_id, sender = excluded.sender,
+      display_name = excluded.display_name, avatar_url = excluded.avatar_url,
+      forgotten = CASE WHEN excluded.membership IN ('leave', 'ban') THEN memberships.forgotten ELSE 0 END`,
+    [
+      userId,
+      roomId,
+      membership,
+      position,
+      event.eventId,
+      event.sender,
+      asString(content.displayname),
+      asString(content.avatar_url),
+    ],
+  );
+  server.notifier.notifyAfterCommit(tx, topics.user(userId));
+  if (membership === previous) return;
+
+  const gain = (kind: Membership): number => Number(membership === kind) - Number(previous === kind);
+  room.joinedCount += gain('join');
+  room.invitedCount += gain('invite');
+  await tx.run('UPDATE rooms SET joined_count = ?, invited_count = ? WHERE room_id = ?', [
+    room.joinedCount,
+    room.invitedCount,
+    roomId,
+  ]);
+  await membershipChanged.run(server, tx, { roomId, userId, membership, previous, position });
+}

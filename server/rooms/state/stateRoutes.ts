@@ -1,0 +1,50 @@
+import { Type } from 'typebox';
+import { notFound } from '@/protocol/MatrixError';
+import { route } from '@/server/http/route';
+import { AnyObject } from '@/server/http/schemas';
+import { appendEvent } from '@/server/rooms/events/appendEvent';
+import { toClientEvents } from '@/server/rooms/events/clientEvents';
+import { changeMembership } from '@/server/rooms/members/changeMembership';
+import { requireStatePosition, viewRoom } from '@/server/rooms/RoomView';
+import { stateAt, stateEventAt } from './readState';
+
+export const stateRoutes = [
+  route({
+    method: 'GET',
+    path: '/rooms/:roomId/state',
+    auth: 'guest',
+    async handle({ server: { db }, session, params: { roomId } }) {
+      const view = await viewRoom(db, session, roomId);
+      return toClientEvents(db, view, await stateAt(db, roomId, requireStatePosition(view)));
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/rooms/:roomId/state/:eventType/:stateKey?',
+    auth: 'guest',
+    query: Type.Object({ format: Type.Optional(Type.Enum(['content', 'event'])) }),
+    async handle({ server: { db }, session, params: { roomId, eventType, stateKey = '' }, query }) {
+      const view = await viewRoom(db, session, roomId);
+      const position = requireStatePosition(view);
+      const event = await stateEventAt(db, roomId, position, [eventType, stateKey]);
+      if (!event) throw notFound('The room has no such state.');
+      return query.format === 'event' ? (await toClientEvents(db, view, [event]))[0] : event.content;
+    },
+  }),
+  route({
+    method: 'PUT',
+    path: '/rooms/:roomId/state/:eventType/:stateKey?',
+    auth: 'guest',
+    rate: 'send',
+    body: AnyObject,
+    async handle({ server, session, params: { roomId, eventType: type, stateKey = '' }, body }) {
+      const draft = { roomId, sender: session.userId, content: body };
+      const event = await server.db.write((tx) =>
+        type === 'm.room.member'
+          ? changeMembership(server, tx, { ...draft, target: stateKey })
+          : appendEvent(server, tx, { ...draft, type, stateKey }),
+      );
+      return { event_id: event.eventId };
+    },
+  }),
+];

@@ -1,0 +1,27 @@
+import { Type } from 'typebox';
+import { FIRST_POSITION } from '@/server/rooms/RoomView';
+import type { Sql } from '@/server/storage/sql';
+import { parseToken, readPosition } from '@/server/storage/stream';
+import type { Direction, TimelineQuery } from './readTimeline';
+
+const DEFAULT_PAGE = 10;
+const MAX_PAGE = 1000;
+
+export const OptionalText = Type.Optional(Type.String());
+export const Limit = Type.Optional(Type.Integer({ minimum: 0 }));
+export const Dir = Type.Enum(['b', 'f']);
+
+export function pageSize(asked: number | undefined, fallback = DEFAULT_PAGE): number {
+  return Math.min(asked ?? fallback, MAX_PAGE);
+}
+
+/** With no `from`, a page starts at the newest event, or going forwards at the oldest. */
+export async function pageBounds(
+  sql: Sql,
+  { dir = 'b', from, to }: { dir?: Direction; from?: string; to?: string },
+): Promise<Pick<TimelineQuery, 'dir' | 'from' | 'to'>> {
+  const bounds = { dir, to: to ? parseToken(to).position : undefined };
+  if (from) return { ...bounds, from: parseToken(from).position };
+  // The earliest point that a token can spell.
+  return { ...bounds, from: dir === 'b' ? await readPosition(sql) : Math.ceil(FIRST_POSITION / 10) };
+}
