@@ -7,6 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#181818" />
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="icon" type="image/svg+xml" href="/app/icons/favicon.svg" />
+    <link rel="apple-touch-icon" href="/app/icons/maskable.png" />
     <title>Parley</title>
     <style id="expo-reset">
       html,

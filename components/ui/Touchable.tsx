@@ -3,12 +3,16 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { lightHaptic } from '@/platform/haptics';
 
-export type TouchableProps = ComponentProps<typeof Pressable>;
+export interface TouchableProps extends ComponentProps<typeof Pressable> {
+  /** A long press, or in a browser a right-click or the menu key. */
+  onMenu?: () => void;
+}
 
 /** The base of every control: a button that dims when pressed and answers with a haptic. */
 export function Touchable({
   onPress,
-  onLongPress,
+  onMenu,
+  onLongPress = onMenu,
   className,
   ...props
 }: TouchableProps): ReactNode {
@@ -18,12 +22,19 @@ export function Touchable({
       lightHaptic();
       handler(event);
     });
+  const contextMenu = onMenu && {
+    onContextMenu: (event: Event) => {
+      event.preventDefault();
+      onMenu();
+    },
+  };
   return (
     <Pressable
       role="button"
       onPress={withHaptic(onPress)}
       onLongPress={withHaptic(onLongPress)}
       className={clsx('active:opacity-60', props.disabled && 'opacity-50', className)}
+      {...contextMenu}
       {...props}
     />
   );

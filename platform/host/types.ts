@@ -1,0 +1,17 @@
+/** What the app needs to know of the browser or phone that it runs in. */
+export interface Host {
+  /** Browsers give storage and cryptography only to pages on HTTPS or loopback. */
+  isSecure: boolean;
+  defaultServer: string;
+  /**
+   * Claims the device's database, which takes one owner. Resolves with false if another tab has it,
+   * unless `takeOver` is set. When a tab takes over from this one, `release` runs first.
+   */
+  claimDatabase(options: { takeOver: boolean; release: () => Promise<void> }): Promise<boolean>;
+  /** Keeps a copy of the app itself, so that it opens offline. */
+  keepOffline(): Promise<void>;
+  /** Calls back on Ctrl+K or Cmd+K. */
+  onJumpShortcut(listener: () => void): () => void;
+  /** Names the browser's tab. */
+  setTitle(title: string): void;
+}
