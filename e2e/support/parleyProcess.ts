@@ -11,7 +11,7 @@ import type { Homeserver } from './synapse';
 export async function startParley(env: Record<string, string> = {}): Promise<Homeserver> {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'parley-'));
   const child = spawn(process.execPath, [SERVER_BUNDLE], {
-    env: { PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', ...env },
+    env: { NODE_ENV: 'production', PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
