@@ -1,0 +1,21 @@
+export type SecurityProblem =
+  | 'mistypedKey'
+  | 'wrongKey'
+  | 'noRecovery'
+  | 'damagedSecret'
+  | 'outdatedRecovery'
+  | 'locked'
+  | 'notAnExport'
+  | 'wrongPassphrase'
+  | 'noOtherDevice'
+  | 'noIdentity'
+  | 'ambiguousKeys';
+
+/** A failure that the user can act on. Screens translate `problem`. */
+export class SecurityError extends Error {
+  override readonly name = 'SecurityError';
+
+  constructor(readonly problem: SecurityProblem) {
+    super(problem);
+  }
+}
