@@ -1,3 +1,18 @@
+import { FTS_SCHEMA } from '@/protocol/search/ftsIndex';
 import type { Feature } from '@/server/Feature';
+import { migration } from '@/server/storage/migration';
+import { indexerOf } from './Indexer';
+import { searchRoute } from './searchRoute';
 
-export const searchFeature: Feature = {};
+const createSearch = migration('Search1790000000400', () => [
+  ...FTS_SCHEMA,
+  'CREATE TABLE search_progress (tokeniser INTEGER NOT NULL, lowest BIGINT NOT NULL, highest BIGINT NOT NULL)',
+  'INSERT INTO search_progress (tokeniser, lowest, highest) VALUES (0, 1, 0)',
+]);
+
+export const searchFeature: Feature = {
+  migrations: [createSearch],
+  routes: [searchRoute],
+  start: (server) => indexerOf(server).start(),
+  stop: (server) => indexerOf(server).stop(),
+};

@@ -1,0 +1,60 @@
+import { setImmediate } from 'node:timers/promises';
+import { SEARCH_KEYS } from '@/protocol/search/document';
+import { findDocuments, type IndexHit } from '@/protocol/search/ftsIndex';
+import type { SearchQuery } from '@/protocol/search/query';
+import { findEvents } from '@/server/rooms/events/storedEvents';
+import { viewRooms, type RoomView, type Viewer } from '@/server/rooms/RoomView';
+import { matchesFilter, type EventFilter } from '@/server/rooms/timeline/eventFilter';
+import type { Sql } from '@/server/storage/sql';
+
+const RESCAN_BATCH = 1000;
+
+export interface VisibleMatch extends IndexHit {
+  view: RoomView;
+}
+
+export interface MatchCriteria {
+  query: SearchQuery;
+  filter?: EventFilter;
+  keys?: string[];
+}
+
+/** Text from an edit that the viewer may not see must not make the original a match. */
+function isVisible(view: RoomView, { position, editPosition, sender }: IndexHit): boolean {
+  return (
+    position != null &&
+    view.sees({ position, sender }) &&
+    (editPosition == null || view.seesPosition(editPosition))
+  );
+}
+
+/**
+ * The newest `limit` matches that the viewer may see. It reads on however many are hidden, since
+ * a page that ended early would tell that they exist.
+ */
+export async function visibleMatches(
+  sql: Sql,
+  viewer: Viewer,
+  { query, filter, keys }: MatchCriteria,
+  { limit, below }: { limit: number; below?: number },
+): Promise<VisibleMatch[]> {
+  const views = new Map<string, RoomView>();
+  const matches: VisibleMatch[] = [];
+  for (let size = limit; ; size = RESCAN_BATCH) {
+    const hits = await findDocuments(sql, query, { limit: size, below });
+    const newRooms = new Set(hits.map((hit) => hit.roomId).filter((roomId) => !views.has(roomId)));
+    for (const view of await viewRooms(sql, viewer, [...newRooms])) views.set(...view);
+    const loaded = filter?.contains_url === undefined ? [] : hits.map((hit) => hit.eventId);
+    const contents = new Map((await findEvents(sql, loaded)).map((e) => [e.eventId, e.content]));
+    for (const hit of hits) {
+      const view = views.get(hit.roomId);
+      const wanted =
+        (keys?.includes(SEARCH_KEYS[hit.type] ?? '') ?? true) &&
+        matchesFilter(filter, { ...hit, content: contents.get(hit.eventId) ?? {} });
+      if (wanted && view && isVisible(view, hit)) matches.push({ ...hit, view });
+    }
+    if (matches.length >= limit || hits.length < size) return matches.slice(0, limit);
+    below = hits.at(-1)?.id;
+    await setImmediate();
+  }
+}
