@@ -2,6 +2,7 @@ import type { JsonObject } from '@/protocol/json';
 
 export const OLM = 'm.olm.v1.curve25519-aes-sha2';
 export const MEGOLM = 'm.megolm.v1.aes-sha2';
+export const ONE_TIME_KEY = 'signed_curve25519';
 
 /** A device whose signature on its own keys has been checked. */
 export interface DeviceKeys {
@@ -75,6 +76,14 @@ export interface BackupCandidate {
   firstKnownIndex: number;
   authentic: boolean;
 }
+
+/** Stored with each decrypted event. */
+export type DecryptionInfo = {
+  source: KeySource;
+  senderKey: string;
+  signingKey: string;
+  sharedBy?: string;
+};
 
 /** Why a message carries a warning. */
 export type Shield =

@@ -1,0 +1,105 @@
+import type { Transaction } from '@/database/Database';
+import { IN_LIST } from '@/database/sql';
+import type { CryptoEngine } from '@/platform/cryptoEngine/types';
+import { serverNameOf } from '@/protocol/ids';
+import { asObject } from '@/protocol/json';
+import { chunks } from '@/services/crypto/collections';
+import type { SessionCore } from '@/services/session/types';
+import { SerialQueue } from '@/utils/SerialQueue';
+import { checkReply } from './checkReply';
+import { readOwners, writeDevice, type OwnerRecord } from './records';
+
+const USERS_PER_QUERY = 250;
+const FEDERATION_TIMEOUT_MS = 10_000;
+/** A server that did not answer is left alone this long, or it would hold up every message. */
+const SILENT_SERVER_PAUSE_MS = 60_000;
+
+/**
+ * Fetches device lists. Two races are ruled out: queries run one at a time, so an older reply
+ * cannot overwrite a newer one; and a query takes off only the changes counted before it began,
+ * so one reported meanwhile leaves the list out of date.
+ */
+export class KeyQueries {
+  private readonly queue = new SerialQueue();
+  private readonly silentUntil = new Map<string, number>();
+
+  constructor(
+    private readonly core: SessionCore,
+    private readonly engine: CryptoEngine,
+    private readonly onChange: (tx: Transaction, userIds: string[]) => Promise<void>,
+  ) {}
+
+  /** Resolves to whether every user's server answered. */
+  async run(requested: string[], force: boolean): Promise<boolean> {
+    // Our own keys come first, as the others' trust is judged by them.
+    const userIds = [...new Set([this.core.account.userId, ...requested])];
+    if (!force && (await this.outdated(userIds)).length === 0) return true;
+    return this.queue.run(async () => {
+      const outdated = await this.outdated(userIds);
+      const wanted = force ? [...new Set([...outdated, ...requested])] : outdated;
+      const isSilent = (userId: string): boolean =>
+        (this.silentUntil.get(serverNameOf(userId)) ?? 0) > this.core.env.clock.now();
+      const reachable = force ? wanted : wanted.filter((userId) => !isSilent(userId));
+      for (const batch of chunks(reachable, USERS_PER_QUERY)) await this.query(batch);
+      return !wanted.some(isSilent);
+    });
+  }
+
+  private async outdated(userIds: string[]): Promise<string[]> {
+    const rows = await this.core.db.all<{ user_id: string }>(
+      `SELECT user_id FROM key_owners WHERE changes = 0 AND user_id ${IN_LIST}`,
+      [JSON.stringify(userIds)],
+    );
+    const current = new Set(rows.map((row) => row.user_id));
+    return userIds.filter((userId) => !current.has(userId));
+  }
+
+  private async query(userIds: string[]): Promise<void> {
+    const { db, http, env, account } = this.core;
+    const [own, ...before] = await db.write((tx) => {
+      tx.run(
+        `INSERT INTO key_owners (user_id, changes) SELECT value, 1 FROM json_each(?) WHERE true
+         ON CONFLICT (user_id) DO UPDATE SET changes = coalesce(changes, 1)`,
+        [JSON.stringify(userIds)],
+      );
+      return readOwners(tx, [account.userId, ...userIds]);
+    });
+    const device_keys = Object.fromEntries(userIds.map((userId) => [userId, []]));
+    const reply = await http.request('POST', '/keys/query', {
+      body: { device_keys, timeout: FEDERATION_TIMEOUT_MS },
+    });
+
+    const answered = before.filter(({ userId }) => {
+      const server = serverNameOf(userId);
+      const isSilent = server in asObject(reply.failures);
+      if (isSilent) this.silentUntil.set(server, env.clock.now() + SILENT_SERVER_PAUSE_MS);
+      else this.silentUntil.delete(server);
+      return !isSilent;
+    });
+    const signer = { userId: account.userId, userSigningKey: own?.identity?.userSigningKey };
+    const check = (owner: OwnerRecord): Promise<OwnerRecord> =>
+      checkReply(this.engine, reply, owner, signer);
+    const isOwn = (owner: OwnerRecord): boolean => owner.userId === account.userId;
+    const ownChecked = await Promise.all(answered.filter(isOwn).map(check));
+    signer.userSigningKey = (ownChecked[0] ?? own)?.identity?.userSigningKey;
+    const others = await Promise.all(answered.filter((owner) => !isOwn(owner)).map(check));
+
+    const checked = [...ownChecked, ...others];
+    await db.write((tx) => {
+      for (const owner of checked) store(tx, owner);
+      return this.onChange(
+        tx,
+        checked.map((owner) => owner.userId),
+      );
+    });
+  }
+}
+
+function store(tx: Transaction, { userId, changes, identity, devices }: OwnerRecord): void {
+  tx.run(
+    `UPDATE key_owners SET changes = max(changes - ?, 0), identity = ?,
+     pinned_key = coalesce(pinned_key, ?) WHERE user_id = ?`,
+    [changes ?? 0, identity ? JSON.stringify(identity) : null, identity?.masterKey ?? null, userId],
+  );
+  for (const device of devices) writeDevice(tx, device);
+}

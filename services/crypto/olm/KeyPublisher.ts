@@ -1,0 +1,107 @@
+import { asObject, type JsonObject } from '@/protocol/json';
+import type { SyncResponse } from '@/protocol/syncResponse';
+import type { CryptoContext } from '@/services/crypto/context';
+import { generateSignedKeys, type KeyUpload } from '@/services/crypto/publicKeys';
+import { ONE_TIME_KEY } from '@/services/crypto/types';
+import type { AccountState } from './OwnAccount';
+
+/** Half of what Olm holds: the other half keeps keys that are claimed but not yet used. */
+const ONE_TIME_KEYS = 50;
+const HOUR_MS = 3_600_000;
+const OLD_FALLBACK_LIFE_MS = 24 * HOUR_MS;
+
+/** Keeps the server supplied with this device's keys, one-time keys and a fallback key. */
+export class KeyPublisher {
+  private readonly prompt: () => void;
+  private fallbackUsed = false;
+
+  constructor(private readonly context: CryptoContext) {
+    this.prompt = context.chores.add(() => this.publish());
+  }
+
+  async afterSync(response: SyncResponse): Promise<void> {
+    const count = response.device_one_time_keys_count?.[ONE_TIME_KEY] ?? 0;
+    const unused = response.device_unused_fallback_key_types;
+    this.fallbackUsed = Array.isArray(unused) && !unused.includes(ONE_TIME_KEY);
+    const state = await this.context.account.state();
+    if (count < ONE_TIME_KEYS || this.needsFallback(state)) this.prompt();
+    if (!response.to_device?.events?.length) await this.forgetOldFallback(state);
+  }
+
+  /** At most hourly, since a sync that crossed our upload still reports the last one as used. */
+  private needsFallback({ fallbackMadeAt }: AccountState): boolean {
+    if (fallbackMadeAt === undefined) return true;
+    return this.fallbackUsed && this.context.core.env.clock.now() - fallbackMadeAt >= HOUR_MS;
+  }
+
+  private async publish(): Promise<void> {
+    const { pendingUpload, published } = await this.context.account.state();
+    // A sync's count may be older than our last upload, and a surplus would push out keys in use.
+    const count = pendingUpload || published ? await this.upload(pendingUpload) : 0;
+    const body = await this.generate(Math.max(ONE_TIME_KEYS - count, 0));
+    if (body) await this.upload(body);
+  }
+
+  private generate(count: number): Promise<KeyUpload | undefined> {
+    const { core, engine, account } = this.context;
+    const { userId, deviceId } = core.account;
+    return account.exclusively(async (state) => {
+      const fallback = this.needsFallback(state);
+      if (count === 0 && !fallback) return undefined;
+      const made = await generateSignedKeys(
+        engine,
+        state.account,
+        userId,
+        deviceId,
+        count,
+        fallback,
+      );
+      const pendingUpload = {
+        ...made.body,
+        ...(!state.published && { device_keys: state.deviceKeys }),
+      };
+      const dates = fallback && {
+        fallbackMadeAt: core.env.clock.now(),
+        holdsOldFallback: state.published,
+      };
+      await core.db.write((tx) =>
+        account.save(tx, { ...state, ...dates, account: made.account, pendingUpload }),
+      );
+      return pendingUpload;
+    });
+  }
+
+  /** Returns how many one-time keys the server now holds. */
+  private async upload(body: KeyUpload | undefined): Promise<number> {
+    const { core, account } = this.context;
+    const reply = await core.http.request<JsonObject>('POST', '/keys/upload', { body: body ?? {} });
+    if (body) {
+      await account.exclusively((state) =>
+        core.db.write((tx) =>
+          account.save(tx, { ...state, published: true, pendingUpload: undefined }),
+        ),
+      );
+    }
+    return Math.max(Math.floor(Number(asObject(reply.one_time_key_counts)[ONE_TIME_KEY])) || 0, 0);
+  }
+
+  private async forgetOldFallback(seen: AccountState): Promise<void> {
+    const { core, engine, account } = this.context;
+    const isDue = ({
+      holdsOldFallback,
+      pendingUpload,
+      fallbackMadeAt = 0,
+    }: AccountState): boolean =>
+      !!holdsOldFallback &&
+      !pendingUpload &&
+      core.env.clock.now() - fallbackMadeAt >= OLD_FALLBACK_LIFE_MS;
+    if (!isDue(seen)) return;
+    await account.exclusively(async (state) => {
+      if (!isDue(state)) return;
+      const pickle = await engine.forgetOldFallbackKey(state.account);
+      await core.db.write((tx) =>
+        account.save(tx, { ...state, account: pickle, holdsOldFallback: false }),
+      );
+    });
+  }
+}

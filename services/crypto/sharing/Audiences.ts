@@ -1,0 +1,89 @@
+import type { CryptoContext } from '@/services/crypto/context';
+import type { CryptoSettings } from '@/services/crypto/CryptoSettings';
+import { IdentityChangedError } from '@/services/crypto/IdentityChangedError';
+import type { Device, Identity } from '@/services/crypto/types';
+import { mayHaveKeys } from './policy';
+
+export interface Audience {
+  allowed: Device[];
+  refused: Device[];
+}
+
+/** Who gets a room's keys. Remembers when that was last worked out, as it seldom changes. */
+export class Audiences {
+  private readonly roomRevisions = new Map<string, number>();
+  /** Rooms where we invited or removed someone, which sync may not show yet. */
+  private readonly aheadOfSync = new Set<string>();
+  private settingsRevision = 0;
+
+  constructor(
+    private readonly context: CryptoContext,
+    private readonly settings: CryptoSettings,
+  ) {
+    settings.changed.subscribe(() => this.settingsRevision++);
+  }
+
+  /** While this stays the same, so does the room's audience. */
+  revision(roomId: string): string {
+    return [
+      this.context.devices.revision,
+      this.settingsRevision,
+      this.roomRevisions.get(roomId),
+    ].join();
+  }
+
+  membersChanged(roomId: string, { aheadOfSync = false } = {}): void {
+    this.roomRevisions.set(roomId, (this.roomRevisions.get(roomId) ?? 0) + 1);
+    if (aheadOfSync) this.aheadOfSync.add(roomId);
+  }
+
+  /** `complete` is false if some member's server did not say what devices they have. */
+  async ofRoom(
+    roomId: string,
+    includesInvited: boolean,
+  ): Promise<Audience & { complete: boolean }> {
+    const userIds = await this.memberIds(roomId, includesInvited);
+    const complete = await this.context.devices.refreshAll(userIds);
+    const unacknowledged = (await this.changedAmong(userIds)).filter(
+      (identity) => identity.wasVerified,
+    );
+    if (unacknowledged.length > 0)
+      throw new IdentityChangedError(unacknowledged.map(({ userId }) => userId));
+    return { ...(await this.ofUsers(userIds)), complete };
+  }
+
+  async ofUsers(userIds: string[]): Promise<Audience> {
+    const { userId: ownUserId, deviceId } = this.context.core.account;
+    const rules = { ownUserId, verifiedOnly: await this.settings.verifiedOnly() };
+    const audience: Audience = { allowed: [], refused: [] };
+    for (const { devices, identity } of (await this.context.devices.users(userIds)).values()) {
+      for (const device of devices) {
+        if (device.userId === ownUserId && device.deviceId === deviceId) continue;
+        audience[mayHaveKeys(device, identity, rules) ? 'allowed' : 'refused'].push(device);
+      }
+    }
+    return audience;
+  }
+
+  async changedIdentities(roomId: string): Promise<Identity[]> {
+    return this.changedAmong(await this.memberIds(roomId, true));
+  }
+
+  private async changedAmong(userIds: string[]): Promise<Identity[]> {
+    const others = userIds.filter((userId) => userId !== this.context.core.account.userId);
+    const users = await this.context.devices.users(others);
+    return [...users.values()].flatMap(({ identity }) => (identity?.changed ? [identity] : []));
+  }
+
+  private async memberIds(roomId: string, includesInvited: boolean): Promise<string[]> {
+    const { core } = this.context;
+    const revision = this.roomRevisions.get(roomId);
+    if (this.aheadOfSync.has(roomId)) await core.sync.catchUp();
+    if (revision === this.roomRevisions.get(roomId)) this.aheadOfSync.delete(roomId);
+    return (await core.members.load(roomId))
+      .filter(
+        ({ membership }) => membership === 'join' || (membership === 'invite' && includesInvited),
+      )
+      .map((member) => member.userId);
+  }
+}

@@ -1,0 +1,154 @@
+import type { Transaction } from '@/database/Database';
+import { byDevice, groupBy } from '@/services/crypto/collections';
+import type { CryptoContext } from '@/services/crypto/context';
+import { UNSTABLE_SHARED_HISTORY } from '@/services/crypto/megolm/keyOffers';
+import type { ToDevice } from '@/services/crypto/olm/ToDevice';
+import { MEGOLM, type Device } from '@/services/crypto/types';
+import type { JsonObject } from '@/protocol/json';
+import type { Audience, Audiences } from './Audiences';
+import {
+  readShares,
+  recipientOf,
+  setState,
+  type OutboundSession,
+  type Share,
+  writeShare,
+} from './shareRows';
+
+const RETRY_MS = 5 * 60_000;
+/** Longer than any session is used, so that a session's shares outlast it. */
+const SHARE_LIFE_MS = 30 * 24 * 3_600_000;
+const RESENT_AFTER_REPAIR = 100;
+
+/**
+ * Gets session keys to devices. A share is recorded before it is sent, with the ratchet as it
+ * stood, so a device that was unreachable or lost its Olm session still gets all that it was due.
+ */
+export class KeyDelivery {
+  private readonly prompt: () => void;
+  private retryPlanned = false;
+
+  constructor(
+    private readonly context: CryptoContext,
+    private readonly toDevice: ToDevice,
+    private readonly audiences: Audiences,
+  ) {
+    this.prompt = context.chores.add(() => this.deliverWaiting());
+  }
+
+  /** Brings a session to everyone in the audience who does not have it yet. */
+  async share(session: OutboundSession, audience: Audience, shares: Share[]): Promise<void> {
+    const { db, env } = this.context.core;
+    const states = new Map(shares.map((share) => [recipientOf(share), share.state]));
+    const stateOf = (device: Device): string | undefined => states.get(recipientOf(device));
+    const toShare =
+      (state: Share['state']) =>
+      ({ userId, curve25519 }: Device): Share => ({
+        ...session,
+        userId,
+        curve25519,
+        state,
+        createdAt: env.clock.now(),
+      });
+
+    const added = audience.allowed
+      .filter((device) => (stateOf(device) ?? 'withheld') === 'withheld')
+      .map(toShare('due'));
+    if (added.length > 0) await db.write((tx) => added.forEach((share) => writeShare(tx, share)));
+    await this.deliver(
+      [...shares.filter((share) => share.state === 'due'), ...added],
+      audience.allowed,
+    );
+
+    const refused = audience.refused.filter((device) => !stateOf(device));
+    if (refused.length === 0) return;
+    const about = { room_id: session.roomId, session_id: session.sessionId };
+    await this.notify(refused, {
+      ...about,
+      code: 'm.unverified',
+      reason: 'This device is not verified.',
+    });
+    await db.write((tx) =>
+      refused.map(toShare('withheld')).forEach((share) => writeShare(tx, share)),
+    );
+  }
+
+  /** The device made a new Olm session, so what we sent over the old one may never have opened. */
+  resendTo(tx: Transaction, userId: string, curve25519: string): void {
+    tx.run(
+      `UPDATE key_shares SET state = 'waiting' WHERE rowid IN (SELECT rowid FROM key_shares
+       WHERE curve25519 = ? AND user_id = ? AND state <> 'withheld' ORDER BY rowid DESC LIMIT ?)`,
+      [curve25519, userId, RESENT_AFTER_REPAIR],
+    );
+    tx.afterCommit(this.prompt);
+  }
+
+  private async deliverWaiting(): Promise<void> {
+    const { core, devices } = this.context;
+    await core.db.write((tx) =>
+      tx.run(
+        `DELETE FROM key_shares WHERE state IN ('due', 'waiting', 'sent', 'withheld') AND created_at < ?`,
+        [core.env.clock.now() - SHARE_LIFE_MS],
+      ),
+    );
+    const shares = await readShares(core.db, 'state', 'waiting');
+    if (shares.length === 0) return;
+    const userIds = [...new Set(shares.map((share) => share.userId))];
+    await devices.refresh(userIds);
+    await this.deliver(shares, (await this.audiences.ofUsers(userIds)).allowed);
+  }
+
+  private async deliver(shares: Share[], allowed: Device[]): Promise<void> {
+    const { core, engine } = this.context;
+    const devices = new Map(allowed.map((device) => [recipientOf(device), device]));
+    for (const [pickle, group] of groupBy(shares, (share) => share.pickle)) {
+      const targets = group.flatMap((share) => {
+        const device = devices.get(recipientOf(share));
+        return device ? [{ ...device, share }] : [];
+      });
+      if (!targets[0]) continue;
+      const { roomId, sessionId, sharedHistory } = targets[0].share;
+      const unreached = await this.toDevice.sendEncrypted(targets, 'm.room_key', {
+        algorithm: MEGOLM,
+        room_id: roomId,
+        session_id: sessionId,
+        session_key: (await engine.describeGroupSession(pickle)).sessionKey,
+        shared_history: sharedHistory === 1,
+        [UNSTABLE_SHARED_HISTORY]: sharedHistory === 1,
+      });
+      await this.reportUnreached(unreached);
+      const waiting = new Set(unreached);
+      await core.db.write((tx) => {
+        for (const target of targets)
+          setState(tx, target.share, waiting.has(target) ? 'waiting' : 'sent');
+      });
+    }
+  }
+
+  private async reportUnreached(unreached: Device[]): Promise<void> {
+    if (unreached.length === 0) return;
+    if (!this.retryPlanned) {
+      this.retryPlanned = true;
+      this.context.chores.later(RETRY_MS, () => {
+        this.retryPlanned = false;
+        this.prompt();
+      });
+    }
+    // One notice covers every session, so a device that is already waiting has had it.
+    const told = new Set(
+      (await readShares(this.context.core.db, 'state', 'waiting')).map(recipientOf),
+    );
+    const untold = unreached.filter((device) => !told.has(recipientOf(device)));
+    if (untold.length > 0)
+      await this.notify(untold, { code: 'm.no_olm', reason: 'No one-time key was available.' });
+  }
+
+  private async notify(devices: Device[], notice: JsonObject): Promise<void> {
+    const { identityKeys } = await this.context.account.state();
+    const content = { ...notice, algorithm: MEGOLM, sender_key: identityKeys.curve25519 };
+    await this.toDevice.sendPlain(
+      'm.room_key.withheld',
+      byDevice(devices, () => content),
+    );
+  }
+}
