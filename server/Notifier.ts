@@ -1,12 +1,14 @@
 import type { Transaction } from './storage/sql';
 
 /** Whom a change concerns. */
-export type Topic = `room ${string}` | `user ${string}` | `device ${string}`;
+export type Topic = `room ${string}` | `user ${string}` | `device ${string}` | 'stopping';
 
 export const topics = {
   room: (roomId: string): Topic => `room ${roomId}`,
   user: (userId: string): Topic => `user ${userId}`,
   device: (userId: string, deviceId: string): Topic => `device ${userId} ${deviceId}`,
+  /** The server is shutting down. */
+  stopping: 'stopping' as Topic,
 };
 
 type Listener = (topic: Topic) => void;

@@ -4,9 +4,13 @@ import { discoveryFeature } from './discovery/discoveryFeature';
 import type { Feature } from './Feature';
 import { keysFeature } from './keys/keysFeature';
 import { mediaFeature } from './media/mediaFeature';
+import { profilesFeature } from './profiles/profilesFeature';
 import { pushFeature } from './push/pushFeature';
+import { receiptsFeature } from './receipts/receiptsFeature';
 import { roomsFeature } from './rooms/roomsFeature';
 import { searchFeature } from './search/searchFeature';
+import { syncFeature } from './sync/syncFeature';
+import { typingFeature } from './typing/typingFeature';
 import { webAppFeature } from './webApp/webAppFeature';
 
 export const FEATURES: readonly Feature[] = [
@@ -19,4 +23,8 @@ export const FEATURES: readonly Feature[] = [
   accountDataFeature,
   pushFeature,
   webAppFeature,
+  profilesFeature,
+  receiptsFeature,
+  typingFeature,
+  syncFeature,
 ];

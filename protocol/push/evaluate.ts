@@ -11,7 +11,7 @@ import {
 } from './pushRules';
 
 export interface PushEvent extends BasicEvent {
-  room_id: string;
+  room_id?: string;
   sender: string;
   state_key?: string;
 }

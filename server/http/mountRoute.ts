@@ -10,7 +10,7 @@ import { PREFIXES, type AuthLevel, type Route } from './route';
 import { TRANSLATIONS, type Input, type Translation } from './shortRoutes';
 import { validate, validateQuery } from './validate';
 
-async function authorise(
+export async function authorise(
   server: Homeserver,
   request: FastifyRequest,
   level: AuthLevel,

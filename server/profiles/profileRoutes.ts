@@ -1,0 +1,97 @@
+import { fitsIdLength, parseMxc } from '@/protocol/ids';
+import type { JsonObject } from '@/protocol/json';
+import { invalidParam, MatrixError, notFound } from '@/protocol/MatrixError';
+import { User } from '@/server/accounts/entities';
+import { requireSelf, type Session } from '@/server/accounts/sessions';
+import { findAccount } from '@/server/accounts/users';
+import type { Homeserver } from '@/server/Homeserver';
+import { route } from '@/server/http/route';
+import { AnyObject } from '@/server/http/schemas';
+import { announceProfile } from '@/server/rooms/members/profileUpdates';
+import type { Sql } from '@/server/storage/sql';
+
+const FIELD_PATH = '/profile/:userId/:field';
+const MAX_PROFILE_BYTES = 65_536;
+const MAX_NAME_LENGTH = 256;
+/** The fields that member events carry. Empty text clears them. */
+const MEMBER_FIELDS = ['displayname', 'avatar_url'];
+
+async function profileOf(sql: Sql, userId: string): Promise<JsonObject> {
+  const account = await findAccount(sql, userId);
+  if (!account) throw notFound('There is no such user.');
+  return account.profile;
+}
+
+function checkField(field: string, value: unknown): void {
+  if (!fitsIdLength(field)) {
+    throw new MatrixError(400, 'M_KEY_TOO_LARGE', "A field's name has at most 255 bytes.");
+  }
+  if (!/^[a-z][a-z\d._-]*$/.test(field)) throw invalidParam('This is not a valid field name.');
+  if (value === undefined) return;
+  if (field === 'displayname' && (typeof value !== 'string' || value.length > MAX_NAME_LENGTH)) {
+    throw invalidParam(`A display name is text of at most ${MAX_NAME_LENGTH} characters.`);
+  }
+  if (field === 'avatar_url' && !parseMxc(value)) throw invalidParam('An avatar is an mxc:// URI.');
+}
+
+async function setField(
+  server: Homeserver,
+  session: Session,
+  { userId, field }: { userId: string; field: string },
+  value: unknown,
+): Promise<void> {
+  requireSelf(session, userId);
+  checkField(field, value);
+  if (session.isGuest && field !== 'displayname') {
+    throw new MatrixError(403, 'M_GUEST_ACCESS_FORBIDDEN', 'Guests can set only a display name.');
+  }
+  await server.db.write(async (tx) => {
+    const profile = JSON.stringify({ ...(await profileOf(tx, userId)), [field]: value });
+    if (Buffer.byteLength(profile) > MAX_PROFILE_BYTES) {
+      throw new MatrixError(400, 'M_PROFILE_TOO_LARGE', 'A profile holds at most 64 KiB.');
+    }
+    await tx.repository(User).update({ userId }, { profile });
+  });
+  if (MEMBER_FIELDS.includes(field)) await announceProfile(server, userId);
+}
+
+export const profileRoutes = [
+  route({
+    method: 'GET',
+    path: '/profile/:userId',
+    auth: 'none',
+    handle: ({ server, params }) => profileOf(server.db, params.userId),
+  }),
+  route({
+    method: 'GET',
+    path: FIELD_PATH,
+    auth: 'none',
+    async handle({ server, params: { userId, field } }) {
+      const profile = await profileOf(server.db, userId);
+      if (!Object.hasOwn(profile, field)) throw notFound('This profile has no such field.');
+      return { [field]: profile[field] };
+    },
+  }),
+  route({
+    method: 'PUT',
+    path: FIELD_PATH,
+    auth: 'guest',
+    rate: 'profile',
+    body: AnyObject,
+    handle({ server, session, params, body }) {
+      if (!Object.hasOwn(body, params.field)) {
+        throw new MatrixError(400, 'M_MISSING_PARAM', 'The body must hold the field to set.');
+      }
+      const value = body[params.field];
+      const isCleared = MEMBER_FIELDS.includes(params.field) && (value === '' || value === null);
+      return setField(server, session, params, isCleared ? undefined : value);
+    },
+  }),
+  route({
+    method: 'DELETE',
+    path: FIELD_PATH,
+    auth: 'guest',
+    rate: 'profile',
+    handle: ({ server, session, params }) => setField(server, session, params, undefined),
+  }),
+];

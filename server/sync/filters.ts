@@ -1,0 +1,96 @@
+import { createHash } from 'node:crypto';
+import { Type, type Static } from 'typebox';
+import { invalidParam, notFound } from '@/protocol/MatrixError';
+import { requireSelf } from '@/server/accounts/sessions';
+import { parseJson } from '@/server/http/parseJson';
+import { route } from '@/server/http/route';
+import { validate } from '@/server/http/validate';
+import { EventFilter } from '@/server/rooms/timeline/eventFilter';
+import { migration } from '@/server/storage/migration';
+import type { Sql } from '@/server/storage/sql';
+
+const Events = Type.Optional(EventFilter);
+const RoomIds = Type.Optional(Type.Array(Type.String({ pattern: '^!' })));
+
+const SyncFilter = Type.Object({
+  event_fields: Type.Optional(Type.Array(Type.String())),
+  event_format: Type.Optional(Type.Enum(['client', 'federation'])),
+  account_data: Events,
+  presence: Events,
+  room: Type.Optional(
+    Type.Object({
+      rooms: RoomIds,
+      not_rooms: RoomIds,
+      include_leave: Type.Optional(Type.Boolean()),
+      timeline: Events,
+      state: Events,
+      ephemeral: Events,
+      account_data: Events,
+    }),
+  ),
+});
+export type SyncFilter = Static<typeof SyncFilter>;
+
+export const createFilters = migration('Filters1790000000610', () => [
+  `CREATE TABLE filters (
+    user_id TEXT NOT NULL,
+    filter_id TEXT NOT NULL,
+    definition TEXT NOT NULL,
+    PRIMARY KEY (user_id, filter_id)
+  )`,
+]);
+
+async function findFilter(sql: Sql, userId: string, id: string): Promise<SyncFilter | undefined> {
+  const row = await sql.get<{ definition: string }>(
+    'SELECT definition FROM filters WHERE user_id = ? AND filter_id = ?',
+    [userId, id],
+  );
+  return row && (JSON.parse(row.definition) as SyncFilter);
+}
+
+/** `filter` is a stored filter's ID, or a definition. */
+export async function resolveFilter(
+  sql: Sql,
+  userId: string,
+  filter?: string,
+): Promise<SyncFilter> {
+  if (filter === undefined) return {};
+  if (filter.trimStart().startsWith('{')) return validate(SyncFilter, parseJson(filter));
+  const stored = await findFilter(sql, userId, filter);
+  if (!stored) throw invalidParam('There is no such filter.');
+  return stored;
+}
+
+export const filterRoutes = [
+  route({
+    method: 'POST',
+    path: '/user/:userId/filter',
+    auth: 'guest',
+    body: SyncFilter,
+    maxBodyBytes: 65_536,
+    async handle({ server, session, params, body }) {
+      requireSelf(session, params.userId);
+      const definition = JSON.stringify(body);
+      // Clients upload the same filter at every start; named by its hash, it is stored once.
+      const id = createHash('sha256').update(definition).digest('hex').slice(0, 16);
+      await server.db.write((tx) =>
+        tx.run(
+          'INSERT INTO filters (user_id, filter_id, definition) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
+          [session.userId, id, definition],
+        ),
+      );
+      return { filter_id: id };
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/user/:userId/filter/:filterId',
+    auth: 'guest',
+    async handle({ server, session, params }) {
+      requireSelf(session, params.userId);
+      const filter = await findFilter(server.db, session.userId, params.filterId);
+      if (!filter) throw notFound('There is no such filter.');
+      return filter;
+    },
+  }),
+];

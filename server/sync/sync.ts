@@ -1,0 +1,93 @@
+import type { ServerResponse } from 'node:http';
+import type { SyncResponse } from '@/protocol/syncResponse';
+import { GLOBAL } from '@/server/accountData/accountData';
+import type { Session } from '@/server/accounts/sessions';
+import type { Homeserver } from '@/server/Homeserver';
+import { topics } from '@/server/Notifier';
+import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
+import { formatToken, type StreamToken } from '@/server/storage/stream';
+import { typingOf } from '@/server/typing/Typing';
+import { accountDataChanges } from './accountDataChanges';
+import type { RoomsLook, SyncOptions } from './RoomsLook';
+import { roomsSection } from './roomsSection';
+import { SharedReads } from './SharedReads';
+import { UserWatch } from './UserWatch';
+
+export interface SyncRequest extends SyncOptions {
+  server: Homeserver;
+  session: Session;
+  since: StreamToken | undefined;
+}
+
+async function lookOnce(
+  request: SyncRequest,
+  watch: UserWatch,
+): Promise<{ json: string; isNews: boolean }> {
+  const { server, since, filter } = request;
+  let upTo: number;
+  // The watch must know every room joined by `upTo`, and have subscribed before it was read.
+  do upTo = await server.db.position();
+  while (await watch.refresh());
+  const shared = since && SharedReads.at(server, upTo);
+  const nextCursors = { t: typingOf(server).serial };
+  const look: RoomsLook = { ...request, upTo, nextCursors, shared, sql: shared ?? server.db };
+
+  const accountData = await accountDataChanges(look);
+  const rooms = await roomsSection(look, watch, accountData);
+  const events = (accountData.get(GLOBAL) ?? []).filter((event) =>
+    matchesFilter(filter.account_data, event),
+  );
+  const response: Partial<SyncResponse> = events.length > 0 ? { account_data: { events } } : {};
+  let isNews = rooms.json !== undefined || events.length > 0;
+  const window = { ...look, changedRoomIds: rooms.changedRoomIds };
+  for (const { sync } of server.features) if (sync && (await sync(window, response))) isNews = true;
+
+  response.next_batch = formatToken(upTo, nextCursors);
+  const json = JSON.stringify(response);
+  return { json: rooms.json ? `{"rooms":${rooms.json},${json.slice(1)}` : json, isNews };
+}
+
+/** Subscribes, then reads, then waits, so that no change can fall between a look and the wait. */
+export async function longPoll(
+  request: SyncRequest,
+  timeoutMs: number,
+  connection: ServerResponse,
+  checkSession: () => Promise<unknown>,
+): Promise<string> {
+  const { server, session } = request;
+  const watch = UserWatch.of(server, session.userId);
+  let isOver = timeoutMs === 0 || !request.since || request.fullState || server.stopping.aborted;
+  let deviceChanged = false;
+  let wake = (): void => undefined;
+  const end = (): void => {
+    isOver = true;
+    wake();
+  };
+  const cleanUps = [
+    watch.listen(() => wake()),
+    server.notifier.subscribe(
+      [topics.device(session.userId, session.deviceId), topics.stopping],
+      () => {
+        deviceChanged = true;
+        if (server.stopping.aborted) isOver = true;
+        wake();
+      },
+    ),
+  ];
+  const timer = isOver ? undefined : setTimeout(end, timeoutMs);
+  connection.once('close', end);
+  try {
+    for (;;) {
+      const woken = new Promise<void>((resolve) => (wake = resolve));
+      const { json, isNews } = await lookOnce(request, watch);
+      if (deviceChanged) await checkSession();
+      deviceChanged = false;
+      if (isNews || isOver) return json;
+      await woken;
+      if (connection.destroyed) return json;
+    }
+  } finally {
+    clearTimeout(timer);
+    for (const cleanUp of cleanUps) cleanUp();
+  }
+}

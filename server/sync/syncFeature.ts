@@ -1,0 +1,69 @@
+import { Type } from 'typebox';
+import { MatrixError } from '@/protocol/MatrixError';
+import { tokenRevoked } from '@/server/accounts/hooks';
+import type { Feature } from '@/server/Feature';
+import { authorise } from '@/server/http/mountRoute';
+import { route } from '@/server/http/route';
+import { topics } from '@/server/Notifier';
+import { migration } from '@/server/storage/migration';
+import { parseToken } from '@/server/storage/stream';
+import { createFilters, filterRoutes, resolveFilter } from './filters';
+import { longPoll } from './sync';
+
+const MAX_TIMEOUT_MS = 300_000;
+
+const indexMemberships = migration('Sync1790000000620', () => [
+  'CREATE INDEX memberships_changes ON memberships (user_id, position)',
+]);
+
+const syncRoute = route({
+  method: 'GET',
+  path: '/sync',
+  auth: 'guest',
+  query: Type.Partial(
+    Type.Object({
+      since: Type.String(),
+      timeout: Type.Number(),
+      filter: Type.String(),
+      full_state: Type.Boolean(),
+      use_state_after: Type.Boolean(),
+    }),
+  ),
+  async handle({ server, session, query, request, reply }) {
+    const since = query.since === undefined ? undefined : parseToken(query.since);
+    // As after a restore from a backup. Waiting for the stream to catch up would skip events.
+    if (since && since.position > (await server.db.position())) {
+      throw new MatrixError(
+        400,
+        'M_UNKNOWN_POS',
+        'This token is ahead of the server. Sync afresh.',
+      );
+    }
+    reply.header('cache-control', 'no-store');
+    return longPoll(
+      {
+        server,
+        session,
+        since,
+        filter: await resolveFilter(server.db, session.userId, query.filter),
+        fullState: query.full_state ?? false,
+        useStateAfter: query.use_state_after ?? false,
+      },
+      Math.max(0, Math.min(query.timeout ?? 0, MAX_TIMEOUT_MS)),
+      reply.raw,
+      () => authorise(server, request, 'guest'),
+    );
+  },
+});
+
+export const syncFeature: Feature = {
+  routes: [syncRoute, ...filterRoutes],
+  migrations: [createFilters, indexMemberships],
+  start(server) {
+    const { notifier } = server;
+    tokenRevoked.on(server, (tx, { userId, deviceId }) =>
+      notifier.notifyAfterCommit(tx, topics.device(userId, deviceId)),
+    );
+    server.stopping.addEventListener('abort', () => notifier.notify(topics.stopping));
+  },
+};
