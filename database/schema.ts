@@ -1,6 +1,7 @@
 import type { EntitySchema, MigrationInterface } from 'typeorm';
+import { createCrypto } from './migrations/createCrypto';
 import { createRooms } from './migrations/createRooms';
 
 export const entities: EntitySchema[] = [];
 
-export const migrations: (new () => MigrationInterface)[] = [createRooms];
+export const migrations: (new () => MigrationInterface)[] = [createRooms, createCrypto];

@@ -6,6 +6,7 @@ import type {
   StrippedStateEvent,
 } from '@/protocol/events';
 import type { JsonObject } from '@/protocol/json';
+import type { PowerLevels } from '@/protocol/PowerLevels';
 import type { Observable } from '@/utils/Observable';
 
 export interface Profile {
@@ -98,6 +99,8 @@ export interface RoomDetails {
   can: Permissions;
   canSetState(type: string): boolean;
   levelOf(userId: string): number;
+  /** Answers who may kick, ban or promote whom. */
+  levels: PowerLevels;
   content(type: string, stateKey?: string): JsonObject | undefined;
   events: StrippedStateEvent[];
 }

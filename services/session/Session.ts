@@ -1,8 +1,15 @@
+import { CryptoService } from '@/services/crypto/CryptoService';
+import { MediaService } from '@/services/media/MediaService';
 import type { SessionCore } from './types';
 
-export type Session = SessionCore;
+export interface Session extends SessionCore {
+  readonly media: MediaService;
+  readonly crypto: CryptoService;
+}
 
 /** Each feature is one line here and one in the type above. */
 export function addFeatures(core: SessionCore): Session {
-  return Object.assign(core, {});
+  const media = core.use(new MediaService(core));
+  const crypto = new CryptoService(core, media);
+  return Object.assign(core, { media, crypto });
 }

@@ -81,6 +81,8 @@ export interface SessionCore {
   use<Feature extends Lifecycle>(feature: Feature): Feature;
   /** Lets work run unawaited. Its failure is reported, unless the link is down or the session over. */
   background(work: Promise<unknown>): void;
+  /** Ignores a revoked token until the function returned is called, while the token is being replaced. */
+  holdSignOut(): () => void;
   /** Stops all work and keeps all data. */
   close(): Promise<void>;
   /** Ends the session on the server if it can be reached, and wipes the account from the device. */

@@ -1,0 +1,3 @@
+import type { SecretStore } from './types';
+
+export declare const secrets: SecretStore;

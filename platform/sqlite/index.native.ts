@@ -1,0 +1,40 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { SerialQueue } from '@/utils/SerialQueue';
+import type { Sqlite, SqlResult, SqlValue } from './types';
+
+async function execute(
+  database: SQLiteDatabase,
+  sql: string,
+  params: SqlValue[],
+): Promise<SqlResult> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeAsync(params);
+    const { changes, lastInsertRowId } = result;
+    return { rows: await result.getAllAsync(), changes, lastInsertRowId };
+  } finally {
+    await statement.finalizeAsync();
+  }
+}
+
+export const sqlite: Sqlite = {
+  async open(name, key) {
+    // FTS5 owns statements of its own, which must not be finalised for it on closing.
+    const database = await openDatabaseAsync(name, {
+      useNewConnection: true,
+      finalizeUnusedStatementsBeforeClosing: false,
+    });
+    // In this form SQLCipher takes the key as it is, and skips its slow derivation.
+    await database.execAsync(`PRAGMA key = "x'${key}'"; PRAGMA journal_mode = TRUNCATE`);
+    const queue = new SerialQueue();
+    return {
+      query: (sql, params) => queue.run(() => execute(database, sql, params)),
+      batch: (statements) =>
+        queue.run(async () => {
+          for (const { sql, params } of statements) await database.runAsync(sql, params);
+        }),
+      close: () => queue.run(() => database.closeAsync()),
+    };
+  },
+  remove: (name) => deleteDatabaseAsync(name),
+};

@@ -1,0 +1,62 @@
+import { wrap } from 'comlink';
+import type { Outcome, SqliteHost } from './sqlite.worker';
+import type { Sqlite, SqlResult, SqlStatement } from './types';
+
+const WORKER_URL = '/app/workers/sqlite.js';
+
+interface Call {
+  statements: SqlStatement[];
+  settle(outcome: Outcome | undefined): void;
+}
+
+export const sqlite: Sqlite = {
+  async open(name) {
+    const worker = new Worker(WORKER_URL, { type: 'module' });
+    const host = wrap<SqliteHost>(worker);
+    await new Promise((resolve, reject) => {
+      worker.onerror = () => reject(new Error('The database worker did not start.'));
+      host.open(name).then(resolve, reject);
+    }).catch((error: unknown) => {
+      worker.terminate();
+      throw error;
+    });
+    // Without this the browser may evict the database, and the only copy of some keys with it.
+    void navigator.storage.persist();
+
+    const waiting: Call[] = [];
+    let isClosed = false;
+    async function sendWaiting(): Promise<void> {
+      const calls = waiting.splice(0);
+      const outcomes = await host
+        .run(calls.map((call) => call.statements))
+        .catch((error: unknown) => calls.map(() => String(error)));
+      calls.forEach((call, index) => call.settle(outcomes[index]));
+    }
+    /** Calls made in the same turn travel to the worker as one message. */
+    function run(statements: SqlStatement[]): Promise<SqlResult> {
+      return new Promise((resolve, reject) => {
+        const settle = (outcome?: Outcome): void =>
+          typeof outcome === 'object' ? resolve(outcome) : reject(new Error(outcome));
+        if (isClosed) settle('The database is closed.');
+        else if (waiting.push({ statements, settle }) === 1)
+          queueMicrotask(() => void sendWaiting());
+      });
+    }
+    return {
+      query: (sql, params) => run([{ sql, params }]),
+      batch: async (statements) => void (await run(statements)),
+      async close() {
+        isClosed = true;
+        await sendWaiting();
+        await host.close();
+        worker.terminate();
+      },
+    };
+  },
+
+  async remove(name) {
+    const root = await navigator.storage.getDirectory();
+    await root.getDirectoryHandle(`.${name}`, { create: true });
+    await root.removeEntry(`.${name}`, { recursive: true });
+  },
+};

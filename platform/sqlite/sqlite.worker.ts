@@ -1,0 +1,99 @@
+import initSqlite, {
+  type Database,
+  type PreparedStatement,
+  type SAHPoolUtil,
+} from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+import { LRUCache } from 'lru-cache';
+import type { SqlResult, SqlStatement } from './types';
+
+/** The result of a group's last statement, or the message of its first failure. */
+export type Outcome = SqlResult | string;
+
+const OPEN_ATTEMPTS = 20;
+const loading = initSqlite();
+let database: Database;
+let pool: SAHPoolUtil;
+let lastInsertRowId: () => number;
+
+const statements = new LRUCache<string, PreparedStatement>({
+  max: 200,
+  memoMethod: (sql) => database.prepare(sql),
+  dispose: (statement) => statement.finalize(),
+});
+
+function execute({ sql, params }: SqlStatement): unknown[] {
+  const statement = statements.memo(sql);
+  const rows: unknown[] = [];
+  try {
+    if (params.length > 0) statement.bind(params);
+    while (statement.step()) rows.push(statement.get({}));
+  } finally {
+    statement.reset(true);
+  }
+  return rows;
+}
+
+/** Each database has a pool of its own, which holds its files open for one worker at a time. */
+async function openPool(name: string): Promise<SAHPoolUtil> {
+  const sqlite = await loading;
+  const options = { name, initialCapacity: 3, forceReinitIfPreviouslyFailed: true };
+  return sqlite.installOpfsSAHPoolVfs(options);
+}
+
+/** A page that has just been reloaded, or a tab that is handing over, lets go a moment later. */
+async function waitForFiles(name: string): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const parent = await root.getDirectoryHandle(`.${name}`, { create: true });
+  const folder = await parent.getDirectoryHandle('.opaque', { create: true });
+  for await (const file of (folder as unknown as { values(): AsyncIterable<SyncFile> }).values()) {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        (await file.createSyncAccessHandle()).close();
+        break;
+      } catch (error) {
+        if (attempt === OPEN_ATTEMPTS) throw error;
+        await new Promise((resolve) => setTimeout(resolve, 25 * attempt));
+      }
+    }
+  }
+}
+
+interface SyncFile {
+  createSyncAccessHandle(): Promise<{ close(): void }>;
+}
+
+const host = {
+  async open(name: string): Promise<void> {
+    // Checked first, because a pool that fails to open tries to delete its own files.
+    await waitForFiles(name);
+    pool = await openPool(name);
+    database = new pool.OpfsSAHPoolDb('/account.db');
+    database.exec(
+      'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000',
+    );
+    const { capi } = await loading;
+    lastInsertRowId = () => Number(capi.sqlite3_last_insert_rowid(database));
+  },
+
+  run(groups: SqlStatement[][]): Outcome[] {
+    return groups.map((group) => {
+      try {
+        const rows = group.map(execute).at(-1) ?? [];
+        return { rows, changes: database.changes(), lastInsertRowId: lastInsertRowId() };
+      } catch (error) {
+        return String(error);
+      }
+    });
+  },
+
+  close(): void {
+    statements.clear();
+    database.close();
+    pool.pauseVfs();
+  },
+};
+
+export type SqliteHost = typeof host;
+
+expose(host);

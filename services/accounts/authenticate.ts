@@ -1,0 +1,82 @@
+import { localpartOf } from '@/protocol/ids';
+import type { JsonObject } from '@/protocol/json';
+import { AuthChallenge } from '@/services/http/errors';
+import type { Http } from '@/services/http/types';
+import type { Credentials } from '@/services/session/types';
+import { answerChallenges } from './interactiveAuth';
+import { SignInError, toSignInError, type SignInReason } from './SignInError';
+
+const DEVICE_NAME = { initial_device_display_name: 'Parley' };
+const TOKEN_STAGE = 'm.login.registration_token';
+
+async function credentialsFrom(
+  http: Http,
+  whenDenied: SignInReason,
+  request: Promise<JsonObject>,
+): Promise<Credentials> {
+  const reply = await request.catch((error: unknown) =>
+    Promise.reject(toSignInError(error, whenDenied)),
+  );
+  const { user_id: userId, device_id: deviceId, access_token: accessToken } = reply;
+  if (
+    typeof userId !== 'string' ||
+    typeof deviceId !== 'string' ||
+    typeof accessToken !== 'string'
+  ) {
+    throw new SignInError('notMatrix');
+  }
+  return { userId, deviceId, accessToken, homeserverUrl: http.baseUrl, isGuest: false };
+}
+
+/** `alice`, `Alice `, `@alice` and `alice:example.org` as a server takes them. */
+export function normaliseUsername(typed: string): string {
+  const name = typed.trim().replace(/^@/, '').toLowerCase();
+  return name.includes(':') ? `@${name}` : name;
+}
+
+export function localpartOfTyped(typed: string): string {
+  return localpartOf(`@${normaliseUsername(typed).replace(/^@/, '')}`);
+}
+
+/** `proof` is the login's `type` with its fields. */
+export function logIn(http: Http, proof: JsonObject, deviceId?: string): Promise<Credentials> {
+  const body = { ...proof, ...DEVICE_NAME, device_id: deviceId };
+  return credentialsFrom(
+    http,
+    'wrongCredentials',
+    http.request('POST', '/login', { body, noRetry: true }),
+  );
+}
+
+export async function registerGuest(http: Http): Promise<Credentials> {
+  const request = http.request('POST', '/register', {
+    query: { kind: 'guest' },
+    body: DEVICE_NAME,
+    noRetry: true,
+  });
+  return { ...(await credentialsFrom(http, 'guestsClosed', request)), isGuest: true };
+}
+
+export async function registerUser(
+  http: Http,
+  fields: JsonObject,
+  typedToken?: string,
+): Promise<Credentials> {
+  const token = typedToken?.trim();
+  const request = answerChallenges(
+    (auth) =>
+      http.request('POST', '/register', {
+        body: { ...fields, ...DEVICE_NAME, auth },
+        noRetry: true,
+      }),
+    { 'm.login.dummy': {}, ...(token && { [TOKEN_STAGE]: { token } }) },
+  );
+  try {
+    return await credentialsFrom(http, 'registrationClosed', request);
+  } catch (error) {
+    if (!(error instanceof AuthChallenge)) throw error;
+    const takesToken = error.body.flows.some(({ stages }) => stages.includes(TOKEN_STAGE));
+    if (takesToken && !token) throw new SignInError('tokenRequired');
+    throw new SignInError(takesToken && error.body.errcode ? 'wrongToken' : 'unsupported');
+  }
+}

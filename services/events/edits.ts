@@ -1,0 +1,46 @@
+import { asObject, asString, isJsonObject, type JsonObject } from '@/protocol/json';
+import type { RoomEvent } from './types';
+
+function isValidEdit(original: RoomEvent, edit: RoomEvent): boolean {
+  return (
+    edit.relation?.type === 'm.replace' &&
+    edit.relation.eventId === original.eventId &&
+    edit.roomId === original.roomId &&
+    edit.sender === original.sender &&
+    edit.type === original.type &&
+    isJsonObject(edit.content['m.new_content']) &&
+    (!original.decryption || edit.decryption?.ok === true)
+  );
+}
+
+/** `relations` may hold any events; only this one's valid edits count. */
+export function latestEdit(original: RoomEvent, relations: RoomEvent[]): RoomEvent | undefined {
+  if (original.redacted || original.relation || original.stateKey !== undefined) return undefined;
+  return relations
+    .filter((edit) => isValidEdit(original, edit))
+    .sort((left, right) => left.ts - right.ts || (left.eventId < right.eventId ? -1 : 1))
+    .at(-1);
+}
+
+export function applyEdit(original: JsonObject, edit: JsonObject): JsonObject {
+  return { ...asObject(edit['m.new_content']), 'm.relates_to': original['m.relates_to'] };
+}
+
+export function repliedToId(content: JsonObject): string | undefined {
+  const relation = asObject(content['m.relates_to']);
+  const threadRoot = relation.rel_type === 'm.thread' ? asString(relation.event_id) : undefined;
+  return asString(asObject(relation['m.in_reply_to']).event_id) ?? threadRoot;
+}
+
+/** Older clients quote the original at the top of a reply's body. */
+function withoutReplyFallback(content: JsonObject): JsonObject {
+  const { body } = content;
+  if (typeof body !== 'string' || !/^> (\* )?</.test(body) || !repliedToId(content)) return content;
+  return { ...content, body: body.replace(/^(>.*\n)+\n?/, '') };
+}
+
+/** What the message says now. */
+export function currentContent(original: RoomEvent, relations: RoomEvent[]): JsonObject {
+  const edit = latestEdit(original, relations);
+  return edit ? applyEdit(original.content, edit.content) : withoutReplyFallback(original.content);
+}

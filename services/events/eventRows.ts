@@ -1,0 +1,114 @@
+import type { Reader, Transaction } from '@/database/Database';
+import { IN_LIST } from '@/database/sql';
+import type { SqlValue } from '@/platform/sqlite/types';
+import type { ClientEvent } from '@/protocol/events';
+import { asString } from '@/protocol/json';
+import { toRoomEvent } from './roomEvent';
+import type { Decryption, RoomEvent } from './types';
+
+const FILE_MSGTYPES: unknown[] = ['m.image', 'm.video', 'm.audio', 'm.file'];
+
+interface EventRow {
+  room_id: string;
+  json: string;
+  decryption: string | null;
+}
+
+/** `clauses` is what follows `WHERE`. */
+export async function selectEvents(
+  reader: Reader,
+  clauses: string,
+  params: SqlValue[],
+): Promise<RoomEvent[]> {
+  const rows = await reader.all<EventRow>(
+    `SELECT room_id, json, decryption FROM events WHERE ${clauses}`,
+    params,
+  );
+  return rows.map((row) =>
+    toRoomEvent(
+      row.room_id,
+      JSON.parse(row.json) as ClientEvent,
+      row.decryption ? (JSON.parse(row.decryption) as Decryption) : undefined,
+    ),
+  );
+}
+
+export async function readEvents(
+  reader: Reader,
+  roomId: string,
+  eventIds: string[],
+): Promise<RoomEvent[]> {
+  if (eventIds.length === 0) return [];
+  return selectEvents(reader, `room_id = ? AND event_id ${IN_LIST}`, [
+    roomId,
+    JSON.stringify(eventIds),
+  ]);
+}
+
+/** The edits, reactions and redactions that point at these events. */
+export async function readRelations(
+  reader: Reader,
+  roomId: string,
+  eventIds: string[],
+): Promise<RoomEvent[]> {
+  if (eventIds.length === 0) return [];
+  return selectEvents(reader, `room_id = ? AND relates_to ${IN_LIST}`, [
+    roomId,
+    JSON.stringify(eventIds),
+  ]);
+}
+
+/** Messages with an attachment, newest first. */
+export function readFiles(
+  reader: Reader,
+  roomId: string,
+  beforeTs: number,
+  limit: number,
+): Promise<RoomEvent[]> {
+  return selectEvents(reader, 'room_id = ? AND has_file = 1 AND ts < ? ORDER BY ts DESC LIMIT ?', [
+    roomId,
+    beforeTs,
+    limit,
+  ]);
+}
+
+function changeableColumns({ relation, decryption, wire, content }: RoomEvent): SqlValue[] {
+  return [
+    relation?.eventId ?? null,
+    (decryption && asString(wire.content.session_id)) ?? null,
+    Number(decryption?.ok === false),
+    Number(!relation && FILE_MSGTYPES.includes(content.msgtype)),
+    // Bundled relations are stored as events of their own, where a redaction can reach them.
+    JSON.stringify({ ...wire, unsigned: { ...wire.unsigned, 'm.relations': undefined } }),
+    decryption ? JSON.stringify(decryption) : null,
+  ];
+}
+
+export interface Place {
+  fragmentId: number;
+  position: number;
+}
+
+export function insertEvent(tx: Transaction, event: RoomEvent, place?: Place): void {
+  tx.run(
+    `INSERT INTO events (room_id, event_id, fragment_id, position, ts,
+      relates_to, session_id, undecrypted, has_file, json, decryption)
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      event.roomId,
+      event.eventId,
+      place?.fragmentId ?? null,
+      place?.position ?? null,
+      event.ts,
+      ...changeableColumns(event),
+    ],
+  );
+}
+
+export function updateEvent(tx: Transaction, event: RoomEvent): void {
+  tx.run(
+    `UPDATE events SET relates_to = ?, session_id = ?, undecrypted = ?, has_file = ?, json = ?, decryption = ?
+    WHERE room_id = ? AND event_id = ?`,
+    [...changeableColumns(event), event.roomId, event.eventId],
+  );
+}

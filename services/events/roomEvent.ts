@@ -1,0 +1,75 @@
+import type { ClientEvent } from '@/protocol/events';
+import { asArray, asObject, asString, isJsonObject, type JsonObject } from '@/protocol/json';
+import type { Decryption, RoomEvent } from './types';
+
+export const UNREADABLE_TYPE = 'chat.parley.unreadable';
+const LAST_DATE_MS = 8.64e15;
+
+/** Gives events from a server their promised shape. Only one with no ID is left out. */
+export function sanitiseEvents(events: unknown): ClientEvent[] {
+  return asArray(events).flatMap((raw) => {
+    const event = asObject(raw);
+    if (typeof event.event_id !== 'string') return [];
+    const { type, sender, content, origin_server_ts: ts } = event;
+    const isWhole = typeof type === 'string' && typeof sender === 'string' && isJsonObject(content);
+    return {
+      event_id: event.event_id,
+      type: isWhole ? type : UNREADABLE_TYPE,
+      sender: asString(sender) ?? '',
+      content: asObject(content),
+      origin_server_ts: typeof ts === 'number' && Math.abs(ts) < LAST_DATE_MS ? ts : 0,
+      state_key: isWhole ? asString(event.state_key) : undefined,
+      redacts: asString(event.redacts),
+      unsigned: asObject(event.unsigned),
+    };
+  });
+}
+
+export function relationOf(
+  type: string,
+  content: JsonObject,
+  redacts?: string,
+): RoomEvent['relation'] {
+  if (type === 'm.room.redaction') {
+    // Before version 11 only the outer field is checked by servers; since then they copy it there.
+    const eventId = redacts ?? asString(content.redacts);
+    return eventId ? { type, eventId } : undefined;
+  }
+  const { rel_type: relType, event_id: eventId } = asObject(content['m.relates_to']);
+  const isAggregated = relType === 'm.replace' || relType === 'm.annotation';
+  return isAggregated && typeof eventId === 'string' ? { type: relType, eventId } : undefined;
+}
+
+export function isCiphertext(event: ClientEvent): boolean {
+  return (
+    event.type === 'm.room.encrypted' &&
+    event.state_key === undefined &&
+    !event.unsigned?.redacted_because
+  );
+}
+
+export function toRoomEvent(roomId: string, wire: ClientEvent, decryption?: Decryption): RoomEvent {
+  const clear = decryption?.ok ? decryption : wire;
+  // Relations travel beside the ciphertext, and the standard has any inside it ignored.
+  const { 'm.relates_to': inner, ...rest } = clear.content;
+  const relatesTo = wire.content['m.relates_to'];
+  const content =
+    inner === relatesTo
+      ? clear.content
+      : { ...rest, ...(relatesTo ? { 'm.relates_to': relatesTo } : {}) };
+  return {
+    roomId,
+    eventId: wire.event_id,
+    type: clear.type,
+    content,
+    sender: wire.sender,
+    ts: wire.origin_server_ts,
+    stateKey: wire.state_key,
+    redacted: Boolean(wire.unsigned?.redacted_because),
+    // By the outer type: a redaction hidden in ciphertext was never authorised by a server.
+    relation:
+      wire.state_key === undefined ? relationOf(wire.type, wire.content, wire.redacts) : undefined,
+    decryption,
+    wire,
+  };
+}

@@ -1,0 +1,99 @@
+import { path } from '@/services/http/path';
+import type { Client } from '@/services/session/Client';
+import { LiveQueries } from '@/utils/LiveQueries';
+import type { Observable } from '@/utils/Observable';
+import { readProfiles, selectMembers, stateEventsOf, writeMember } from './memberRows';
+import { roleOf } from './roomDetails';
+import type { Member, Members, Profile } from './types';
+
+/** What sync has said about a room's members while the full list was on its way. */
+interface Fetch {
+  roomId: string;
+  overtaken: Set<string>;
+  sawGap: boolean;
+}
+
+const byName = new Intl.Collator().compare;
+
+/** Sync brings only the members needed to show a timeline. The rest are fetched when asked for. */
+export class MemberStore implements Members {
+  private readonly fetches = new Set<Fetch>();
+  private readonly shared = new Map<string, Promise<void>>();
+  private readonly live = new LiveQueries(
+    (roomId) => {
+      this.client.background(this.complete(roomId));
+      return this.read(roomId);
+    },
+    (work) => this.client.background(work),
+  );
+
+  constructor(private readonly client: Client) {}
+
+  async load(roomId: string, { fresh = false } = {}): Promise<Member[]> {
+    await (fresh ? this.fetch(roomId) : this.complete(roomId));
+    return this.read(roomId);
+  }
+
+  watch(roomId: string): Observable<Member[] | undefined> {
+    return this.live.watch(roomId);
+  }
+
+  profiles(roomId: string, userIds: string[]): Promise<Map<string, Profile>> {
+    return readProfiles(this.client.db, roomId, userIds);
+  }
+
+  /** Called once a sync that touched the room's members or their levels is committed. */
+  onSynced(roomId: string, userIds: string[], sawGap: boolean): void {
+    for (const fetch of this.fetches) {
+      if (fetch.roomId !== roomId) continue;
+      fetch.sawGap ||= sawGap;
+      for (const userId of userIds) fetch.overtaken.add(userId);
+    }
+    this.live.invalidate(roomId);
+  }
+
+  private async complete(roomId: string): Promise<void> {
+    const record = this.client.rooms.record(roomId);
+    if (record?.membership !== 'join' || record.hasAllMembers) return;
+    const running =
+      this.shared.get(roomId) ?? this.fetch(roomId).finally(() => this.shared.delete(roomId));
+    this.shared.set(roomId, running);
+    await running;
+  }
+
+  private async fetch(roomId: string): Promise<void> {
+    const { db, http, rooms, timelines } = this.client;
+    const fetch: Fetch = { roomId, overtaken: new Set(), sawGap: false };
+    this.fetches.add(fetch);
+    try {
+      const { chunk } = await http.request('GET', path`/rooms/${roomId}/members`);
+      await db.write((tx) => {
+        if (!rooms.record(roomId)) return;
+        for (const event of stateEventsOf(chunk)) {
+          if (!fetch.overtaken.has(event.state_key)) writeMember(tx, roomId, event);
+        }
+        rooms.update(tx, roomId, { hasAllMembers: !fetch.sawGap });
+        timelines.touch(tx, roomId);
+      });
+    } finally {
+      this.fetches.delete(fetch);
+    }
+    if (fetch.sawGap) return this.fetch(roomId);
+    this.live.invalidate(roomId);
+  }
+
+  private async read(roomId: string): Promise<Member[]> {
+    const { db, rooms } = this.client;
+    const [{ levelOf }, records] = await Promise.all([
+      rooms.details(roomId),
+      db.read((reader) => selectMembers(reader, roomId)),
+    ]);
+    return records
+      .map((record) => ({
+        ...record,
+        powerLevel: levelOf(record.userId),
+        role: roleOf(levelOf(record.userId)),
+      }))
+      .sort((left, right) => right.powerLevel - left.powerLevel || byName(left.name, right.name));
+  }
+}

@@ -1,0 +1,107 @@
+import type { Reader } from '@/database/Database';
+import { asArray, asObject, asString } from '@/protocol/json';
+import { currentContent } from '@/services/events/edits';
+import { entryKind } from '@/services/events/entryKind';
+import type { RoomEvent } from '@/services/events/types';
+import { readLiveEnd } from '@/services/timeline/fragments';
+import type { EntryKind } from '@/services/timeline/types';
+import { readProfiles, selectMembers } from './memberRows';
+import type { RoomRecord } from './roomRecord';
+import type { MessagePreview } from './types';
+
+const TAIL_LENGTH = 60;
+const PREVIEW_LENGTH = 200;
+const PREVIEW_KINDS: MessagePreview['kind'][] = ['emote', 'image', 'video', 'audio', 'file'];
+const PREVIEWED: (EntryKind | undefined)[] = ['message', 'deleted', 'undecryptable'];
+const COUNTED: (EntryKind | undefined)[] = ['message', 'undecryptable', 'call'];
+
+export interface Viewer {
+  userId: string;
+  ignored: ReadonlySet<string>;
+}
+
+function previewOf(event: RoomEvent, tail: RoomEvent[], senderName: string): MessagePreview {
+  const base = { eventId: event.eventId, sender: event.sender, senderName, ts: event.ts };
+  if (event.redacted) return { ...base, kind: 'deleted', text: '' };
+  if (event.type === 'm.room.encrypted') return { ...base, kind: 'undecryptable', text: '' };
+  const { msgtype, body } = currentContent(event, tail);
+  const kind =
+    event.type === 'm.sticker' ? 'image' : PREVIEW_KINDS.find((each) => msgtype === `m.${each}`);
+  const text = (asString(body) ?? '').slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ').trim();
+  return { ...base, kind: kind ?? 'text', text };
+}
+
+/** Whether the user has read everything up to this event. Posting counts as reading. */
+export function isReadMarker(event: RoomEvent, record: RoomRecord, userId: string): boolean {
+  const isOwnPost = event.sender === userId && event.stateKey === undefined && !event.relation;
+  return isOwnPost || event.eventId === record.serverReadId || event.eventId === record.localReadId;
+}
+
+/**
+ * A server counts deleted messages and encrypted reactions, and cannot see encrypted mentions.
+ * Where the device holds all that is unread, its own count therefore caps the server's.
+ */
+function countUnread(
+  tail: RoomEvent[],
+  record: RoomRecord,
+  { userId, ignored }: Viewer,
+): Partial<RoomRecord> {
+  if (record.membership !== 'join') return { unreadCount: 0, highlightCount: 0 };
+  const marker = tail.findIndex(
+    (event) => isReadMarker(event, record, userId) || event.type === 'm.room.create',
+  );
+  const unread = (marker < 0 ? tail : tail.slice(0, marker)).filter((event) =>
+    COUNTED.includes(entryKind(event, ignored)),
+  );
+  const cap = marker < 0 ? Infinity : unread.length;
+  const hiddenMentions = unread.filter(
+    ({ decryption, content }) =>
+      decryption && asArray(asObject(content['m.mentions']).user_ids).includes(userId),
+  );
+  const unreadCount = Math.min(record.serverUnread, cap);
+  const highlightCount = Math.min(cap, Math.max(record.serverHighlights, hiddenMentions.length));
+  return { unreadCount: Math.max(unreadCount, highlightCount), highlightCount };
+}
+
+async function heroIdsOf(reader: Reader, record: RoomRecord, userId: string): Promise<string[]> {
+  if (record.givenName ?? record.alias) return [];
+  if (record.heroIds?.length) return record.heroIds;
+  const others = await selectMembers(reader, record.roomId, 'AND user_id <> ? LIMIT 50', [userId]);
+  const present = others.filter(
+    ({ membership }) => membership === 'join' || membership === 'invite',
+  );
+  return (present.length > 0 ? present : others).slice(0, 5).map((member) => member.userId);
+}
+
+/** The parts of a record that follow from the room's newest events and its members. */
+export async function digestRoom(
+  reader: Reader,
+  record: RoomRecord,
+  viewer: Viewer,
+): Promise<Partial<RoomRecord>> {
+  const { roomId, inviterId, preview } = record;
+  const [tail, heroIds] = await Promise.all([
+    readLiveEnd(reader, roomId, TAIL_LENGTH),
+    heroIdsOf(reader, record, viewer.userId),
+  ]);
+  const latest = tail.find((event) => PREVIEWED.includes(entryKind(event, viewer.ignored)));
+  const profiles = await readProfiles(reader, roomId, [
+    ...heroIds,
+    ...[inviterId ?? [], latest?.sender ?? []].flat(),
+  ]);
+  // Other people coming and going does not move a room up the list.
+  const activity = tail.find(
+    (event) =>
+      event === latest || event.stateKey === viewer.userId || event.type === 'm.call.invite',
+  );
+  const earlierPreview = preview && !viewer.ignored.has(preview.sender) ? preview : undefined;
+  return {
+    ...countUnread(tail, record, viewer),
+    heroes: heroIds.flatMap((id) => profiles.get(id) ?? []),
+    inviter: inviterId ? profiles.get(inviterId) : undefined,
+    preview: latest
+      ? previewOf(latest, tail, profiles.get(latest.sender)?.name ?? '')
+      : earlierPreview,
+    lastActivityTs: activity?.ts ?? (record.lastActivityTs || (tail[0]?.ts ?? 0)),
+  };
+}

@@ -1,0 +1,103 @@
+import type { JoinRule, Membership, StrippedStateEvent } from '@/protocol/events';
+import { asArray, asObject, asString } from '@/protocol/json';
+import type { Profile, RoomSummary } from './types';
+
+type Derived = 'name' | 'othersCount' | 'isAbandoned' | 'isDirect' | 'directUserId' | 'inviter';
+
+/** What is stored of a room, and held in memory for every room. */
+export interface RoomRecord extends Omit<RoomSummary, Derived> {
+  version?: string;
+  givenName?: string;
+  heroIds?: string[];
+  /** Some of the other members, to name an unnamed room after. */
+  heroes: Profile[];
+  inviterId?: string;
+  inviter?: Profile;
+  invitedAsDirect?: boolean;
+  serverUnread: number;
+  serverHighlights: number;
+  /** How far the user has read, by the server's word and by this device's. */
+  serverReadId?: string;
+  localReadId?: string;
+  receiptUnsent?: boolean;
+  hasAllMembers?: boolean;
+  /** Held only while it is being looked at, by someone who has not joined. */
+  isPreview?: boolean;
+}
+
+export function newRecord(roomId: string): RoomRecord {
+  return {
+    roomId,
+    membership: 'leave',
+    joinRule: 'invite',
+    encrypted: false,
+    isSpace: false,
+    childIds: [],
+    tags: [],
+    heroes: [],
+    joinedCount: 0,
+    invitedCount: 0,
+    unreadCount: 0,
+    highlightCount: 0,
+    serverUnread: 0,
+    serverHighlights: 0,
+    lastActivityTs: 0,
+  };
+}
+
+function ownMembership(
+  record: RoomRecord,
+  { sender, state_key: userId, content }: StrippedStateEvent,
+): Partial<RoomRecord> {
+  const membership = content.membership as Membership;
+  const wasRemoved =
+    membership === 'ban' || (membership === 'leave' && record.membership !== 'invite');
+  const isNews = record.membership !== 'leave' || record.removal !== undefined;
+  return {
+    inviterId: membership === 'invite' ? sender : undefined,
+    invitedAsDirect: membership === 'invite' && content.is_direct === true,
+    removal:
+      wasRemoved && isNews && sender !== userId
+        ? { by: sender, reason: asString(content.reason) }
+        : undefined,
+  };
+}
+
+/** What a state event changes in the record. */
+export function stateChanges(
+  record: RoomRecord,
+  event: StrippedStateEvent,
+  userId: string,
+): Partial<RoomRecord> {
+  const { type, state_key: stateKey, content } = event;
+  if (type === 'm.room.member') return stateKey === userId ? ownMembership(record, event) : {};
+  if (type === 'm.space.child') {
+    const others = record.childIds.filter((id) => id !== stateKey);
+    return { childIds: asArray(content.via).length > 0 ? [...others, stateKey] : others };
+  }
+  if (stateKey !== '') return {};
+  switch (type) {
+    case 'm.room.create':
+      return {
+        version: asString(content.room_version),
+        isSpace: content.type === 'm.space',
+        predecessorId: asString(asObject(content.predecessor).room_id),
+      };
+    case 'm.room.name':
+      return { givenName: asString(content.name)?.trim() || undefined };
+    case 'm.room.topic':
+      return { topic: asString(content.topic) || undefined };
+    case 'm.room.avatar':
+      return { avatarUrl: asString(content.url) };
+    case 'm.room.canonical_alias':
+      return { alias: asString(content.alias) || undefined };
+    case 'm.room.join_rules':
+      return { joinRule: (asString(content.join_rule) ?? 'invite') as JoinRule };
+    case 'm.room.tombstone':
+      return { successorId: asString(content.replacement_room) };
+    case 'm.room.encryption':
+      return { encrypted: true };
+    default:
+      return {};
+  }
+}

@@ -1,0 +1,51 @@
+import { asString, type JsonObject } from '@/protocol/json';
+import { forbidden } from '@/protocol/MatrixError';
+import { path } from '@/services/http/path';
+import type { Client } from '@/services/session/Client';
+import type { Outgoing } from './outgoing';
+
+const SEND_TIMEOUT_MS = 30_000;
+
+/** Whether the room is encrypted. A room that has not been synced could be, so nothing goes to it. */
+export async function isEncrypted({ rooms, sync }: Client, roomId: string): Promise<boolean> {
+  if (rooms.get(roomId)?.membership !== 'join') await sync.catchUp();
+  const room = rooms.get(roomId);
+  if (room?.membership !== 'join') throw forbidden('You are not in this room.');
+  return room.encrypted;
+}
+
+async function seal(
+  { events }: Client,
+  roomId: string,
+  type: string,
+  content: JsonObject,
+): Promise<JsonObject> {
+  if (!events.cipher) throw new Error('This room is encrypted, and encryption is not available.');
+  const sealed = await events.cipher.encrypt(roomId, type, content);
+  return { ...sealed, 'm.relates_to': content['m.relates_to'] };
+}
+
+/** One attempt at sending. Returns the event's ID. */
+export async function transmit(
+  client: Client,
+  message: Outgoing,
+  signal: AbortSignal,
+): Promise<string> {
+  const { roomId, txnId, type } = message;
+  const content = { ...message.content, ...message.uploaded?.fields };
+  const put = async (target: string, body: JsonObject): Promise<string> => {
+    const options = { body, signal, noRetry: true, timeoutMs: SEND_TIMEOUT_MS };
+    return String((await client.http.request('PUT', target, options)).event_id);
+  };
+  if (type === 'm.room.redaction') {
+    return put(path`/rooms/${roomId}/redact/${asString(content.redacts) ?? ''}/${txnId}`, {
+      reason: content.reason,
+    });
+  }
+  if (!(await isEncrypted(client, roomId)))
+    return put(path`/rooms/${roomId}/send/${type}/${txnId}`, content);
+  return put(
+    path`/rooms/${roomId}/send/m.room.encrypted/${txnId}`,
+    await seal(client, roomId, type, content),
+  );
+}

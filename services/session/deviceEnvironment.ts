@@ -1,0 +1,22 @@
+import { network } from '@/platform/network';
+import { preferences } from '@/platform/preferences';
+import { primitives } from '@/platform/primitives';
+import { secrets } from '@/platform/secrets';
+import { sqlite } from '@/platform/sqlite';
+import { connectSocket } from '@/services/realtime/connectSocket';
+import { systemClock } from '@/utils/clock';
+import type { Environment } from './types';
+
+export function deviceEnvironment(reportError: (error: unknown) => void): Environment {
+  return {
+    fetch: (url, init) => fetch(url, init),
+    clock: systemClock,
+    sqlite,
+    secrets,
+    preferences,
+    network,
+    connectSocket,
+    randomBytes: (length) => primitives.randomBytes(length),
+    reportError,
+  };
+}

@@ -1,0 +1,67 @@
+import type { Transaction } from '@/database/Database';
+import type { BasicEvent } from '@/protocol/events';
+import { asArray, asObject, isJsonObject, type JsonObject } from '@/protocol/json';
+import { path } from '@/services/http/path';
+import type { Client } from '@/services/session/Client';
+import type { Observable } from '@/utils/Observable';
+import { ObservableMap } from '@/utils/ObservableMap';
+import type { AccountData } from './types';
+
+/** The well-formed account data or ephemeral events of a list from a server. */
+export function basicEventsOf(events: unknown): BasicEvent[] {
+  return asArray(events).filter(
+    (raw): raw is BasicEvent =>
+      typeof asObject(raw).type === 'string' && isJsonObject(asObject(raw).content),
+  );
+}
+
+export function ignoredIn(content: JsonObject | undefined): Set<string> {
+  return new Set(Object.keys(asObject(content?.ignored_users)));
+}
+
+export class AccountDataStore implements AccountData {
+  private readonly contents = new Map<string, JsonObject>();
+  private readonly watchers = new ObservableMap((type) => this.get(type));
+
+  constructor(private readonly client: Client) {}
+
+  async load(): Promise<void> {
+    const rows = await this.client.db.all<{ type: string; json: string }>(
+      'SELECT type, json FROM account_data',
+    );
+    for (const { type, json } of rows) this.contents.set(type, JSON.parse(json) as JsonObject);
+  }
+
+  get(type: string): JsonObject | undefined {
+    return this.contents.get(type);
+  }
+
+  watch(type: string): Observable<JsonObject | undefined> {
+    return this.watchers.watch(type);
+  }
+
+  ignoredUsers(): Set<string> {
+    return ignoredIn(this.get('m.ignored_user_list'));
+  }
+
+  async set(type: string, content: JsonObject): Promise<void> {
+    const { account, db, http } = this.client;
+    await http.request('PUT', path`/user/${account.userId}/account_data/${type}`, {
+      body: content,
+    });
+    await db.write((tx) => this.write(tx, [{ type, content }]));
+  }
+
+  write(tx: Transaction, events: BasicEvent[]): void {
+    for (const { type, content } of events) {
+      tx.run('REPLACE INTO account_data (type, json) VALUES (?, ?)', [
+        type,
+        JSON.stringify(content),
+      ]);
+    }
+    tx.afterCommit(() => {
+      for (const { type, content } of events) this.contents.set(type, content);
+      for (const { type } of events) this.watchers.notify(type);
+    });
+  }
+}

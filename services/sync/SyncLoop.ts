@@ -1,0 +1,176 @@
+import { readValue, writeValue } from '@/database/keyValues';
+import type { SyncResponse } from '@/protocol/syncResponse';
+import type { RoomEvent } from '@/services/events/types';
+import { ConnectionError, isTransient, retryAfterMs } from '@/services/http/errors';
+import type { Client } from '@/services/session/Client';
+import { sleep } from '@/utils/clock';
+import { Emitter } from '@/utils/Emitter';
+import { ObservableValue } from '@/utils/Observable';
+import { basicEventsOf } from './AccountDataStore';
+import { prepareRooms } from './prepareRooms';
+import type { Sync, SyncParticipant, SyncStatus, SyncWriter } from './types';
+import { writeRoom } from './writeRoom';
+
+const TOKEN_KEY = 'sync.token';
+const POLL_MS = 30_000;
+const FIRST_SYNC_TIMEOUT_MS = 300_000;
+const LONGEST_BACKOFF_MS = 30_000;
+
+function filterFor(isInitial: boolean): string {
+  // The first sync needs only enough of each room for its row in the list.
+  const timeline = { limit: isInitial ? 10 : 50 };
+  return JSON.stringify({
+    presence: { not_types: ['*'] },
+    room: { timeline, state: { lazy_load_members: true } },
+  });
+}
+
+interface Waiter {
+  resolve(): void;
+  reject(error: unknown): void;
+}
+
+/** Each response is prepared, then written in one transaction with its token, then announced. */
+export class SyncLoop implements Sync {
+  readonly status = new ObservableValue<SyncStatus>({ connection: 'connecting', hasSynced: false });
+  private readonly liveEvents = new Emitter<RoomEvent[]>();
+  readonly onLiveEvents = this.liveEvents.subscribe;
+  token?: string;
+  private readonly participants: SyncParticipant[] = [];
+  private readonly waiters: Waiter[] = [];
+  private longPoll?: AbortController;
+  private backoff?: AbortController;
+  private running?: Promise<void>;
+
+  constructor(private readonly client: Client) {}
+
+  async load(): Promise<void> {
+    this.token = await readValue<string>(this.client.db, TOKEN_KEY);
+    this.setConnection('connecting');
+  }
+
+  start(): void {
+    const { network, realtime } = this.client;
+    // A poll made over the previous network would hang until its timeout.
+    network.subscribe(() => this.interrupt());
+    realtime.on('event', () => this.retryNow());
+    realtime.on('receipt', () => this.retryNow());
+    this.running = this.run();
+  }
+
+  async stop(): Promise<void> {
+    this.retryNow();
+    await this.running;
+  }
+
+  addParticipant(participant: SyncParticipant): void {
+    this.participants.push(participant);
+  }
+
+  retryNow(): void {
+    this.backoff?.abort();
+  }
+
+  catchUp(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      if (this.client.signal.aborted) return reject(new ConnectionError('The session is closed.'));
+      this.waiters.push({ resolve, reject });
+      this.interrupt();
+    });
+  }
+
+  private interrupt(): void {
+    this.longPoll?.abort();
+    this.retryNow();
+  }
+
+  private async run(): Promise<void> {
+    const { env, signal } = this.client;
+    let failures = 0;
+    let wasInterrupted = false;
+    while (!signal.aborted) {
+      const waiters = this.waiters.splice(0);
+      const mayWait: boolean =
+        waiters.length === 0 && !wasInterrupted && this.status.get().connection === 'online';
+      const poll: AbortController | undefined = mayWait ? new AbortController() : undefined;
+      try {
+        await this.apply(await this.poll(poll));
+        failures = 0;
+        wasInterrupted = false;
+        this.setConnection('online');
+        for (const waiter of waiters) waiter.resolve();
+      } catch (error) {
+        for (const waiter of waiters) waiter.reject(error);
+        wasInterrupted = poll?.signal.aborted === true;
+        if (wasInterrupted || signal.aborted) continue;
+        if (!isTransient(error)) env.reportError(error);
+        // One dropped long poll is routine, and is retried at once without alarming anyone.
+        wasInterrupted = mayWait && error instanceof ConnectionError;
+        if (wasInterrupted) continue;
+        this.backoff = new AbortController();
+        const wait = sleep(
+          env.clock,
+          retryAfterMs(error) ?? Math.min(1000 * 2 ** failures++, LONGEST_BACKOFF_MS),
+          this.backoff.signal,
+        );
+        if (this.waiters.length > 0) this.retryNow();
+        this.setConnection('offline');
+        await wait;
+      }
+    }
+    for (const waiter of this.waiters.splice(0))
+      waiter.reject(new ConnectionError('The session is closed.'));
+  }
+
+  private async poll(longPoll: AbortController | undefined): Promise<SyncResponse> {
+    const since = this.token;
+    this.longPoll = longPoll;
+    try {
+      const response = await this.client.http.request<SyncResponse | null>('GET', '/sync', {
+        query: {
+          since,
+          timeout: longPoll ? POLL_MS : 0,
+          filter: filterFor(!since),
+          use_state_after: true,
+        },
+        signal: longPoll?.signal,
+        timeoutMs: longPoll ? POLL_MS + 15_000 : since ? undefined : FIRST_SYNC_TIMEOUT_MS,
+        noRetry: true,
+      });
+      if (typeof response?.next_batch !== 'string')
+        throw new ConnectionError('The reply is not a sync.');
+      return response;
+    } finally {
+      this.longPoll = undefined;
+    }
+  }
+
+  private async apply(response: SyncResponse): Promise<void> {
+    const { client, token: since } = this;
+    const writers: (SyncWriter | undefined)[] = [];
+    for (const participant of this.participants)
+      writers.push(await participant(response, { isInitial: !since }));
+    const updates = await prepareRooms(client, response, since);
+
+    await client.db.write(async (tx) => {
+      writeValue(tx, TOKEN_KEY, response.next_batch);
+      tx.afterCommit(() => (this.token = response.next_batch));
+      client.accountData.write(tx, basicEventsOf(response.account_data?.events));
+      for (const write of writers) await write?.(tx);
+      // Side by side, so that their reads share trips to SQLite. All must end before a rollback.
+      const results = await Promise.allSettled(
+        updates.map((update) => writeRoom(client, tx, update)),
+      );
+      for (const result of results) if (result.status === 'rejected') throw result.reason;
+      const events = since ? updates.flatMap(({ timeline }) => timeline.events) : [];
+      if (events.length > 0) tx.afterCommit(() => this.liveEvents.emit(events));
+    });
+  }
+
+  private setConnection(connection: SyncStatus['connection']): void {
+    const status = this.status.get();
+    const hasSynced = this.token !== undefined;
+    if (status.connection !== connection || status.hasSynced !== hasSynced)
+      this.status.set({ connection, hasSynced });
+  }
+}

@@ -1,0 +1,107 @@
+import type { Transaction } from '@/database/Database';
+import type { Membership, StrippedStateEvent } from '@/protocol/events';
+import { asArray, asObject, asString } from '@/protocol/json';
+import type { JoinedRoom } from '@/protocol/syncResponse';
+import type { Prepared } from '@/services/events/EventStore';
+import { stateEventsOf, writeMember } from '@/services/rooms/memberRows';
+import { newRecord, stateChanges, type RoomRecord } from '@/services/rooms/roomRecord';
+import type { Client } from '@/services/session/Client';
+import { placeLive } from '@/services/timeline/placers';
+import { basicEventsOf } from './AccountDataStore';
+
+export interface RoomUpdate {
+  membership: Membership;
+  /** An invite's or a knock's stripped state comes as `state`. */
+  section: JoinedRoom;
+  timeline: Prepared;
+  since?: string;
+}
+
+function stateOf({ state, state_after: stateAfter, timeline }: JoinedRoom): StrippedStateEvent[] {
+  if (stateAfter) return stateEventsOf(stateAfter.events);
+  return [...stateEventsOf(state?.events), ...stateEventsOf(timeline?.events)];
+}
+
+function applySection(
+  record: RoomRecord,
+  { summary, unread_notifications: unread, account_data: data }: JoinedRoom,
+): void {
+  const heroIds = summary?.['m.heroes'];
+  if (heroIds) record.heroIds = asArray(heroIds).flatMap((id) => asString(id) ?? []);
+  record.joinedCount = summary?.['m.joined_member_count'] ?? record.joinedCount;
+  record.invitedCount = summary?.['m.invited_member_count'] ?? record.invitedCount;
+  record.serverUnread = unread?.notification_count ?? record.serverUnread;
+  record.serverHighlights = unread?.highlight_count ?? record.serverHighlights;
+  for (const { type, content } of basicEventsOf(data?.events)) {
+    if (type === 'm.tag') record.tags = Object.keys(asObject(content.tags));
+  }
+}
+
+export function writeState(
+  client: Client,
+  tx: Transaction,
+  record: RoomRecord,
+  state: StrippedStateEvent[],
+): void {
+  const { roomId } = record;
+  for (const event of state) {
+    Object.assign(record, stateChanges(record, event, client.account.userId));
+    if (event.type === 'm.room.member') writeMember(tx, roomId, event);
+    else {
+      const json = JSON.stringify({ ...event, unsigned: undefined });
+      tx.run('REPLACE INTO room_state (room_id, type, state_key, json) VALUES (?, ?, ?, ?)', [
+        roomId,
+        event.type,
+        event.state_key,
+        json,
+      ]);
+    }
+  }
+}
+
+/** Stores one room's part of a sync. */
+export async function writeRoom(
+  client: Client,
+  tx: Transaction,
+  update: RoomUpdate,
+): Promise<void> {
+  const { events, members, receipts, rooms, timelines, typing } = client;
+  const { membership, section, timeline, since } = update;
+  const { roomId } = timeline;
+  const before = rooms.record(roomId, tx);
+  const record = { ...(before ?? newRecord(roomId)) };
+  const state = stateOf(section);
+  writeState(client, tx, record, state);
+  applySection(record, section);
+
+  const moved = before?.membership !== membership;
+  // Whatever happened while the user was outside the room is a gap too.
+  const limited = section.timeline?.limited === true || (moved && membership === 'join');
+  if (limited) record.hasAllMembers = false;
+  if (moved && (membership === 'invite' || membership === 'knock'))
+    record.lastActivityTs = client.env.clock.now();
+  if (membership !== 'leave' && membership !== 'ban')
+    Object.assign(record, { isPreview: undefined, removal: undefined });
+  if (membership !== 'invite') record.inviterId = undefined;
+  rooms.update(tx, roomId, { ...record, membership });
+
+  if (section.timeline && (limited || timeline.events.length > 0)) {
+    const chunk = { limited, olderToken: asString(section.timeline.prev_batch), since };
+    await events.store(tx, timeline, placeLive(tx, timeline, chunk));
+  }
+  const ephemeral = basicEventsOf(section.ephemeral?.events);
+  for (const { type, content } of ephemeral) {
+    if (type === 'm.receipt') receipts.write(tx, roomId, content);
+    if (type === 'm.typing') tx.afterCommit(() => typing.receive(roomId, content.user_ids));
+  }
+  await rooms.digest(tx, roomId);
+
+  timelines.touch(tx, roomId);
+  tx.afterCommit(() => {
+    const userIds = state
+      .filter(({ type }) => type === 'm.room.member')
+      .map((event) => event.state_key);
+    if (moved || userIds.length < state.length) rooms.invalidateDetails(roomId);
+    if (limited || state.length > 0) members.onSynced(roomId, userIds, limited);
+  });
+}

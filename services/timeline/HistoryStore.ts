@@ -1,0 +1,156 @@
+import { asString } from '@/protocol/json';
+import { notFound } from '@/protocol/MatrixError';
+import type { RoomEvent } from '@/services/events/types';
+import { hasStatus } from '@/services/http/errors';
+import { path } from '@/services/http/path';
+import { writePastMembers } from '@/services/rooms/memberRows';
+import type { Client } from '@/services/session/Client';
+import {
+  createFragment,
+  liveFragment,
+  locate,
+  readBeside,
+  selectFragment,
+  type Direction,
+  type Fragment,
+} from './fragments';
+import { placePage } from './placers';
+import type { History, HistoryCoverage } from './types';
+
+export const PAGE_SIZE = 30;
+export const LAZY_MEMBERS = JSON.stringify({ lazy_load_members: true });
+const LONGEST_LINEAGE = 50;
+
+export interface Page {
+  chunk?: unknown;
+  state?: unknown;
+  start?: string;
+  end?: string;
+}
+
+/** Fills the gaps between fragments from the server. */
+export class HistoryStore implements History {
+  constructor(private readonly client: Client) {}
+
+  /** Returns how many events came, or undefined if the server has nothing further that way. */
+  async fillGap(
+    fragment: Fragment,
+    direction: Direction,
+    limit = PAGE_SIZE,
+  ): Promise<number | undefined> {
+    const { db, events, http, rooms, timelines } = this.client;
+    const { roomId, [direction]: from } = fragment;
+    if (!from) return undefined;
+    const query = { from, dir: direction === 'older' ? 'b' : 'f', limit, filter: LAZY_MEMBERS };
+    const page = await http
+      .request<Page>('GET', path`/rooms/${roomId}/messages`, { query })
+      .catch((error: unknown): Page => {
+        if (hasStatus(error, 403) && rooms.get(roomId)?.membership !== 'join') return {};
+        throw error;
+      });
+    const prepared = await events.prepare(roomId, page.chunk);
+    const end = page.end === from ? undefined : asString(page.end);
+    await db.write(async (tx) => {
+      // Another page may have moved this edge meanwhile, or joined the fragment to its neighbour.
+      const current = await selectFragment(
+        tx,
+        `room_id = ? AND ${direction}_token = ? ORDER BY id = ? DESC`,
+        [roomId, from, fragment.id],
+      );
+      if (!current) return;
+      writePastMembers(tx, roomId, page.state);
+      // The future has no end, so its token is kept.
+      const nextToken = end ?? (direction === 'newer' ? from : null);
+      await events.store(tx, prepared, placePage(tx, prepared, current, direction, nextToken));
+      if (current.live && current.last - current.first < PAGE_SIZE) await rooms.digest(tx, roomId);
+      timelines.touch(tx, roomId);
+    });
+    return end || prepared.events.length > 0 ? prepared.events.length : undefined;
+  }
+
+  /** Makes sure that the event is in a fragment, from which pages can go both ways. */
+  async anchor(roomId: string, eventId: string): Promise<void> {
+    const { db, events, http } = this.client;
+    if (await db.read((reader) => locate(reader, roomId, eventId))) return;
+    const context = await http.request<Page & { event?: unknown }>(
+      'GET',
+      path`/rooms/${roomId}/context/${eventId}`,
+      {
+        query: { limit: 0, filter: LAZY_MEMBERS },
+      },
+    );
+    const prepared = await events.prepare(roomId, [context.event]);
+    if (prepared.events[0]?.eventId !== eventId) throw notFound('The server sent another event.');
+    await db.write(async (tx) => {
+      if (await locate(tx, roomId, eventId)) return;
+      writePastMembers(tx, roomId, context.state);
+      const fragment = await createFragment(tx, roomId, null, context.end ?? null);
+      await events.store(
+        tx,
+        prepared,
+        placePage(tx, prepared, fragment, 'older', context.start ?? null),
+      );
+    });
+  }
+
+  /** The first event at or after a time, in this room or one that it replaced. */
+  async eventAt(
+    roomId: string,
+    ts: number,
+  ): Promise<{ roomId: string; eventId: string } | undefined> {
+    for (const room of this.lineage(roomId).reverse()) {
+      try {
+        const reply = await this.client.http.request<{ event_id: string }>(
+          'GET',
+          path`/_matrix/client/v1/rooms/${room}/timestamp_to_event`,
+          { query: { ts, dir: 'f' } },
+        );
+        return { roomId: room, eventId: reply.event_id };
+      } catch (error) {
+        if (!hasStatus(error, 403, 404)) throw error;
+      }
+    }
+    return undefined;
+  }
+
+  async fillOlder(roomId: string, limit?: number): Promise<HistoryCoverage & { fetched: number }> {
+    const live = await this.client.db.read((reader) => liveFragment(reader, roomId));
+    const fetched = (live && (await this.fillGap(live, 'older', limit))) ?? 0;
+    return { ...(await this.coverage(roomId)), fetched };
+  }
+
+  coverage(roomId: string): Promise<HistoryCoverage> {
+    return this.client.db.read(async (reader) => {
+      const live = await liveFragment(reader, roomId);
+      const [oldest] = live ? await readBeside(reader, live.id, live.first - 1, 'newer', 1) : [];
+      return { complete: !live?.older, sinceTs: oldest?.ts };
+    });
+  }
+
+  readForward(
+    roomId: string,
+    afterEventId: string | undefined,
+    limit: number,
+  ): Promise<RoomEvent[]> {
+    return this.client.db.read(async (reader) => {
+      const after = afterEventId ? await locate(reader, roomId, afterEventId) : undefined;
+      const fragment = afterEventId ? after : await liveFragment(reader, roomId);
+      return fragment
+        ? readBeside(reader, fragment.id, after?.position ?? fragment.first - 1, 'newer', limit)
+        : [];
+    });
+  }
+
+  lineage(roomId: string): string[] {
+    const { rooms } = this.client;
+    const lineage = [roomId];
+    for (let room = rooms.get(roomId); room?.predecessorId && lineage.length < LONGEST_LINEAGE;) {
+      const previous = rooms.get(room.predecessorId);
+      // Anyone can claim a predecessor; only its own tombstone confirms it.
+      if (previous?.successorId !== room.roomId || lineage.includes(previous.roomId)) break;
+      lineage.push(previous.roomId);
+      room = previous;
+    }
+    return lineage;
+  }
+}

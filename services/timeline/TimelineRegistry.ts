@@ -1,0 +1,102 @@
+import type { Transaction } from '@/database/Database';
+import type { Client } from '@/services/session/Client';
+import { OpenTimeline } from './OpenTimeline';
+import { RoomPreview } from './RoomPreview';
+import type { Timeline, Timelines } from './types';
+
+/** The open timelines, and the previews that feed those of rooms not joined. */
+export class TimelineRegistry implements Timelines {
+  private readonly timelines = new Set<OpenTimeline>();
+  private readonly previews = new Map<string, RoomPreview>();
+
+  constructor(private readonly client: Client) {}
+
+  async load(): Promise<void> {
+    const { accountData, events, outbox, rooms } = this.client;
+    events.observe({
+      onEvents: (tx, { roomId, changed, erased }) =>
+        this.touch(
+          tx,
+          roomId,
+          [...changed, ...erased].map(({ eventId }) => eventId),
+        ),
+      onRoomErased: (tx, roomId) => this.touch(tx, roomId),
+    });
+    outbox.store.changes.subscribe((roomId) =>
+      this.showing(roomId).forEach((timeline) => timeline.onOutboxChanged()),
+    );
+    accountData
+      .watch('m.ignored_user_list')
+      .subscribe(() => this.timelines.forEach((timeline) => timeline.refresh()));
+    for (const { roomId, isPreview } of rooms.all()) if (isPreview) await this.erasePreview(roomId);
+  }
+
+  stop(): void {
+    this.timelines.clear();
+    this.previews.forEach((preview) => preview.stop());
+  }
+
+  open(roomId: string, { eventId }: { eventId?: string } = {}): Timeline {
+    const { rooms } = this.client;
+    const timeline = new OpenTimeline(
+      this.client,
+      roomId,
+      () => this.enter(roomId),
+      () => {
+        unsubscribe();
+        this.timelines.delete(timeline);
+        this.leave(roomId);
+      },
+    );
+    const unsubscribe = rooms.watch(roomId).subscribe(() => {
+      const canReadNow =
+        rooms.get(roomId)?.membership === 'join' && timeline.state.get().status === 'failed';
+      if (canReadNow) void begin();
+    });
+    const begin = (): Promise<void> =>
+      eventId ? timeline.jumpToEvent(eventId) : timeline.jumpToLatest();
+    this.timelines.add(timeline);
+    void begin();
+    return timeline;
+  }
+
+  /** Has the room's open timelines read again after the commit. */
+  touch(tx: Transaction, roomId: string, changedIds?: string[]): void {
+    tx.afterCommit(() => this.showing(roomId).forEach((timeline) => timeline.refresh(changedIds)));
+  }
+
+  private showing(roomId: string): OpenTimeline[] {
+    return [...this.timelines].filter((timeline) =>
+      this.client.history.lineage(timeline.roomId).includes(roomId),
+    );
+  }
+
+  private async enter(roomId: string): Promise<void> {
+    const { rooms, sync } = this.client;
+    if (!sync.status.get().hasSynced) await sync.catchUp();
+    const record = rooms.record(roomId);
+    if ((record && record.membership !== 'leave') || this.showing(roomId).length === 0) return;
+    // What was stored before leaving stays readable; only a world-readable room goes on from there.
+    const isFormer = record !== undefined && !record.isPreview;
+    if (isFormer && (await rooms.details(roomId)).historyVisibility !== 'world_readable') return;
+    const preview = this.previews.get(roomId) ?? new RoomPreview(this.client, roomId);
+    this.previews.set(roomId, preview);
+    if (isFormer) this.client.background(preview.enter());
+    else await preview.enter();
+  }
+
+  private leave(roomId: string): void {
+    const preview = this.previews.get(roomId);
+    if (!preview || this.showing(roomId).length > 0) return;
+    preview.stop();
+    this.previews.delete(roomId);
+    this.client.background(this.erasePreview(roomId));
+  }
+
+  private erasePreview(roomId: string): Promise<void> {
+    const { db, rooms } = this.client;
+    return db.write(async (tx) => {
+      if (rooms.record(roomId)?.isPreview) await rooms.erase(tx, roomId);
+    });
+  }
+}
