@@ -6,6 +6,7 @@ import { keysFeature } from './keys/keysFeature';
 import { mediaFeature } from './media/mediaFeature';
 import { profilesFeature } from './profiles/profilesFeature';
 import { pushFeature } from './push/pushFeature';
+import { realtimeFeature } from './realtime/realtimeFeature';
 import { receiptsFeature } from './receipts/receiptsFeature';
 import { roomsFeature } from './rooms/roomsFeature';
 import { searchFeature } from './search/searchFeature';
@@ -27,4 +28,5 @@ export const FEATURES: readonly Feature[] = [
   receiptsFeature,
   typingFeature,
   syncFeature,
+  realtimeFeature,
 ];

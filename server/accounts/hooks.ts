@@ -9,3 +9,5 @@ export const deviceDeleted = new Hook<DeviceRef>();
 export const deviceRenamed = new Hook<DeviceRef>();
 /** The device's token stopped working: it was deleted, or signed in anew. */
 export const tokenRevoked = new Hook<DeviceRef>();
+/** An account was made, or its profile changed. */
+export const profileStored = new Hook<{ userId: string }>();

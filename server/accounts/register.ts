@@ -7,6 +7,7 @@ import { limitRate } from '@/server/http/rateLimits';
 import { route } from '@/server/http/route';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { User } from './entities';
+import { profileStored } from './hooks';
 import { requireStage, type Stage } from './interactiveAuth';
 import { hashPassword, Password, toUserId } from './passwords';
 import { isRegistrationToken } from './registrationToken';
@@ -48,6 +49,7 @@ export async function createAccount(
     profile: JSON.stringify({ displayname: localpartOf(userId) }),
     createdTs: server.now(),
   });
+  await profileStored.run(server, tx, { userId });
 }
 
 function randomUserId(server: Homeserver, kind: string): string {
@@ -69,10 +71,9 @@ function registrationStage(server: Homeserver): Stage {
 async function guestToUpgrade(
   server: Homeserver,
   { guest_access_token: token, username }: Static<typeof Registration>,
-  address: string,
 ): Promise<string | undefined> {
   if (token === undefined) return undefined;
-  const { userId, isGuest } = await authenticate(server, token, address);
+  const { userId, isGuest } = await authenticate(server, token);
   if (!isGuest) throw forbidden('This account is already registered.');
   if (username !== undefined && toUserId(server, username) !== userId) {
     throw forbidden(`A guest registers under the name that they already have, ${userId}.`);
@@ -83,9 +84,8 @@ async function guestToUpgrade(
 async function registerUser(
   server: Homeserver,
   body: Static<typeof Registration>,
-  address: string,
 ): Promise<object> {
-  const guestId = await guestToUpgrade(server, body, address);
+  const guestId = await guestToUpgrade(server, body);
   const { username, password } = body;
   const userId =
     guestId ?? (username === undefined ? randomUserId(server, 'user') : toUserId(server, username));
@@ -116,7 +116,7 @@ export const registerRoutes = [
     async handle({ server, query, body, request }) {
       refuseIfClosed(server);
       await limitRate(server, query.kind === 'guest' ? 'guest' : 'register', request.ip);
-      if (query.kind !== 'guest') return registerUser(server, body, request.ip);
+      if (query.kind !== 'guest') return registerUser(server, body);
       return server.db.write(async (tx) => {
         const userId = randomUserId(server, 'guest');
         await createAccount(server, tx, userId, null);

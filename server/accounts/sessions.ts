@@ -62,7 +62,7 @@ export async function openSession(
 export async function authenticate(
   server: Homeserver,
   token: string | undefined,
-  address: string,
+  address?: string,
 ): Promise<Session> {
   if (!token) throw new MatrixError(401, 'M_MISSING_TOKEN', 'This request needs an access token.');
   const row = await server.db.get<{
@@ -82,7 +82,7 @@ export async function authenticate(
     });
   }
   const now = server.now();
-  if (!row.last_seen_ip || now - row.last_seen_ts > LAST_SEEN_PRECISION_MS) {
+  if (address && (!row.last_seen_ip || now - row.last_seen_ts > LAST_SEEN_PRECISION_MS)) {
     server.db
       .write((tx) =>
         tx.run(

@@ -1,13 +1,17 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { MatrixError } from '@/protocol/MatrixError';
 
-function toMatrixError(error: FastifyError | MatrixError, request: FastifyRequest): MatrixError {
+export function toMatrixError(
+  log: FastifyBaseLogger,
+  error: Error & { statusCode?: number },
+  route: string | undefined,
+): MatrixError {
   if (error instanceof MatrixError) return error;
   const status = error.statusCode ?? 500;
   if (status === 413) return new MatrixError(413, 'M_TOO_LARGE', 'The request is too large.');
   if (status < 500) return new MatrixError(status, 'M_UNKNOWN', 'The request is malformed.');
   // Only the stack and the route's pattern: an address or an error's fields may hold secrets.
-  request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'A request failed');
+  log.error({ route, stack: error.stack }, 'A request failed');
   return new MatrixError(500, 'M_UNKNOWN', 'The server failed to handle this request.');
 }
 
@@ -16,7 +20,7 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const error = toMatrixError(thrown, request);
+  const error = toMatrixError(request.log, thrown, request.routeOptions.url);
   const wait = error.extra.retry_after_ms;
   if (typeof wait === 'number') reply.header('retry-after', Math.ceil(wait / 1000));
   reply.code(error.status).type('application/json').send(JSON.stringify(error));

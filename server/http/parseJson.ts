@@ -9,14 +9,14 @@ export function isStorableText(text: string): boolean {
   return !text.includes('\0') && text.isWellFormed();
 }
 
-function check(value: unknown, depth: number): void {
+export function checkJson(value: unknown, depth = 1): void {
   if (typeof value === 'string' && !isStorableText(value)) {
     throw badJson('Text must not hold NUL or half of a surrogate pair.');
   }
   if (typeof value !== 'object' || value === null) return;
   if (depth > MAX_JSON_DEPTH) throw badJson(`JSON may nest at most ${MAX_JSON_DEPTH} levels.`);
-  if (!Array.isArray(value)) for (const key of Object.keys(value)) check(key, depth);
-  for (const child of Object.values(value)) check(child, depth + 1);
+  if (!Array.isArray(value)) for (const key of Object.keys(value)) checkJson(key, depth);
+  for (const child of Object.values(value)) checkJson(child, depth + 1);
 }
 
 export function parseJson(source: Uint8Array | string): unknown {
@@ -26,6 +26,6 @@ export function parseJson(source: Uint8Array | string): unknown {
   } catch {
     throw new MatrixError(400, 'M_NOT_JSON', 'This is not valid JSON.');
   }
-  check(value, 1);
+  checkJson(value);
   return value;
 }

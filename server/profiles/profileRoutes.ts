@@ -2,6 +2,7 @@ import { fitsIdLength, parseMxc } from '@/protocol/ids';
 import type { JsonObject } from '@/protocol/json';
 import { invalidParam, MatrixError, notFound } from '@/protocol/MatrixError';
 import { User } from '@/server/accounts/entities';
+import { profileStored } from '@/server/accounts/hooks';
 import { requireSelf, type Session } from '@/server/accounts/sessions';
 import { findAccount } from '@/server/accounts/users';
 import type { Homeserver } from '@/server/Homeserver';
@@ -51,6 +52,7 @@ async function setField(
       throw new MatrixError(400, 'M_PROFILE_TOO_LARGE', 'A profile holds at most 64 KiB.');
     }
     await tx.repository(User).update({ userId }, { profile });
+    await profileStored.run(server, tx, { userId });
   });
   if (MEMBER_FIELDS.includes(field)) await announceProfile(server, userId);
 }

@@ -1,19 +1,12 @@
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { startTestServer, type TestServer } from '@/server/testing/startTestServer';
+import { twoInARoom } from '@/server/testing/twoInARoom';
 
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.close());
-
-async function twoInARoom(on = server, options = {}) {
-  const [alice, bob] = [await on.register(), await on.register()];
-  const roomId = await alice.createRoom({ preset: 'public_chat', ...options });
-  await bob.join(roomId);
-  await Promise.all([alice.sync(), bob.sync()]);
-  return { alice, bob, roomId };
-}
 
 const bodies = (room: any) => room.timeline.events.flatMap((e: any) => e.content.body ?? []);
 const membersIn = ({ events }: any) =>
@@ -25,7 +18,7 @@ const limit = (count: number, state = {}) => ({ room: { timeline: { limit: count
 
 describe('long polls', () => {
   it('wake for a message, and tell only the sending device its transaction ID', async () => {
-    const { alice, bob, roomId } = await twoInARoom();
+    const { alice, bob, roomId } = await twoInARoom(server);
     const laptop = await server.login(alice);
     await laptop.sync();
     const polls = [bob, laptop, alice].map((user) => user.sync({ timeout: 20_000 }));
@@ -40,14 +33,14 @@ describe('long polls', () => {
   });
 
   it("time out empty, whatever happens in other people's rooms", async () => {
-    const { alice, bob } = await twoInARoom();
+    const { alice, bob } = await twoInARoom(server);
     const poll = bob.sync({ timeout: 100 });
     await alice.send(await alice.createRoom(), 'private');
     expect((await poll).rooms).toBeUndefined();
   });
 
   it('end with a 401 when the device signs out', async () => {
-    const { bob } = await twoInARoom();
+    const { bob } = await twoInARoom(server);
     const poll = expect(bob.sync({ timeout: 20_000 })).rejects.toThrow('M_UNKNOWN_TOKEN');
     await bob.ok('POST', '/logout');
     await poll;
@@ -67,7 +60,7 @@ describe('long polls', () => {
   });
 
   it('miss and repeat nothing while many send at once', async () => {
-    const { alice, bob, roomId } = await twoInARoom();
+    const { alice, bob, roomId } = await twoInARoom(server);
     const sends = Promise.all(Array.from({ length: 60 }, (_, n) => alice.send(roomId, `${n}`)));
     const seen: string[] = [];
     while (seen.length < 60) {
@@ -94,7 +87,7 @@ describe('long polls', () => {
 
 describe('state', () => {
   it('covers a gap, before the timeline or after it as asked', async () => {
-    const { alice, bob, roomId } = await twoInARoom();
+    const { alice, bob, roomId } = await twoInARoom(server);
     const since = (await bob.sync()).next_batch;
     const rename = (name: string) =>
       alice.ok('PUT', `/rooms/${roomId}/state/m.room.name`, { name });
@@ -116,7 +109,7 @@ describe('state', () => {
   });
 
   it('includes changes that a stored filter keeps out of the timeline', async () => {
-    const { alice, bob, roomId } = await twoInARoom();
+    const { alice, bob, roomId } = await twoInARoom(server);
     const definition = { room: { timeline: { types: ['m.room.mess*'] } } };
     const { filter_id } = await bob.ok('POST', `/user/${bob.userId}/filter`, definition);
     expect(await bob.ok('GET', `/user/${bob.userId}/filter/${filter_id}`)).toEqual(definition);
@@ -183,7 +176,7 @@ describe('membership', () => {
   });
 
   it('ends at a kick, and lists the room later only when asked', async () => {
-    const { alice, bob, roomId } = await twoInARoom();
+    const { alice, bob, roomId } = await twoInARoom(server);
     await alice.send(roomId, 'before');
     await alice.ok('POST', `/rooms/${roomId}/kick`, { user_id: bob.userId });
     await alice.send(roomId, 'after');
@@ -197,14 +190,14 @@ describe('membership', () => {
   });
 
   it('tells other devices of a room that was left and forgotten', async () => {
-    const { bob, roomId } = await twoInARoom();
+    const { bob, roomId } = await twoInARoom(server);
     await bob.ok('POST', `/rooms/${roomId}/leave`, {});
     await bob.ok('POST', `/rooms/${roomId}/forget`, {});
     expect(Object.keys((await bob.sync()).rooms.leave)).toEqual([roomId]);
   });
 
   it("hides an ignored user's messages and invites", async () => {
-    const { alice, bob, roomId } = await twoInARoom();
+    const { alice, bob, roomId } = await twoInARoom(server);
     await bob.ok('PUT', `/user/${bob.userId}/account_data/m.ignored_user_list`, {
       ignored_users: { [alice.userId]: {} },
     });
@@ -215,7 +208,7 @@ describe('membership', () => {
   });
 
   it('after a long absence, brings only the rooms that changed', async () => {
-    const { alice, bob, roomId } = await twoInARoom();
+    const { alice, bob, roomId } = await twoInARoom(server);
     await bob.createRoom();
     await bob.sync();
     await server.homeserver.db.write((tx) => tx.nextPosition(1000));

@@ -1,0 +1,74 @@
+import type { Duplex } from 'node:stream';
+import { Server, type Socket } from 'socket.io';
+import { asString } from '@/protocol/json';
+import { MatrixError } from '@/protocol/MatrixError';
+import { authenticate } from '@/server/accounts/sessions';
+import type { Feature } from '@/server/Feature';
+import { perServer, type Homeserver } from '@/server/Homeserver';
+import { toMatrixError } from '@/server/http/errors';
+import { topics } from '@/server/Notifier';
+import { joinedRoomIds } from '@/server/rooms/members/memberships';
+import { acceptCallSignals } from './callSignals';
+import { Connections, sessionOf } from './Connections';
+import { startDeliveries } from './deliveries';
+
+const MAX_SOCKETS_PER_USER = 100;
+
+const ioOf = perServer(
+  (server) =>
+    new Server(server.http, {
+      // With no polling, a client's requests need not all reach one node.
+      transports: ['websocket'],
+      serveClient: false,
+      maxHttpBufferSize: 100_000,
+      connectTimeout: 10_000,
+      allowRequest: (_request, decide) => decide(undefined, !server.stopping.aborted),
+    }),
+);
+
+const connectionsOf = perServer((server) => new Connections(server, ioOf(server).sockets));
+
+async function admit(server: Homeserver, socket: Socket): Promise<void> {
+  const session = await authenticate(server, asString(socket.handshake.auth.token));
+  if (connectionsOf(server).socketsIn(topics.user(session.userId)).length >= MAX_SOCKETS_PER_USER) {
+    throw new MatrixError(429, 'M_LIMIT_EXCEEDED', 'This account has too many open sockets.');
+  }
+  socket.data = session;
+}
+
+function welcome(server: Homeserver, socket: Socket): void {
+  const { userId, deviceId } = sessionOf(socket);
+  void socket.join([topics.user(userId), topics.device(userId, deviceId)]);
+  connectionsOf(server).enqueue(async () => {
+    await socket.join((await joinedRoomIds(server.db, userId)).map(topics.room));
+  });
+  acceptCallSignals(server, socket);
+}
+
+/** The HTTP server waits for upgraded connections when it closes, yet cannot end them itself. */
+function dropSocketsOnStop({ http, stopping }: Homeserver): void {
+  const upgraded = new Set<Duplex>();
+  http.on('upgrade', (_request, connection) => {
+    upgraded.add(connection.once('close', () => upgraded.delete(connection)));
+  });
+  stopping.addEventListener('abort', () => upgraded.forEach((connection) => connection.destroy()));
+}
+
+export const realtimeFeature: Feature = {
+  start(server) {
+    ioOf(server)
+      .use((socket, next) => {
+        admit(server, socket).then(
+          () => next(),
+          (thrown: Error) => {
+            const error = toMatrixError(server.log, thrown, 'socket');
+            next(Object.assign(new Error(error.message), { data: error.toJSON() }));
+          },
+        );
+      })
+      .on('connection', (socket) => welcome(server, socket));
+    startDeliveries(server, connectionsOf(server));
+    dropSocketsOnStop(server);
+  },
+  stop: (server) => connectionsOf(server).idle(),
+};
