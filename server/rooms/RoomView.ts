@@ -4,8 +4,9 @@ import { forbidden } from '@/protocol/MatrixError';
 import { ignoredUsers } from '@/server/accountData/accountData';
 import type { Sql } from '@/server/storage/sql';
 
-export const FIRST_POSITION = Number.MIN_SAFE_INTEGER;
-export const LAST_POSITION = Number.MAX_SAFE_INTEGER;
+/** Beyond every real position, and still short enough for a token to spell. */
+export const LAST_POSITION = 999_999_999_999_999;
+export const FIRST_POSITION = -LAST_POSITION;
 
 export interface Viewer {
   userId: string;
@@ -54,7 +55,7 @@ export class RoomView {
     readonly viewer: Viewer,
     readonly roomId: string,
     changes: Change[],
-    private readonly ignored: ReadonlySet<string>,
+    readonly ignored: ReadonlySet<string>,
   ) {
     this.own = changes.filter(isMembership);
     this.membership = this.own.length > 0 ? this.membershipAt(LAST_POSITION) : undefined;

@@ -63,3 +63,22 @@ export async function checkCanonicalAlias(sql: Sql, { draft, replaced }: Proposa
     }
   }
 }
+
+export async function aliasesOf(sql: Sql, roomId: string): Promise<string[]> {
+  const rows = await sql.all<{ alias: string }>(
+    'SELECT alias FROM room_aliases WHERE room_id = ? ORDER BY alias',
+    [roomId],
+  );
+  return rows.map(({ alias }) => alias);
+}
+
+/** The content of `m.room.canonical_alias`, with only some of its addresses. */
+export function keepAliases(content: JsonObject, keep: (alias: unknown) => boolean): JsonObject {
+  const { alias, alt_aliases, ...rest } = content;
+  const others = asArray(alt_aliases).filter(keep);
+  return {
+    ...rest,
+    ...(alias !== undefined && keep(alias) && { alias }),
+    ...(others.length > 0 && { alt_aliases: others }),
+  };
+}

@@ -1,6 +1,7 @@
 import { isJsonObject } from '@/protocol/json';
 import type { RoomView } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
+import { visibleChildren, type Child } from './relations';
 import { findEvent, findEvents, type StoredEvent } from './storedEvents';
 
 /** What the events that relate to one event add up to, for one viewer. */
@@ -9,10 +10,6 @@ export interface Bundle {
   thread?: { latest: StoredEvent; count: number; participated: boolean };
   referenceIds?: string[];
 }
-
-type Child = Pick<StoredEvent, 'position' | 'eventId' | 'roomId' | 'sender' | 'relType'> & {
-  relatesTo: string;
-};
 
 /** The standard's conditions, besides the same room. */
 export function isValidEdit(original: StoredEvent, edit: StoredEvent): boolean {
@@ -66,14 +63,8 @@ export async function findBundles(
   const bundles = new Map<string, Bundle>();
   const parents = events.filter(({ stateKey }) => stateKey === undefined);
   if (parents.length === 0) return bundles;
-  const children = await sql.all<Child>(
-    `SELECT position, event_id AS "eventId", room_id AS "roomId", sender, rel_type AS "relType",
-      relates_to AS "relatesTo" FROM events
-    WHERE relates_to IN (?) AND rel_type <> 'm.annotation' AND status = 'timeline'
-    ORDER BY position`,
-    [parents.map(({ eventId }) => eventId)],
-  );
-  const visible = children.filter((child) => child.roomId === view.roomId && view.sees(child));
+  const parentIds = parents.map(({ eventId }) => eventId);
+  const visible = await visibleChildren(sql, view, parentIds, { except: 'm.annotation' });
   if (visible.length === 0) return bundles;
 
   for (const parent of parents) {

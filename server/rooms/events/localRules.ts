@@ -9,7 +9,7 @@ import { checkLocalMembership } from '@/server/rooms/members/localMembershipRule
 import type { Room } from '@/server/rooms/roomRecords';
 import type { Sql } from '@/server/storage/sql';
 import type { EventDraft } from './appendEvent';
-import { relationOf } from './relationOf';
+import { relationOf } from './relations';
 import { findEvent, selectEvents, type StoredEvent } from './storedEvents';
 
 const ENCRYPTION_STAYS = 'Encryption cannot be switched off or changed once it is on.';

@@ -10,7 +10,7 @@ import type { Room } from '@/server/rooms/roomRecords';
 import { applyStateEvent } from '@/server/rooms/state/applyStateEvent';
 import type { Transaction } from '@/server/storage/sql';
 import { applyRedaction } from './applyRedaction';
-import { relationOf } from './relationOf';
+import { relationOf } from './relations';
 import type { StoredEvent } from './storedEvents';
 
 export interface ClientTransaction {

@@ -2,6 +2,7 @@ import type { StateKey } from '@/protocol/auth/authEvents';
 import { powerLevelsIn } from '@/protocol/auth/roomState';
 import type { PowerLevels } from '@/protocol/PowerLevels';
 import { findEvents, selectEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
+import { membershipOf } from '@/server/rooms/members/memberships';
 import { LAST_POSITION } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
 import { readSnapshot } from './snapshots';
@@ -43,6 +44,16 @@ export async function powerLevelsOf(sql: Sql, roomId: string): Promise<PowerLeve
       ['m.room.power_levels', ''],
     ]),
   );
+}
+
+export async function maySetState(
+  sql: Sql,
+  roomId: string,
+  userId: string,
+  type: string,
+): Promise<boolean> {
+  const isMember = (await membershipOf(sql, roomId, userId)) === 'join';
+  return isMember && (await powerLevelsOf(sql, roomId)).maySetState(userId, type);
 }
 
 /** One piece of state as it was just after `position`. */

@@ -22,6 +22,5 @@ export async function pageBounds(
 ): Promise<Pick<TimelineQuery, 'dir' | 'from' | 'to'>> {
   const bounds = { dir, to: to ? parseToken(to).position : undefined };
   if (from) return { ...bounds, from: parseToken(from).position };
-  // The earliest point that a token can spell.
-  return { ...bounds, from: dir === 'b' ? await readPosition(sql) : Math.ceil(FIRST_POSITION / 10) };
+  return { ...bounds, from: dir === 'b' ? await readPosition(sql) : FIRST_POSITION };
 }

@@ -1,0 +1,36 @@
+import { asArray } from '@/protocol/json';
+import { getAccountData, setAccountData } from '@/server/accountData/accountData';
+import type { Homeserver } from '@/server/Homeserver';
+import type { MembershipChange } from '@/server/rooms/hooks';
+import { findRoom } from '@/server/rooms/roomRecords';
+import { currentStateEvent } from '@/server/rooms/state/readState';
+import type { Sql, Transaction } from '@/server/storage/sql';
+
+/** The room that this one replaced. Anyone can claim a predecessor, so it has to agree. */
+export async function confirmedPredecessor(sql: Sql, roomId: string): Promise<string | undefined> {
+  const claimed = (await findRoom(sql, roomId))?.predecessorId;
+  const tombstone = claimed && (await currentStateEvent(sql, claimed, 'm.room.tombstone'));
+  return tombstone && tombstone.content.replacement_room === roomId ? claimed : undefined;
+}
+
+/** Someone who follows an upgrade keeps the room's tags, and keeps it as a direct chat. */
+export async function carryPreferences(
+  server: Homeserver,
+  tx: Transaction,
+  { roomId, userId, membership }: Pick<MembershipChange, 'roomId' | 'userId' | 'membership'>,
+): Promise<void> {
+  const oldRoomId = membership === 'join' && (await confirmedPredecessor(tx, roomId));
+  if (!oldRoomId) return;
+
+  const tags = await getAccountData(tx, userId, 'm.tag', oldRoomId);
+  if (tags && !(await getAccountData(tx, userId, 'm.tag', roomId))) {
+    await setAccountData(server, tx, { userId, type: 'm.tag', roomId }, tags);
+  }
+
+  const direct = (await getAccountData(tx, userId, 'm.direct')) ?? {};
+  const outdated = Object.values(direct)
+    .map(asArray)
+    .filter((roomIds) => roomIds.includes(oldRoomId) && !roomIds.includes(roomId));
+  for (const roomIds of outdated) roomIds.push(roomId);
+  if (outdated.length > 0) await setAccountData(server, tx, { userId, type: 'm.direct' }, direct);
+}

@@ -1,0 +1,68 @@
+import { Type } from 'typebox';
+import { NOT_A_MEMBER } from '@/protocol/auth/membershipRules';
+import { isRoomId } from '@/protocol/ids';
+import { forbidden, invalidParam, MatrixError } from '@/protocol/MatrixError';
+import { route } from '@/server/http/route';
+import { appendEvent } from '@/server/rooms/events/appendEvent';
+import { requireJoined } from '@/server/rooms/members/memberships';
+import { LAST_POSITION, viewRoom } from '@/server/rooms/RoomView';
+import { currentStateEvent, maySetState } from '@/server/rooms/state/readState';
+import { addAlias, advertisedAliases, aliasesOf, keepAliases, requireAlias } from './aliases';
+
+const type = 'm.room.canonical_alias';
+
+export const aliasRoutes = [
+  route({
+    method: 'GET',
+    path: '/directory/room/:alias',
+    auth: 'none',
+    handle: async ({ server, params }) => ({
+      room_id: (await requireAlias(server.db, params.alias)).roomId,
+      servers: [server.settings.serverName],
+    }),
+  }),
+  route({
+    method: 'PUT',
+    path: '/directory/room/:alias',
+    auth: 'user',
+    rate: 'createRoom',
+    body: Type.Object({ room_id: Type.String() }),
+    handle: ({ server, session: { userId }, params: { alias }, body: { room_id: roomId } }) =>
+      server.db.write(async (tx) => {
+        if (!isRoomId(roomId)) throw invalidParam('room_id is not a room ID.');
+        await requireJoined(tx, roomId, userId);
+        if (!(await addAlias(server, tx, { alias, roomId, creator: userId }))) {
+          throw new MatrixError(409, 'M_UNKNOWN', `The address ${alias} is taken.`);
+        }
+      }),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/directory/room/:alias',
+    auth: 'user',
+    handle: ({ server, session: { userId: sender }, params: { alias } }) =>
+      server.db.write(async (tx) => {
+        const { roomId, creator } = await requireAlias(tx, alias);
+        const managesAddresses = await maySetState(tx, roomId, sender, type);
+        if (!managesAddresses && creator !== sender) {
+          throw forbidden("Only an address's maker or the room's admins may remove it.");
+        }
+        await tx.run('DELETE FROM room_aliases WHERE alias = ?', [alias]);
+
+        const advertised = (await currentStateEvent(tx, roomId, type))?.content ?? {};
+        if (!managesAddresses || !advertisedAliases(advertised).includes(alias)) return;
+        const content = keepAliases(advertised, (other) => other !== alias);
+        await appendEvent(server, tx, { roomId, sender, type, stateKey: '', content });
+      }),
+  }),
+  route({
+    method: 'GET',
+    path: '/rooms/:roomId/aliases',
+    auth: 'guest',
+    async handle({ server: { db }, session, params: { roomId } }) {
+      const { statePosition } = await viewRoom(db, session, roomId);
+      if (statePosition !== LAST_POSITION) throw forbidden(NOT_A_MEMBER);
+      return { aliases: await aliasesOf(db, roomId) };
+    },
+  }),
+];

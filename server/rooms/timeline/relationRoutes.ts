@@ -1,0 +1,128 @@
+import { Type } from 'typebox';
+import { route, type Route } from '@/server/http/route';
+import { visibleChildren } from '@/server/rooms/events/relations';
+import { toClientEvents } from '@/server/rooms/events/clientEvents';
+import { findEvent, requireVisibleEvent, type StoredEvent } from '@/server/rooms/events/storedEvents';
+import { requireView, viewRoom, type RoomView } from '@/server/rooms/RoomView';
+import type { Sql } from '@/server/storage/sql';
+import { formatToken } from '@/server/storage/stream';
+import { Dir, Limit, OptionalText, pageBounds, pageSize } from './paging';
+import { readTimeline } from './readTimeline';
+
+const RECURSION_DEPTH = 3;
+const DEFAULT_PAGE = 50;
+
+/** The event and those of its descendants whose own children lie within `depth` steps. */
+async function parentsWithin(
+  sql: Sql,
+  view: RoomView,
+  eventId: string,
+  depth: number,
+): Promise<string[]> {
+  let generation = [eventId];
+  let parents = generation;
+  for (let step = 1; step < depth; step++) {
+    generation = (await visibleChildren(sql, view, generation)).map((child) => child.eventId);
+    parents = parents.concat(generation);
+  }
+  return parents;
+}
+
+const RELATIONS = '/rooms/:roomId/relations/:eventId';
+
+function relationsRoute(suffix: '' | '/:relType' | '/:relType/:eventType'): Route {
+  return route({
+    method: 'GET',
+    path: (RELATIONS + suffix) as `${typeof RELATIONS}/:relType?/:eventType?`,
+    under: 'v1',
+    auth: 'guest',
+    query: Type.Object({
+      dir: Type.Optional(Dir),
+      from: OptionalText,
+      to: OptionalText,
+      limit: Limit,
+      recurse: Type.Optional(Type.Boolean()),
+    }),
+    async handle({ server: { db }, session, params, query }) {
+      const { roomId, eventId, relType, eventType } = params;
+      const bounds = await pageBounds(db, query);
+      const view = await viewRoom(db, session, roomId);
+      await requireVisibleEvent(db, view, eventId);
+      const depth = query.recurse ? RECURSION_DEPTH : 1;
+      const { events, end, more } = await readTimeline(db, view, {
+        ...bounds,
+        limit: pageSize(query.limit, DEFAULT_PAGE),
+        among: {
+          where: 'e.position IN (SELECT position FROM events WHERE relates_to IN (?))',
+          params: [await parentsWithin(db, view, eventId, depth)],
+        },
+        accept: (event) =>
+          (!relType || event.relType === relType) && (!eventType || event.type === eventType),
+      });
+      return {
+        chunk: await toClientEvents(db, view, events),
+        next_batch: more ? formatToken(end) : undefined,
+        prev_batch: query.from,
+        recursion_depth: query.recurse === undefined ? undefined : depth,
+      };
+    },
+  });
+}
+
+/** The thread's root, if `reply` is the last of that thread which the viewer may see. */
+async function rootIfLatest(
+  sql: Sql,
+  view: RoomView,
+  reply: StoredEvent,
+  onlyOwn: boolean,
+): Promise<StoredEvent | undefined> {
+  const root = await findEvent(sql, reply.relatesTo ?? '');
+  if (root?.roomId !== view.roomId || !view.seesPosition(root.position)) return undefined;
+  const children = await visibleChildren(sql, view, [root.eventId]);
+  const replies = children.filter(({ relType }) => relType === 'm.thread');
+  if (replies.at(-1)?.eventId !== reply.eventId) return undefined;
+  if (onlyOwn && ![root, ...replies].some(({ sender }) => sender === view.viewer.userId)) {
+    return undefined;
+  }
+  return view.sees(root) ? root : { ...root, content: {} };
+}
+
+const threadsRoute = route({
+  method: 'GET',
+  path: '/rooms/:roomId/threads',
+  under: 'v1',
+  auth: 'guest',
+  query: Type.Object({
+    include: Type.Optional(Type.Enum(['all', 'participated'])),
+    from: OptionalText,
+    limit: Limit,
+  }),
+  async handle({ server: { db }, session, params: { roomId }, query }) {
+    const bounds = await pageBounds(db, query);
+    const view = await requireView(db, session, roomId);
+    const roots = new Map<string | undefined, StoredEvent | undefined>();
+    const { events, end, more } = await readTimeline(db, view, {
+      ...bounds,
+      limit: pageSize(query.limit, DEFAULT_PAGE),
+      among: { where: `e.room_id = ? AND e.rel_type = 'm.thread'`, params: [roomId] },
+      async accept(reply) {
+        if (roots.has(reply.relatesTo)) return false;
+        const root = await rootIfLatest(db, view, reply, query.include === 'participated');
+        roots.set(reply.relatesTo, root);
+        return root !== undefined;
+      },
+    });
+    const listed = events.flatMap(({ relatesTo }) => roots.get(relatesTo) ?? []);
+    return {
+      chunk: await toClientEvents(db, view, listed),
+      next_batch: more ? formatToken(end) : undefined,
+    };
+  },
+});
+
+export const relationRoutes = [
+  relationsRoute(''),
+  relationsRoute('/:relType'),
+  relationsRoute('/:relType/:eventType'),
+  threadsRoute,
+];
