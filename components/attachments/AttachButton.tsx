@@ -1,0 +1,44 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import FileIcon from 'lucide-react-native/icons/file';
+import Images from 'lucide-react-native/icons/images';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { lazyComponent } from '@/components/ui/lazyComponent';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useAction } from '@/hooks/useAction';
+import { useSendPicked } from '@/hooks/useSendFiles';
+import { pickDocuments, pickFromGallery } from '@/platform/pickers';
+import type { PickedFile } from '@/platform/pickers/types';
+
+const Camera = lazyComponent(async () => (await import('./camera/Camera')).Camera);
+
+const pickMedia = (): Promise<PickedFile[]> =>
+  pickFromGallery({ mediaTypes: ['images', 'videos'], allowsMultipleSelection: true });
+
+export function AttachButton({ roomId }: { roomId: string }): ReactNode {
+  const { t } = useTranslation('media');
+  const [showing, setShowing] = useState<'sheet' | 'camera'>();
+  const close = (): void => setShowing(undefined);
+  const sendPicked = useSendPicked(roomId);
+  // The sheet stays until the picker is done: iOS closes a picker along with the modal under it.
+  const send = useAction(async (pick: () => Promise<PickedFile[]>) =>
+    sendPicked(await pick().finally(close)),
+  );
+
+  return (
+    <>
+      <IconButton icon={Paperclip} label={t('attach')} onPress={() => setShowing('sheet')} />
+      <Sheet visible={showing === 'sheet'} title={t('attach')} onClose={close}>
+        <ListRow icon={CameraIcon} title={t('camera')} onPress={() => setShowing('camera')} />
+        <ListRow icon={Images} title={t('gallery')} onPress={() => send.run(pickMedia)} />
+        <ListRow icon={FileIcon} title={t('file')} onPress={() => send.run(pickDocuments)} />
+      </Sheet>
+      {showing === 'camera' && (
+        <Camera onClose={close} onCapture={(file) => send.run(async () => [file])} />
+      )}
+    </>
+  );
+}

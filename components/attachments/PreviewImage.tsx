@@ -1,0 +1,44 @@
+import { clsx } from 'clsx';
+import { Image } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { usePreviewUri } from '@/hooks/usePreviewUri';
+import { useSession } from '@/hooks/useSession';
+import type { Attachment } from '@/protocol/attachments';
+import type { AttachmentJob } from '@/services/media/AttachmentOutbox';
+import { attachmentPreview } from '@/services/media/previews';
+
+interface PreviewImageProps {
+  attachment: Attachment;
+  unsent?: AttachmentJob;
+}
+
+/** Fills its parent, which has its size before the picture arrives. */
+export function PreviewImage({ attachment, unsent }: PreviewImageProps): ReactNode {
+  const { uri } = usePreviewUri(attachmentPreview(useSession().media, attachment, unsent));
+  const isVideo = attachment.kind === 'video';
+  return (
+    <View className={clsx('flex-1 items-center justify-center', !uri && 'bg-raised')}>
+      {uri ? (
+        // The library's disk cache would keep decrypted pictures past signing out.
+        <Image
+          source={uri}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          accessibilityLabel={attachment.name}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        !isVideo && <Icon icon={ImageIcon} tone="muted" size={28} />
+      )}
+      {isVideo && (
+        <View className="h-12 w-12 items-center justify-center rounded-full bg-accent">
+          <Icon icon={Play} tone="on-accent" />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import Slider from '@react-native-community/slider';
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import { useTheme } from '@/hooks/useTheme';
+
+const clock = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+
+export function AudioPlayer({ uri }: { uri: string }): ReactNode {
+  const { t } = useTranslation('media');
+  const { colors } = useTheme();
+  const player = useAudioPlayer(uri);
+  const { playing, currentTime, duration } = useAudioPlayerStatus(player);
+  const length = Number.isFinite(duration) ? duration : 0;
+
+  const toggle = useAction(async () => {
+    if (playing) return player.pause();
+    await setAudioModeAsync({ playsInSilentMode: true });
+    if (currentTime >= length) await player.seekTo(0);
+    player.play();
+  });
+
+  return (
+    <View className="w-full max-w-md flex-1 flex-row items-center gap-3 self-center p-6">
+      <IconButton
+        filled
+        icon={playing ? Pause : Play}
+        label={t(playing ? 'pause' : 'play')}
+        onPress={() => toggle.run()}
+      />
+      <Slider
+        accessibilityLabel={t('playback')}
+        value={currentTime}
+        maximumValue={length || 1}
+        onSlidingComplete={(seconds) => void player.seekTo(seconds)}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.line}
+        thumbTintColor={colors.accent}
+        style={{ flex: 1, height: 44 }}
+      />
+      <Text size="small" tone="muted">{`${clock(currentTime)} / ${clock(length)}`}</Text>
+    </View>
+  );
+}
