@@ -1,6 +1,6 @@
 import { asObject } from '@/protocol/json';
 import { signableJson } from '@/protocol/signing';
-import { verifySignature } from './ed25519';
+import { verifySignature } from '@/server/rooms/signingKey';
 import type { CrossSigningKey, DeviceKeys } from './schemas';
 
 export type SignedKey = DeviceKeys | CrossSigningKey;

@@ -2,7 +2,6 @@ export type SecurityProblem =
   | 'mistypedKey'
   | 'wrongKey'
   | 'noRecovery'
-  | 'damagedSecret'
   | 'outdatedRecovery'
   | 'locked'
   | 'notAnExport'

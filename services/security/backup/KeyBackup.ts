@@ -1,0 +1,125 @@
+import type { RoomKeyId } from '@/services/crypto/types';
+import { hasErrcode } from '@/services/http/errors';
+import type { SecurityContext } from '@/services/security/types';
+import { sleep } from '@/utils/clock';
+import { ObservableValue } from '@/utils/Observable';
+import { SerialQueue } from '@/utils/SerialQueue';
+import { downloadKeys, importKeys, uploadBatch } from './backupTransfer';
+import { fetchBackupVersion, type BackupVersion } from './backupVersion';
+
+/** A key that is missing here may be on its way into the backup from another device. */
+const LOOKUP_DELAYS_MS = [0, 5_000, 60_000];
+
+export interface BackupStatus {
+  state: 'checking' | 'none' | 'untrusted' | 'active';
+  canRestore: boolean;
+  /** `total` is 0 until the backup has been downloaded. */
+  restoring?: { done: number; total: number };
+}
+
+/** Keeps the server's backup and this device's room keys in step, in both directions. */
+export class KeyBackup {
+  /** Also set anew whenever `count` may have changed. */
+  readonly status = new ObservableValue<BackupStatus>({ state: 'checking', canRestore: false });
+  private current: BackupVersion | undefined;
+  private readonly uploads = new SerialQueue();
+  private readonly lookups = new SerialQueue();
+  private readonly sought = new Set<string>();
+  private readonly promptUpload: () => void;
+  private readonly promptRestore: () => void;
+
+  /** `onReplaced` is called when the server turns out to have another backup than we knew. */
+  constructor(
+    private readonly context: SecurityContext,
+    private readonly onReplaced: () => void,
+  ) {
+    this.promptUpload = context.crypto.chores.add(() => this.upload());
+    this.promptRestore = context.crypto.chores.add(async () => {
+      if (context.vault.contents.restoredBackup !== this.current?.publicKey) await this.restore();
+    });
+  }
+
+  start(): void {
+    const { core, crypto } = this.context;
+    crypto.roomKeys.added.subscribe(() => {
+      this.report();
+      this.promptUpload();
+    });
+    crypto.roomKeys.missing.subscribe((key) => core.background(this.seek(key)));
+    crypto.history.beforeSharing = async (roomId) => void (await this.fetch({ roomId }));
+  }
+
+  /** Asks the server which backup is current, and starts whatever that calls for. */
+  async check(): Promise<BackupVersion | undefined> {
+    const backup = await fetchBackupVersion(this.context);
+    this.current = backup;
+    this.report({
+      state: backup ? (backup.isTrusted ? 'active' : 'untrusted') : 'none',
+      canRestore: !!backup?.privateKey,
+    });
+    this.promptUpload();
+    this.promptRestore();
+    return backup;
+  }
+
+  /** Of the keys on this device, how many the server has confirmed. */
+  async count(): Promise<{ total: number; backedUp: number }> {
+    const version = this.current?.isTrusted ? this.current.version : undefined;
+    const { total, backedUp } = await this.context.crypto.roomKeys.count(version);
+    return { total, backedUp: version ? backedUp : 0 };
+  }
+
+  /** Resolves once the backup, if there is a trusted one, has every key. */
+  upload(): Promise<void> {
+    return this.uploads.run(async () => {
+      try {
+        while (this.current?.isTrusted && (await uploadBatch(this.context, this.current)))
+          this.report();
+      } catch (error) {
+        if (!hasErrcode(error, 'M_WRONG_ROOM_KEYS_VERSION', 'M_NOT_FOUND')) throw error;
+        this.current = undefined;
+        this.onReplaced();
+      }
+    });
+  }
+
+  async restore(): Promise<void> {
+    const backup = this.current;
+    if (!backup?.privateKey) return;
+    try {
+      this.report({ restoring: { done: 0, total: 0 } });
+      const sealed = await downloadKeys(this.context, backup);
+      const onProgress = (done: number): void =>
+        this.report({ restoring: { done, total: sealed.length } });
+      onProgress(0);
+      await importKeys(this.context, backup, sealed, onProgress);
+      await this.context.vault.update({ restoredBackup: backup.publicKey });
+    } finally {
+      this.report({ restoring: undefined });
+    }
+  }
+
+  private async fetch(scope: Partial<RoomKeyId>): Promise<boolean> {
+    const backup = this.current;
+    if (!backup?.privateKey) return false;
+    const sealed = await downloadKeys(this.context, backup, scope);
+    await importKeys(this.context, backup, sealed);
+    return sealed.length > 0;
+  }
+
+  private async seek(key: RoomKeyId): Promise<void> {
+    const { env, signal } = this.context.core;
+    if (this.sought.has(key.sessionId)) return;
+    this.sought.add(key.sessionId);
+    for (const delay of LOOKUP_DELAYS_MS) {
+      if (delay > 0) await sleep(env.clock, delay, signal);
+      if (signal.aborted) return;
+      if (await this.lookups.run(() => this.fetch(key)).catch(() => false)) break;
+    }
+    this.sought.delete(key.sessionId);
+  }
+
+  private report(changes: Partial<BackupStatus> = {}): void {
+    this.status.set({ ...this.status.get(), ...changes });
+  }
+}

@@ -1,0 +1,38 @@
+import type { CryptoService } from '@/services/crypto/CryptoService';
+import type { ExportedRoomKey } from '@/services/crypto/types';
+import { openKeyExport, sealKeyExport } from './formats/keyExportFile';
+import { parseRoomKey } from './formats/roomKey';
+import { SecurityError } from './SecurityError';
+
+const BATCH = 500;
+/** Room for some 250,000 keys. */
+const MAX_FILE_BYTES = 200 * 1024 * 1024;
+
+export async function exportKeyFile(
+  { roomKeys }: CryptoService,
+  passphrase: string,
+): Promise<string> {
+  const keys: ExportedRoomKey[] = [];
+  for (;;) {
+    const page = await roomKeys.export({ after: keys.at(-1)?.session_id, limit: BATCH });
+    keys.push(...page);
+    if (page.length < BATCH) return sealKeyExport(keys, passphrase);
+  }
+}
+
+/** Resolves to how many keys the file holds, and how many of them this device lacked. */
+export async function importKeyFile(
+  { roomKeys }: CryptoService,
+  file: Blob,
+  passphrase: string,
+): Promise<{ total: number; added: number }> {
+  if (file.size > MAX_FILE_BYTES) throw new SecurityError('notAnExport');
+  const keys = (await openKeyExport(await file.text(), passphrase)).flatMap(
+    (key) => parseRoomKey(key) ?? [],
+  );
+  let added = 0;
+  for (let start = 0; start < keys.length; start += BATCH) {
+    added += await roomKeys.import(keys.slice(start, start + BATCH), { source: 'file' });
+  }
+  return { total: keys.length, added };
+}
