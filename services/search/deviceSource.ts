@@ -1,0 +1,47 @@
+import type { Reader } from '@/database/Database';
+import { findDocuments } from '@/protocol/search/ftsIndex';
+import type { SearchQuery } from '@/protocol/search/query';
+import { readMessages, type EventKey } from './readMessages';
+import { PAGE_SIZE, type Found, type Source } from './types';
+
+interface Surroundings extends EventKey {
+  beforeId: string | null;
+  afterId: string | null;
+}
+
+const nearest = (side: '<' | '>'): string =>
+  `(SELECT n.event_id FROM events n
+    WHERE n.fragment_id = e.fragment_id AND n.position ${side} e.position AND n.relates_to IS NULL
+    ORDER BY n.position ${side === '<' ? 'DESC' : 'ASC'} LIMIT 1)`;
+
+const SURROUNDINGS = `
+  SELECT e.room_id AS roomId, e.event_id AS eventId, ${nearest('<')} AS beforeId, ${nearest('>')} AS afterId
+  FROM json_each(?) hit CROSS JOIN events e
+    ON e.room_id = hit.value ->> 0 AND e.event_id = hit.value ->> 1`;
+
+async function withContext(reader: Reader, hits: EventKey[]): Promise<Found[]> {
+  const rows = await reader.all<Surroundings>(SURROUNDINGS, [
+    JSON.stringify(hits.map(({ roomId, eventId }) => [roomId, eventId])),
+  ]);
+  const messages = await readMessages(
+    reader,
+    rows.flatMap(({ roomId, eventId, beforeId, afterId }) =>
+      [eventId, beforeId, afterId].flatMap((id) => (id ? [{ roomId, eventId: id }] : [])),
+    ),
+  );
+  return rows.flatMap(({ eventId, beforeId, afterId }) => {
+    const message = messages.get(eventId);
+    const [before, after] = [beforeId, afterId].map((id) => messages.get(id ?? ''));
+    return message ? [{ ...message, order: message.ts, before, after }] : [];
+  });
+}
+
+export function deviceSource(reader: Reader, query: SearchQuery): Source {
+  let below: number | undefined;
+  return async () => {
+    const hits = await findDocuments(reader, query, { limit: PAGE_SIZE + 1, below });
+    const page = hits.slice(0, PAGE_SIZE);
+    below = page.at(-1)?.id;
+    return { found: await withContext(reader, page), more: hits.length > PAGE_SIZE };
+  };
+}

@@ -1,0 +1,23 @@
+import type { SessionCore } from '@/services/session/types';
+
+export interface ScopedRoom {
+  roomId: string;
+  /** The listed room that stands for it: itself, or the one that it was upgraded to. */
+  currentId: string;
+  encrypted: boolean;
+}
+
+/** The given rooms, or all joined ones, each with the rooms that it replaced. */
+export function scopeOf(core: SessionCore, roomIds?: string[]): ScopedRoom[] {
+  const joined = (): string[] =>
+    core.rooms.list
+      .get()
+      .filter((room) => room.membership === 'join' && !room.isSpace)
+      .map((room) => room.roomId);
+  return (roomIds ?? joined()).flatMap((currentId) =>
+    core.history.lineage(currentId).map((roomId) => {
+      // A room that the device knows nothing of is taken for encrypted, which tells the server least.
+      return { roomId, currentId, encrypted: core.rooms.get(roomId)?.encrypted ?? true };
+    }),
+  );
+}
