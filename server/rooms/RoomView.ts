@@ -29,10 +29,21 @@ interface Change {
 
 const isMembership = (change: Change): boolean => change.type === 'm.room.member';
 
-function allows(visibility: string | null, membership: string | null, joinsLater: boolean): boolean {
+function allows(
+  visibility: string | null,
+  membership: string | null,
+  joinsLater: boolean,
+): boolean {
   if (visibility === 'world_readable' || membership === 'join') return true;
   if (visibility === 'invited') return membership === 'invite';
   return visibility !== 'joined' && joinsLater;
+}
+
+function addRange(ranges: PositionRange[], from: number, to: number): void {
+  if (from > to) return;
+  const last = ranges.at(-1);
+  if (last && last.to + 1 >= from) last.to = to;
+  else ranges.push({ from, to });
 }
 
 /**
@@ -45,11 +56,13 @@ export class RoomView {
   /** In ascending order, and never touching. */
   readonly ranges: PositionRange[] = [];
   readonly membership: Membership | undefined;
-  /** Whose state they may read: the present's, that of the moment when they left, or none. */
+  /** The latest point whose state they may read: the present, the moment they left, or none. */
   readonly statePosition: number | undefined;
   /** False for strangers, who see nothing but the changes to their own membership. */
   readonly mayRead: boolean;
   private readonly own: Change[];
+  /** `ranges`, less the changes to their membership that stand alone in hidden history. */
+  private readonly witnessed: PositionRange[] = [];
 
   constructor(
     readonly viewer: Viewer,
@@ -66,7 +79,7 @@ export class RoomView {
     this.mayRead = this.statePosition !== undefined || this.membership === 'invite';
 
     if (this.mayRead) this.traceRanges(changes, this.own[lastJoin]?.position ?? FIRST_POSITION);
-    else for (const { position } of this.own) this.addRange(position, position);
+    else for (const { position } of this.own) addRange(this.ranges, position, position);
   }
 
   seesPosition(position: number): boolean {
@@ -88,29 +101,33 @@ export class RoomView {
     return (this.own.findLast((own) => own.position <= position)?.value ?? 'leave') as Membership;
   }
 
+  /** The point whose state stands in for that at `position`: the next one that they may read. */
+  readableStateAt(position: number): number {
+    const latest = requireStatePosition(this);
+    const range = this.witnessed.find(({ to }) => to >= position);
+    return range ? Math.min(latest, Math.max(position, range.from - 1)) : latest;
+  }
+
   private traceRanges(changes: Change[], lastJoinPosition: number): void {
+    const witness = (from: number, to: number): void => {
+      addRange(this.ranges, from, to);
+      addRange(this.witnessed, from, to);
+    };
     let visibility: string | null = 'shared';
     let membership: string | null = 'leave';
     let from = FIRST_POSITION;
     for (const change of changes) {
-      const joinsLater = change.position <= lastJoinPosition;
+      const { position } = change;
+      const joinsLater = position <= lastJoinPosition;
       const before = allows(visibility, membership, joinsLater);
-      if (before) this.addRange(from, change.position - 1);
+      if (before) witness(from, position - 1);
       if (isMembership(change)) membership = change.value;
       else visibility = change.value;
-      if (isMembership(change) || before || allows(visibility, membership, joinsLater)) {
-        this.addRange(change.position, change.position);
-      }
-      from = change.position + 1;
+      if (before || allows(visibility, membership, joinsLater)) witness(position, position);
+      else if (isMembership(change)) addRange(this.ranges, position, position);
+      from = position + 1;
     }
-    if (allows(visibility, membership, false)) this.addRange(from, LAST_POSITION);
-  }
-
-  private addRange(from: number, to: number): void {
-    if (from > to) return;
-    const last = this.ranges.at(-1);
-    if (last && last.to + 1 >= from) last.to = to;
-    else this.ranges.push({ from, to });
+    if (allows(visibility, membership, false)) witness(from, LAST_POSITION);
   }
 }
 
@@ -149,7 +166,10 @@ export async function viewRooms(
     byRoom.get(change.roomId)?.push(change);
   }
   return new Map(
-    [...byRoom].map(([roomId, changes]) => [roomId, new RoomView(viewer, roomId, changes, ignored)]),
+    [...byRoom].map(([roomId, changes]) => [
+      roomId,
+      new RoomView(viewer, roomId, changes, ignored),
+    ]),
   );
 }
 

@@ -3,21 +3,12 @@ import { isUserId } from '@/protocol/ids';
 import { invalidParam } from '@/protocol/MatrixError';
 import { route } from '@/server/http/route';
 import { toClientEvents } from '@/server/rooms/events/clientEvents';
-import { requireStatePosition, viewRoom, type RoomView } from '@/server/rooms/RoomView';
+import { LAST_POSITION, viewRoom } from '@/server/rooms/RoomView';
 import { stateAt } from '@/server/rooms/state/readState';
 import { parseToken } from '@/server/storage/stream';
 import { joinedRoomIds, requireJoined } from './memberships';
 
 const Membership = Type.Optional(Type.Enum(['join', 'invite', 'knock', 'leave', 'ban']));
-
-/** A moment that the viewer could not see into gives way to the next one that they could. */
-function readablePosition(view: RoomView, at: string | undefined): number {
-  const latest = requireStatePosition(view);
-  if (!at) return latest;
-  const asked = parseToken(at).position;
-  const range = view.ranges.find(({ to }) => to >= asked && view.membershipAt(to) !== 'invite');
-  return Math.min(latest, Math.max(asked, range ? range.from - 1 : latest));
-}
 
 export const memberListRoutes = [
   route({
@@ -42,7 +33,8 @@ export const memberListRoutes = [
       const { membership: wanted, not_membership: unwanted } = query;
       const matches = (membership: unknown): boolean =>
         membership === wanted || (unwanted ? membership !== unwanted : !wanted);
-      const members = (await stateAt(db, roomId, readablePosition(view, query.at))).filter(
+      const at = view.readableStateAt(query.at ? parseToken(query.at).position : LAST_POSITION);
+      const members = (await stateAt(db, roomId, at)).filter(
         ({ type, content }) => type === 'm.room.member' && matches(content.membership),
       );
       return { chunk: await toClientEvents(db, view, members) };

@@ -24,7 +24,7 @@ async function sendersOf(sql: Sql, roomId: string, events: StoredEvent[]): Promi
   return members;
 }
 
-/** The state at the last of the events, unless that is later than the viewer may read state. */
+/** The state at the last of the events, or the nearest to it that the viewer may read. */
 async function stateAround(
   sql: Sql,
   view: RoomView,
@@ -32,7 +32,7 @@ async function stateAround(
   filter: EventFilter,
 ): Promise<StoredEvent[]> {
   if (view.statePosition === undefined) return [];
-  const position = Math.min(view.statePosition, Math.max(...events.map((event) => event.position)));
+  const position = view.readableStateAt(Math.max(...events.map((event) => event.position)));
   const members = filter.lazy_load_members ? events.map(({ sender }) => sender) : undefined;
   const state = await stateAt(sql, view.roomId, position, { members });
   return state.filter((event) => matchesFilter(filter, event));
