@@ -11,6 +11,14 @@ export interface FileEncryption {
   describe(url: string): EncryptedFile;
 }
 
+/** The network cuts chunks anywhere, but the cipher can start only at a whole block. */
+async function cipherAt(key: Bytes, iv: Bytes, chunk: Bytes, offset: number): Promise<Bytes> {
+  const lead = offset % 16;
+  const padded = new Uint8Array(lead + chunk.length);
+  padded.set(chunk, lead);
+  return (await primitives.aesCtr(key, iv, padded, offset - lead)).subarray(lead);
+}
+
 /** The standard's attachment encryption, with a fresh key and IV each time. */
 export function encryptFile(plaintext: Chunks): FileEncryption {
   const key = primitives.randomBytes(32);
@@ -21,7 +29,7 @@ export function encryptFile(plaintext: Chunks): FileEncryption {
   async function* encrypt(): AsyncIterable<Bytes> {
     let offset = 0;
     for await (const chunk of plaintext) {
-      const encrypted = await primitives.aesCtr(key, iv, chunk, offset);
+      const encrypted = await cipherAt(key, iv, chunk, offset);
       hash.update(encrypted);
       offset += chunk.length;
       yield encrypted;
@@ -57,7 +65,7 @@ export async function* decryptFile(
   let offset = 0;
   for await (const chunk of ciphertext) {
     hash.update(chunk);
-    yield await primitives.aesCtr(key, iv, chunk, offset);
+    yield await cipherAt(key, iv, chunk, offset);
     offset += chunk.length;
   }
   if (encodeBase64(hash.digest()) !== encodeBase64(decodeBase64(file.hashes.sha256))) {
