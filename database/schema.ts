@@ -1,7 +1,12 @@
 import type { EntitySchema, MigrationInterface } from 'typeorm';
 import { createCrypto } from './migrations/createCrypto';
 import { createRooms } from './migrations/createRooms';
+import { createSearch } from './migrations/createSearch';
 
 export const entities: EntitySchema[] = [];
 
-export const migrations: (new () => MigrationInterface)[] = [createRooms, createCrypto];
+export const migrations: (new () => MigrationInterface)[] = [
+  createRooms,
+  createCrypto,
+  createSearch,
+];

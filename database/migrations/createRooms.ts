@@ -23,14 +23,13 @@ export const createRooms = sqlMigration('CreateRooms1790000000000', [
   `CREATE TABLE events (
     id INTEGER PRIMARY KEY, room_id TEXT NOT NULL, event_id TEXT NOT NULL,
     fragment_id INTEGER, position INTEGER, ts INTEGER NOT NULL,
-    relates_to TEXT, session_id TEXT, undecrypted INTEGER NOT NULL, has_file INTEGER NOT NULL,
+    relates_to TEXT, session_id TEXT, undecrypted INTEGER NOT NULL,
     json TEXT NOT NULL, decryption TEXT,
     UNIQUE (room_id, event_id))`,
   'CREATE INDEX events_in_order ON events (fragment_id, position)',
   'CREATE INDEX events_by_target ON events (room_id, relates_to) WHERE relates_to IS NOT NULL',
   'CREATE INDEX events_by_session ON events (session_id) WHERE session_id IS NOT NULL',
   'CREATE INDEX events_undecrypted ON events (room_id) WHERE undecrypted = 1',
-  'CREATE INDEX events_with_files ON events (room_id, ts) WHERE has_file = 1',
   `CREATE TABLE outbox (
     id INTEGER PRIMARY KEY AUTOINCREMENT, txn_id TEXT NOT NULL UNIQUE, room_id TEXT NOT NULL,
     message TEXT NOT NULL)`,

@@ -6,8 +6,6 @@ import { asString } from '@/protocol/json';
 import { toRoomEvent } from './roomEvent';
 import type { Decryption, RoomEvent } from './types';
 
-const FILE_MSGTYPES: unknown[] = ['m.image', 'm.video', 'm.audio', 'm.file'];
-
 interface EventRow {
   room_id: string;
   json: string;
@@ -58,26 +56,11 @@ export async function readRelations(
   ]);
 }
 
-/** Messages with an attachment, newest first. */
-export function readFiles(
-  reader: Reader,
-  roomId: string,
-  beforeTs: number,
-  limit: number,
-): Promise<RoomEvent[]> {
-  return selectEvents(reader, 'room_id = ? AND has_file = 1 AND ts < ? ORDER BY ts DESC LIMIT ?', [
-    roomId,
-    beforeTs,
-    limit,
-  ]);
-}
-
-function changeableColumns({ relation, decryption, wire, content }: RoomEvent): SqlValue[] {
+function changeableColumns({ relation, decryption, wire }: RoomEvent): SqlValue[] {
   return [
     relation?.eventId ?? null,
     (decryption && asString(wire.content.session_id)) ?? null,
     Number(decryption?.ok === false),
-    Number(!relation && FILE_MSGTYPES.includes(content.msgtype)),
     // Bundled relations are stored as events of their own, where a redaction can reach them.
     JSON.stringify({ ...wire, unsigned: { ...wire.unsigned, 'm.relations': undefined } }),
     decryption ? JSON.stringify(decryption) : null,
@@ -92,8 +75,8 @@ export interface Place {
 export function insertEvent(tx: Transaction, event: RoomEvent, place?: Place): void {
   tx.run(
     `INSERT INTO events (room_id, event_id, fragment_id, position, ts,
-      relates_to, session_id, undecrypted, has_file, json, decryption)
-    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      relates_to, session_id, undecrypted, json, decryption)
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       event.roomId,
       event.eventId,
@@ -107,7 +90,7 @@ export function insertEvent(tx: Transaction, event: RoomEvent, place?: Place): v
 
 export function updateEvent(tx: Transaction, event: RoomEvent): void {
   tx.run(
-    `UPDATE events SET relates_to = ?, session_id = ?, undecrypted = ?, has_file = ?, json = ?, decryption = ?
+    `UPDATE events SET relates_to = ?, session_id = ?, undecrypted = ?, json = ?, decryption = ?
     WHERE room_id = ? AND event_id = ?`,
     [...changeableColumns(event), event.roomId, event.eventId],
   );

@@ -15,7 +15,7 @@ type Adapter = (params: Params, call: Call) => Partial<Call> | undefined;
 
 const unchanged: Adapter = () => ({});
 
-/** Search and media have other replies or parameters there, so their callers choose for themselves. */
+/** Media has other replies and parameters there, so its callers choose for themselves. */
 const ADAPTERS: Partial<Record<RouteName, Adapter>> = {
   loginFlows: unchanged,
   login: unchanged,
@@ -28,6 +28,7 @@ const ADAPTERS: Partial<Record<RouteName, Adapter>> = {
   redact: unchanged,
   receipt: ({ receiptType, eventId }) =>
     receiptType === 'm.read' ? { body: { event_id: eventId } } : undefined,
+  search: unchanged,
   publicRooms: unchanged,
   pushRule: unchanged,
   invite: ({ roomId }, { body }) =>

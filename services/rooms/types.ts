@@ -1,3 +1,4 @@
+import type { Transaction } from '@/database/Database';
 import type {
   GuestAccess,
   HistoryVisibility,
@@ -118,6 +119,8 @@ export interface Rooms {
   /** Undefined until loaded. */
   watchDetails(roomId: string): Observable<RoomDetails | undefined>;
   setDraft(roomId: string, text: string): Promise<void>;
+  /** Removes all that the device holds of a room. */
+  erase(tx: Transaction, roomId: string): Promise<void>;
 }
 
 export interface Members {

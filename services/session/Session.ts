@@ -1,15 +1,21 @@
 import { CryptoService } from '@/services/crypto/CryptoService';
 import { MediaService } from '@/services/media/MediaService';
+import { Search } from '@/services/search/Search';
+import { SecurityService } from '@/services/security/SecurityService';
 import type { SessionCore } from './types';
 
 export interface Session extends SessionCore {
   readonly media: MediaService;
   readonly crypto: CryptoService;
+  readonly security: SecurityService;
+  readonly search: Search;
 }
 
 /** Each feature is one line here and one in the type above. */
 export function addFeatures(core: SessionCore): Session {
   const media = core.use(new MediaService(core));
   const crypto = new CryptoService(core, media);
-  return Object.assign(core, { media, crypto });
+  const security = core.use(new SecurityService(core, crypto));
+  const search = core.use(new Search(core));
+  return Object.assign(core, { media, crypto, security, search });
 }

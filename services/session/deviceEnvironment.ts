@@ -16,6 +16,7 @@ export function deviceEnvironment(reportError: (error: unknown) => void): Enviro
     preferences,
     network,
     connectSocket,
+    webAppUrl: typeof document === 'undefined' ? undefined : `${location.origin}/app/`,
     randomBytes: (length) => primitives.randomBytes(length),
     reportError,
   };

@@ -33,6 +33,8 @@ export interface Environment {
   preferences: SecretStore;
   network: Network;
   connectSocket: ConnectSocket;
+  /** Where this app is served, if it runs in a browser. */
+  webAppUrl?: string;
   randomBytes(length: number): Uint8Array;
   /** Gets failures of background work, which has no caller to throw to. */
   reportError(error: unknown): void;

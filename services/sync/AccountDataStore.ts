@@ -3,9 +3,12 @@ import type { BasicEvent } from '@/protocol/events';
 import { asArray, asObject, isJsonObject, type JsonObject } from '@/protocol/json';
 import { path } from '@/services/http/path';
 import type { Client } from '@/services/session/Client';
+import { restartTimelines } from '@/services/timeline/fragments';
 import type { Observable } from '@/utils/Observable';
 import { ObservableMap } from '@/utils/ObservableMap';
 import type { AccountData } from './types';
+
+const IGNORED_USERS = 'm.ignored_user_list';
 
 /** The well-formed account data or ephemeral events of a list from a server. */
 export function basicEventsOf(events: unknown): BasicEvent[] {
@@ -23,6 +26,8 @@ export class AccountDataStore implements AccountData {
   private readonly contents = new Map<string, JsonObject>();
   private readonly watchers = new ObservableMap((type) => this.get(type));
 
+  private ignored = new Set<string>();
+
   constructor(private readonly client: Client) {}
 
   async load(): Promise<void> {
@@ -30,6 +35,7 @@ export class AccountDataStore implements AccountData {
       'SELECT type, json FROM account_data',
     );
     for (const { type, json } of rows) this.contents.set(type, JSON.parse(json) as JsonObject);
+    this.ignored = ignoredIn(this.get(IGNORED_USERS));
   }
 
   get(type: string): JsonObject | undefined {
@@ -41,7 +47,7 @@ export class AccountDataStore implements AccountData {
   }
 
   ignoredUsers(): Set<string> {
-    return ignoredIn(this.get('m.ignored_user_list'));
+    return this.ignored;
   }
 
   async set(type: string, content: JsonObject): Promise<void> {
@@ -54,6 +60,7 @@ export class AccountDataStore implements AccountData {
 
   write(tx: Transaction, events: BasicEvent[]): void {
     for (const { type, content } of events) {
+      if (type === IGNORED_USERS) this.onIgnoredChanged(tx, ignoredIn(content));
       tx.run('REPLACE INTO account_data (type, json) VALUES (?, ?)', [
         type,
         JSON.stringify(content),
@@ -63,5 +70,13 @@ export class AccountDataStore implements AccountData {
       for (const { type, content } of events) this.contents.set(type, content);
       for (const { type } of events) this.watchers.notify(type);
     });
+  }
+
+  private onIgnoredChanged(tx: Transaction, ignored: Set<string>): void {
+    const { token } = this.client.sync;
+    // The server left an ignored user's messages out, so the stored timelines have holes.
+    if (token && [...this.ignored].some((userId) => !ignored.has(userId)))
+      restartTimelines(tx, token);
+    tx.afterCommit(() => (this.ignored = ignored));
   }
 }

@@ -1,12 +1,13 @@
 import { readValue, writeValue } from '@/database/keyValues';
 import type { SyncResponse } from '@/protocol/syncResponse';
 import type { RoomEvent } from '@/services/events/types';
-import { ConnectionError, isTransient, retryAfterMs } from '@/services/http/errors';
+import { ConnectionError, hasErrcode, isTransient, retryAfterMs } from '@/services/http/errors';
 import type { Client } from '@/services/session/Client';
 import { sleep } from '@/utils/clock';
 import { Emitter } from '@/utils/Emitter';
 import { ObservableValue } from '@/utils/Observable';
 import { basicEventsOf } from './AccountDataStore';
+import { forgetEarlierSyncs } from './forgetEarlierSyncs';
 import { prepareRooms } from './prepareRooms';
 import type { Sync, SyncParticipant, SyncStatus, SyncWriter } from './types';
 import { writeRoom } from './writeRoom';
@@ -103,6 +104,11 @@ export class SyncLoop implements Sync {
         for (const waiter of waiters) waiter.reject(error);
         wasInterrupted = poll?.signal.aborted === true;
         if (wasInterrupted || signal.aborted) continue;
+        if (this.token && hasErrcode(error, 'M_UNKNOWN_POS')) {
+          // The server was restored from a backup.
+          this.token = undefined;
+          continue;
+        }
         if (!isTransient(error)) env.reportError(error);
         // One dropped long poll is routine, and is retried at once without alarming anyone.
         wasInterrupted = mayWait && error instanceof ConnectionError;
@@ -155,6 +161,7 @@ export class SyncLoop implements Sync {
     await client.db.write(async (tx) => {
       writeValue(tx, TOKEN_KEY, response.next_batch);
       tx.afterCommit(() => (this.token = response.next_batch));
+      if (!since) forgetEarlierSyncs(client, tx, updates);
       client.accountData.write(tx, basicEventsOf(response.account_data?.events));
       for (const write of writers) await write?.(tx);
       // Side by side, so that their reads share trips to SQLite. All must end before a rollback.
@@ -169,7 +176,7 @@ export class SyncLoop implements Sync {
 
   private setConnection(connection: SyncStatus['connection']): void {
     const status = this.status.get();
-    const hasSynced = this.token !== undefined;
+    const hasSynced = status.hasSynced || this.token !== undefined;
     if (status.connection !== connection || status.hasSynced !== hasSynced)
       this.status.set({ connection, hasSynced });
   }

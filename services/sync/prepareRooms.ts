@@ -28,9 +28,7 @@ export function prepareRooms(
       const room = asObject(raw);
       const isStripped = name === 'invite' || name === 'knock';
       const section = (isStripped ? { state: room[`${name}_state`] } : room) as JoinedRoom;
-      // The echo of leaving must not bring back a room that has been forgotten.
-      if (name === 'leave' && !client.rooms.get(roomId) && !section.timeline?.events?.length)
-        continue;
+
       sections.set(roomId, [
         name === 'leave' && isBanned(section, client.account.userId) ? 'ban' : name,
         section,

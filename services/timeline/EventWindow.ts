@@ -59,6 +59,11 @@ export class EventWindow {
     return added;
   }
 
+  /** Finds out again what follows the window, without taking it in. */
+  async lookAhead(reader: Reader): Promise<void> {
+    this.beyond.newer = (await this.readPast(reader, 'newer', 0)).beyond;
+  }
+
   /** Reads again the events that were decrypted or deleted. */
   async reload(reader: Reader, eventIds: Set<string>): Promise<void> {
     const stale = this.events.filter(({ eventId }) => eventIds.has(eventId));

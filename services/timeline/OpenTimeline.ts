@@ -65,16 +65,19 @@ export class OpenTimeline implements Timeline {
       this.isRefreshDue = false;
       if (this.state.get().status !== 'ready') return;
       const wasLive = window.isLive;
+      const hadEvents = window.events.length > 0;
+      let missing = 0;
       if (await window.isAnchored(reader)) {
         await window.reload(reader, this.stale);
-        if (wasLive || window.beyond.newer.kind === 'gap')
-          await window.extend(reader, 'newer', wasLive ? Infinity : 1);
+        if (wasLive) await window.extend(reader, 'newer', Infinity);
+        else await window.lookAhead(reader);
       } else {
         window.reset();
-        await window.extend(reader, 'older', PAGE_SIZE);
+        missing = PAGE_SIZE - (await window.extend(reader, 'older', PAGE_SIZE));
       }
       this.stale.clear();
       await view.render(reader, window);
+      if (hadEvents) void this.load('older', missing);
       if (wasLive && !window.isLive) void this.load('newer', 10 * PAGE_SIZE);
     });
     client.background(update);

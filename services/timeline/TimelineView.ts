@@ -35,6 +35,9 @@ export class TimelineView {
     private readonly roomId: string,
   ) {
     this.asOpened = client.rooms.record(roomId);
+    const { unreadCount, receiptUnsent, localReadId, serverReadId } = this.asOpened ?? {};
+    if (unreadCount)
+      this.set({ readMarkerId: receiptUnsent ? localReadId : (serverReadId ?? localReadId) });
   }
 
   set(changes: Partial<TimelineState>): void {

@@ -95,3 +95,10 @@ export function saveFragment(
     [live, first, last, older, newer, id],
   );
 }
+
+/** Keeps every event but forgets their order, so that all history is paged again from `token`. */
+export function restartTimelines(tx: Transaction, token: string): void {
+  tx.run('UPDATE events SET fragment_id = NULL, position = NULL');
+  tx.run('DELETE FROM fragments WHERE live = 0');
+  tx.run('UPDATE fragments SET first = 0, last = -1, older_token = ?, newer_token = NULL', [token]);
+}

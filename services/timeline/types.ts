@@ -77,6 +77,8 @@ export interface TimelineState {
   focusKey?: string;
   /** The key of the first entry that was unread when the room was opened. */
   firstUnreadKey?: string;
+  /** The last event read when the room was opened, if anything was unread. It may not be loaded. */
+  readMarkerId?: string;
   /** Goes up when a jump replaces the entries, so that a list can start afresh. */
   generation: number;
 }

@@ -1,0 +1,48 @@
+import { asArray } from '@/protocol/json';
+import { path } from '@/services/http/path';
+import type { SessionCore } from '@/services/session/types';
+import { changeState, toAlias } from './shared';
+
+const CANONICAL = 'm.room.canonical_alias';
+
+/** The room's addresses on the user's own server. */
+export async function listAliases({ http }: SessionCore, roomId: string): Promise<string[]> {
+  return (await http.request<{ aliases: string[] }>('GET', path`/rooms/${roomId}/aliases`)).aliases;
+}
+
+export function setMainAlias(
+  session: SessionCore,
+  roomId: string,
+  alias: string | undefined,
+): Promise<void> {
+  return changeState(session, roomId, CANONICAL, (content) => ({ ...content, alias }));
+}
+
+/** The first address becomes the main one. Returns the full alias. */
+export async function addAlias(
+  session: SessionCore,
+  roomId: string,
+  typed: string,
+): Promise<string> {
+  const alias = toAlias(session, typed);
+  await session.http.request('PUT', path`/directory/room/${alias}`, { body: { room_id: roomId } });
+  const { canSetState } = await session.rooms.details(roomId);
+  if (!session.rooms.get(roomId)?.alias && canSetState(CANONICAL))
+    await setMainAlias(session, roomId, alias);
+  return alias;
+}
+
+export async function removeAlias(
+  session: SessionCore,
+  roomId: string,
+  alias: string,
+): Promise<void> {
+  const published = (await session.rooms.details(roomId)).content(CANONICAL);
+  if ([published?.alias, ...asArray(published?.alt_aliases)].includes(alias)) {
+    await changeState(session, roomId, CANONICAL, (content) => ({
+      alias: content.alias === alias ? undefined : content.alias,
+      alt_aliases: asArray(content.alt_aliases).filter((other) => other !== alias),
+    }));
+  }
+  await session.http.request('DELETE', path`/directory/room/${alias}`);
+}
