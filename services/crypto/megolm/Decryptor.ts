@@ -1,7 +1,7 @@
 import { IN_LIST } from '@/database/sql';
 import { isFailure } from '@/platform/cryptoEngine/types';
 import type { ClientEvent } from '@/protocol/events';
-import { isJsonObject } from '@/protocol/json';
+import { asObject, isJsonObject, type JsonObject } from '@/protocol/json';
 import { groupBy, zip } from '@/services/crypto/collections';
 import type { CryptoContext } from '@/services/crypto/context';
 import { asKey } from '@/services/crypto/devices/parseKeys';
@@ -25,6 +25,13 @@ function formatFailure({ content }: ClientEvent): DecryptionFailure | undefined 
     : 'malformed';
 }
 
+/** The copy inside is the author's word. The server could have altered the one outside. */
+function relationsDiffer(inner: JsonObject, outer: JsonObject): boolean {
+  return ['rel_type', 'event_id', 'key'].some(
+    (name) => name in outer && inner[name] !== outer[name],
+  );
+}
+
 function readPlaintext(event: ClientEvent, plaintext: string, key: StoredKey): Decryption {
   const { type, content, room_id } = parseObject(plaintext);
   if (typeof type !== 'string' || !isJsonObject(content)) return failure('malformed');
@@ -32,8 +39,9 @@ function readPlaintext(event: ClientEvent, plaintext: string, key: StoredKey): D
   const { source, senderKey, signingKey, fromUser } = key;
   const info: DecryptionInfo = { source, senderKey, signingKey };
   if (source === 'bundle' && fromUser) info.sharedBy = fromUser;
-  // The copy inside is the author's word. The server could have altered the one outside.
-  const relation = content['m.relates_to'] ?? event.content['m.relates_to'];
+  const [inner, outer] = [content['m.relates_to'], event.content['m.relates_to']];
+  if (inner && outer && relationsDiffer(asObject(inner), asObject(outer))) return failure('forged');
+  const relation = inner ?? outer;
   return {
     ok: true,
     type,

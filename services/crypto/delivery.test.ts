@@ -1,0 +1,292 @@
+import { describe, expect, it, vi } from 'vitest';
+import { TestClock } from '@/services/testing/TestClock';
+import { PASSWORD, textsOf, until } from '@/services/testing/TestDevice';
+import { looseSession, sendOlm } from './testing/forgery';
+import { expectToRead, shieldOn, useScenes } from './testing/scenes';
+import {
+  catchUp,
+  encryptedRoom,
+  interceptToDevice,
+  invite,
+  keysOf,
+  move,
+  ready,
+  SYNC,
+} from './testing/steps';
+
+// Left running, it would sign devices and restore keys that these cases need to control.
+vi.mock('@/services/security/SecurityService');
+
+const scenes = useScenes();
+const HOUR = 3_600_000;
+const UPLOAD = /POST .*\/keys\/upload/;
+
+describe('an encrypted room', () => {
+  it('carries messages, replies, edits and reactions, and sends no word of them in the clear', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const timeline = await bob.open(roomId);
+    const eventId = await alice.say(roomId, 'secret one');
+    await alice.session.outbox.edit(roomId, eventId, { body: 'secret two' });
+    await alice.session.outbox.react(roomId, eventId, '👍');
+    await bob.say(roomId, 'secret three');
+    await expect.poll(() => textsOf(timeline)).toEqual(['secret two', 'secret three']);
+    await expect
+      .poll(
+        () => timeline.state.get().entries.find((entry) => entry.eventId === eventId)?.reactions,
+      )
+      .toMatchObject([{ key: '👍' }]);
+    expect(JSON.stringify([...alice.faults.requests, ...bob.faults.requests])).not.toMatch(
+      /secret (one|two|three)/,
+    );
+  });
+
+  it('needs no request but the send once its key is shared', async () => {
+    const { alice, roomId } = await scenes.pair();
+    await alice.say(roomId, 'one');
+    await alice.say(roomId, 'two');
+    const pattern = /keys\/claim|sendToDevice|\/members/;
+    const before = alice.faults.matching(pattern).length;
+    await alice.say(roomId, 'three');
+    expect(alice.faults.matching(pattern)).toHaveLength(before);
+  });
+
+  it('reaches a device that signed in while the sender was closed', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const before = await alice.say(roomId, 'before');
+    await alice.session.close();
+    const laptop = await ready(bob.signInElsewhere());
+    await alice.restart();
+    await expectToRead(laptop, roomId, await alice.say(roomId, 'after'), 'after');
+    await expectToRead(laptop, roomId, before, '(beforeThisDevice)');
+  });
+});
+
+describe('a message stays readable', () => {
+  it('when it is sent before the invite shows in sync', async () => {
+    const [alice, bob] = await Promise.all([scenes.person('Alice'), scenes.person('Bob')]);
+    const roomId = await encryptedRoom(alice);
+    await alice.say(roomId, 'alone');
+    // A long poll never returns, so only asking afresh can show the invite.
+    alice.faults.add({
+      match: /sync\?.*timeout=30000/,
+      action: async (forward) => (await forward(), Response.json({}, { status: 502 })),
+    });
+    await catchUp(alice);
+    const [, eventId] = await Promise.all([
+      invite(alice, roomId, bob.userId),
+      alice.say(roomId, 'welcome'),
+    ]);
+    await move(bob, 'join', roomId);
+    await expectToRead(bob, roomId, eventId, 'welcome');
+  });
+
+  it('when the app is killed among 1,500 to-device messages, the room key last', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const target = await keysOf(bob);
+    await bob.session.close();
+    for (let sent = 0; sent < 1_500; sent++)
+      await alice.session.crypto.toDevice.sendEncrypted([target], 'org.example.noise', {});
+    const eventId = await alice.say(roomId, 'last');
+
+    // It dies with a batch's ratchet stored and its sync token not.
+    const session = await bob.restart();
+    await new Promise<void>((resolve) => {
+      let batches = 0;
+      session.sync.addParticipant(async () => {
+        if (++batches < 3) return undefined;
+        resolve();
+        await new Promise((closed) => session.signal.addEventListener('abort', closed));
+        throw new Error('Killed');
+      });
+    });
+    await bob.restart();
+    await expectToRead(bob, roomId, eventId, 'last');
+    expect(bob.faults.matching(/keys\/claim/)).toEqual([]);
+  });
+
+  it('when its key arrives while /keys/query fails', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const mend = bob.faults.add({
+      match: /keys\/query/,
+      action: () => Response.json({}, { status: 502 }),
+    });
+    const session = await looseSession(alice, roomId);
+    await sendOlm(alice, bob, 'm.room_key', await session.roomKey(), (payload) => ({
+      ...payload,
+      sender_device_keys: undefined,
+    }));
+    const eventId = await session.say('kept');
+    await expectToRead(bob, roomId, eventId, 'kept');
+    expect(await shieldOn(bob, roomId, eventId)).toEqual({ reason: 'unknownDevice' });
+    mend();
+    expect(await shieldOn(bob, roomId, eventId)).toEqual({ reason: 'unsignedDevice' });
+  });
+
+  it('when its key comes after it, in the timeline and the preview', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const timeline = await bob.open(roomId);
+    const session = await looseSession(alice, roomId);
+    const roomKey = await session.roomKey();
+    await expectToRead(bob, roomId, await session.say('late'), '(missingKey)');
+    await sendOlm(alice, bob, 'm.room_key', roomKey);
+    await expect.poll(() => textsOf(timeline)).toEqual(['late']);
+    await expect.poll(() => bob.session.rooms.get(roomId)?.preview?.text).toBe('late');
+  });
+
+  it('when the reply to sharing its key is lost', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    for (const match of [/keys\/claim/, /sendToDevice/])
+      alice.faults.add({ match, action: 'loseReply', times: 1 });
+    const encrypt = () => alice.session.crypto.encrypt(roomId, 'm.room.message', {});
+    await expect(encrypt()).rejects.toThrow();
+    await expect(encrypt()).rejects.toThrow();
+    await expectToRead(bob, roomId, await alice.say(roomId, 'third time'), 'third time');
+  });
+
+  it('when no key could be claimed at first', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const mendClaims = alice.faults.rewrite(/keys\/claim/, () => ({ one_time_keys: {} }));
+    const mendBob = bob.faults.add({ match: /keys\/claim/, action: 'drop' });
+    const eventId = await alice.say(roomId, 'owed');
+    await alice.say(roomId, 'also owed');
+    await expectToRead(bob, roomId, eventId, '(withheldNoSession)');
+    expect(alice.faults.matching(/sendToDevice\/m.room_key.withheld/)).toHaveLength(1);
+    mendClaims();
+    mendBob();
+    await bob.restart();
+    await expectToRead(bob, roomId, eventId, 'owed');
+  });
+
+  it('after a soft logout, and after starting offline', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const before = await alice.say(roomId, 'before');
+    await expectToRead(bob, roomId, before, 'before');
+    const { userId, deviceId, ed25519 } = await keysOf(bob);
+    const expired = { errcode: 'M_UNKNOWN_TOKEN', error: 'Expired', soft_logout: true };
+    bob.faults.add({
+      match: SYNC,
+      times: 1,
+      action: () => Response.json(expired, { status: 401 }),
+    });
+    await catchUp(bob).catch(() => {});
+    await until(bob.session.status, (status) => status === 'expired');
+    const meanwhile = await alice.say(roomId, 'meanwhile');
+
+    bob.session = await bob.accounts.signIn({
+      server: bob.server,
+      username: userId,
+      password: PASSWORD,
+    });
+    await expectToRead(bob, roomId, meanwhile, 'meanwhile');
+    await bob.restart(() => bob.faults.goOffline());
+    expect(await keysOf(bob)).toMatchObject({ deviceId, ed25519 });
+    const { wire } = await bob.session.events.fetch(roomId, before);
+    expect(await bob.session.events.decode(roomId, [wire])).toMatchObject([
+      { content: { body: 'before' } },
+    ]);
+  });
+});
+
+describe('a broken Olm session', () => {
+  it('heals after a rollback, and the lost key is sent again', async () => {
+    const { alice, bob } = await scenes.pair();
+    const [first, second, third] = [
+      await encryptedRoom(alice, [bob]),
+      await encryptedRoom(alice, [bob]),
+      await encryptedRoom(alice, [bob]),
+    ];
+    await expectToRead(bob, first, await alice.say(first, 'one'), 'one');
+    const { pickle } = (await alice.session.db.get<any>('SELECT pickle FROM olm_sessions'))!;
+    await expectToRead(bob, second, await alice.say(second, 'two'), 'two');
+    await alice.session.db.write((tx) => tx.run('UPDATE olm_sessions SET pickle = ?', [pickle]));
+    await expectToRead(bob, third, await alice.say(third, 'three'), 'three');
+    expect(bob.faults.matching(/keys\/claim/)).toHaveLength(1);
+  });
+
+  it('is replaced by the sender when its own copy is corrupt', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    await alice.say(roomId, 'one');
+    await alice.session.db.write((tx) => tx.run("UPDATE olm_sessions SET pickle = 'corrupt'"));
+    const other = await encryptedRoom(alice, [bob]);
+    await expectToRead(bob, other, await alice.say(other, 'two'), 'two');
+  });
+
+  it('is repaired at most once an hour', async () => {
+    const clock = new TestClock();
+    const { alice, bob } = await scenes.pair({ clock });
+    const [sender, target] = await Promise.all([keysOf(alice), keysOf(bob)]);
+    await interceptToDevice(bob, (events) => {
+      for (const { content } of events)
+        content.ciphertext[target.curve25519] = { type: 1, body: 'AwAA' };
+      return events;
+    });
+    const garble = async () => {
+      await alice.session.crypto.toDevice.sendEncrypted([target], 'org.example.noise', {});
+      await catchUp(bob);
+    };
+    const due = async () =>
+      (
+        await bob.session.db.get<any>('SELECT due FROM olm_repairs WHERE curve25519 = ?', [
+          sender.curve25519,
+        ])
+      )?.due;
+    const repairs = () => bob.faults.matching(/keys\/claim/).length;
+    await garble();
+    await expect.poll(due).toBe(0);
+    await garble();
+    await expect.poll(() => clock.waits).toContain(HOUR);
+    expect(repairs()).toBe(1);
+    clock.advance(HOUR);
+    await expect.poll(repairs).toBe(2);
+  });
+});
+
+describe('one-time keys', () => {
+  const claim = async (alice: any, bob: any, count: number) => {
+    const { userId, deviceId } = bob.session.account;
+    const body = { one_time_keys: { [userId]: { [deviceId]: 'signed_curve25519' } } };
+    for (let claimed = 0; claimed < count; claimed++)
+      await alice.session.http.request('POST', '/keys/claim', { body });
+  };
+  const uploadsOf = (device: any) =>
+    device.faults
+      .matching(UPLOAD)
+      .map(({ body }: any) => body)
+      .filter((body: any) => body.one_time_keys);
+  const countOf = async (device: any) =>
+    (await device.session.http.request('POST', '/keys/upload', { body: {} })).one_time_key_counts
+      .signed_curve25519;
+
+  it('are sent again, the same, if the app dies before the reply', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    await bob.session.close();
+    await claim(alice, bob, 10);
+    const mend = bob.faults.add({
+      match: UPLOAD,
+      action: async (forward, { body }) =>
+        ((response) => (body.one_time_keys ? Response.json({}, { status: 502 }) : response))(
+          await forward(),
+        ),
+    });
+    await bob.restart();
+    await expect.poll(() => countOf(bob)).toBe(50);
+    await bob.restart(mend);
+    await expect.poll(() => uploadsOf(bob).length).toBeGreaterThanOrEqual(3);
+    const [, lost, ...repeats] = uploadsOf(bob);
+    expect(Object.keys(lost.one_time_keys)).toHaveLength(10);
+    expect(repeats).toEqual(repeats.map(() => lost));
+    await expectToRead(bob, roomId, await alice.say(roomId, 'hello'), 'hello');
+  });
+
+  it('give way to the fallback key when they run out, and both are replaced', async () => {
+    const clock = new TestClock();
+    const { alice, bob, roomId } = await scenes.pair({ clock });
+    await bob.session.close();
+    await claim(alice, bob, 50);
+    const eventId = await alice.say(roomId, 'by the fallback key');
+    await bob.restart(() => clock.advance(HOUR));
+    await expectToRead(bob, roomId, eventId, 'by the fallback key');
+    await expect.poll(() => countOf(bob)).toBe(50);
+    expect(uploadsOf(bob).flatMap((body: any) => Object.keys(body.fallback_keys))).toHaveLength(2);
+  });
+});
