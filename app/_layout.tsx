@@ -2,19 +2,23 @@ import './globals.css';
 import '@/locales/i18n';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Frame } from '@/components/frame/Frame';
+import { Gate } from '@/components/frame/Gate';
 import { ThemeRoot } from '@/components/frame/ThemeRoot';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { SafeArea } from '@/components/ui/SafeArea';
-import { ToastView } from '@/components/ui/ToastView';
+
+export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';
 
 export default function RootLayout(): ReactNode {
   return (
     <ThemeRoot>
-      <SafeArea>
-        <Stack screenOptions={{ headerShown: false }} />
-      </SafeArea>
-      <ConfirmDialog />
-      <ToastView />
+      <Frame>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <Gate needsSession={route.name !== 'register'}>{children}</Gate>
+          )}
+        />
+      </Frame>
     </ThemeRoot>
   );
 }

@@ -2,6 +2,7 @@ import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
 import { FontDisplay, useFonts } from 'expo-font';
+import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
@@ -19,9 +20,17 @@ const FONTS = {
 
 /** Gives everything inside it the colour tokens and the fonts. */
 export function ThemeRoot({ children }: PropsWithChildren): ReactNode {
-  const { scheme } = useTheme();
+  const { scheme, colors } = useTheme();
   const followsSystem = usePreferences(({ theme }) => theme === 'system');
   const variables = useMemo(() => vars(themeVariables(scheme)), [scheme]);
+  const navigationTheme = useMemo(
+    () => ({
+      ...DarkTheme,
+      dark: scheme === 'dark',
+      colors: { ...DarkTheme.colors, background: colors.page },
+    }),
+    [scheme, colors],
+  );
   useLayoutEffect(() => applyAppearance(scheme, followsSystem), [scheme, followsSystem]);
 
   const [fontsLoaded, fontError] = useFonts(FONTS);
@@ -31,7 +40,7 @@ export function ThemeRoot({ children }: PropsWithChildren): ReactNode {
   return (
     <View style={variables} className="flex-1 bg-bar">
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { Image, Text, View } from 'react-native';
+import { useThumbnailUri } from '@/hooks/useThumbnailUri';
 import { avatarColors } from '@/utils/theme';
 
 interface AvatarProps {
@@ -22,7 +23,8 @@ function initialOf(name: string): string {
 }
 
 /** Decorative: the name beside it, or the control around it, carries the label. */
-export function Avatar({ id, name, size = 40, square }: AvatarProps): ReactNode {
+export function Avatar({ id, name, mxc, size = 40, square }: AvatarProps): ReactNode {
+  const uri = useThumbnailUri(mxc ?? undefined, size);
   const shape = { width: size, height: size, borderRadius: size * (square ? 0.3 : 0.5) };
   return (
     <View
@@ -30,13 +32,17 @@ export function Avatar({ id, name, size = 40, square }: AvatarProps): ReactNode 
       className="items-center justify-center overflow-hidden"
       style={[shape, { backgroundColor: colorOf(id) }]}
     >
-      <Text
-        allowFontScaling={false}
-        className="select-none font-medium text-on-accent"
-        style={{ fontSize: size * (size < 24 ? 0.55 : 0.42), lineHeight: size }}
-      >
-        {initialOf(name)}
-      </Text>
+      {uri ? (
+        <Image source={{ uri }} style={shape} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          className="select-none font-medium text-on-accent"
+          style={{ fontSize: size * (size < 24 ? 0.55 : 0.42), lineHeight: size }}
+        >
+          {initialOf(name)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,0 +1,110 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { object, string, type InferType } from 'yup';
+import { adoptSession } from '@/context/appState';
+import { useSignInDraft } from '@/context/signInDraft';
+import { describeError } from '@/hooks/describeError';
+import { i18n } from '@/locales/i18n';
+import { SignInError } from '@/services/accounts/SignInError';
+import type { Session } from '@/services/session/Session';
+
+const schema = object({
+  server: string()
+    .trim()
+    .required(() => i18n.t('auth:required.server')),
+  username: string()
+    .trim()
+    .required(() => i18n.t('auth:required.username')),
+  password: string().required(() => i18n.t('auth:required.password')),
+  token: string().trim().defined(),
+});
+
+type AuthValues = InferType<typeof schema>;
+type Field = keyof AuthValues;
+type Reason = SignInError['reason'];
+
+const FIELD_AT_FAULT: Partial<Record<Reason, Field>> = {
+  badServer: 'server',
+  notMatrix: 'server',
+  usernameTaken: 'username',
+  invalidUsername: 'username',
+  weakPassword: 'password',
+  tokenRequired: 'token',
+  wrongToken: 'token',
+};
+
+interface AuthFailure {
+  message: string;
+  retry?: () => void;
+}
+
+interface AuthAttempt {
+  /** The fields that must be filled in. */
+  fields: Field[];
+  start: (values: AuthValues) => Promise<Session>;
+  onDone?: () => void;
+}
+
+export interface AuthForm {
+  control: Control<AuthValues>;
+  submit: (attempt: AuthAttempt) => void;
+  /** The fields of the attempt that is under way. */
+  busyWith?: Field[];
+  failure?: AuthFailure;
+  needsToken: boolean;
+  focus: (field: Field) => void;
+}
+
+/** The form behind Sign-in and Create account. A refusal shows beside the field at fault. */
+export function useAuthForm(): AuthForm {
+  const { control, trigger, getValues, setError, clearErrors, setFocus, subscribe } = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { ...useSignInDraft.getState(), password: '', token: '' },
+  });
+  const [busyWith, setBusyWith] = useState<Field[]>();
+  const [failure, setFailure] = useState<AuthFailure>();
+  const [needsToken, setNeedsToken] = useState(false);
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, values: { server, username } }) => {
+          useSignInDraft.setState({ server, username });
+          if (name) clearErrors(name as Field);
+        },
+      }),
+    [subscribe, clearErrors],
+  );
+
+  function show(error: unknown, attempt: AuthAttempt): void {
+    if (!(error instanceof SignInError)) return setFailure({ message: describeError(error) });
+    const message = i18n.t(`auth:errors.${error.reason}`, { detail: error.message });
+    const field = FIELD_AT_FAULT[error.reason];
+    if (field === 'token') setNeedsToken(true);
+    if (field) return setError(field, { message }, { shouldFocus: true });
+    const retry = error.reason === 'unreachable' ? () => void run(attempt) : undefined;
+    setFailure({ message, retry });
+  }
+
+  async function run(attempt: AuthAttempt): Promise<void> {
+    setFailure(undefined);
+    clearErrors();
+    if (!(await trigger(attempt.fields, { shouldFocus: true }))) return;
+    setBusyWith(attempt.fields);
+    try {
+      adoptSession(await attempt.start(schema.cast(getValues())));
+      attempt.onDone?.();
+    } catch (error) {
+      show(error, attempt);
+    } finally {
+      setBusyWith(undefined);
+    }
+  }
+
+  const submit = (attempt: AuthAttempt): void => {
+    if (!busyWith) void run(attempt);
+  };
+  return { control, submit, busyWith, failure, needsToken, focus: setFocus };
+}

@@ -1,0 +1,45 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { RoomList } from '@/components/rooms/RoomList';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { SafeArea } from '@/components/ui/SafeArea';
+import { ToastView } from '@/components/ui/ToastView';
+import { openApp, useAppState } from '@/context/appState';
+import { SessionContext } from '@/context/SessionContext';
+import { usePaneCount } from '@/hooks/usePaneCount';
+import { CryptoEngineHost } from '@/platform/cryptoEngine';
+import { OfflineBanner } from './OfflineBanner';
+import { SessionOverlays } from './SessionOverlays';
+import { TabBar } from './TabBar';
+
+/** Everything around the open screen. The navigator inside it stays mounted whatever else changes. */
+export function Frame({ children }: PropsWithChildren): ReactNode {
+  const { session, generation } = useAppState();
+  const hasSidebar = usePaneCount() > 1;
+  useEffect(() => void openApp(), []);
+
+  return (
+    <SessionContext value={session}>
+      <SafeArea>
+        {session && <OfflineBanner />}
+        <View className="flex-1 flex-row">
+          {session && hasSidebar && (
+            <View key={generation} className="flex-row">
+              <TabBar vertical />
+              <View role="complementary" className="w-80 border-x border-line">
+                <RoomList inSidebar />
+              </View>
+            </View>
+          )}
+          <View role="main" className="flex-1">
+            {children}
+          </View>
+        </View>
+      </SafeArea>
+      {session && <SessionOverlays key={generation} />}
+      <CryptoEngineHost />
+      <ConfirmDialog />
+      <ToastView />
+    </SessionContext>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { RoomSwitcher } from '@/components/rooms/RoomSwitcher';
+import { useWindowTitle } from '@/hooks/useWindowTitle';
+
+/** What runs or may appear on any screen while someone is signed in. */
+export function SessionOverlays(): ReactNode {
+  useWindowTitle();
+  return (
+    <>
+      <RoomSwitcher />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { clsx } from 'clsx';
+import { router, usePathname, useSegments } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useWaitingRoomCount } from '@/hooks/useWaitingRoomCount';
+
+const TABS = [
+  { name: 'rooms', path: '/', icon: MessagesSquare },
+  { name: 'explore', path: '/explore', icon: Compass },
+  { name: 'search', path: '/search', icon: Search },
+  { name: 'settings', path: '/settings', icon: Settings },
+] as const;
+
+/** The four tabs: a bar at the foot of a phone, or a rail beside the sidebar. */
+export function TabBar({ vertical }: { vertical?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const pathname = usePathname();
+  const onTab = useSegments()[0] === '(tabs)';
+  const waiting = useWaitingRoomCount();
+  const current = TABS.findLast(({ path }) => pathname.startsWith(path));
+
+  return (
+    <View
+      role="tablist"
+      className={clsx('bg-bar', vertical ? 'w-[72px] gap-1 pt-1' : 'flex-row border-t border-line')}
+    >
+      {TABS.map((tab) => {
+        const selected = tab === current;
+        return (
+          <Touchable
+            key={tab.name}
+            role="tab"
+            aria-label={t(`tabs.${tab.name}`)}
+            aria-selected={selected}
+            // From a room, return to the tabs as they were left instead of stacking a second set.
+            onPress={() => (onTab ? router.navigate(tab.path) : router.dismissTo(tab.path))}
+            className={clsx('items-center gap-0.5 rounded-2xl pb-1 pt-2', !vertical && 'flex-1')}
+          >
+            <View
+              className={clsx(
+                'h-8 w-14 items-center justify-center rounded-full',
+                selected ? 'bg-accent/20' : 'bg-accent/0',
+              )}
+            >
+              <Icon icon={tab.icon} size={22} tone={selected ? 'accent-ink' : 'muted'} />
+              {tab.name === 'rooms' && waiting > 0 && (
+                <View className="absolute -top-1 left-8">
+                  <Badge value={waiting} />
+                </View>
+              )}
+            </View>
+            <Text
+              size="caption"
+              weight="medium"
+              tone={selected ? 'ink' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(`tabs.${tab.name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Screen } from '@/components/ui/Screen';
+import { describeError } from '@/hooks/describeError';
+import { roomHref } from '@/hooks/roomHref';
+import { useSession } from '@/hooks/useSession';
+import { i18n } from '@/locales/i18n';
+import { hasStatus } from '@/services/http/errors';
+import { joinByAddress } from '@/services/rooms/actions/membership';
+
+const schema = object({
+  address: string()
+    .trim()
+    .required(() => i18n.t('rooms:join.required')),
+});
+
+function describeRefusal(error: unknown): string {
+  if (error instanceof Error && error.name === 'InvalidAddress')
+    return i18n.t('rooms:join.invalid');
+  return hasStatus(error, 404) ? i18n.t('rooms:join.notFound') : describeError(error);
+}
+
+export function JoinScreen(): ReactNode {
+  const { t } = useTranslation('rooms');
+  const session = useSession();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { address: useLocalSearchParams<{ address?: string }>().address ?? '' },
+  });
+  const join = handleSubmit(async ({ address }) => {
+    try {
+      const { roomId, eventId } = await joinByAddress(session, address);
+      router.replace(roomHref(roomId, eventId));
+    } catch (error) {
+      setError('address', { message: describeRefusal(error) }, { shouldFocus: true });
+    }
+  });
+
+  return (
+    <Screen title={t('new.join')} back="/" scroll>
+      <FormField
+        control={control}
+        name="address"
+        label={t('join.address')}
+        placeholder={t('join.example')}
+        hint={t('join.hint')}
+        verbatim
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={() => void join()}
+      />
+      <Button label={t('join.submit')} busy={formState.isSubmitting} onPress={() => void join()} />
+    </Screen>
+  );
+}

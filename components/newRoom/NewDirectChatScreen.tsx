@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GuestNotice } from '@/components/auth/GuestNotice';
+import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
+import { roomHref } from '@/hooks/roomHref';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import { openDirectChat } from '@/services/rooms/actions/create';
+import { UserPicker } from './UserPicker';
+
+export function NewDirectChatScreen(): ReactNode {
+  const { t } = useTranslation('rooms');
+  const session = useSession();
+  const [pickedId, setPickedId] = useState<string>();
+  const { run, busy } = useAction(async (userId: string) => {
+    setPickedId(userId);
+    router.replace(roomHref(await openDirectChat(session, userId)));
+  });
+
+  return (
+    <Screen title={t('new.direct')} back="/">
+      {session.account.isGuest ? (
+        <GuestNotice />
+      ) : (
+        <UserPicker
+          rowProps={({ userId }) => ({
+            onPress: () => run(userId),
+            disabled: busy,
+            trailing: busy && userId === pickedId && <Spinner />,
+          })}
+        />
+      )}
+    </Screen>
+  );
+}

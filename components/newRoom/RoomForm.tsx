@@ -1,0 +1,98 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router, useLocalSearchParams } from 'expo-router';
+import Boxes from 'lucide-react-native/icons/boxes';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Group } from '@/components/ui/Group';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useRoomListView } from '@/context/roomListView';
+import { roomHref } from '@/hooks/roomHref';
+import { roomTitle } from '@/hooks/roomTitle';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import { useSpaceToAddTo } from '@/hooks/useSpaceToAddTo';
+import { hasErrcode } from '@/services/http/errors';
+import { createRoom } from '@/services/rooms/actions/create';
+import { AccessFields } from './AccessFields';
+import { roomDraftSchema, withoutHiddenChoices, type RoomDraft } from './roomDraft';
+
+/** Makes a room or a space. A room goes into `?space=`, or else the space that the list shows. */
+export function RoomForm({ isSpace }: { isSpace: boolean }): ReactNode {
+  const { t } = useTranslation('rooms');
+  const session = useSession();
+  const form = useForm<RoomDraft>({
+    resolver: yupResolver(roomDraftSchema),
+    defaultValues: {
+      name: '',
+      topic: '',
+      alias: '',
+      access: 'private',
+      guests: 'off',
+      encrypted: !isSpace,
+      localOnly: false,
+    },
+  });
+
+  const listedSpaceId = useRoomListView((view) => view.spaceId);
+  const spaceId = useLocalSearchParams<{ space?: string }>().space ?? listedSpaceId;
+  const [inSpace, setInSpace] = useState(true);
+  const space = useSpaceToAddTo(isSpace ? undefined : spaceId);
+
+  const create = useAction(
+    form.handleSubmit(async (typed) => {
+      const { alias, topic, ...draft } = withoutHiddenChoices(typed);
+      const parentSpaceId = inSpace ? space?.roomId : undefined;
+      try {
+        const options = { ...draft, topic: topic || undefined, alias: alias || undefined };
+        const roomId = await createRoom(session, { ...options, isSpace, parentSpaceId });
+        useRoomListView.setState({
+          filter: 'all',
+          query: '',
+          spaceId: isSpace ? roomId : parentSpaceId,
+        });
+        router.replace(roomHref(roomId));
+      } catch (error) {
+        if (!hasErrcode(error, 'M_ROOM_IN_USE')) throw error;
+        form.setError('alias', { message: t('form.aliasTaken') }, { shouldFocus: true });
+      }
+    }),
+  );
+
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('form.name')}
+        autoFocus
+        onSubmitEditing={() => form.setFocus('topic')}
+        enterKeyHint="next"
+      />
+      <FormField
+        control={form.control}
+        name="topic"
+        label={t('form.topic')}
+        placeholder={t('form.optional')}
+      />
+      {space && (
+        <Group>
+          <SwitchRow
+            icon={Boxes}
+            title={t('form.addToSpace', { name: roomTitle(space) })}
+            value={inSpace}
+            onChange={setInSpace}
+          />
+        </Group>
+      )}
+      <AccessFields form={form} isSpace={isSpace} />
+      <Button
+        label={t(isSpace ? 'form.createSpace' : 'form.createRoom')}
+        busy={create.busy}
+        onPress={() => create.run()}
+      />
+    </>
+  );
+}

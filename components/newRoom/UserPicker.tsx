@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { Spinner } from '@/components/ui/Spinner';
+import { describeError } from '@/hooks/describeError';
+import { useUserSearch } from '@/hooks/useUserSearch';
+import type { Profile } from '@/services/rooms/types';
+
+interface UserPickerProps {
+  /** What a person's row does, and shows at its end. */
+  rowProps: (user: Profile) => Pick<ListRowProps, 'onPress' | 'trailing' | 'disabled'>;
+}
+
+/** Finds people by name or ID. */
+export function UserPicker({ rowProps }: UserPickerProps): ReactNode {
+  const { t } = useTranslation('rooms');
+  const [query, setQuery] = useState('');
+  const { users, loading, error } = useUserSearch(query);
+  const state = query.trim() === '' ? 'start' : error ? 'failed' : 'nobody';
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label={t('people.search')}
+        value={query}
+        onChangeText={setQuery}
+        className="m-3"
+      />
+      <FlashList
+        data={users}
+        extraData={rowProps}
+        keyExtractor={(user) => user.userId}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: user }) => (
+          <ListRow
+            leading={<Avatar id={user.userId} name={user.name} mxc={user.avatarUrl} />}
+            title={user.name}
+            subtitle={user.name === user.userId ? undefined : user.userId}
+            {...rowProps(user)}
+          />
+        )}
+        ListEmptyComponent={
+          loading ? (
+            <Spinner fill />
+          ) : (
+            <EmptyState
+              icon={UserRoundSearch}
+              title={t(`people.${state}`)}
+              message={error ? describeError(error) : t('people.hint')}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { boolean, object, string, type InferType } from 'yup';
+import type { Access } from '@/components/rooms/describeAccess';
+import { i18n } from '@/locales/i18n';
+
+const MAX_NAME = 100;
+const MAX_TOPIC = 1000;
+const MAX_ALIAS = 64;
+
+const tooLong = ({ max }: { max: number }): string => i18n.t('tooLong', { max });
+
+export const roomDraftSchema = object({
+  name: string()
+    .trim()
+    .required(() => i18n.t('rooms:form.nameRequired'))
+    .max(MAX_NAME, tooLong),
+  topic: string().trim().defined().max(MAX_TOPIC, tooLong),
+  access: string()
+    .oneOf(['private', 'public'] as const)
+    .required(),
+  guests: string()
+    .oneOf(['off', 'read', 'post'] as const)
+    .required(),
+  encrypted: boolean().required(),
+  localOnly: boolean().required(),
+  alias: string()
+    .defined()
+    .transform((typed: string) => typed.trim().replace(/^#/, '').toLowerCase().replace(/\s+/g, '-'))
+    .when('access', {
+      is: 'public',
+      then: (alias) =>
+        alias
+          .max(MAX_ALIAS, tooLong)
+          .matches(/^[^:#]*$/, { message: () => i18n.t('rooms:form.aliasInvalid') }),
+    }),
+});
+
+export type RoomDraft = InferType<typeof roomDraftSchema>;
+
+/** Drops the choices that the form hides for this kind of room, whatever they were set to. */
+export function withoutHiddenChoices(draft: RoomDraft): RoomDraft {
+  return draft.access === 'public'
+    ? { ...draft, encrypted: false }
+    : { ...draft, guests: 'off', alias: '' };
+}
+
+export function accessOf(draft: RoomDraft): Access {
+  const { access, guests, encrypted, localOnly } = withoutHiddenChoices(draft);
+  return {
+    listed: access === 'public',
+    joinRule: access === 'public' ? 'public' : 'invite',
+    historyVisibility: guests === 'off' ? 'shared' : 'world_readable',
+    guestAccess: guests === 'post' ? 'can_join' : 'forbidden',
+    federates: !localOnly,
+    encrypted,
+  };
+}

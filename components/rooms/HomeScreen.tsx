@@ -1,0 +1,13 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { usePaneCount } from '@/hooks/usePaneCount';
+import { RoomList } from './RoomList';
+
+/** The first tab: the room list, unless the sidebar already shows it. */
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('rooms');
+  if (usePaneCount() === 1) return <RoomList />;
+  return <EmptyState icon={MessagesSquare} title={t('home.title')} message={t('home.message')} />;
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Chip } from '@/components/ui/Chip';
+import { useRoomListView } from '@/context/roomListView';
+
+const FILTERS = ['all', 'direct', 'favourites', 'lowPriority', 'invites'] as const;
+
+interface RoomFiltersProps {
+  inviteCount: number;
+  /** A mouse cannot swipe sideways, so the sidebar shows all five at once. */
+  wrap?: boolean;
+}
+
+export function RoomFilters({ inviteCount, wrap }: RoomFiltersProps): ReactNode {
+  const { t } = useTranslation('rooms');
+  const chosen = useRoomListView((view) => view.filter);
+  const chips = FILTERS.map((filter) => (
+    <Chip
+      key={filter}
+      label={t(`filters.${filter}`)}
+      selected={filter === chosen}
+      trailing={filter === 'invites' && inviteCount > 0 && <Badge value={inviteCount} />}
+      onPress={() => useRoomListView.setState({ filter })}
+    />
+  ));
+  if (wrap) return <View className="flex-row flex-wrap gap-x-1.5 px-3 py-1">{chips}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-1.5 px-3 py-1"
+    >
+      {chips}
+    </ScrollView>
+  );
+}

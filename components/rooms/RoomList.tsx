@@ -1,0 +1,101 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { router, useGlobalSearchParams } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { useRoomListView } from '@/context/roomListView';
+import { roomHref } from '@/hooks/roomHref';
+import { roomTitle } from '@/hooks/roomTitle';
+import { useObservable } from '@/hooks/useObservable';
+import { useRoomSearch } from '@/hooks/useRoomSearch';
+import { useSession } from '@/hooks/useSession';
+import { filterRooms } from '@/services/rooms/filters';
+import type { RoomSummary } from '@/services/rooms/types';
+import { EmptyRoomList } from './EmptyRoomList';
+import { InviteRow } from './InviteRow';
+import { NewButton } from './NewButton';
+import { RoomFilters } from './RoomFilters';
+import { RoomMenu } from './RoomMenu';
+import { RoomRow } from './RoomRow';
+import { SpacePicker } from './SpacePicker';
+
+const keyOf = (room: RoomSummary): string => room.roomId;
+const typeOf = (room: RoomSummary): string => (room.membership === 'invite' ? 'invite' : 'room');
+// Room for the floating button under the last row.
+const CONTENT_STYLE = { paddingBottom: 88, flexGrow: 1 };
+// A room that jumps to the top must come into view, not push the list out of it.
+const KEEP_POSITION = { disabled: true };
+
+export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
+  const { t } = useTranslation('rooms');
+  const allRooms = useObservable(useSession().rooms.list);
+  const { filter, spaceId, query } = useRoomListView();
+  const spaces = allRooms.filter((room) => room.isSpace && room.membership === 'join');
+  const space = spaces.find(({ roomId }) => roomId === spaceId);
+  const filtered = useMemo(
+    () => filterRooms(allRooms, filter, space?.roomId),
+    [allRooms, filter, space?.roomId],
+  );
+  const rooms = useRoomSearch(filtered, query);
+
+  const { roomId: routeRoomId } = useGlobalSearchParams<{ roomId?: string }>();
+  const openRoomId = inSidebar ? routeRoomId : undefined;
+  const [menuRoom, setMenuRoom] = useState<RoomSummary>();
+  const renderRoom = useCallback<ListRenderItem<RoomSummary>>(
+    ({ item }) =>
+      item.membership === 'invite' ? (
+        <InviteRow key={item.roomId} room={item} />
+      ) : (
+        <RoomRow room={item} selected={item.roomId === openRoomId} onMenu={setMenuRoom} />
+      ),
+    [openRoomId],
+  );
+
+  return (
+    <View className={inSidebar ? 'flex-1 bg-bar' : 'flex-1 bg-page'}>
+      <TitleBar
+        title={space ? roomTitle(space) : t('list.title')}
+        leading={<SpacePicker spaces={spaces} chosen={space} />}
+        actions={
+          space && (
+            <IconButton
+              icon={Compass}
+              label={t('spaces.browse')}
+              onPress={() => router.navigate(roomHref(space.roomId))}
+            />
+          )
+        }
+      />
+      <FlashList
+        data={rooms}
+        renderItem={renderRoom}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={KEEP_POSITION}
+        contentContainerStyle={CONTENT_STYLE}
+        ListHeaderComponent={
+          allRooms.length > 0 ? (
+            <View className={inSidebar ? undefined : 'pt-3'}>
+              <SearchField
+                label={t('list.search')}
+                value={query}
+                onChangeText={(text) => useRoomListView.setState({ query: text })}
+                onSubmitEditing={() => rooms[0] && router.navigate(roomHref(rooms[0].roomId))}
+                className="mx-3"
+              />
+              <RoomFilters inviteCount={filterRooms(allRooms, 'invites').length} wrap={inSidebar} />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={<EmptyRoomList inSpace={!!space} />}
+      />
+      <NewButton />
+      {menuRoom && <RoomMenu room={menuRoom} onClose={() => setMenuRoom(undefined)} />}
+    </View>
+  );
+}

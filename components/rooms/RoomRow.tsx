@@ -1,0 +1,106 @@
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Lock from 'lucide-react-native/icons/lock';
+import Star from 'lucide-react-native/icons/star';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { roomHref } from '@/hooks/roomHref';
+import { roomTitle } from '@/hooks/roomTitle';
+import { useSession } from '@/hooks/useSession';
+import type { RoomSummary } from '@/services/rooms/types';
+import { formatRecency } from '@/utils/dates';
+import { describeActivity } from './describeActivity';
+import { RoomAvatar } from './RoomAvatar';
+
+interface RoomRowProps {
+  room: RoomSummary;
+  selected: boolean;
+  onMenu: (room: RoomSummary) => void;
+}
+
+export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRowProps): ReactNode {
+  const { t } = useTranslation('rooms');
+  const { userId } = useSession().account;
+  const { unreadCount, highlightCount } = room;
+  const isLowPriority = room.tags.includes('m.lowpriority');
+  // The open room's draft is in plain sight, in its composer.
+  const draft = selected ? undefined : room.draft?.trim();
+
+  return (
+    <Touchable
+      testID="room-row"
+      aria-current={selected ? 'page' : undefined}
+      accessibilityHint={t('list.rowHint')}
+      onPress={() => router.navigate(roomHref(room.roomId))}
+      onMenu={() => onMenu(room)}
+      className={clsx(
+        'min-h-[68px] flex-row items-center gap-3 border-l-4 py-2 pl-2 pr-3',
+        selected ? 'border-accent bg-accent/20' : 'border-transparent bg-accent/0 hover:bg-ink/5',
+      )}
+    >
+      <RoomAvatar room={room} size={48} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <Text
+            testID="room-name"
+            size="label"
+            weight={unreadCount > 0 ? 'bold' : 'medium'}
+            numberOfLines={1}
+            className="shrink"
+          >
+            {roomTitle(room)}
+          </Text>
+          {room.encrypted && (
+            <Icon icon={Lock} size={13} tone="muted" label={t('list.encrypted')} />
+          )}
+          {room.tags.includes('m.favourite') && (
+            <Icon icon={Star} size={13} label={t('list.favourite')} />
+          )}
+          {isLowPriority && (
+            <Icon icon={ArrowDown} size={13} tone="muted" label={t('filters.lowPriority')} />
+          )}
+          {room.lastActivityTs > 0 && (
+            <Text size="caption" tone={selected ? 'ink' : 'muted'} className="ml-auto pl-1">
+              {formatRecency(room.lastActivityTs)}
+            </Text>
+          )}
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          {!!draft && (
+            <Text size="small" weight="medium" tone="warning">
+              {t('preview.draft')}
+            </Text>
+          )}
+          <Text
+            size="small"
+            tone={selected || unreadCount > 0 ? 'ink' : 'muted'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {draft || describeActivity(room, userId)}
+          </Text>
+          {highlightCount > 0 && (
+            <Badge
+              value="@"
+              variant="danger"
+              label={t('list.mentions', { count: highlightCount })}
+            />
+          )}
+          {unreadCount > 0 && (
+            <Badge
+              value={unreadCount}
+              variant={isLowPriority ? 'neutral' : 'accent'}
+              label={t('list.unread', { count: unreadCount })}
+            />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+});

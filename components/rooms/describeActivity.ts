@@ -1,0 +1,19 @@
+import { i18n } from '@/locales/i18n';
+import type { MessagePreview, RoomSummary } from '@/services/rooms/types';
+
+function describeMessage(preview: MessagePreview, room: RoomSummary, ownId: string): string {
+  const { kind, senderName } = preview;
+  if (kind === 'emote') return `${senderName} ${preview.text}`;
+  const text = kind === 'text' ? preview.text : i18n.t(`rooms:preview.${kind}`);
+  if (preview.sender === ownId) return i18n.t('rooms:preview.own', { text });
+  return room.isDirect ? text : i18n.t('rooms:preview.from', { name: senderName, text });
+}
+
+/** The line under a room's name. */
+export function describeActivity(room: RoomSummary, ownId: string): string {
+  if (room.membership === 'knock') return i18n.t('rooms:preview.knocked');
+  if (room.membership === 'ban') return i18n.t('rooms:preview.banned');
+  if (room.membership === 'leave') return i18n.t('rooms:preview.removed');
+  if (room.preview) return describeMessage(room.preview, room, ownId);
+  return room.topic || i18n.t('rooms:preview.none');
+}

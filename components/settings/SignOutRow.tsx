@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/ListRow';
+import { Spinner } from '@/components/ui/Spinner';
+import { confirm } from '@/context/feedback';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+
+export function SignOutRow(): ReactNode {
+  const { t } = useTranslation('settings');
+  const session = useSession();
+  const signOut = useAction(async () => {
+    await session.signOut();
+    router.replace('/');
+  });
+  const ask = async (): Promise<void> => {
+    const confirmed = await confirm({
+      title: t('signOut.title'),
+      message: t(session.account.isGuest ? 'signOut.guest' : 'signOut.message'),
+      action: t('signOut.action'),
+      destructive: true,
+    });
+    if (confirmed) signOut.run();
+  };
+  return (
+    <ListRow
+      danger
+      icon={LogOut}
+      title={t('signOut.action')}
+      disabled={signOut.busy}
+      trailing={signOut.busy && <Spinner />}
+      onPress={() => void ask()}
+    />
+  );
+}

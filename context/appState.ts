@@ -1,0 +1,80 @@
+import { create } from 'zustand';
+import { host } from '@/platform/host';
+import type { Session } from '@/services/session/Session';
+import { accounts, reportError } from './accounts';
+import { useConnection } from './connection';
+import { resetRoomListView } from './roomListView';
+
+export type Obstacle = 'insecure' | 'elsewhere' | 'failed';
+
+interface AppState {
+  phase: 'opening' | 'open' | Obstacle;
+  session?: Session;
+  /** Counts sessions, so that nothing on screen outlives the one that it was made for. */
+  generation: number;
+  /** The server ended the last session, rather than the user. */
+  expired: boolean;
+}
+
+export const useAppState = create<AppState>(() => ({
+  phase: 'opening',
+  generation: 0,
+  expired: false,
+}));
+
+let stopMirroring: (() => void) | undefined;
+
+/** Puts a session on screen, and keeps the stores in step with it until it ends. */
+export function adoptSession(session: Session): void {
+  stopMirroring?.();
+  const mirrorConnection = (): void =>
+    useConnection.setState({ state: session.sync.status.get().connection });
+  const dropIfEnded = (): void => {
+    const status = session.status.get();
+    if (status === 'active') return;
+    stopMirroring?.();
+    useConnection.setState({ state: undefined });
+    useAppState.setState({ session: undefined, expired: status === 'expired' });
+  };
+  const subscriptions = [
+    session.sync.status.subscribe(mirrorConnection),
+    session.status.subscribe(dropIfEnded),
+  ];
+  stopMirroring = () => subscriptions.forEach((unsubscribe) => unsubscribe());
+
+  resetRoomListView();
+  useAppState.setState(({ generation }) => ({ session, generation: generation + 1 }));
+  mirrorConnection();
+  dropIfEnded();
+}
+
+let ownsDatabase = false;
+let restoring: Promise<void> | undefined;
+
+async function restoreSession(): Promise<void> {
+  const session = await accounts.restore();
+  if (session) adoptSession(session);
+  useAppState.setState({ phase: 'open' });
+}
+
+async function releaseDatabase(): Promise<void> {
+  await restoring?.catch(() => undefined);
+  ownsDatabase = false;
+  useAppState.setState({ phase: 'elsewhere' });
+  await useAppState.getState().session?.close();
+}
+
+/** Opens the stored account, if this tab may. `takeOver` takes it from a tab that has it open. */
+export async function openApp({ takeOver = false } = {}): Promise<void> {
+  if (!host.isSecure) return useAppState.setState({ phase: 'insecure' });
+  useAppState.setState({ phase: 'opening' });
+  try {
+    ownsDatabase ||= await host.claimDatabase({ takeOver, release: releaseDatabase });
+    if (!ownsDatabase) return useAppState.setState({ phase: 'elsewhere' });
+    await (restoring = restoreSession());
+  } catch (error) {
+    reportError(error);
+    useAppState.setState({ phase: 'failed' });
+  }
+  host.keepOffline().catch(reportError);
+}
