@@ -37,3 +37,12 @@ export function findLinks(text: string, marks: readonly Mark[] = []): Span[] {
   if (position < text.length) spans.push({ text: text.slice(position), marks });
   return spans;
 }
+
+function hostOf(href: string | undefined): string | undefined {
+  return /^\w+:\/\/(?:www\.)?([^/?#]*)/.exec(href?.toLowerCase() ?? '')?.[1];
+}
+
+/** Whether a link's text names one site while the link leads to another. */
+export function isMisleading(text: string, href: string): boolean {
+  return findLinks(text).some((span) => hostOf(span.href) && hostOf(span.href) !== hostOf(href));
+}

@@ -2,7 +2,7 @@ import { asString, type JsonObject } from '@/protocol/json';
 import { blocksOf } from './htmlBlocks';
 import { readHtmlTree } from './htmlTree';
 import { findLinks } from './links';
-import { plainTextOf } from './plainText';
+
 import { HTML_FORMAT, type Block } from './types';
 
 /** What to draw for a message. HTML that is empty or past the limits gives way to the plain body. */
@@ -10,7 +10,7 @@ export function readMessage(content: JsonObject): Block[] {
   const html = content.format === HTML_FORMAT ? asString(content.formatted_body) : undefined;
   const blocks = html ? blocksOf(readHtmlTree(html) ?? []) : [];
   if (blocks.length > 0) return blocks;
-  return [{ kind: 'paragraph', spans: findLinks(plainTextOf(content)) }];
+  return [{ kind: 'paragraph', spans: findLinks(asString(content.body) ?? '') }];
 }
 
 function blockText(block: Block): string {

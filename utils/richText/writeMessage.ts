@@ -1,40 +1,35 @@
-import type { JsonObject } from '@/protocol/json';
 import { renderMarkdown, type Mention } from './markdown';
-import { HTML_FORMAT } from './types';
 
-export interface MessageOptions {
-  /** People picked while typing; each stands in the text as `@name`. */
-  mentions?: Mention[];
-  replyTo?: { eventId: string; sender: string; threadId?: string };
-  ownUserId?: string;
+export interface WrittenMessage {
+  msgtype: 'm.text' | 'm.emote';
+  body: string;
+  html?: string;
+  mentions: { userIds: string[]; room: boolean };
 }
 
 const EMOTE_COMMAND = /^\/me\s+/i;
+const MAX_EVENT_BYTES = 65_536;
+/** IDs, hashes, signatures and the encryption's own fields. */
+const ENVELOPE_BYTES = 2_500;
 
-function replyRelation({ eventId, threadId }: NonNullable<MessageOptions['replyTo']>): JsonObject {
-  return {
-    'm.in_reply_to': { event_id: eventId },
-    ...(threadId && { rel_type: 'm.thread', event_id: threadId, is_falling_back: false }),
-  };
-}
-
-/** The content of the `m.room.message` for what was typed. */
-export function writeMessage(typed: string, options: MessageOptions = {}): JsonObject {
-  const { mentions = [], replyTo, ownUserId } = options;
+/** @param picked People chosen while typing; each stands in the text as `@name`. */
+export function writeMessage(typed: string, picked: Mention[] = []): WrittenMessage {
   const text = typed.replace(/\r\n?/g, '\n').trim();
   const body = text.replace(EMOTE_COMMAND, '');
-  const { html, userIds, mentionsRoom } = renderMarkdown(body, mentions);
-  const notified = [...new Set(replyTo ? [replyTo.sender, ...userIds] : userIds)].filter(
-    (userId) => userId !== ownUserId,
-  );
+  const { html, userIds, mentionsRoom } = renderMarkdown(body, picked);
   return {
     msgtype: body === text ? 'm.text' : 'm.emote',
     body,
-    ...(html && { format: HTML_FORMAT, formatted_body: html }),
-    'm.mentions': {
-      ...(notified.length > 0 && { user_ids: notified }),
-      ...(mentionsRoom && { room: true }),
-    },
-    ...(replyTo && { 'm.relates_to': replyRelation(replyTo) }),
+    html,
+    mentions: { userIds: [...new Set(userIds)], room: mentionsRoom },
   };
+}
+
+/** An edit carries its text twice, and ciphertext is sent as Base64. */
+export function fitsInEvent(
+  message: WrittenMessage,
+  { isEdit, encrypted }: { isEdit: boolean; encrypted: boolean },
+): boolean {
+  const bytes = new TextEncoder().encode(JSON.stringify(message)).length;
+  return bytes * (isEdit ? 2 : 1) * (encrypted ? 4 / 3 : 1) + ENVELOPE_BYTES <= MAX_EVENT_BYTES;
 }

@@ -1,0 +1,55 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { Composer } from '@/components/composer/Composer';
+import { FileDrop } from '@/components/composer/FileDrop';
+import { PinnedBar } from '@/components/timeline/PinnedBar';
+import { RoomSheets } from '@/components/timeline/sheets/RoomSheets';
+import { TimelineView } from '@/components/timeline/TimelineView';
+import { TypingLine } from '@/components/timeline/TypingLine';
+import {
+  RoomActionsContext,
+  type ComposeTarget,
+  type RoomActions,
+  type RoomSheet,
+} from '@/context/roomActions';
+import { useJumps } from '@/hooks/room/useJumps';
+import type { RoomAccess } from '@/hooks/room/useRoomAccess';
+import { useTimeline } from '@/hooks/room/useTimeline';
+import { useObservable } from '@/hooks/useObservable';
+import { useSendFiles } from '@/hooks/useSendFiles';
+import { useSession } from '@/hooks/useSession';
+import { isEditable } from '@/services/timelineRows/entryActions';
+import { RoomFooter } from './RoomFooter';
+
+export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: string }): ReactNode {
+  const { roomId } = room;
+  const details = useObservable(useSession().rooms.watchDetails(roomId));
+  const timeline = useTimeline(roomId, eventId);
+  const { counts, jumps } = useJumps(timeline);
+  const sendFiles = useSendFiles(roomId);
+  const [sheet, open] = useState<RoomSheet>();
+  const [target, compose] = useState<ComposeTarget>();
+  const actions = useMemo<RoomActions>(
+    () => ({ roomId, open, compose, ...jumps }),
+    [roomId, jumps],
+  );
+  const canPost = room.isJoined && !room.summary?.successorId && details?.can.post !== false;
+
+  const editLast = (): void => {
+    const entry = timeline?.state.get().entries.findLast(isEditable);
+    if (entry) compose({ mode: 'edit', entry });
+  };
+
+  return (
+    <RoomActionsContext value={actions}>
+      <FileDrop isEnabled={canPost} onFiles={sendFiles}>
+        {details && details.pinnedEventIds.length > 0 && (
+          <PinnedBar eventIds={details.pinnedEventIds} />
+        )}
+        {timeline && <TimelineView timeline={timeline} jumps={counts} />}
+        <TypingLine roomId={roomId} />
+        {canPost ? <Composer target={target} onEditLast={editLast} /> : <RoomFooter room={room} />}
+      </FileDrop>
+      {sheet && <RoomSheets sheet={sheet} onClose={() => open(undefined)} />}
+    </RoomActionsContext>
+  );
+}

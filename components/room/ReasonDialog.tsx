@@ -1,0 +1,60 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { object, string } from 'yup';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { FormField } from '@/components/ui/FormField';
+import { useAction } from '@/hooks/useAction';
+
+const MAX_LENGTH = 500;
+
+interface ReasonDialogProps {
+  title: string;
+  hint: string;
+  action: string;
+  /** The dialog stays open, with its text, if this fails. */
+  onSubmit: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function ReasonDialog({
+  title,
+  hint,
+  action,
+  onSubmit,
+  onClose,
+}: ReasonDialogProps): ReactNode {
+  const { t } = useTranslation(['timeline', 'common']);
+  const schema = object({
+    reason: string()
+      .trim()
+      .max(MAX_LENGTH, t('reason.tooLong', { max: MAX_LENGTH }))
+      .default(''),
+  });
+  const { control, handleSubmit } = useForm({ resolver: yupResolver(schema) });
+  const submit = useAction(
+    handleSubmit(async ({ reason }) => {
+      await onSubmit(reason);
+      onClose();
+    }),
+  );
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <FormField
+        control={control}
+        name="reason"
+        label={t('reason.label')}
+        hint={hint}
+        autoFocus
+        onSubmitEditing={() => submit.run()}
+      />
+      <View className="flex-row justify-end gap-2">
+        <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
+        <Button label={action} busy={submit.busy} onPress={() => submit.run()} />
+      </View>
+    </Dialog>
+  );
+}

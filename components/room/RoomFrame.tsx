@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import type { RoomAccess } from '@/hooks/room/useRoomAccess';
+import { usePaneCount } from '@/hooks/usePaneCount';
+
+/** The title bar's buttons for a member, left to right. */
+function MemberButtons({ roomId }: { roomId: string }): ReactNode {
+  const { t } = useTranslation('timeline');
+  return (
+    <>
+      <IconButton
+        icon={Search}
+        label={t('bar.search')}
+        onPress={() => router.push({ pathname: '/search', params: { roomId } })}
+      />
+      <IconButton
+        icon={Info}
+        label={t('bar.info')}
+        onPress={() => router.navigate({ pathname: '/room/[roomId]/info', params: { roomId } })}
+      />
+    </>
+  );
+}
+
+export function RoomFrame({
+  room,
+  children,
+}: {
+  room?: RoomAccess;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation('timeline');
+  const hasSidebar = usePaneCount() > 1;
+  const count = room?.summary?.isDirect ? 0 : room?.joinedCount;
+  return (
+    <Screen
+      title={room?.name ?? ''}
+      subtitle={count ? t('bar.members', { count }) : undefined}
+      back={hasSidebar ? undefined : '/'}
+      adornment={
+        room?.summary?.encrypted && (
+          <Icon icon={Lock} size={16} tone="muted" label={t('bar.encrypted')} />
+        )
+      }
+      actions={room?.isJoined && <MemberButtons roomId={room.roomId} />}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Spinner';
+import { describeError } from '@/hooks/describeError';
+import { useRoomAccess } from '@/hooks/room/useRoomAccess';
+import { hasStatus } from '@/services/http/errors';
+import { Conversation } from './Conversation';
+import { Doorstep } from './Doorstep';
+import { RoomFrame } from './RoomFrame';
+
+interface RoomGateProps {
+  /** A room's ID or alias. */
+  address: string;
+  eventId?: string;
+  via: string[];
+}
+
+/** Shows the conversation to those who may read it, and the way in to everyone else. */
+export function RoomGate({ address, eventId, via }: RoomGateProps): ReactNode {
+  const { t } = useTranslation(['timeline', 'common']);
+  const { room, error, retry } = useRoomAccess(address, via);
+
+  if (!room) {
+    const isUnknown = hasStatus(error, 400, 404);
+    return (
+      <RoomFrame>
+        {error === undefined ? (
+          <Spinner fill />
+        ) : (
+          <EmptyState
+            icon={DoorClosed}
+            title={t(isUnknown ? 'gate.notFound' : 'gate.failed')}
+            message={isUnknown ? t('gate.notFoundHint') : describeError(error)}
+          >
+            <Button label={t('common:retry')} onPress={retry} />
+          </EmptyState>
+        )}
+      </RoomFrame>
+    );
+  }
+  return (
+    <RoomFrame room={room}>
+      {room.isReadable ? (
+        // Joining changes what may be read, so the timeline starts afresh.
+        <Conversation key={`${room.isJoined} ${eventId}`} room={room} eventId={eventId} />
+      ) : (
+        <Doorstep room={room} />
+      )}
+    </RoomFrame>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import type { Timeline, TimelineState } from '@/services/timeline/types';
+
+interface ListEdgeProps {
+  side: 'older' | 'newer';
+  timeline: Timeline;
+  state: TimelineState;
+}
+
+/** What lies beyond the loaded messages. Its height is fixed, so that loading moves nothing. */
+export function ListEdge({ side, timeline, state }: ListEdgeProps): ReactNode {
+  const { t } = useTranslation('timeline');
+  const isOlder = side === 'older';
+  if (!isOlder && !state.hasNewer) return <View className="h-1" />;
+
+  const content = (): ReactNode => {
+    if (isOlder && !state.hasOlder)
+      return (
+        <Text size="caption" tone="muted">
+          {t('edge.start')}
+        </Text>
+      );
+    if (isOlder ? state.loadingOlder : state.loadingNewer) return <Spinner />;
+    return (
+      <Button
+        compact
+        variant="ghost"
+        label={state.error === undefined ? t(`edge.${side}`) : t('edge.retry')}
+        onPress={() => void (isOlder ? timeline.loadOlder() : timeline.loadNewer())}
+      />
+    );
+  };
+  return <View className="h-14 items-center justify-center px-4">{content()}</View>;
+}

@@ -1,0 +1,109 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRoomActions } from '@/context/roomActions';
+import { useFocusRow } from '@/hooks/room/useFocusRow';
+import { useFollowEnd } from '@/hooks/room/useFollowEnd';
+import type { JumpCounts } from '@/hooks/room/useJumps';
+import { useMarkRead } from '@/hooks/room/useMarkRead';
+import { usePaging } from '@/hooks/room/usePaging';
+import { useRows, type ListItem } from '@/hooks/room/useRows';
+import { useUnreadLine } from '@/hooks/room/useUnreadLine';
+import type { Timeline, TimelineState } from '@/services/timeline/types';
+import { holds, isNotice } from '@/services/timelineRows/buildRows';
+import { HistoryButtons, JumpToUnread } from './JumpButtons';
+import { ListEdge } from './ListEdge';
+import { TimelineRow } from './rows/TimelineRow';
+
+interface TimelineListProps {
+  timeline: Timeline;
+  state: TimelineState;
+  jumps: JumpCounts;
+}
+
+const ANCHORED = { startRenderingFromBottom: true };
+const ROWS_ABOVE_FOCUS = 3;
+
+const keyOf = (row: ListItem): string => row?.key ?? 'spacer';
+const typeOf = (row: ListItem): string => {
+  if (!row || isNotice(row.entries[0])) return 'notice';
+  return row.entries[0].isOwn ? 'own' : 'other';
+};
+
+export function TimelineList({ timeline, state, jumps }: TimelineListProps): ReactNode {
+  const { t } = useTranslation('timeline');
+  const { roomId, jumpTo } = useRoomActions();
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const rows = useRows(state);
+  const focusIndex = rows.findIndex((row) => row && holds(row, state.focusKey));
+  const end = useFollowEnd(list, {
+    isLive: !state.hasNewer,
+    initially: focusIndex < 0,
+    request: jumps.end,
+  });
+  const focus = useFocusRow(list, {
+    key: state.focusKey,
+    request: jumps.focus,
+    onMove: end.onMove,
+  });
+  const page = usePaging(list, timeline, state, focus.isSettled || rows.length === 0);
+  useMarkRead(
+    roomId,
+    end.isFollowing && !state.hasNewer,
+    state.entries.findLast((entry) => entry.eventId)?.eventId,
+  );
+
+  const earlierMarkerId = state.hasOlder && !state.hasNewer ? state.readMarkerId : undefined;
+  const unread = useUnreadLine(list, rows, {
+    isSettled: focus.isSettled,
+    mayLieEarlier: earlierMarkerId !== undefined,
+  });
+  const jumpToUnread = (): void => {
+    unread.dismiss();
+    const first = rows[unread.index]?.entries[0].eventId ?? earlierMarkerId;
+    if (first) jumpTo(first);
+  };
+
+  const { highlightKey } = focus;
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<ListItem>) =>
+      item && (
+        <TimelineRow
+          row={item}
+          highlightKey={holds(item, highlightKey) ? highlightKey : undefined}
+        />
+      ),
+    [highlightKey],
+  );
+
+  return (
+    <View role="log" aria-label={t('messages')} aria-live="off" className="flex-1">
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        initialScrollIndex={focusIndex < 0 ? undefined : Math.max(0, focusIndex - ROWS_ABOVE_FOCUS)}
+        maintainVisibleContentPosition={ANCHORED}
+        drawDistance={600}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onLoad={focus.onLoad}
+        onLayout={end.keepAtEnd}
+        onContentSizeChange={end.keepAtEnd}
+        onScroll={({ nativeEvent }) => {
+          end.onScroll(nativeEvent);
+          page();
+          unread.locate();
+        }}
+        ListHeaderComponent={<ListEdge side="older" timeline={timeline} state={state} />}
+        ListFooterComponent={<ListEdge side="newer" timeline={timeline} state={state} />}
+      />
+      {unread.isAbove && <JumpToUnread onPress={jumpToUnread} />}
+      {focus.isSettled && (!end.isFollowing || state.hasNewer) && <HistoryButtons />}
+    </View>
+  );
+}

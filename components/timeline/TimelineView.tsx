@@ -1,0 +1,47 @@
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Spinner';
+import { showToast } from '@/context/feedback';
+import { useRoomActions } from '@/context/roomActions';
+import { describeJumpError, type JumpCounts } from '@/hooks/room/useJumps';
+import { useObservable } from '@/hooks/useObservable';
+import { hasStatus } from '@/services/http/errors';
+import type { Timeline } from '@/services/timeline/types';
+import { TimelineList } from './TimelineList';
+
+export function TimelineView({
+  timeline,
+  jumps,
+}: {
+  timeline: Timeline;
+  jumps: JumpCounts;
+}): ReactNode {
+  const { t } = useTranslation('timeline');
+  const { jumpToLatest } = useRoomActions();
+  const state = useObservable(timeline.state);
+  // A link to a message that cannot be had opens the room at its end instead.
+  const linkError =
+    jumps.focus + jumps.end === 0 && hasStatus(state.error, 403, 404) && state.status === 'ready'
+      ? state.error
+      : undefined;
+  useEffect(() => {
+    if (linkError) showToast(describeJumpError(linkError), 'error');
+  }, [linkError]);
+
+  if (state.status === 'loading') return <Spinner fill />;
+  if (state.status === 'failed') {
+    return (
+      <EmptyState
+        icon={MessageCircleOff}
+        title={t('failed.title')}
+        message={describeJumpError(state.error)}
+      >
+        <Button label={t('failed.showNewest')} onPress={jumpToLatest} />
+      </EmptyState>
+    );
+  }
+  return <TimelineList key={state.generation} timeline={timeline} state={state} jumps={jumps} />;
+}

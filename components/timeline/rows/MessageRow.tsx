@@ -1,0 +1,119 @@
+import { clsx } from 'clsx';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useRoomActions } from '@/context/roomActions';
+import { useSession } from '@/hooks/useSession';
+import { desktopInput } from '@/platform/desktopInput';
+import { lightHaptic } from '@/platform/haptics';
+import { asArray, asObject } from '@/protocol/json';
+import type { TimelineEntry } from '@/services/timeline/types';
+import { formatTime } from '@/utils/dates';
+import { MessageBody } from './MessageBody';
+import { Reactions } from './Reactions';
+import { Receipts } from './Receipts';
+import { SendFailure } from './SendFailure';
+import { StatusMarks } from './StatusMarks';
+
+interface MessageRowProps {
+  entry: TimelineEntry;
+  startsRun: boolean;
+  isHighlighted: boolean;
+}
+
+export function MessageRow({ entry, startsRun, isHighlighted }: MessageRowProps): ReactNode {
+  const { t } = useTranslation('timeline');
+  const { account } = useSession();
+  const { open } = useRoomActions();
+  const { sender, isOwn } = entry;
+  const mentionsUser =
+    !isOwn && asArray(asObject(entry.content['m.mentions']).user_ids).includes(account.userId);
+  const openMenu = (): void => {
+    lightHaptic();
+    open({ kind: 'menu', entry });
+  };
+
+  return (
+    <Pressable
+      role="article"
+      aria-current={isHighlighted}
+      accessible={false}
+      tabIndex={-1}
+      delayLongPress={350}
+      onLongPress={openMenu}
+      {...desktopInput.contextMenuProps(openMenu)}
+      className={clsx(
+        'px-3 py-0.5 web:cursor-auto web:outline-none',
+        desktopInput.canHover ? 'group' : 'select-none',
+        startsRun && 'mt-2',
+        isHighlighted ? 'bg-accent/20' : mentionsUser ? 'bg-warning/10' : 'hover:bg-ink/[0.03]',
+      )}
+    >
+      <View className="flex-row gap-1.5">
+        <View className="w-11">
+          {startsRun && !isOwn && (
+            <Touchable
+              aria-label={sender.name}
+              className="h-11 w-11 items-center justify-center"
+              onPress={() => open({ kind: 'person', userId: sender.userId })}
+            >
+              <Avatar id={sender.userId} name={sender.name} mxc={sender.avatarUrl} size={36} />
+            </Touchable>
+          )}
+        </View>
+        <View className={clsx('flex-1', isOwn && 'items-end')}>
+          {startsRun && (
+            <View className="flex-row items-baseline gap-2">
+              {!isOwn && (
+                <Text weight="bold" numberOfLines={1} className="shrink">
+                  {sender.name}
+                </Text>
+              )}
+              <Text
+                size="caption"
+                tone="muted"
+                className={clsx('shrink-0', isOwn && 'pb-0.5 pr-1')}
+              >
+                {formatTime(entry.ts)}
+              </Text>
+            </View>
+          )}
+          <View
+            className={clsx(
+              'max-w-full items-end gap-1.5',
+              isOwn ? 'flex-row-reverse' : 'flex-row',
+            )}
+          >
+            <MessageBody key={entry.key} entry={entry} onLongPress={openMenu} />
+            <StatusMarks entry={entry} />
+          </View>
+          {entry.reactions.length > 0 && <Reactions entry={entry} />}
+          {entry.sendState === 'failed' && <SendFailure entry={entry} />}
+        </View>
+      </View>
+      {entry.readBy.length > 0 && <Receipts entry={entry} />}
+      {/* Shown on hover or focus, and always there for a screen reader. */}
+      <View
+        className={clsx(
+          'pointer-events-none absolute top-0 h-full max-h-11 justify-center opacity-0',
+          'web:focus-within:opacity-100',
+          desktopInput.canHover && 'group-hover:pointer-events-auto group-hover:opacity-100',
+          isOwn ? 'left-3' : 'right-3',
+        )}
+      >
+        <IconButton
+          icon={Ellipsis}
+          size={18}
+          tone="muted"
+          label={t('menu.open')}
+          onPress={openMenu}
+        />
+      </View>
+    </Pressable>
+  );
+}

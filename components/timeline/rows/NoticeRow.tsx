@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { describeMemberships } from '@/hooks/room/describeMembership';
+import { describeNotice } from '@/hooks/room/describeNotice';
+import type { Row } from '@/services/timelineRows/buildRows';
+import { Receipts } from './Receipts';
+
+function Sentence({ text }: { text: string }): ReactNode {
+  return (
+    <Text size="caption" tone="muted" numberOfLines={4} className="shrink py-0.5 text-center">
+      {text}
+    </Text>
+  );
+}
+
+interface NoticeRowProps {
+  entries: Row['entries'];
+  isHighlighted: boolean;
+}
+
+/** A change to the room as a sentence, or a run of membership changes that unfolds. */
+export function NoticeRow({ entries, isHighlighted }: NoticeRowProps): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const isFolded = entries.length > 1;
+  const sentences =
+    isFolded && !isOpen ? [] : entries.flatMap((entry) => describeNotice(entry) ?? []);
+  const readBy = entries.flatMap((entry) => entry.readBy);
+  return (
+    <View className={clsx('px-3', isHighlighted && 'bg-accent/20')}>
+      {isFolded && (
+        <Touchable
+          aria-expanded={isOpen}
+          className="min-h-11 flex-row items-center justify-center gap-1 px-4"
+          onPress={() => setOpen(!isOpen)}
+        >
+          <Sentence text={describeMemberships(entries)} />
+          <Icon icon={isOpen ? ChevronUp : ChevronDown} size={14} tone="muted" />
+        </Touchable>
+      )}
+      {sentences.map((text, index) => (
+        <View key={index} className="px-4 py-0.5">
+          <Sentence text={text} />
+        </View>
+      ))}
+      {readBy.length > 0 && <Receipts entry={{ ...entries[0], readBy }} />}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useRoomActions } from '@/context/roomActions';
+import { listNames } from '@/hooks/room/listNames';
+import type { TimelineEntry } from '@/services/timeline/types';
+
+const MAX_AVATARS = 5;
+
+export function Receipts({ entry }: { entry: TimelineEntry }): ReactNode {
+  const { t } = useTranslation('timeline');
+  const { open } = useRoomActions();
+  const hidden = entry.readBy.length - MAX_AVATARS;
+  return (
+    <Touchable
+      aria-label={t('receipts.label', { names: listNames(entry.readBy) })}
+      // The target is 44 px tall, and the margins give back what the avatars do not need.
+      className="-mb-3 -mt-2.5 h-11 min-w-11 flex-row items-center justify-end self-end"
+      onPress={() => open({ kind: 'receipts', entry })}
+    >
+      {entry.readBy.slice(0, MAX_AVATARS).map(({ userId, name, avatarUrl }) => (
+        <View key={userId} className="-ml-1 rounded-full border border-page">
+          <Avatar id={userId} name={name} mxc={avatarUrl} size={16} />
+        </View>
+      ))}
+      {hidden > 0 && (
+        <Text size="caption" tone="muted" className="pl-1">
+          +{hidden}
+        </Text>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,31 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { isNotice, type Row } from '@/services/timelineRows/buildRows';
+import { DayDivider, UnreadLine } from './Dividers';
+import { MessageRow } from './MessageRow';
+import { NoticeRow } from './NoticeRow';
+
+interface TimelineRowProps {
+  row: Row;
+  /** Set only on the row that holds the entry which was jumped to. */
+  highlightKey?: string;
+}
+
+export const TimelineRow = memo(function TimelineRow({
+  row,
+  highlightKey,
+}: TimelineRowProps): ReactNode {
+  const [entry] = row.entries;
+  const isHighlighted = highlightKey !== undefined;
+  return (
+    <View>
+      {row.startsDay && <DayDivider ts={entry.ts} />}
+      {row.startsUnread && <UnreadLine />}
+      {isNotice(entry) ? (
+        <NoticeRow key={row.key} entries={row.entries} isHighlighted={isHighlighted} />
+      ) : (
+        <MessageRow entry={entry} startsRun={row.startsRun} isHighlighted={isHighlighted} />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as NativeText, ScrollView, useWindowDimensions, View } from 'react-native';
+import groups from 'unicode-emoji-json/data-by-group.json';
+import { Chip } from '@/components/ui/Chip';
+import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useToggleReaction } from '@/hooks/room/useToggleReaction';
+import type { EntrySheetProps } from './MessageMenu';
+
+/** Later emoji are empty boxes on many phones still in use. */
+const NEWEST_VERSION = 14;
+const GROUPS = [
+  'smileys_emotion',
+  'people_body',
+  'animals_nature',
+  'food_drink',
+  'travel_places',
+  'activities',
+  'objects',
+  'symbols',
+  'flags',
+] as const;
+
+const EMOJI = groups.flatMap(({ slug, emojis }) =>
+  emojis
+    .filter((emoji) => Number(emoji.emoji_version) <= NEWEST_VERSION)
+    .map(({ emoji, name }) => ({ emoji, name, group: slug })),
+);
+
+export function EmojiPicker({ entry, onClose }: EntrySheetProps): ReactNode {
+  const { t } = useTranslation('timeline');
+  const { width, height } = useWindowDimensions();
+  const toggleReaction = useToggleReaction(entry);
+  const [group, setGroup] = useState<string>(GROUPS[0]);
+  const [query, setQuery] = useState('');
+  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
+  const shown = EMOJI.filter((item) =>
+    words.length > 0
+      ? words.every((word) => `${item.name.toLowerCase()} ${item.emoji}`.includes(word))
+      : item.group === group,
+  );
+  return (
+    <View className="gap-1" style={{ height: Math.min(420, height * 0.65) }}>
+      <SearchField
+        label={t('emoji.search')}
+        value={query}
+        onChangeText={setQuery}
+        className="mx-4"
+      />
+      {words.length === 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="shrink-0 grow-0"
+          contentContainerClassName="gap-2 px-4"
+        >
+          {GROUPS.map((slug) => (
+            <Chip
+              key={slug}
+              label={t(`emoji.groups.${slug}`)}
+              selected={slug === group}
+              onPress={() => setGroup(slug)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <FlashList
+        key={words.length > 0 ? query : group}
+        data={shown}
+        numColumns={Math.min(9, Math.floor(width / 50))}
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: 12 }}
+        ListEmptyComponent={
+          <Text tone="muted" className="p-6 text-center">
+            {t('emoji.none')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <Touchable
+            aria-label={item.name}
+            className="h-12 items-center justify-center rounded-2xl hover:bg-ink/10"
+            onPress={() => {
+              onClose();
+              toggleReaction(item.emoji);
+            }}
+          >
+            <NativeText className="text-[26px] text-ink">{item.emoji}</NativeText>
+          </Touchable>
+        )}
+      />
+    </View>
+  );
+}

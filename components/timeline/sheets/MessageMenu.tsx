@@ -1,0 +1,95 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import Copy from 'lucide-react-native/icons/copy';
+import Flag from 'lucide-react-native/icons/flag';
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Reply from 'lucide-react-native/icons/reply';
+import SmilePlus from 'lucide-react-native/icons/smile-plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
+import { useRoomActions } from '@/context/roomActions';
+import { useEntryAction } from '@/hooks/room/useEntryAction';
+import { useToggleReaction } from '@/hooks/room/useToggleReaction';
+import { useObservable } from '@/hooks/useObservable';
+import { useSession } from '@/hooks/useSession';
+import type { TimelineEntry } from '@/services/timeline/types';
+import { entryActions, type EntryAction } from '@/services/timelineRows/entryActions';
+import { formatDay, formatTime } from '@/utils/dates';
+
+const QUICK_REACTIONS = ['👍', '❤️', '😂', '🎉', '😮', '🙏'];
+
+const ICONS: Record<EntryAction, LucideIcon> = {
+  reply: Reply,
+  react: SmilePlus,
+  edit: Pencil,
+  copyText: Copy,
+  copyLink: Link,
+  pin: Pin,
+  unpin: PinOff,
+  report: Flag,
+  delete: Trash,
+};
+
+export interface EntrySheetProps {
+  entry: TimelineEntry;
+  onClose: () => void;
+}
+
+export function MessageMenu({ entry, onClose }: EntrySheetProps): ReactNode {
+  const { t } = useTranslation('timeline');
+  const { roomId } = useRoomActions();
+  const actions = entryActions(entry, useObservable(useSession().rooms.watchDetails(roomId)));
+  const run = useEntryAction(entry);
+  const toggleReaction = useToggleReaction(entry);
+  const title = t('menu.title', {
+    name: entry.sender.name,
+    day: formatDay(entry.ts),
+    time: formatTime(entry.ts),
+  });
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      {actions.includes('react') && (
+        <View className="flex-row justify-between px-4 pb-2 pt-1">
+          {QUICK_REACTIONS.map((key) => (
+            <Touchable
+              key={key}
+              aria-label={key}
+              className={clsx(
+                'h-12 w-12 items-center justify-center rounded-full',
+                entry.reactions.some((reaction) => reaction.key === key && reaction.ownId)
+                  ? 'bg-accent/40'
+                  : 'bg-raised hover:bg-line',
+              )}
+              onPress={() => {
+                onClose();
+                toggleReaction(key);
+              }}
+            >
+              <Text className="text-[22px] text-ink">{key}</Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+      {actions.map((action) => (
+        <ListRow
+          key={action}
+          icon={ICONS[action]}
+          title={t(`menu.${action}`)}
+          danger={action === 'delete'}
+          onPress={() => {
+            onClose();
+            run(action);
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { Profile } from '@/services/rooms/types';
+
+const ROW_HEIGHT = 56;
+
+interface PeopleSheetProps {
+  title: string;
+  people: (Profile & { detail: string })[];
+  onClose: () => void;
+}
+
+export function PeopleSheet({ title, people, onClose }: PeopleSheetProps): ReactNode {
+  const { height } = useWindowDimensions();
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      <View style={{ height: Math.min(people.length * ROW_HEIGHT, height * 0.6) }}>
+        <FlashList
+          data={people}
+          nestedScrollEnabled
+          renderItem={({ item }) => (
+            <ListRow
+              title={item.name}
+              leading={<Avatar id={item.userId} name={item.name} mxc={item.avatarUrl} size={36} />}
+              trailing={
+                <Text tone="muted" numberOfLines={1} className="max-w-32">
+                  {item.detail}
+                </Text>
+              }
+            />
+          )}
+        />
+      </View>
+    </Sheet>
+  );
+}

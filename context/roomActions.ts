@@ -1,0 +1,31 @@
+import { createContext, use } from 'react';
+import type { TimelineEntry } from '@/services/timeline/types';
+
+export type RoomSheet =
+  | { kind: 'menu' | 'emoji' | 'receipts' | 'reactions' | 'report'; entry: TimelineEntry }
+  | { kind: 'person'; userId: string }
+  | { kind: 'date'; ts: number };
+
+/** What the composer's next message answers or replaces. */
+export interface ComposeTarget {
+  mode: 'reply' | 'edit';
+  entry: TimelineEntry;
+}
+
+/** What a row can ask of its room. It keeps its identity, so that rows need not render again. */
+export interface RoomActions {
+  roomId: string;
+  open(sheet: RoomSheet): void;
+  compose(target: ComposeTarget | undefined): void;
+  jumpTo(eventId: string, roomId?: string): void;
+  jumpToDate(ts: number): void;
+  jumpToLatest(): void;
+}
+
+export const RoomActionsContext = createContext<RoomActions | undefined>(undefined);
+
+export function useRoomActions(): RoomActions {
+  const actions = use(RoomActionsContext);
+  if (!actions) throw new Error('This component belongs inside a room.');
+  return actions;
+}

@@ -1,0 +1,74 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { roomTitle } from '@/hooks/roomTitle';
+import { useObservable } from '@/hooks/useObservable';
+import { useSession } from '@/hooks/useSession';
+import type { JoinRule } from '@/protocol/events';
+import { previewRoom, type RoomPreview } from '@/services/rooms/actions/directory';
+import type { RoomSummary } from '@/services/rooms/types';
+
+/** A room as this user can see it: from the device if they have been in it, else from the server. */
+export interface RoomAccess {
+  roomId: string;
+  name: string;
+  topic?: string;
+  avatarUrl?: string;
+  joinedCount?: number;
+  joinRule?: JoinRule;
+  via: string[];
+  guestCanJoin: boolean;
+  isJoined: boolean;
+  isReadable: boolean;
+  summary?: RoomSummary;
+}
+
+interface Lookup {
+  room?: RoomAccess;
+  error?: unknown;
+  retry: () => void;
+}
+
+export function useRoomAccess(address: string, via: string[]): Lookup {
+  const { t } = useTranslation('timeline');
+  const session = useSession();
+  const [{ preview, error }, setResult] = useState<{ preview?: RoomPreview; error?: unknown }>({});
+  const [attempt, setAttempt] = useState(0);
+  const roomId = preview?.roomId ?? address;
+  const summary = useObservable(session.rooms.watch(roomId));
+  const isJoined = summary?.membership === 'join';
+  const isWaiting = summary?.membership === 'invite' || summary?.membership === 'knock';
+  const needsPreview = !isJoined && !isWaiting;
+  const servers = via.join();
+
+  useEffect(() => {
+    if (!needsPreview) return;
+    previewRoom(session, address, servers ? servers.split(',') : []).then(
+      (found) => setResult({ preview: found }),
+      (failure: unknown) => setResult((before) => ({ ...before, error: failure })),
+    );
+  }, [session, address, servers, needsPreview, attempt]);
+
+  const retry = (): void => {
+    setResult({});
+    setAttempt(attempt + 1);
+  };
+  if (!summary && !preview) return { error, retry };
+
+  const { topic, avatarUrl, joinedCount, joinRule } = (needsPreview && preview) || summary || {};
+  const outsideName = preview?.name ?? (address.startsWith('#') ? address : t('gate.unnamed'));
+  const room = {
+    roomId,
+    name: summary ? roomTitle(summary) : outsideName,
+    topic,
+    avatarUrl,
+    joinedCount,
+    joinRule,
+    via: preview?.via ?? via,
+    guestCanJoin: preview?.guestCanJoin ?? false,
+    isJoined,
+    // A former member keeps what was said while they were there.
+    isReadable: !isWaiting && (isJoined || !!preview?.worldReadable || !!summary?.preview),
+    summary,
+  };
+  return { room, retry };
+}

@@ -1,0 +1,3 @@
+import type { DesktopInput } from './types';
+
+export declare const desktopInput: DesktopInput;

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { buildRows } from './buildRows';
+import { NOON, said, changedMembership } from './testing/entries';
+
+const MINUTE = 60_000;
+
+test('a run ends at another sender, a pause, a notice, the unread line and midnight', () => {
+  const entries = [
+    said('ann', 'a'),
+    said('ann', 'b'),
+    said('bob', 'c'),
+    said('bob', 'd', { ts: NOON + 6 * MINUTE }),
+    changedMembership('bob', 'join', { ts: NOON + 6 * MINUTE }),
+    said('bob', 'e', { ts: NOON + 6 * MINUTE }),
+    said('bob', 'f', { ts: NOON + 6 * MINUTE }),
+    said('bob', 'g', { ts: NOON + 719 * MINUTE }),
+    said('bob', 'h', { ts: NOON + 720 * MINUTE }),
+  ];
+  const rows = buildRows({ entries, firstUnreadKey: entries[6].key });
+  const where = (flag: string) =>
+    rows
+      .filter((row) => row[flag])
+      .map((row) => row.entries[0].content.body ?? '')
+      .join('');
+  expect(where('startsRun')).toBe('acdefgh');
+  expect(where('startsDay')).toBe('ah');
+  expect(where('startsUnread')).toBe('f');
+});
+
+test('membership changes fold together, up to the next message', () => {
+  const joins = ['ann', 'bob', 'cy'].map((name) => changedMembership(name, 'join'));
+  const rows = buildRows({
+    entries: [...joins, said('ann', 'hi'), changedMembership('cy', 'leave')],
+  });
+  expect(rows.map((row) => row.entries.length)).toEqual([3, 1, 1]);
+});
+
+test('a new message leaves every other row as it was', () => {
+  const entries = [
+    changedMembership('ann', 'join'),
+    changedMembership('bob', 'join'),
+    said('ann', 'a'),
+  ];
+  const before = buildRows({ entries });
+  const after = buildRows({ entries: [...entries, said('ann', 'b')] }, before);
+  expect(after.filter((row) => !before.includes(row))).toHaveLength(1);
+});

@@ -1,0 +1,68 @@
+import dayjs from 'dayjs';
+import type { TimelineEntry, TimelineState } from '@/services/timeline/types';
+
+export interface Row {
+  key: string;
+  /** One entry, or several membership changes folded together. */
+  entries: [TimelineEntry, ...TimelineEntry[]];
+  startsDay: boolean;
+  startsUnread: boolean;
+  /** The first of one sender's messages in a row, which carries the avatar, name and time. */
+  startsRun: boolean;
+}
+
+type Source = Pick<TimelineState, 'entries' | 'firstUnreadKey'>;
+
+const RUN_GAP_MS = 5 * 60_000;
+
+export function isNotice({ kind }: TimelineEntry): boolean {
+  return kind === 'state' || kind === 'call';
+}
+
+function isMembership({ kind, type }: TimelineEntry): boolean {
+  return kind === 'state' && type === 'm.room.member';
+}
+
+function continuesRun(previous: TimelineEntry, entry: TimelineEntry): boolean {
+  return (
+    !isNotice(previous) &&
+    previous.sender.userId === entry.sender.userId &&
+    entry.ts - previous.ts < RUN_GAP_MS
+  );
+}
+
+function isSame(a: Row, b: Row): boolean {
+  return (
+    a.startsDay === b.startsDay &&
+    a.startsUnread === b.startsUnread &&
+    a.startsRun === b.startsRun &&
+    a.entries.length === b.entries.length &&
+    a.entries.every((entry, index) => entry === b.entries[index])
+  );
+}
+
+/** Lays entries out as rows. A row that is as it was in `before` keeps its identity. */
+export function buildRows({ entries, firstUnreadKey }: Source, before: Row[] = []): Row[] {
+  const rows: Row[] = [];
+  entries.forEach((entry, index) => {
+    const previous = entries[index - 1];
+    const startsDay = !previous || !dayjs(entry.ts).isSame(previous.ts, 'day');
+    const startsUnread = entry.key === firstUnreadKey;
+    const follows = previous !== undefined && !startsDay && !startsUnread;
+    if (follows && isMembership(previous) && isMembership(entry)) {
+      rows.at(-1)?.entries.push(entry);
+    } else {
+      const startsRun = !follows || !continuesRun(previous, entry);
+      rows.push({ key: entry.key, entries: [entry], startsDay, startsUnread, startsRun });
+    }
+  });
+  const known = new Map(before.map((row) => [row.key, row]));
+  return rows.map((row) => {
+    const old = known.get(row.key);
+    return old && isSame(old, row) ? old : row;
+  });
+}
+
+export function holds(row: Row, key: string | undefined): boolean {
+  return row.entries.some((entry) => entry.key === key);
+}
