@@ -1,6 +1,8 @@
 import type { Reader } from '@/database/Database';
+import { asObject, type JsonObject } from '@/protocol/json';
 import { findDocuments } from '@/protocol/search/ftsIndex';
 import type { SearchQuery } from '@/protocol/search/query';
+import type { SessionCore } from '@/services/session/types';
 import { readMessages, type EventKey } from './readMessages';
 import { PAGE_SIZE, type Found, type Source } from './types';
 
@@ -19,7 +21,11 @@ const SURROUNDINGS = `
   FROM json_each(?) hit CROSS JOIN events e
     ON e.room_id = hit.value ->> 0 AND e.event_id = hit.value ->> 1`;
 
-async function withContext(reader: Reader, hits: EventKey[]): Promise<Found[]> {
+async function withContext(
+  reader: Reader,
+  hits: EventKey[],
+  ignored: JsonObject,
+): Promise<Found[]> {
   const rows = await reader.all<Surroundings>(SURROUNDINGS, [
     JSON.stringify(hits.map(({ roomId, eventId }) => [roomId, eventId])),
   ]);
@@ -29,6 +35,7 @@ async function withContext(reader: Reader, hits: EventKey[]): Promise<Found[]> {
       [eventId, beforeId, afterId].flatMap((id) => (id ? [{ roomId, eventId: id }] : [])),
     ),
   );
+  for (const [eventId, { sender }] of messages) if (sender in ignored) messages.delete(eventId);
   return rows.flatMap(({ eventId, beforeId, afterId }) => {
     const message = messages.get(eventId);
     const [before, after] = [beforeId, afterId].map((id) => messages.get(id ?? ''));
@@ -36,12 +43,13 @@ async function withContext(reader: Reader, hits: EventKey[]): Promise<Found[]> {
   });
 }
 
-export function deviceSource(reader: Reader, query: SearchQuery): Source {
+export function deviceSource({ db, accountData }: SessionCore, query: SearchQuery): Source {
+  const ignored = asObject(accountData.get('m.ignored_user_list')?.ignored_users);
   let below: number | undefined;
   return async () => {
-    const hits = await findDocuments(reader, query, { limit: PAGE_SIZE + 1, below });
+    const hits = await findDocuments(db, query, { limit: PAGE_SIZE + 1, below });
     const page = hits.slice(0, PAGE_SIZE);
     below = page.at(-1)?.id;
-    return { found: await withContext(reader, page), more: hits.length > PAGE_SIZE };
+    return { found: await withContext(db, page, ignored), more: hits.length > PAGE_SIZE };
   };
 }

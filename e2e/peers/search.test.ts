@@ -1,0 +1,53 @@
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { startSynapse } from '@/e2e/support/synapse';
+import { editOf } from '@/protocol/search/testing/contract';
+import {
+  crawled,
+  find,
+  giveKeys,
+  newRoom,
+  post,
+  redact,
+  results,
+} from '@/services/search/testing/searching';
+import { TestDevice } from '@/services/testing/TestDevice';
+
+let synapse, fresh, edited, recent;
+const sent = [];
+
+beforeAll(async () => {
+  synapse = await startSynapse();
+  const ann = await TestDevice.register(synapse.url, 'Ann');
+  const [plain, secret] = [await newRoom(ann, false), await newRoom(ann, true)];
+  edited = await post(ann, plain, 'foo');
+  await post(ann, plain, editOf(edited, 'bar'));
+  await redact(ann, plain, await post(ann, plain, 'regret'));
+  for (let n = 0; n < 70; n++) sent.unshift(await post(ann, n % 2 ? plain : secret, `crane ${n}`));
+  recent = await post(ann, plain, { msgtype: 'm.file', body: '晚上一起吃饭.pdf' });
+  fresh = await ann.signInElsewhere();
+  await giveKeys(ann, fresh);
+  await crawled(fresh);
+});
+afterAll(async () => {
+  await TestDevice.closeAll();
+  await synapse?.close();
+});
+
+it('merges Synapse’s matches with encrypted history that a new device fetched', async () => {
+  await expect.poll(() => find(fresh, 'crane')).toEqual(sent);
+  expect(await find(fresh, 'crane -1 from:me')).toEqual(sent.filter((_, at) => at !== 68));
+});
+
+it('gives the edited message for its new text, and nothing for text that is gone', async () => {
+  expect([await find(fresh, 'bar'), await find(fresh, 'foo'), await find(fresh, 'regret')]).toEqual(
+    [[edited], [], []],
+  );
+});
+
+it('adds from the device what Synapse cannot find, and says when it could not ask', async () => {
+  expect(await find(fresh, '吃饭')).toEqual([recent]);
+  expect(await results(fresh, 'has:file')).toMatchObject({
+    server: 'unsupported',
+    hits: [{ eventId: recent }],
+  });
+});

@@ -1,0 +1,38 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { NO_RESULTS, type SearchRun } from '@/services/search/SearchRun';
+import type { SearchRequest, SearchResults } from '@/services/search/types';
+import { useObservable } from './useObservable';
+import { useSession } from './useSession';
+
+export interface LiveSearch extends SearchResults {
+  /** The request that these results answer. They stay until the next has some, so nothing flickers. */
+  request?: SearchRequest;
+  /** Whether the latest request still waits for its final results. */
+  busy: boolean;
+  loadMore: () => void;
+  retry: () => void;
+}
+
+/** `request` must keep its identity while it is unchanged. */
+export function useSearch(request: SearchRequest): LiveSearch {
+  const { search, sync } = useSession();
+  const { connection, hasSynced } = useObservable(sync.status);
+  const offline = connection === 'offline';
+  const [attempt, setAttempt] = useState(0);
+  const [shown, setShown] = useState<SearchResults & { request?: SearchRequest }>(NO_RESULTS);
+  const current = useRef<SearchRun>(undefined);
+
+  useEffect(() => {
+    const run = (current.current = search.open(request));
+    run.results.subscribe(() => setShown({ ...run.results.get(), request }));
+    return () => run.close();
+  }, [search, request, attempt, offline, hasSynced]);
+
+  const loadMore = useCallback(() => void current.current?.loadMore(), []);
+  const retry = useCallback(() => {
+    sync.retryNow();
+    setAttempt((count) => count + 1);
+  }, [sync]);
+  const busy = shown.request !== request || shown.status === 'searching';
+  return { ...shown, busy, loadMore, retry };
+}

@@ -1,0 +1,29 @@
+import { coverageOf, type Coverage, type CrawlPause } from '@/services/search/coverage';
+import type { SearchResults } from '@/services/search/types';
+import { useObservable } from './useObservable';
+import { useSession } from './useSession';
+
+export interface SearchCoverage extends Coverage {
+  paused?: CrawlPause;
+  indexing: boolean;
+  /** Messages whose keys the device lacks. */
+  locked: number;
+  /** Whether anything in scope was left unsearched, for whatever reason. */
+  partial: boolean;
+}
+
+export function useSearchCoverage({ scope, server }: SearchResults): SearchCoverage {
+  const session = useSession();
+  const { crawler, index } = session.search;
+  const crawl = useObservable(crawler.state);
+  const indexing = useObservable(index.behind);
+  const lockedByRoom = useObservable(session.search.locked);
+  const coverage = coverageOf(scope, crawl);
+  const locked = scope.reduce((sum, { roomId }) => sum + (lockedByRoom.get(roomId) ?? 0), 0);
+  const partial =
+    indexing ||
+    locked > 0 ||
+    coverage.completeRooms < coverage.encryptedRooms ||
+    !['asked', 'notNeeded'].includes(server);
+  return { ...coverage, paused: crawl.paused, indexing, locked, partial };
+}
