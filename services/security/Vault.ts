@@ -19,8 +19,8 @@ export interface VaultContents extends Secrets {
   recovery?: RecoveryKey;
   /** As last seen, so that an offline start knows where the device stands. */
   standing?: { isAdmitted: boolean; hasRecovery: boolean; holdsIdentity: boolean };
-  /** The backup that has been read whole. */
-  restoredBackup?: string;
+  /** The backup that was last read whole, and how many of its keys could not be used. */
+  restored?: { publicKey: string; unusable: number };
   dehydratedAt?: number;
 }
 

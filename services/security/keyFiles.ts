@@ -1,3 +1,4 @@
+import { chunks } from '@/services/crypto/collections';
 import type { CryptoService } from '@/services/crypto/CryptoService';
 import type { ExportedRoomKey } from '@/services/crypto/types';
 import { openKeyExport, sealKeyExport } from './formats/keyExportFile';
@@ -31,8 +32,8 @@ export async function importKeyFile(
     (key) => parseRoomKey(key) ?? [],
   );
   let added = 0;
-  for (let start = 0; start < keys.length; start += BATCH) {
-    added += await roomKeys.import(keys.slice(start, start + BATCH), { source: 'file' });
+  for (const batch of chunks(keys, BATCH)) {
+    added += await roomKeys.import(batch, { source: 'file' });
   }
   return { total: keys.length, added };
 }

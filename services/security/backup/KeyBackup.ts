@@ -34,9 +34,7 @@ export class KeyBackup {
     private readonly onReplaced: () => void,
   ) {
     this.promptUpload = context.crypto.chores.add(() => this.upload());
-    this.promptRestore = context.crypto.chores.add(async () => {
-      if (context.vault.contents.restoredBackup !== this.current?.publicKey) await this.restore();
-    });
+    this.promptRestore = context.crypto.chores.add(() => this.restoreIfBehind());
   }
 
   start(): void {
@@ -93,10 +91,26 @@ export class KeyBackup {
         this.report({ restoring: { done, total: sealed.length } });
       onProgress(0);
       await importKeys(this.context, backup, sealed, onProgress);
-      await this.context.vault.update({ restoredBackup: backup.publicKey });
+      const unusable = Math.max(0, sealed.length - (await this.count()).backedUp);
+      await this.context.vault.update({ restored: { publicKey: backup.publicKey, unusable } });
     } finally {
       this.report({ restoring: undefined });
     }
+  }
+
+  /** Reads the backup again only if it holds keys that have reached this device by no other way. */
+  private async restoreIfBehind(): Promise<void> {
+    const { core, vault } = this.context;
+    const backup = this.current;
+    if (!backup?.privateKey) return;
+    const { restored } = vault.contents;
+    const unusable = restored?.publicKey === backup.publicKey ? restored.unusable : 0;
+    const isBehind = async (): Promise<boolean> =>
+      backup.count - unusable > (await this.count()).backedUp;
+    if (!(await isBehind())) return;
+    await core.sync.catchUp();
+    await this.upload();
+    if (await isBehind()) await this.restore();
   }
 
   private async fetch(scope: Partial<RoomKeyId>): Promise<boolean> {

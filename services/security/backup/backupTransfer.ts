@@ -1,5 +1,6 @@
 import { isFailure, type PkMessage } from '@/platform/cryptoEngine/types';
 import { asObject, type JsonObject } from '@/protocol/json';
+import { chunks } from '@/services/crypto/collections';
 import type { RoomKeyId } from '@/services/crypto/types';
 import { parseRoomKey } from '@/services/security/formats/roomKey';
 import { getIfPresent } from '@/services/security/getIfPresent';
@@ -79,9 +80,10 @@ export async function importKeys(
   sealed: SealedKey[],
   onProgress?: (done: number) => void,
 ): Promise<void> {
-  for (let start = 0; start < sealed.length; start += IMPORT_BATCH) {
+  let done = 0;
+  for (const batch of chunks(sealed, IMPORT_BATCH)) {
     if (core.signal.aborted) throw new Error('The session has closed.');
-    const batch = sealed.slice(start, start + IMPORT_BATCH);
+
     const opened = await crypto.engine.pkDecrypt(
       privateKey,
       batch.map((key) => key.data),
@@ -102,6 +104,7 @@ export async function importKeys(
       }
     });
     await crypto.roomKeys.import(keys, { source: 'backup', backupVersion: version });
-    onProgress?.(start + batch.length);
+    done += batch.length;
+    onProgress?.(done);
   }
 }

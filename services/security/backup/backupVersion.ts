@@ -10,6 +10,7 @@ const ALGORITHM = 'm.megolm_backup.v1.curve25519-aes-sha2';
 export interface BackupVersion {
   version: string;
   publicKey: string;
+  count: number;
   /** Signed by our verified identity, or opened by a key that we hold. Keys go to no other. */
   isTrusted: boolean;
   privateKey?: string;
@@ -30,13 +31,16 @@ export async function fetchBackupVersion(
   context: SecurityContext,
 ): Promise<BackupVersion | undefined> {
   const { core, crypto, vault } = context;
-  const info = await getIfPresent<{ version: string; algorithm: string; auth_data: JsonObject }>(
-    core.http,
-    '/room_keys/version',
-  );
+  const info = await getIfPresent<{
+    version: string;
+    algorithm: string;
+    count: number;
+    auth_data: JsonObject;
+  }>(core.http, '/room_keys/version');
   if (!info) return undefined;
   const backup = {
     version: info.version,
+    count: info.count,
     publicKey: asString(info.auth_data.public_key) ?? '',
     isTrusted: false,
   };

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useObservable } from '@/hooks/useObservable';
+import { useSession } from '@/hooks/useSession';
+import type { DecryptionFailure } from '@/services/crypto/types';
+import type { TimelineEntry } from '@/services/timeline/types';
+
+/** What unlocking this device would do about each cause that it helps with. */
+const ACTIONS: Partial<Record<DecryptionFailure, 'unlock' | 'verify'>> = {
+  beforeThisDevice: 'unlock',
+  missingKey: 'unlock',
+  withheldUnverified: 'verify',
+};
+
+export function UndecryptableNotice({ entry }: { entry: TimelineEntry }): ReactNode {
+  const { t } = useTranslation('security');
+  const { security } = useSession();
+  const { phase } = useObservable(security.state);
+  const { restoring } = useObservable(security.backup.status);
+  const failure = (entry.encryption?.reason ?? 'missingKey') as DecryptionFailure;
+  const action = phase === 'locked' && ACTIONS[failure];
+  const isStillOld = failure === 'beforeThisDevice' && phase === 'ready';
+  const cause = isStillOld ? (restoring ? 'restoring' : 'notInBackup') : failure;
+  return (
+    <View className="max-w-md flex-row gap-2.5 self-start rounded-2xl bg-bar px-3 py-2">
+      <View className="pt-0.5">
+        <Icon icon={LockKeyhole} size={18} tone="muted" />
+      </View>
+      <View className="shrink items-start">
+        <Text weight="medium">{t('undecryptable.title')}</Text>
+        <Text size="small" tone="muted">
+          {t(`undecryptable.causes.${cause}`)}
+        </Text>
+        {action && (
+          <Button
+            variant="ghost"
+            compact
+            label={t(`undecryptable.${action}`)}
+            onPress={() => router.push('/settings/security')}
+            className="-ml-3"
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { showToast } from '@/context/feedback';
+import { describeError } from '@/hooks/describeError';
+import { i18n } from '@/locales/i18n';
+import { SecurityError } from '@/services/security/SecurityError';
+
+export function describeSecurityError(error: unknown): string {
+  if (error instanceof SecurityError) return i18n.t(`security:problems.${error.problem}`);
+  return describeError(error);
+}
+
+export function toastSecurityError(error: unknown): void {
+  showToast(describeSecurityError(error), 'error');
+}

@@ -1,0 +1,79 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Group } from '@/components/ui/Group';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
+import { describeError } from '@/hooks/describeError';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useSession } from '@/hooks/useSession';
+import { useKeyChanges } from '@/hooks/useUserKeys';
+import { listOwnDevices, type OwnDevice } from '@/services/security/ownDevices';
+import { DeviceActions, SignOutDevicesDialog } from './DeviceActions';
+import { DeviceRow } from './DeviceRow';
+
+function DeviceGroups({
+  devices,
+  reload,
+}: {
+  devices: OwnDevice[];
+  reload: () => void;
+}): ReactNode {
+  const { t } = useTranslation('security');
+  const [chosen, setChosen] = useState<OwnDevice | 'others'>();
+  const others = devices.filter((device) => !device.isCurrent);
+  const row = (device: OwnDevice): ReactNode => (
+    <DeviceRow key={device.deviceId} device={device} onPress={() => setChosen(device)} />
+  );
+  const callbacks = { onChanged: reload, onClose: () => setChosen(undefined) };
+  return (
+    <>
+      <Group title={t('devices.current')}>
+        {devices.filter((device) => device.isCurrent).map(row)}
+      </Group>
+      <Group
+        title={t('devices.others')}
+        footer={others.length > 0 ? t('devices.footer') : undefined}
+      >
+        {others.length > 0 ? others.map(row) : <ListRow title={t('devices.noOthers')} />}
+      </Group>
+      {others.length > 1 && (
+        <Group>
+          <ListRow
+            danger
+            icon={LogOut}
+            title={t('devices.signOutOthers')}
+            onPress={() => setChosen('others')}
+          />
+        </Group>
+      )}
+      {chosen === 'others' ? (
+        <SignOutDevicesDialog devices={others} {...callbacks} />
+      ) : (
+        chosen && <DeviceActions device={chosen} {...callbacks} />
+      )}
+    </>
+  );
+}
+
+export function DevicesScreen(): ReactNode {
+  const { t } = useTranslation(['security', 'common']);
+  const session = useSession();
+  const load = useCallback(() => listOwnDevices(session), [session]);
+  const { value: devices, error, reload } = useLoaded(load, useKeyChanges(session.account.userId));
+  return (
+    <Screen title={t('devices.title')} back="/settings" scroll>
+      {devices && <DeviceGroups devices={devices} reload={reload} />}
+      {!devices && !error && <Spinner fill />}
+      {!!error && (
+        <EmptyState icon={WifiOff} title={t('devices.failed')} message={describeError(error)}>
+          <Button label={t('common:retry')} onPress={reload} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,169 @@
+// Runs under Node 22, and answers JsSdkPeer's commands with matrix-js-sdk.
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
+
+const require = createRequire(path.join(process.argv[2], 'package.json'));
+const sdk = await import(require.resolve('matrix-js-sdk'));
+const { decodeRecoveryKey, VerificationPhase } = await import(
+  require.resolve('matrix-js-sdk/lib/crypto-api/index.js')
+);
+const attachments = require('matrix-encrypt-attachment');
+
+let client, crypto, storageKey, request, comparison;
+
+async function eventually(what, find) {
+  for (const deadline = Date.now() + 60_000; Date.now() < deadline; await delay(20)) {
+    const found = await find();
+    if (found) return found;
+  }
+  throw new Error(`Gave up waiting for ${what}`);
+}
+
+const encryptedRoom = (roomId) =>
+  eventually(
+    'the room',
+    () =>
+      client.getRoom(roomId)?.getMyMembership() === 'join' &&
+      crypto.isEncryptionEnabledInRoom(roomId),
+  );
+
+const commands = {
+  async start(how, baseUrl, username, password) {
+    const anonymous = sdk.createClient({ baseUrl });
+    const identifier = { type: 'm.id.user', user: username };
+    const login = await (how === 'register'
+      ? anonymous.registerRequest({ username, password, auth: { type: 'm.login.dummy' } })
+      : anonymous.loginRequest({ type: 'm.login.password', identifier, password }));
+    client = sdk.createClient({
+      baseUrl,
+      userId: login.user_id,
+      deviceId: login.device_id,
+      accessToken: login.access_token,
+      cryptoCallbacks: {
+        getSecretStorageKey: async () => [await client.secretStorage.getDefaultKeyId(), storageKey],
+      },
+    });
+    await client.initRustCrypto({ useIndexedDB: false });
+    crypto = client.getCrypto();
+    client.on('crypto.verificationRequestReceived', (incoming) => (request = incoming));
+    await client.startClient();
+    await eventually('the first sync', () => client.isInitialSyncComplete());
+    await eventually('its keys to be published', async () => {
+      const { device_keys: keys } = await client.downloadKeysForUsers([login.user_id]);
+      return keys[login.user_id]?.[login.device_id];
+    });
+    return login.user_id;
+  },
+
+  /** As Element does at a first sign-in. Resolves to the recovery key. */
+  async setUpRecovery() {
+    const key = await crypto.createRecoveryKeyFromPassphrase();
+    storageKey = key.privateKey;
+    await crypto.bootstrapCrossSigning({ authUploadDeviceSigningKeys: (upload) => upload(null) });
+    await crypto.bootstrapSecretStorage({
+      createSecretStorageKey: async () => key,
+      setupNewKeyBackup: true,
+    });
+    return key.encodedPrivateKey;
+  },
+
+  /** Resolves to how many keys were imported. */
+  async recover(recoveryKey) {
+    storageKey = decodeRecoveryKey(recoveryKey);
+    await crypto.bootstrapCrossSigning({});
+    await crypto.loadSessionBackupPrivateKeyFromSecretStorage();
+    return (await crypto.restoreKeyBackup()).imported;
+  },
+
+  backedUp: (count) =>
+    eventually(
+      'the backup',
+      async () => (await client.http.authedRequest('GET', '/room_keys/version')).count >= count,
+    ),
+
+  async holdsSecrets() {
+    const { privateKeysCachedLocally: held } = await crypto.getCrossSigningStatus();
+    return Object.values(held).every(Boolean) && !!(await crypto.getSessionBackupPrivateKey());
+  },
+
+  async createRoom(invite = []) {
+    const encryption = {
+      type: 'm.room.encryption',
+      content: { algorithm: 'm.megolm.v1.aes-sha2' },
+    };
+    const { room_id: roomId } = await client.createRoom({ invite, initial_state: [encryption] });
+    await encryptedRoom(roomId);
+    return roomId;
+  },
+
+  async join(roomId) {
+    await client.joinRoom(roomId);
+    await encryptedRoom(roomId);
+  },
+
+  say: async (roomId, body) => (await client.sendTextMessage(roomId, body)).event_id,
+
+  /** Waits until the event can be decrypted, and resolves to its content and the colour of its shield. */
+  async read(roomId, eventId) {
+    const event = await eventually(`a readable ${eventId}`, async () => {
+      const found = client.getRoom(roomId)?.findEventById(eventId);
+      if (found) await client.decryptEventIfNeeded(found);
+      return found?.getClearContent() && !found.isDecryptionFailure() && found;
+    });
+    return {
+      content: event.getContent(),
+      shield: (await crypto.getEncryptionInfoForEvent(event)).shieldColour,
+    };
+  },
+
+  async sendFile(roomId, name, bytes) {
+    const { data, info } = await attachments.encryptAttachment(Uint8Array.from(bytes).buffer);
+    const { content_uri: url } = await client.uploadContent(Buffer.from(data));
+    await client.sendMessage(roomId, { msgtype: 'm.file', body: name, file: { ...info, url } });
+  },
+
+  async download(file) {
+    const url = client.mxcUrlToHttp(file.url, undefined, undefined, undefined, false, true, true);
+    const response = await fetch(url, {
+      headers: { authorization: `Bearer ${client.getAccessToken()}` },
+    });
+    return new Uint8Array(await attachments.decryptAttachment(await response.arrayBuffer(), file));
+  },
+
+  async requestVerification(userId, roomId) {
+    await eventually('their identity', () => crypto.userHasCrossSigningKeys(userId, true));
+    request = await (roomId
+      ? crypto.requestVerificationDM(userId, roomId)
+      : crypto.requestOwnUserVerification());
+  },
+
+  /** Takes the latest request as far as the emoji. With `start`, it does not wait for the other side to. */
+  async showEmoji({ start }) {
+    await eventually('a request', () => request?.pending);
+    if (!request.initiatedByMe) await request.accept();
+    await eventually('its answer', () => request.phase >= VerificationPhase.Ready);
+    if (start && !request.verifier) await request.startVerification('m.sas.v1');
+    const verifier = await eventually('a start', () => request.verifier);
+    verifier.verify().catch(() => undefined);
+    comparison = await eventually('the emoji', () => verifier.getShowSasCallbacks());
+    return comparison.sas.emoji.map(([symbol]) => symbol);
+  },
+
+  async confirmEmoji() {
+    await comparison.confirm();
+    await eventually('the other side', () => request.phase === VerificationPhase.Done);
+  },
+
+  isVerified: async (userId) =>
+    (await crypto.getUserVerificationStatus(userId)).isCrossSigningVerified(),
+};
+
+process.on('message', async ({ id, command, args }) => {
+  try {
+    process.send({ id, value: await commands[command](...args) });
+  } catch (error) {
+    process.send({ id, error: String(error?.stack ?? error) });
+  }
+});
+process.on('disconnect', () => process.exit());
