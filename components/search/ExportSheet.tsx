@@ -1,0 +1,87 @@
+import Braces from 'lucide-react-native/icons/braces';
+import FileText from 'lucide-react-native/icons/file-text';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useRoomExport, type FormatName } from '@/hooks/useRoomExport';
+import { useSession } from '@/hooks/useSession';
+import type { ExportProgress } from '@/services/export/types';
+import { formatDay } from '@/utils/dates';
+
+function Progress({ progress }: { progress: ExportProgress }): ReactNode {
+  const { t } = useTranslation('search');
+  let label: string = t('export.fetching');
+  if (progress.phase === 'writing') label = t('export.writing', { ...progress });
+  else if (progress.sinceTs)
+    label = t('export.fetchingSince', { date: formatDay(progress.sinceTs) });
+  return (
+    <View className="gap-2">
+      <ProgressBar
+        value={progress.phase === 'writing' ? progress.events / progress.total : 0}
+        label={label}
+      />
+      <Text size="small" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Open while mounted. Closing it cancels an export that is under way. */
+export function ExportSheet({
+  roomId,
+  onClose,
+}: {
+  roomId: string;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation(['search', 'common']);
+  const encrypted = useSession().rooms.get(roomId)?.encrypted;
+  const [format, setFormat] = useState<FormatName>('html');
+  const { start, progress, error } = useRoomExport(roomId, onClose);
+  return (
+    <Sheet visible title={t('export.title')} onClose={onClose}>
+      <View className="gap-4 px-4 pb-4">
+        <ChoiceGroup
+          title={t('export.format')}
+          value={format}
+          onChange={setFormat}
+          choices={[
+            {
+              value: 'html',
+              title: t('export.html'),
+              subtitle: t('export.htmlHint'),
+              icon: FileText,
+            },
+            {
+              value: 'json',
+              title: t('export.json'),
+              subtitle: t('export.jsonHint'),
+              icon: Braces,
+            },
+          ]}
+        />
+        <Text size="small" tone="muted">
+          {t('export.note')}
+        </Text>
+        {encrypted && (
+          <Banner variant="warning" icon={LockOpen} message={t('export.encryptedNote')} />
+        )}
+        {!!error && <Banner variant="danger" message={error} />}
+        {progress && <Progress progress={progress} />}
+        {progress ? (
+          <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
+        ) : (
+          <Button label={t('export.start')} onPress={() => start(format)} />
+        )}
+      </View>
+    </Sheet>
+  );
+}

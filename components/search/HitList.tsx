@@ -1,0 +1,47 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Spinner } from '@/components/ui/Spinner';
+import type { LiveSearch } from '@/hooks/useSearch';
+import type { SearchHit } from '@/services/search/types';
+import { HitRow } from './HitRow';
+
+interface HitListProps {
+  search: LiveSearch;
+  header: ReactElement;
+  empty: ReactElement;
+  columns?: number;
+  renderHit?: ListRenderItem<SearchHit>;
+}
+
+export function HitList({ search, header, empty, columns, renderHit }: HitListProps): ReactNode {
+  const { t } = useTranslation('search');
+  const list = useRef<FlashListRef<SearchHit>>(null);
+  const { request, hits, terms, hasMore, status, loadMore } = search;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
+  return (
+    <View role="region" aria-label={t('results')} aria-busy={search.busy} className="flex-1">
+      <FlashList
+        ref={list}
+        data={hits}
+        numColumns={columns}
+        keyExtractor={(hit) => hit.eventId}
+        renderItem={renderHit ?? (({ item }) => <HitRow hit={item} terms={terms} />)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={header}
+        ListEmptyComponent={status === 'searching' ? null : empty}
+        ListFooterComponent={
+          hasMore || status === 'searching' ? (
+            <View className="p-4">
+              <Spinner />
+            </View>
+          ) : null
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/ui/Text';
+import { useClosest, usePeopleNames, useRoomNames, type Named } from '@/hooks/useNames';
+import { NameRow } from './NameRow';
+
+const SHOWN = 3;
+
+function Heading({ children }: { children: string }): ReactNode {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      size="small"
+      weight="medium"
+      tone="muted"
+      className="px-4 pb-1 pt-3"
+    >
+      {children}
+    </Text>
+  );
+}
+
+interface NameMatchesProps {
+  typed: string;
+  aboveMessages: boolean;
+  onPerson: (person: Named) => void;
+}
+
+/** Rooms and people with a name like what was typed. A room opens; a person's messages are listed. */
+export function NameMatches({ typed, aboveMessages, onPerson }: NameMatchesProps): ReactNode {
+  const { t } = useTranslation('search');
+  const name = useDeferredValue(typed);
+  const rooms = useClosest(useRoomNames(), name, SHOWN);
+  const people = useClosest(usePeopleNames(), name, SHOWN);
+  if (rooms.length + people.length === 0) return null;
+  return (
+    <>
+      {rooms.length > 0 && <Heading>{t('rooms')}</Heading>}
+      {rooms.map((room) => (
+        <NameRow
+          key={room.id}
+          named={room}
+          onPress={() => router.push(`/room/${encodeURIComponent(room.id)}`)}
+        />
+      ))}
+      {people.length > 0 && <Heading>{t('people')}</Heading>}
+      {people.map((person) => (
+        <NameRow key={person.id} named={person} onPress={onPerson} />
+      ))}
+      {aboveMessages && <Heading>{t('messages')}</Heading>}
+    </>
+  );
+}

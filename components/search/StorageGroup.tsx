@@ -1,0 +1,46 @@
+import { useFocusEffect } from 'expo-router';
+import Database from 'lucide-react-native/icons/database';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Image from 'lucide-react-native/icons/image';
+import prettyBytes from 'pretty-bytes';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '@/components/ui/Group';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/context/feedback';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import { databaseSize } from '@/services/search/databaseSize';
+
+function Size({ bytes }: { bytes?: number }): ReactNode {
+  return <Text tone="muted">{bytes === undefined ? '' : prettyBytes(bytes)}</Text>;
+}
+
+export function StorageGroup(): ReactNode {
+  const { t } = useTranslation('search');
+  const session = useSession();
+  const [[database, media], setSizes] = useState<number[]>([]);
+  const measure = useCallback(
+    async () => setSizes(await Promise.all([databaseSize(session.db), session.media.cache.size()])),
+    [session],
+  );
+  useFocusEffect(useCallback(() => session.background(measure()), [session, measure]));
+  const clear = useAction(async () => {
+    await session.media.cache.clear();
+    await measure();
+    showToast(t('storage.cleared'));
+  });
+  return (
+    <Group title={t('storage.title')} footer={t('storage.footer')}>
+      <ListRow icon={Database} title={t('storage.database')} trailing={<Size bytes={database} />} />
+      <ListRow icon={Image} title={t('storage.media')} trailing={<Size bytes={media} />} />
+      <ListRow
+        icon={Eraser}
+        title={t('storage.clear')}
+        disabled={clear.busy}
+        onPress={() => clear.run()}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,6 @@
+import { router } from 'expo-router';
+import type { EventKey } from '@/services/search/readMessages';
+
+export function openHit({ roomId, eventId }: EventKey): void {
+  router.push(`/room/${encodeURIComponent(roomId)}?event=${encodeURIComponent(eventId)}`);
+}
