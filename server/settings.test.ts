@@ -7,6 +7,7 @@ it.each([
   ['SERVER_NAME', 'https://example.org'],
   ['PUBLIC_URL', 'example.org'],
   ['REGISTRATION', 'maybe'],
+  ['TRUSTED_PROXIES', '10.0.0.0/33'],
   ['MAX_UPLOAD_MB', '-1'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(`${name} must be`);

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { isServerName } from '@/protocol/ids';
 import { StartupError } from './StartupError';
@@ -18,6 +19,8 @@ export interface Settings {
   registrationSharedSecret: string | undefined;
   maxUploadBytes: number;
   rateLimits: boolean;
+  /** Addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
 }
 
@@ -40,6 +43,19 @@ const webAddress: Format<string> = {
     /^https?:\/\/[^?#]+$/i.test(text) && URL.canParse(text)
       ? new URL(text).href.replace(/\/+$/, '')
       : undefined,
+};
+
+function isAddressRange(text: string): boolean {
+  const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  return isIP(address) > 0 && +bits >= 1 && +bits <= (isIP(address) === 4 ? 32 : 128);
+}
+
+const addressRanges: Format<string[]> = {
+  expected: 'a list of IP addresses or ranges, such as 10.0.0.0/8, ::1',
+  parse(text) {
+    const ranges = text.split(/[\s,]+/);
+    return ranges.every(isAddressRange) ? ranges : undefined;
+  },
 };
 
 function integer(min: number, max: number): Format<number> {
@@ -86,6 +102,7 @@ export function readSettings(env: Environment): Settings {
     registrationSharedSecret: read('REGISTRATION_SHARED_SECRET', anyText),
     maxUploadBytes: (read('MAX_UPLOAD_MB', integer(1, 100_000)) ?? 100) * 1024 * 1024,
     rateLimits: read('RATE_LIMITS', oneOf('on', 'off')) !== 'off',
+    trustedProxies: read('TRUSTED_PROXIES', addressRanges) ?? ['127.0.0.0/8', '::1'],
     logLevel: read('LOG_LEVEL', oneOf('debug', 'info', 'warn', 'error', 'silent')) ?? 'warn',
   };
 }

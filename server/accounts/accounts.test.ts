@@ -74,6 +74,22 @@ describe('registration', () => {
     expect((await own.request('POST', url, body)).body.errcode).toBe('M_INVALID_PARAM');
   });
 
+  it('keeps a guest who registered in a room that then closes to guests', async () => {
+    const [owner, guest] = [await server.register(), await server.guest()];
+    const roomId = await owner.createRoom({ preset: 'public_chat' });
+    const allow = (guest_access: string) =>
+      owner.ok('PUT', `/rooms/${roomId}/state/m.room.guest_access`, { guest_access });
+    await allow('can_join');
+    await guest.join(roomId);
+    await server.request('POST', '/register', {
+      guest_access_token: guest.accessToken,
+      password: 'mine',
+      auth: dummy,
+    });
+    await allow('forbidden');
+    expect((await guest.ok('GET', '/joined_rooms')).joined_rooms).toEqual([roomId]);
+  });
+
   it('turns a guest into a full account with the same ID', async () => {
     const guest = await server.guest();
     const refusal = await guest.request('POST', '/delete_devices', { devices: [] });

@@ -11,7 +11,7 @@ export function createHttpApp(settings: Settings): FastifyInstance {
     // Addresses can hold access tokens and search terms.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
-    trustProxy: 'loopback',
+    trustProxy: settings.trustedProxies,
     bodyLimit: 1024 * 1024,
     routerOptions: { maxParamLength: 2048 },
     frameworkErrors: sendError,

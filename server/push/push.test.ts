@@ -103,6 +103,16 @@ describe('push rules', () => {
     expect((await user.sync()).account_data.events).toEqual([{ type: 'm.push_rules', content }]);
   });
 
+  it('follow a room through an upgrade', async () => {
+    const { alice, bob, roomId } = await twoInARoom(server);
+    const conditions = [{ kind: 'event_match', key: 'room_id', pattern: roomId }];
+    await bob.ok('PUT', path(roomId), { actions: [], conditions });
+    const upgrade = await alice.ok('POST', `/rooms/${roomId}/upgrade`, { new_version: '12' });
+    await bob.join(upgrade.replacement_room);
+    await alice.send(upgrade.replacement_room, 'still muted');
+    expect(await badge(bob, upgrade.replacement_room)).toEqual([0, 0]);
+  });
+
   it('keep the order asked for, below the master rule', async () => {
     const user = await server.register();
     for (const rule of ['a', 'b', 'c?after=b', 'd?before=a', 'c']) {

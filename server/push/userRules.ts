@@ -2,7 +2,7 @@ import { defaultRules } from '@/protocol/push/defaultRules';
 import { MASTER_RULE, RULE_KINDS, type PushRule, type Ruleset } from '@/protocol/push/pushRules';
 import { getAccountData, setAccountData } from '@/server/accountData/accountData';
 import type { Homeserver } from '@/server/Homeserver';
-import type { Sql } from '@/server/storage/sql';
+import type { Sql, Transaction } from '@/server/storage/sql';
 
 export const PUSH_RULES = 'm.push_rules';
 
@@ -31,6 +31,15 @@ export async function rulesOf(sql: Sql, userId: string): Promise<Ruleset> {
   return withDefaults(userId, await getAccountData(sql, userId, PUSH_RULES));
 }
 
+export function saveRules(
+  server: Homeserver,
+  tx: Transaction,
+  userId: string,
+  ruleset: Ruleset,
+): Promise<void> {
+  return setAccountData(server, tx, { userId, type: PUSH_RULES }, ruleset);
+}
+
 export function changeRules(
   server: Homeserver,
   userId: string,
@@ -39,6 +48,6 @@ export function changeRules(
   return server.db.write(async (tx) => {
     const ruleset = await rulesOf(tx, userId);
     change(ruleset);
-    await setAccountData(server, tx, { userId, type: PUSH_RULES }, ruleset);
+    await saveRules(server, tx, userId, ruleset);
   });
 }

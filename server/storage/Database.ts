@@ -33,15 +33,15 @@ export class Database implements Sql {
       throw error;
     }
     const reading = await SqliteConnection.open(file, schema, 'read');
-    return new Database(reading, writing, new Writer(writing, onHookError));
+    return new Database(reading, writing, new Writer(writing, reading, onHookError));
   }
 
   all<Row>(sql: string, params?: readonly SqlParam[]): Promise<Row[]> {
-    return this.reading.all(sql, params);
+    return this.reading.holdSnapshot().all(sql, params);
   }
 
   get<Row>(sql: string, params?: readonly SqlParam[]): Promise<Row | undefined> {
-    return this.reading.get(sql, params);
+    return this.reading.holdSnapshot().get(sql, params);
   }
 
   repository<Entity extends ObjectLiteral>(entity: EntityTarget<Entity>): Repository<Entity> {
@@ -50,7 +50,7 @@ export class Database implements Sql {
 
   /** The newest committed stream position. */
   position(): Promise<number> {
-    return readPosition(this.reading);
+    return readPosition(this);
   }
 
   /**

@@ -9,9 +9,39 @@ function bind(param: SqlParam): string | number | null {
   return typeof param === 'object' && param !== null ? JSON.stringify(param) : (param ?? null);
 }
 
+interface Prepared {
+  statement: Sqlite.Statement<unknown[], unknown[]>;
+  toRow(values: unknown[]): unknown;
+}
+
+function prepare(handle: Sqlite.Database, sql: string): Prepared {
+  const statement = handle.prepare<unknown[], unknown[]>(
+    sql
+      .replaceAll('IN (?)', 'IN (SELECT value FROM json_each(?))')
+      // With a bare parameter there, SQLite plans the statement anew for every call.
+      .replaceAll('LIMIT ?', 'LIMIT +?'),
+  );
+  // Rows made here from arrays take half the time of those that the driver makes.
+  const columns = statement.reader
+    ? statement
+        .raw()
+        .columns()
+        .map(({ name }) => name)
+    : [];
+  const blank = Object.fromEntries(columns.map((name): [string, unknown] => [name, null]));
+  return {
+    statement,
+    toRow(values) {
+      const row = { ...blank };
+      columns.forEach((name, index) => (row[name] = values[index]));
+      return row;
+    },
+  };
+}
+
 /** One SQLite connection, shared by TypeORM and by prepared statements. */
 export class SqliteConnection implements WritableSql {
-  private readonly statements = new LRUCache<string, Sqlite.Statement>({ max: 500 });
+  private readonly statements = new LRUCache<string, Prepared>({ max: 500 });
 
   private constructor(
     readonly dataSource: DataSource,
@@ -44,28 +74,40 @@ export class SqliteConnection implements WritableSql {
   }
 
   async all<Row>(sql: string, params: readonly SqlParam[] = []): Promise<Row[]> {
-    return this.prepare(sql).all(params.map(bind)) as Row[];
+    const { statement, toRow } = this.prepared(sql);
+    return statement.all(params.map(bind)).map(toRow) as Row[];
   }
 
   async get<Row>(sql: string, params: readonly SqlParam[] = []): Promise<Row | undefined> {
-    return this.prepare(sql).get(params.map(bind)) as Row | undefined;
+    const { statement, toRow } = this.prepared(sql);
+    const values = statement.get(params.map(bind));
+    return values && (toRow(values) as Row);
   }
 
   async run(sql: string, params: readonly SqlParam[] = []): Promise<number> {
-    return this.prepare(sql).run(params.map(bind)).changes;
+    return this.prepared(sql).statement.run(params.map(bind)).changes;
   }
 
   repository<Entity extends ObjectLiteral>(entity: EntityTarget<Entity>): Repository<Entity> {
     return this.dataSource.getRepository(entity);
   }
 
-  private prepare(sql: string): Sqlite.Statement {
-    let statement = this.statements.get(sql);
-    if (!statement) {
-      const withLists = sql.replaceAll('IN (?)', 'IN (SELECT value FROM json_each(?))');
-      statement = this.handle.prepare(withLists);
-      this.statements.set(sql, statement);
+  /** Keeps one snapshot for this turn of the event loop, which saves locking for each read. */
+  holdSnapshot(): this {
+    if (!this.inTransaction) {
+      this.prepared('BEGIN').statement.run();
+      setImmediate(() => this.releaseSnapshot());
     }
-    return statement;
+    return this;
+  }
+
+  releaseSnapshot(): void {
+    if (this.inTransaction) this.prepared('COMMIT').statement.run();
+  }
+
+  private prepared(sql: string): Prepared {
+    let prepared = this.statements.get(sql);
+    if (!prepared) this.statements.set(sql, (prepared = prepare(this.handle, sql)));
+    return prepared;
   }
 }

@@ -24,6 +24,7 @@ export class Writer {
 
   constructor(
     private readonly connection: SqliteConnection,
+    private readonly reader: SqliteConnection,
     private readonly onHookError: (error: unknown) => void,
   ) {}
 
@@ -39,10 +40,13 @@ export class Writer {
     });
   }
 
-  /** Runs `work` with no transaction open. */
+  /** Runs `work` with no transaction open on either connection. */
   betweenGroups(work: () => Promise<unknown>): Promise<unknown> {
     return new Promise((resolve, reject) => {
-      this.chores.push(() => work().then(resolve, reject));
+      this.chores.push(() => {
+        this.reader.releaseSnapshot();
+        return work().then(resolve, reject);
+      });
       this.draining ??= this.drain();
     });
   }
@@ -66,6 +70,7 @@ export class Writer {
     try {
       await this.connection.run('BEGIN IMMEDIATE');
       for (const job of group) outcomes.push(await this.attempt(job));
+      this.reader.releaseSnapshot();
       await this.connection.run('COMMIT');
     } catch (error) {
       if (this.connection.inTransaction) await this.connection.run('ROLLBACK');

@@ -1,5 +1,5 @@
 import type { Membership } from '@/protocol/events';
-import type { Sql } from '@/server/storage/sql';
+import type { SqlParam } from '@/server/storage/sql';
 import type { RoomsLook } from './RoomsLook';
 import type { UserWatch } from './UserWatch';
 
@@ -12,7 +12,6 @@ export interface UserRoom {
   membership: Membership;
   position: number;
   sender: string;
-  forgotten: 0 | 1;
   displayName: string | null;
   title: string | null;
   joinedCount: number;
@@ -21,29 +20,13 @@ export interface UserRoom {
 }
 
 const SELECT_USER_ROOMS = `SELECT m.room_id AS "roomId", m.membership, m.position, m.sender,
-  m.forgotten, m.display_name AS "displayName", COALESCE(r.name, r.canonical_alias) AS title,
+  m.display_name AS "displayName", COALESCE(r.name, r.canonical_alias) AS title,
   r.joined_count AS "joinedCount", r.invited_count AS "invitedCount",
   r.last_position AS "lastPosition"
   FROM memberships AS m JOIN rooms AS r ON r.room_id = m.room_id WHERE m.user_id = ?`;
 
-export function userRooms(sql: Sql, userId: string, roomIds: string[]): Promise<UserRoom[]> {
-  return sql.all(`${SELECT_USER_ROOMS} AND m.room_id IN (?)`, [userId, roomIds]);
-}
-
-export function roomsWithNewMembership(
-  sql: Sql,
-  userId: string,
-  after: number,
-): Promise<UserRoom[]> {
-  return sql.all(`${SELECT_USER_ROOMS} AND m.position > ?`, [userId, after]);
-}
-
-export function allUserRooms(sql: Sql, userId: string): Promise<UserRoom[]> {
-  return sql.all(`${SELECT_USER_ROOMS} AND m.forgotten = 0`, [userId]);
-}
-
 /** The joined rooms that have new events or receipts. */
-export async function activeRoomIds(
+async function activeRoomIds(
   { sql, upTo }: RoomsLook,
   { joinedRooms }: UserWatch,
   after: number,
@@ -61,4 +44,31 @@ export async function activeRoomIds(
         [[...joinedRooms.keys()], after, after],
       ));
   return rows.map((row) => row.room_id).filter((roomId) => joinedRooms.has(roomId));
+}
+
+/** The rooms that may have news, `prompted` among them. No other is touched. */
+export async function candidateRooms(
+  look: RoomsLook,
+  watch: UserWatch,
+  prompted: string[],
+): Promise<UserRoom[]> {
+  const { server, session, since, filter } = look;
+  const rooms = new Map<string, UserRoom>();
+  async function add(condition: string, ...params: SqlParam[]): Promise<void> {
+    const select = `${SELECT_USER_ROOMS} AND ${condition}`;
+    for (const room of await server.db.all<UserRoom>(select, [session.userId, ...params])) {
+      rooms.set(room.roomId, room);
+    }
+  }
+
+  if (!since || look.fullState) {
+    if (filter.room?.include_leave) await add('m.forgotten = 0');
+    else await add(`m.membership NOT IN ('leave', 'ban')`);
+  }
+  if (since) {
+    const roomIds = new Set([...prompted, ...(await activeRoomIds(look, watch, since.position))]);
+    if (roomIds.size > 0) await add('m.room_id IN (?)', [...roomIds]);
+    if (watch.position > since.position) await add('m.position > ?', since.position);
+  }
+  return [...rooms.values()];
 }

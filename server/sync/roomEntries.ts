@@ -5,15 +5,14 @@ import { receiptsInRoom, toReceiptEvent, type Receipt } from '@/server/receipts/
 import { toClientEvents } from '@/server/rooms/events/clientEvents';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
 import { heroesOf } from '@/server/rooms/members/memberships';
+import { strippedState } from '@/server/rooms/state/strippedState';
 import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
 import { typingOf } from '@/server/typing/Typing';
-import type { UserRoom } from './changedRooms';
 import type { RoomsLook } from './RoomsLook';
 import { readSyncState } from './roomState';
 import { readSyncTimeline, serialiseTimeline, type RoomSpan, type Timeline } from './roomTimeline';
 
 export interface RoomUpdate extends RoomSpan {
-  room: UserRoom;
   accountData: BasicEvent[];
   ownReceipts: Receipt[];
   typingChanged: boolean;
@@ -120,4 +119,14 @@ export async function joinedRoomEntry(
 export async function leftRoomEntry(look: RoomsLook, update: RoomUpdate): Promise<string> {
   const timeline = await readSyncTimeline(look, update);
   return serialiseRoom(look, update, timeline, await readSyncState(look, update, timeline, []), {});
+}
+
+/** For an invite or a knock; undefined if it came from someone who is ignored. */
+export async function pendingRoomEntry(
+  { sql, session }: RoomsLook,
+  { room, view }: RoomUpdate,
+): Promise<string | undefined> {
+  if (view.ignores(room.sender)) return undefined;
+  const events = await strippedState(sql, room.roomId, session.userId);
+  return JSON.stringify({ [`${room.membership}_state`]: { events } });
 }

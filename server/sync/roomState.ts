@@ -1,12 +1,28 @@
-import type { StoredEvent } from '@/server/rooms/events/storedEvents';
+import { findEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
+import { LAST_POSITION } from '@/server/rooms/RoomView';
 import { memberEventsAt, stateAt, stateChangesBetween } from '@/server/rooms/state/readState';
 import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
+import type { Sql } from '@/server/storage/sql';
 import type { RoomsLook } from './RoomsLook';
 import type { RoomSpan, Timeline } from './roomTimeline';
 
-function newestOfEach(...lists: StoredEvent[][]): StoredEvent[] {
-  const byKey = new Map(lists.flat().map((event) => [`${event.type}\0${event.stateKey}`, event]));
-  return [...byKey.values()];
+const keyOf = ({ type, stateKey }: StoredEvent): string => `${type}\0${stateKey}`;
+
+function lastOfEach(events: StoredEvent[]): StoredEvent[] {
+  return [...new Map(events.map((event) => [keyOf(event), event])).values()];
+}
+
+/** Reads only IDs, and with `members` no other member's, so that a large room costs no more. */
+async function currentStateIds(sql: Sql, roomId: string, members?: string[]): Promise<string[]> {
+  const select = 'SELECT event_id FROM current_state WHERE room_id = ?';
+  const rows = await (members
+    ? sql.all<{ event_id: string }>(
+        `${select} AND type < 'm.room.member' UNION ALL ${select} AND type > 'm.room.member'
+         UNION ALL ${select} AND type = 'm.room.member' AND state_key IN (?)`,
+        [roomId, roomId, roomId, members],
+      )
+    : sql.all<{ event_id: string }>(select, [roomId]));
+  return rows.map((row) => row.event_id);
 }
 
 /**
@@ -16,34 +32,47 @@ function newestOfEach(...lists: StoredEvent[][]): StoredEvent[] {
  */
 export async function readSyncState(
   { sql, filter, fullState, useStateAfter }: RoomsLook,
-  { view, after, upTo }: RoomSpan,
+  { view, after, upTo, room }: RoomSpan,
   timeline: Timeline,
   heroes: string[],
 ): Promise<StoredEvent[]> {
   const { roomId, statePosition, viewer } = view;
   if (statePosition === undefined) return [];
+  const end = view.readableStateAt(upTo);
   const known = fullState ? undefined : after;
+  const senders = timeline.events.map(({ sender }) => sender);
   const members = filter.room?.state?.lazy_load_members
-    ? [...timeline.events.map(({ sender }) => sender), ...heroes]
+    ? [...new Set([...senders, ...heroes, ...(known === undefined ? [viewer.userId] : [])])]
     : undefined;
-  if (known === undefined) members?.push(viewer.userId);
+  const shown = useStateAfter
+    ? []
+    : timeline.events.filter(({ stateKey }) => stateKey !== undefined);
+  const shownIds = new Set(shown.map(({ eventId }) => eventId));
 
-  const read = async (point: number): Promise<StoredEvent[]> => {
-    const position = Math.min(point, statePosition);
-    if (known === undefined) return stateAt(sql, roomId, position, { members });
-    return newestOfEach(
-      members ? await memberEventsAt(sql, roomId, position, members) : [],
-      await stateChangesBetween(sql, roomId, known, position),
+  let atEnd: StoredEvent[];
+  if (known !== undefined) {
+    const lazy = members ? await memberEventsAt(sql, roomId, end, members) : [];
+    atEnd = [...lazy, ...(await stateChangesBetween(sql, roomId, known, end))];
+  } else if (statePosition === LAST_POSITION && room.lastPosition <= end) {
+    const ids = await currentStateIds(sql, roomId, members);
+    atEnd = await findEvents(
+      sql,
+      ids.filter((id) => !shownIds.has(id)),
     );
-  };
-
-  let state = await read(upTo);
-  if (!useStateAfter) {
-    const shown = new Set(timeline.events.map(({ position }) => position));
-    const unshown = state.filter(({ position }) => !shown.has(position));
-    const startsRoom = timeline.events[0]?.type === 'm.room.create';
-    if (startsRoom || unshown.length === state.length) state = unshown;
-    else state = newestOfEach(await read(timeline.start), unshown);
+  } else {
+    atEnd = await stateAt(sql, roomId, end, { members });
   }
-  return state.filter((event) => matchesFilter(filter.room?.state, event));
+
+  // Where the timeline changes a piece of state, the start is what its first change replaced.
+  const firstChanges = lastOfEach(shown.filter(({ position }) => position <= end).reverse());
+  const replaced = await findEvents(
+    sql,
+    firstChanges.flatMap((event) => event.replacesState ?? []),
+  );
+  const isLacked = ({ position, stateKey = '' }: StoredEvent): boolean =>
+    known === undefined || position > known || !!members?.includes(stateKey);
+  return lastOfEach([
+    ...replaced.filter(isLacked),
+    ...atEnd.filter(({ eventId }) => !shownIds.has(eventId)),
+  ]).filter((event) => matchesFilter(filter.room?.state, event));
 }

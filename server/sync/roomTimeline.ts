@@ -3,6 +3,7 @@ import type { StoredEvent } from '@/server/rooms/events/storedEvents';
 import { FIRST_POSITION, type RoomView } from '@/server/rooms/RoomView';
 import { readTimeline } from '@/server/rooms/timeline/readTimeline';
 import { formatToken } from '@/server/storage/stream';
+import type { UserRoom } from './changedRooms';
 import type { RoomsLook } from './RoomsLook';
 
 const DEFAULT_LIMIT = 10;
@@ -10,6 +11,7 @@ const MAX_LIMIT = 1000;
 
 /** The part of one room's history that a sync is about. */
 export interface RoomSpan {
+  room: UserRoom;
   view: RoomView;
   /** Absent if the device is to get the room afresh. */
   after: number | undefined;
