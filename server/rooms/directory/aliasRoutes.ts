@@ -40,9 +40,9 @@ export const aliasRoutes = [
     method: 'DELETE',
     path: '/directory/room/:alias',
     auth: 'user',
-    handle: ({ server, session: { userId: sender }, params: { alias } }) =>
+    handle: ({ server, session: { userId: sender }, params }) =>
       server.db.write(async (tx) => {
-        const { roomId, creator } = await requireAlias(tx, alias);
+        const { alias, roomId, creator } = await requireAlias(tx, params.alias);
         const managesAddresses = await maySetState(tx, roomId, sender, type);
         if (!managesAddresses && creator !== sender) {
           throw forbidden("Only an address's maker or the room's admins may remove it.");

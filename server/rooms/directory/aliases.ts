@@ -19,7 +19,8 @@ export function findAlias(sql: Sql, alias: string): Promise<RoomAlias | undefine
 
 export async function requireAlias(sql: Sql, alias: string): Promise<RoomAlias> {
   if (!isRoomAlias(alias)) throw invalidParam('A room address looks like #name:example.org.');
-  const found = await findAlias(sql, alias);
+  // Addresses are case-sensitive, but a phone's keyboard adds capitals unasked.
+  const found = (await findAlias(sql, alias)) ?? (await findAlias(sql, alias.toLowerCase()));
   if (!found) throw notFound(`No room has the address ${alias}.`);
   return found;
 }

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import {
-  getState, outcome, publicRoom, putState, useServer, V1,
+  getState,
+  outcome,
+  publicRoom,
+  putState,
+  useServer,
+  V1,
 } from '@/server/rooms/testing/roomActions';
 
 const cast = useServer();
@@ -22,7 +27,8 @@ test('the directory is paged by size, searched without case or accents, and foll
   const second = await bob.ok('GET', `/publicRooms?limit=2&since=${first.next_batch}`);
   expect([names(second.chunk), second.next_batch]).toEqual([['Tiny'], undefined]);
 
-  const find = async (filter: object) => names((await bob.ok('POST', '/publicRooms', { filter })).chunk);
+  const find = async (filter: object) =>
+    names((await bob.ok('POST', '/publicRooms', { filter })).chunk);
   for (const term of [' привет CAFE ', '%', 'bean']) {
     expect(await find({ generic_search_term: term })).toEqual(['Café Привет']);
   }
@@ -46,6 +52,7 @@ test('addresses are unique, lead to their room, and are withdrawn with it', asyn
   const alias = '#hall:localhost';
   const room = await publicRoom(alice, [], { room_alias_name: 'hall' });
   expect(await bob.ok('POST', `/join/${encodeURIComponent(alias)}`, {})).toEqual({ room_id: room });
+  expect((await bob.ok('GET', aliasPath('#Hall:Localhost'))).room_id).toBe(room);
 
   const before = await bob.ok('GET', '/joined_rooms');
   const attempts = [
@@ -75,7 +82,8 @@ test('addresses are unique, lead to their room, and are withdrawn with it', asyn
 
 test('a space is walked in order, once around a loop, without its private rooms', async () => {
   const { alice, bob } = cast;
-  const space = (name: string) => publicRoom(alice, [], { name, creation_content: { type: 'm.space' } });
+  const space = (name: string) =>
+    publicRoom(alice, [], { name, creation_content: { type: 'm.space' } });
   const link = (parent: string, child: string, more = {}) =>
     putState(alice, parent, 'm.space.child', { via: ['localhost'], ...more }, child);
   const [top, inner] = [await space('top'), await space('inner')];

@@ -15,6 +15,10 @@ export class VisibilityModel {
     return this.stateEnd !== undefined || this.membership(this.events.length) === 'invite';
   }
 
+  get isMember(): boolean {
+    return this.membership(this.events.length) === 'join';
+  }
+
   get visible(): any[] {
     return this.events.filter(
       (event, index) =>
