@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { RoomSwitcher } from '@/components/rooms/RoomSwitcher';
+import { VerificationHost } from '@/components/security/VerificationHost';
 import { useWindowTitle } from '@/hooks/useWindowTitle';
 
 /** What runs or may appear on any screen while someone is signed in. */
@@ -8,6 +9,7 @@ export function SessionOverlays(): ReactNode {
   return (
     <>
       <RoomSwitcher />
+      <VerificationHost />
     </>
   );
 }

@@ -4,6 +4,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SecurityBanner } from '@/components/security/SecurityBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { TitleBar } from '@/components/ui/TitleBar';
@@ -70,6 +71,7 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
           )
         }
       />
+      <SecurityBanner />
       <FlashList
         data={rooms}
         renderItem={renderRoom}

@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
@@ -39,6 +41,22 @@ export function SettingsScreen(): ReactNode {
         />
       )}
       <Group title={t('privacy')}>
+        {!account.isGuest && (
+          <>
+            <ListRow
+              icon={KeyRound}
+              title={t('security')}
+              chevron
+              onPress={() => router.push('/settings/security')}
+            />
+            <ListRow
+              icon={MonitorSmartphone}
+              title={t('devices')}
+              chevron
+              onPress={() => router.push('/settings/devices')}
+            />
+          </>
+        )}
         <ListRow
           icon={UserX}
           title={t('ignored.title')}

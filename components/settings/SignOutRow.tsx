@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { signOutWarning } from '@/components/security/signOutWarning';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { confirm } from '@/context/feedback';
@@ -12,18 +13,16 @@ export function SignOutRow(): ReactNode {
   const { t } = useTranslation('settings');
   const session = useSession();
   const signOut = useAction(async () => {
-    await session.signOut();
-    router.replace('/');
-  });
-  const ask = async (): Promise<void> => {
-    const confirmed = await confirm({
+    const question = (await signOutWarning(session)) ?? {
       title: t('signOut.title'),
       message: t(session.account.isGuest ? 'signOut.guest' : 'signOut.message'),
       action: t('signOut.action'),
       destructive: true,
-    });
-    if (confirmed) signOut.run();
-  };
+    };
+    if (!(await confirm(question))) return;
+    await session.signOut();
+    router.replace('/');
+  });
   return (
     <ListRow
       danger
@@ -31,7 +30,7 @@ export function SignOutRow(): ReactNode {
       title={t('signOut.action')}
       disabled={signOut.busy}
       trailing={signOut.busy && <Spinner />}
-      onPress={() => void ask()}
+      onPress={() => signOut.run()}
     />
   );
 }
