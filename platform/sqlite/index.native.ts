@@ -1,6 +1,11 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import { SerialQueue } from '@/utils/SerialQueue';
-import type { Sqlite, SqlResult, SqlValue } from './types';
+import type { Sqlite, SqlResult, SqlStatement, SqlValue } from './types';
 
 async function execute(
   database: SQLiteDatabase,
@@ -17,6 +22,20 @@ async function execute(
   }
 }
 
+/** Every call crosses to a native thread, so a statement that repeats is prepared once. */
+async function executeAll(database: SQLiteDatabase, statements: SqlStatement[]): Promise<void> {
+  const prepared = new Map<string, SQLiteStatement>();
+  try {
+    for (const { sql, params } of statements) {
+      const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
+      prepared.set(sql, statement);
+      await statement.executeAsync(params);
+    }
+  } finally {
+    await Promise.all([...prepared.values()].map((statement) => statement.finalizeAsync()));
+  }
+}
+
 export const sqlite: Sqlite = {
   async open(name, key) {
     // FTS5 owns statements of its own, which must not be finalised for it on closing.
@@ -29,10 +48,7 @@ export const sqlite: Sqlite = {
     const queue = new SerialQueue();
     return {
       query: (sql, params) => queue.run(() => execute(database, sql, params)),
-      batch: (statements) =>
-        queue.run(async () => {
-          for (const { sql, params } of statements) await database.runAsync(sql, params);
-        }),
+      batch: (statements) => queue.run(() => executeAll(database, statements)),
       close: () => queue.run(() => database.closeAsync()),
     };
   },

@@ -37,8 +37,7 @@ function execute({ sql, params }: SqlStatement): unknown[] {
 /** Each database has a pool of its own, which holds its files open for one worker at a time. */
 async function openPool(name: string): Promise<SAHPoolUtil> {
   const sqlite = await loading;
-  const options = { name, initialCapacity: 3, forceReinitIfPreviouslyFailed: true };
-  return sqlite.installOpfsSAHPoolVfs(options);
+  return sqlite.installOpfsSAHPoolVfs({ name, initialCapacity: 3 });
 }
 
 /** A page that has just been reloaded, or a tab that is handing over, lets go a moment later. */

@@ -51,8 +51,8 @@ export class AccountStore {
   }
 
   async erase(account: StoredAccount): Promise<void> {
-    await this.expire(account);
     await this.env.secrets.remove(`key.${account.storageId}`);
+    await this.expire(account);
     await this.env.sqlite.remove(databaseName(account));
     await this.edit(account, []);
   }

@@ -133,6 +133,8 @@ export class Accounts {
       store.token(stored),
       store.storageKey(stored),
     ]);
+    // A sign-out that was cut short is finished now.
+    if (!storageKey) await store.erase(stored);
     if (!accessToken || !storageKey) return undefined;
     const { storageId, ...account } = stored;
     const db = await Database.open(

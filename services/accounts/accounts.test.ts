@@ -101,26 +101,28 @@ it.each(['here', 'offline', 'elsewhere'])('wipes the device when signed out %s',
   ]).toEqual([[], 0, []]);
 });
 
-it('keeps its keys and history through a soft logout', async () => {
-  const device = await TestDevice.register(server().url);
-  const { account } = device.session;
-  const roomId = await createRoom(device.session, { name: 'Notes', access: 'private' });
-  await device.say(roomId, 'secret');
-  const action = () =>
-    Response.json({ errcode: 'M_UNKNOWN_TOKEN', soft_logout: true }, { status: 401 });
-  device.faults.add({ match: /\/sync/, action, times: 1 });
-  await device.session.sync.catchUp().catch(() => {});
-  await until(device.session.status, (status) => status === 'expired');
-  expect(await device.accounts.restore()).toBeUndefined();
+it.each([{ errcode: 'M_UNKNOWN_TOKEN', soft_logout: true }, {}])(
+  'keeps its keys and history through a 401 of %j',
+  async (body) => {
+    const device = await TestDevice.register(server().url);
+    const { account } = device.session;
+    const roomId = await createRoom(device.session, { name: 'Notes', access: 'private' });
+    await device.say(roomId, 'secret');
+    const action = () => Response.json(body, { status: 401 });
+    device.faults.add({ match: /\/sync/, action, times: 1 });
+    await device.session.sync.catchUp().catch(() => {});
+    await until(device.session.status, (status) => status === 'expired');
+    expect(await device.accounts.restore()).toBeUndefined();
 
-  device.session = await device.accounts.signIn({
-    server: server().url,
-    username: account.userId,
-    password: PASSWORD,
-  });
-  expect(device.session.account).toEqual(account);
-  await expect.poll(async () => textsOf(await device.open(roomId))).toEqual(['secret']);
-});
+    device.session = await device.accounts.signIn({
+      server: server().url,
+      username: account.userId,
+      password: PASSWORD,
+    });
+    expect(device.session.account).toEqual(account);
+    await expect.poll(async () => textsOf(await device.open(roomId))).toEqual(['secret']);
+  },
+);
 
 it('stays signed in through a password challenge, even a failed one', async () => {
   const phone = await TestDevice.register(server().url);

@@ -91,12 +91,12 @@ export class HttpClient implements Http {
     try {
       return readReply(response, text);
     } catch (error) {
-      // A wrong password inside user-interactive auth, or a proxy's own 401, says nothing of the token.
-      if (
-        hasStatus(error, 401) &&
-        !['M_FORBIDDEN', 'M_UNAUTHORIZED', 'M_UNKNOWN'].includes(error.errcode)
-      ) {
-        this.authority?.onUnauthorised(error.extra.soft_logout === true);
+      // These two refuse a step of some other proof, and say nothing of the token.
+      if (hasStatus(error, 401) && !['M_FORBIDDEN', 'M_UNAUTHORIZED'].includes(error.errcode)) {
+        // Only the server's own word costs the device its keys, never the bare 401 of a proxy.
+        this.authority?.onUnauthorised(
+          error.errcode !== 'M_UNKNOWN_TOKEN' || error.extra.soft_logout === true,
+        );
       }
       throw error;
     }

@@ -42,13 +42,16 @@ export class MemberStore implements Members {
     return readProfiles(this.client.db, roomId, userIds);
   }
 
-  /** Called once a sync that touched the room's members or their levels is committed. */
+  /** Called once a sync of the room is committed, with the members that it wrote. */
   onSynced(roomId: string, userIds: string[], sawGap: boolean): void {
     for (const fetch of this.fetches) {
       if (fetch.roomId !== roomId) continue;
       fetch.sawGap ||= sawGap;
       for (const userId of userIds) fetch.overtaken.add(userId);
     }
+  }
+
+  invalidate(roomId: string): void {
     this.live.invalidate(roomId);
   }
 

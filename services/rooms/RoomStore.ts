@@ -11,6 +11,7 @@ import { readDetails } from './roomDetails';
 import { newRecord, type RoomRecord } from './roomRecord';
 import { summarise } from './summarise';
 import type { RoomDetails, Rooms, RoomSummary } from './types';
+import { redactState } from './writeState';
 
 type Staged = Map<string, RoomRecord | undefined>;
 
@@ -116,7 +117,20 @@ export class RoomStore implements Rooms {
     tx: Transaction,
     { roomId, changed, erased }: EventChanges,
   ): Promise<void> {
-    const preview = this.record(roomId, tx)?.preview;
+    const erasedState = erased.filter(({ stateKey }) => stateKey !== undefined);
+    const record = this.record(roomId, tx);
+    if (record && erasedState.length > 0) {
+      this.update(
+        tx,
+        roomId,
+        await redactState(tx, record, erasedState, this.client.account.userId),
+      );
+      tx.afterCommit(() => {
+        this.invalidateDetails(roomId);
+        this.client.members.invalidate(roomId);
+      });
+    }
+    const preview = record?.preview;
     if (
       preview &&
       erased.some(({ eventId, relation }) => [eventId, relation?.eventId].includes(preview.eventId))

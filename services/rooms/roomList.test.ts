@@ -127,3 +127,16 @@ it('learns of a member who left during a gap', async () => {
     { name: 'Bob', membership: 'leave' },
   ]);
 });
+
+it('drops a topic and a display name that were deleted', async () => {
+  const { alice, bob, roomId } = await pair(server().url, { topic: 'Rude' });
+  const { entries } = (await alice.open(roomId)).state.get();
+  const topic = entries.find(({ type }) => type === 'm.room.topic')!;
+  const join = entries.findLast(({ stateKey }) => stateKey === bob.userId)!;
+  for (const { id } of [join, topic]) await alice.session.outbox.redact(roomId, id);
+  await expect.poll(() => bob.session.rooms.get(roomId)!.topic).toBeUndefined();
+  expect(await bob.session.members.load(roomId)).toMatchObject([
+    {},
+    { name: bob.userId, membership: 'join' },
+  ]);
+});

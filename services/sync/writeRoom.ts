@@ -3,8 +3,9 @@ import type { Membership, StrippedStateEvent } from '@/protocol/events';
 import { asArray, asObject, asString } from '@/protocol/json';
 import type { JoinedRoom } from '@/protocol/syncResponse';
 import type { Prepared } from '@/services/events/EventStore';
-import { stateEventsOf, writeMember } from '@/services/rooms/memberRows';
-import { newRecord, stateChanges, type RoomRecord } from '@/services/rooms/roomRecord';
+import { stateEventsOf } from '@/services/rooms/memberRows';
+import { newRecord, type RoomRecord } from '@/services/rooms/roomRecord';
+import { writeState } from '@/services/rooms/writeState';
 import type { Client } from '@/services/session/Client';
 import { placeLive } from '@/services/timeline/placers';
 import { basicEventsOf } from './AccountDataStore';
@@ -37,28 +38,6 @@ function applySection(
   }
 }
 
-export function writeState(
-  client: Client,
-  tx: Transaction,
-  record: RoomRecord,
-  state: StrippedStateEvent[],
-): void {
-  const { roomId } = record;
-  for (const event of state) {
-    Object.assign(record, stateChanges(record, event, client.account.userId));
-    if (event.type === 'm.room.member') writeMember(tx, roomId, event);
-    else {
-      const json = JSON.stringify({ ...event, unsigned: undefined });
-      tx.run('REPLACE INTO room_state (room_id, type, state_key, json) VALUES (?, ?, ?, ?)', [
-        roomId,
-        event.type,
-        event.state_key,
-        json,
-      ]);
-    }
-  }
-}
-
 /** Stores one room's part of a sync. */
 export async function writeRoom(
   client: Client,
@@ -69,9 +48,8 @@ export async function writeRoom(
   const { membership, section, timeline, since } = update;
   const { roomId } = timeline;
   const before = rooms.record(roomId, tx);
-  const record = { ...(before ?? newRecord(roomId)) };
   const state = stateOf(section);
-  writeState(client, tx, record, state);
+  const record = writeState(tx, before ?? newRecord(roomId), state, client.account.userId);
   applySection(record, section);
 
   const moved = before?.membership !== membership;
@@ -102,6 +80,12 @@ export async function writeRoom(
       .filter(({ type }) => type === 'm.room.member')
       .map((event) => event.state_key);
     if (moved || userIds.length < state.length) rooms.invalidateDetails(roomId);
-    if (limited || state.length > 0) members.onSynced(roomId, userIds, limited);
+    members.onSynced(roomId, userIds, limited);
+    // Each sender's membership is repeated with their messages, which is no reason to list 5,000 again.
+    const isRepeat =
+      record.hasAllMembers &&
+      userIds.length === state.length &&
+      timeline.events.every(({ stateKey }) => stateKey === undefined);
+    if (limited || (state.length > 0 && !isRepeat)) members.invalidate(roomId);
   });
 }

@@ -82,9 +82,17 @@ it('takes an edit only from the sender, and never in plaintext for an encrypted 
 
 it('remembers that a room is encrypted, whatever the server says later', async () => {
   const { alice, roomId } = await pair(server().url, { encrypted: true });
-  await alice.session.http
-    .request('PUT', `/rooms/${roomId}/state/m.room.encryption/`, { body: {} })
-    .catch(() => {});
+  const events = [{ type: 'm.room.encryption', state_key: '', sender: alice.userId, content: {} }];
+  await alice.restart(() =>
+    alice.faults.rewrite(
+      /\/sync/,
+      (body) => ({ ...body, rooms: { join: { [roomId]: { state: { events } } } } }),
+      1,
+    ),
+  );
+  await expect
+    .poll(async () => (await alice.session.rooms.details(roomId)).content('m.room.encryption'))
+    .toEqual({});
   await alice.restart();
   await alice.session.sync.catchUp();
   expect(alice.session.rooms.get(roomId)!.encrypted).toBe(true);
