@@ -1,11 +1,15 @@
+import { isTransient } from '@/services/http/errors';
 import type { SessionCore } from '@/services/session/types';
 
-const RETRY_MS = 5_000;
+const FIRST_RETRY_MS = 5_000;
+const LAST_RETRY_MS = 3_600_000;
 
 interface Chore {
   work(): Promise<void>;
   due: boolean;
   running: boolean;
+  failures: number;
+  cancelRetry?(): void;
 }
 
 /**
@@ -15,53 +19,63 @@ interface Chore {
  */
 export class Chores {
   private readonly chores: Chore[] = [];
-  private online = false;
+  private readonly timers = new Set<() => void>();
+  private hasSynced = false;
 
-  constructor(private readonly core: SessionCore) {}
+  constructor(private readonly core: SessionCore) {
+    core.signal.addEventListener('abort', () => this.timers.forEach((cancel) => cancel()));
+  }
 
   /** Returns the function that prompts it. */
   add(work: () => Promise<void>): () => void {
-    const chore = { work, due: true, running: false };
+    const chore = { work, due: true, running: false, failures: 0 };
     this.chores.push(chore);
-    return () => {
-      chore.due = true;
-      this.begin(chore);
-    };
+    return () => this.prompt(chore);
   }
 
-  /** Calls back later, unless the session has closed by then. */
-  later(ms: number, callback: () => void): void {
-    const { signal, env } = this.core;
-    if (signal.aborted) return;
-    const cancel = env.clock.after(ms, () => {
-      signal.removeEventListener('abort', cancel);
+  /** Calls back later, unless it is cancelled or the session has closed by then. */
+  later(ms: number, callback: () => void): () => void {
+    const cancel = (): void => {
+      stop();
+      this.timers.delete(cancel);
+    };
+    const stop = this.core.env.clock.after(ms, () => {
+      cancel();
       callback();
     });
-    signal.addEventListener('abort', cancel);
+    if (this.core.signal.aborted) stop();
+    else this.timers.add(cancel);
+    return cancel;
   }
 
   afterSync(): void {
-    this.online = true;
+    this.hasSynced = true;
     for (const chore of this.chores) this.begin(chore);
+  }
+
+  private prompt(chore: Chore): void {
+    chore.due = true;
+    this.begin(chore);
   }
 
   private begin(chore: Chore): void {
     const { account, signal } = this.core;
-    if (!chore.due || chore.running || !this.online || signal.aborted || account.isGuest) return;
+    if (!chore.due || chore.running || !this.hasSynced || signal.aborted || account.isGuest) return;
     this.core.background(this.run(chore));
   }
 
   private async run(chore: Chore): Promise<void> {
     chore.running = true;
     chore.due = false;
+    chore.cancelRetry?.();
     try {
       await chore.work();
+      chore.failures = 0;
     } catch (error) {
-      chore.due = true;
-      this.later(
-        RETRY_MS,
-        () => this.core.sync.status.get().connection === 'online' && this.begin(chore),
-      );
+      // The next sync shows that the link is back. A refusal only waits out its pause.
+      chore.due ||= isTransient(error);
+      const pause = Math.min(FIRST_RETRY_MS * 2 ** chore.failures++, LAST_RETRY_MS);
+      chore.cancelRetry = this.later(pause, () => this.prompt(chore));
       throw error;
     } finally {
       chore.running = false;

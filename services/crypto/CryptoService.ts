@@ -4,6 +4,7 @@ import type { CryptoEngine, OlmAccount } from '@/platform/cryptoEngine/types';
 import type { ToDeviceEvent } from '@/protocol/events';
 import { asArray, asObject, type JsonObject } from '@/protocol/json';
 import type { SyncResponse } from '@/protocol/syncResponse';
+import { isTransient } from '@/services/http/errors';
 import type { SessionCore } from '@/services/session/types';
 import type { SyncWriter } from '@/services/sync/types';
 import { Chores } from './Chores';
@@ -85,10 +86,21 @@ export class CryptoService implements CryptoContext {
     return this.encryptor.encrypt(roomId, type, content);
   }
 
+  /** Shares the room's key ahead of a message, as when typing begins. Sending reports any failure. */
+  prepareToSend(roomId: string): void {
+    const isReady =
+      this.core.rooms.get(roomId)?.encrypted && this.core.sync.status.get().connection === 'online';
+    if (isReady) this.encryptor.prepare(roomId).catch(() => undefined);
+  }
+
   /** Wraps the request that invites someone: history goes first, and messages wait for the outcome. */
   async invite(roomId: string, userId: string, request: () => Promise<unknown>): Promise<void> {
     await this.changeMembers(roomId, async () => {
-      if (this.core.rooms.get(roomId)?.encrypted) await this.history.shareWith(roomId, userId);
+      await this.history.shareWith(roomId, userId).catch((error: unknown) => {
+        // A bundle that the server will never take, such as one too large, must not bar the invite.
+        if (isTransient(error)) throw error;
+        this.core.env.reportError(error);
+      });
       await request();
     });
   }

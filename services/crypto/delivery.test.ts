@@ -50,6 +50,14 @@ describe('an encrypted room', () => {
     expect(alice.faults.matching(pattern)).toHaveLength(before);
   });
 
+  it('shares its key as soon as typing begins', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    alice.session.crypto.prepareToSend(roomId);
+    await expect.poll(() => bob.session.crypto.roomKeys.count()).toMatchObject({ total: 1 });
+    await expectToRead(bob, roomId, await alice.say(roomId, 'ready'), 'ready');
+    expect(alice.faults.matching(/sendToDevice/)).toHaveLength(1);
+  });
+
   it('reaches a device that signed in while the sender was closed', async () => {
     const { alice, bob, roomId } = await scenes.pair();
     const before = await alice.say(roomId, 'before');
@@ -155,6 +163,20 @@ describe('a message stays readable', () => {
     mendBob();
     await bob.restart();
     await expectToRead(bob, roomId, eventId, 'owed');
+  });
+
+  it("when the recipient's server did not list their devices at first", async () => {
+    const clock = new TestClock();
+    const { alice, bob, roomId } = await scenes.pair({ clock });
+    const failures = { [scenes.server.serverName]: {} };
+    const mend = alice.faults.rewrite(/keys\/query/, () => ({ failures }));
+    const first = await alice.say(roomId, 'first');
+    mend();
+    clock.advance(60_000);
+    await expectToRead(bob, roomId, await alice.say(roomId, 'second'), 'second');
+    await expectToRead(bob, roomId, first, '(missingKey)');
+    clock.advance(HOUR);
+    await expectToRead(bob, roomId, first, 'first');
   });
 
   it('after a soft logout, and after starting offline', async () => {

@@ -66,6 +66,18 @@ describe('an encrypted event is refused', () => {
     ]);
   });
 
+  it('when its plaintext is nested too deeply to store', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const nested = JSON.parse('['.repeat(200) + ']'.repeat(200));
+    const content = await alice.session.crypto.encrypt(roomId, 'm.room.message', { nested });
+    await expectToRead(
+      bob,
+      roomId,
+      await sendRaw(alice, roomId, 'm.room.encrypted', content),
+      '(malformed)',
+    );
+  });
+
   it('with its cause, when it is malformed', async () => {
     const { alice, bob, roomId } = await scenes.pair();
     const content = await alice.session.crypto.encrypt(roomId, 'm.room.message', { body: 'text' });

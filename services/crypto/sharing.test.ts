@@ -97,6 +97,14 @@ describe('who gets keys', () => {
     await expectToRead(laptop, roomId, eventId, 'signed only');
   });
 
+  it("still includes a verified person's signed devices after our own identity is reset", async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const [ours] = await Promise.all([TestIdentity.publish(alice), TestIdentity.publish(bob)]);
+    await ours.verifyUser(bob.userId);
+    await TestIdentity.publish(alice);
+    await expectToRead(bob, roomId, await alice.say(roomId, 'hello'), 'hello');
+  });
+
   it('leaves out every unsigned device once the setting is on', async () => {
     const { alice, bob, roomId } = await scenes.pair();
     await expectToRead(bob, roomId, await alice.say(roomId, 'anyone'), 'anyone');

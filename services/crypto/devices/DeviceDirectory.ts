@@ -24,14 +24,12 @@ export class DeviceDirectory {
     this.queries = new KeyQueries(core, engine, (tx, userIds) => this.afterChange(tx, userIds));
   }
 
-  /** Follows these users from now on, and queries those whose lists are out of date. */
-  async refresh(userIds: string[], { force = false } = {}): Promise<void> {
-    await this.queries.run(userIds, force);
-  }
-
-  /** Like `refresh`, and tells whether every user's server answered. */
-  refreshAll(userIds: string[]): Promise<boolean> {
-    return this.queries.run(userIds, false);
+  /**
+   * Follows these users from now on, and queries those whose lists are out of date. Resolves to
+   * the users whose servers did not answer.
+   */
+  refresh(userIds: string[], { force = false } = {}): Promise<string[]> {
+    return this.queries.run(userIds, force);
   }
 
   async refreshOutdated(): Promise<void> {

@@ -29,11 +29,11 @@ export class KeyQueries {
     private readonly onChange: (tx: Transaction, userIds: string[]) => Promise<void>,
   ) {}
 
-  /** Resolves to whether every user's server answered. */
-  async run(requested: string[], force: boolean): Promise<boolean> {
+  /** Resolves to the users whose servers did not answer. */
+  async run(requested: string[], force: boolean): Promise<string[]> {
     // Our own keys come first, as the others' trust is judged by them.
     const userIds = [...new Set([this.core.account.userId, ...requested])];
-    if (!force && (await this.outdated(userIds)).length === 0) return true;
+    if (!force && (await this.outdated(userIds)).length === 0) return [];
     return this.queue.run(async () => {
       const outdated = await this.outdated(userIds);
       const wanted = force ? [...new Set([...outdated, ...requested])] : outdated;
@@ -41,7 +41,7 @@ export class KeyQueries {
         (this.silentUntil.get(serverNameOf(userId)) ?? 0) > this.core.env.clock.now();
       const reachable = force ? wanted : wanted.filter((userId) => !isSilent(userId));
       for (const batch of chunks(reachable, USERS_PER_QUERY)) await this.query(batch);
-      return !wanted.some(isSilent);
+      return wanted.filter(isSilent);
     });
   }
 

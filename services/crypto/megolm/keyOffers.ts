@@ -9,8 +9,8 @@ import type { Provenance, StoredKey } from './keyRows';
 /** A key as it arrives, before Olm has read it. */
 export type KeyOffer = Omit<StoredKey, 'pickle' | 'firstKnownIndex'> & GroupKey;
 
-/** The name under which the flag travelled before the standard adopted it; Element still uses it. */
-export const UNSTABLE_SHARED_HISTORY = 'org.matrix.msc3061.shared_history';
+/** The name under which the flag travelled before the standard adopted it. */
+const UNSTABLE_SHARED_HISTORY = 'org.matrix.msc3061.shared_history';
 
 function toOffer(json: JsonObject, provenance: Omit<Provenance, 'sharedHistory'>): KeyOffer[] {
   const sessionId = asKey(json.session_id);

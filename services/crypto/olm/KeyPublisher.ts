@@ -1,8 +1,9 @@
-import { asObject, type JsonObject } from '@/protocol/json';
+import { asObject } from '@/protocol/json';
 import type { SyncResponse } from '@/protocol/syncResponse';
 import type { CryptoContext } from '@/services/crypto/context';
 import { generateSignedKeys, type KeyUpload } from '@/services/crypto/publicKeys';
 import { ONE_TIME_KEY } from '@/services/crypto/types';
+import { hasStatus } from '@/services/http/errors';
 import type { AccountState } from './OwnAccount';
 
 /** Half of what Olm holds: the other half keeps keys that are claimed but not yet used. */
@@ -56,9 +57,10 @@ export class KeyPublisher {
         count,
         fallback,
       );
+      // A server with none of our one-time keys may have lost the device keys too.
       const pendingUpload = {
         ...made.body,
-        ...(!state.published && { device_keys: state.deviceKeys }),
+        ...(count === ONE_TIME_KEYS && { device_keys: state.deviceKeys }),
       };
       const dates = fallback && {
         fallbackMadeAt: core.env.clock.now(),
@@ -74,14 +76,18 @@ export class KeyPublisher {
   /** Returns how many one-time keys the server now holds. */
   private async upload(body: KeyUpload | undefined): Promise<number> {
     const { core, account } = this.context;
-    const reply = await core.http.request<JsonObject>('POST', '/keys/upload', { body: body ?? {} });
-    if (body) {
-      await account.exclusively((state) =>
-        core.db.write((tx) =>
-          account.save(tx, { ...state, published: true, pendingUpload: undefined }),
-        ),
+    const settle = (changes: Partial<AccountState>): Promise<void> =>
+      account.exclusively((state) =>
+        core.db.write((tx) => account.save(tx, { ...state, ...changes, pendingUpload: undefined })),
       );
-    }
+    const reply = await core.http
+      .request('POST', '/keys/upload', { body: body ?? {} })
+      .catch(async (error: unknown) => {
+        // Storage restored from an older copy repeats key IDs. Those keys will never be accepted.
+        if (body && hasStatus(error, 400)) await settle({});
+        throw error;
+      });
+    if (body) await settle({ published: true });
     return Math.max(Math.floor(Number(asObject(reply.one_time_key_counts)[ONE_TIME_KEY])) || 0, 0);
   }
 

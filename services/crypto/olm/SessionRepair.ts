@@ -13,7 +13,7 @@ interface RepairRow {
 /** Starts a fresh Olm session with a device that we could not understand, at most hourly. */
 export class SessionRepair {
   private readonly prompt: () => void;
-  private wakesAt?: number;
+  private cancelWait?: () => void;
 
   constructor(
     private readonly context: CryptoContext,
@@ -32,21 +32,17 @@ export class SessionRepair {
   }
 
   private async repairDue(): Promise<void> {
-    const { db, env } = this.context.core;
-    for (const row of await db.all<RepairRow>('SELECT * FROM olm_repairs WHERE due = 1')) {
-      const allowedAt = row.repaired_at + MIN_INTERVAL_MS;
-      if (allowedAt <= env.clock.now()) await this.repair(row);
-      else this.wakeAt(allowedAt);
+    const { core, chores } = this.context;
+    this.cancelWait?.();
+    const sql = 'SELECT * FROM olm_repairs WHERE due = 1 ORDER BY repaired_at';
+    for (const row of await core.db.all<RepairRow>(sql)) {
+      const wait = row.repaired_at + MIN_INTERVAL_MS - core.env.clock.now();
+      if (wait > 0) {
+        this.cancelWait = chores.later(wait, this.prompt);
+        return;
+      }
+      await this.repair(row);
     }
-  }
-
-  private wakeAt(time: number): void {
-    if (this.wakesAt !== undefined && this.wakesAt <= time) return;
-    this.wakesAt = time;
-    this.context.chores.later(time - this.context.core.env.clock.now(), () => {
-      this.wakesAt = undefined;
-      this.prompt();
-    });
   }
 
   private async repair({ user_id, curve25519 }: RepairRow): Promise<void> {

@@ -9,6 +9,11 @@ export interface Audience {
   refused: Device[];
 }
 
+export interface RoomAudience extends Audience {
+  /** Members whose servers did not say what devices they have. */
+  unanswered: string[];
+}
+
 /** Who gets a room's keys. Remembers when that was last worked out, as it seldom changes. */
 export class Audiences {
   private readonly roomRevisions = new Map<string, number>();
@@ -37,19 +42,15 @@ export class Audiences {
     if (aheadOfSync) this.aheadOfSync.add(roomId);
   }
 
-  /** `complete` is false if some member's server did not say what devices they have. */
-  async ofRoom(
-    roomId: string,
-    includesInvited: boolean,
-  ): Promise<Audience & { complete: boolean }> {
+  async ofRoom(roomId: string, includesInvited: boolean): Promise<RoomAudience> {
     const userIds = await this.memberIds(roomId, includesInvited);
-    const complete = await this.context.devices.refreshAll(userIds);
+    const unanswered = await this.context.devices.refresh(userIds);
     const unacknowledged = (await this.changedAmong(userIds)).filter(
       (identity) => identity.wasVerified,
     );
     if (unacknowledged.length > 0)
       throw new IdentityChangedError(unacknowledged.map(({ userId }) => userId));
-    return { ...(await this.ofUsers(userIds)), complete };
+    return { ...(await this.ofUsers(userIds)), unanswered };
   }
 
   async ofUsers(userIds: string[]): Promise<Audience> {

@@ -8,6 +8,7 @@ import type { Audiences } from './Audiences';
 import type { KeyDelivery } from './KeyDelivery';
 import { roomPolicy, type RoomPolicy } from './policy';
 import {
+  ANY_DEVICE,
   readOutbound,
   readShares,
   recipientOf,
@@ -33,6 +34,10 @@ export class Encryptor {
     const queue = this.queues.get(roomId) ?? new SerialQueue();
     this.queues.set(roomId, queue);
     return queue.run(job);
+  }
+
+  async prepare(roomId: string): Promise<void> {
+    await this.inTurn(roomId, () => this.sharedSession(roomId));
   }
 
   encrypt(roomId: string, type: string, content: JsonObject): Promise<JsonObject> {
@@ -73,15 +78,16 @@ export class Encryptor {
     // Read again, as a sync during the wait may have discarded it.
     let session = await this.usableSession(roomId, policy);
     let shares = session ? await readShares(db, 'session_id', session.sessionId) : [];
-    if (
-      !session ||
-      shares.some((share) => share.state !== 'withheld' && !allowed.has(recipientOf(share)))
-    ) {
+    const holders = shares.filter(
+      ({ state, curve25519 }) => state !== 'withheld' && curve25519 !== ANY_DEVICE,
+    );
+    if (!session || holders.some((holder) => !allowed.has(recipientOf(holder)))) {
       session = await this.createSession(roomId, policy);
       shares = [];
     }
     await this.delivery.share(session, audience, shares);
-    if (audience.complete) this.settled.set(roomId, `${session.sessionId} ${revision}`);
+    if (audience.unanswered.length === 0)
+      this.settled.set(roomId, `${session.sessionId} ${revision}`);
     return session;
   }
 

@@ -2,7 +2,8 @@ import { utf8 } from '@scure/base';
 import type { Transaction } from '@/database/Database';
 import { isEncryptedFile, type EncryptedFile } from '@/protocol/attachments';
 import type { StrippedStateEvent } from '@/protocol/events';
-import { asArray, asObject, type JsonObject } from '@/protocol/json';
+import { isUserId } from '@/protocol/ids';
+import { asArray, asObject, asString, type JsonObject } from '@/protocol/json';
 import type { SyncResponse } from '@/protocol/syncResponse';
 import { chunks } from '@/services/crypto/collections';
 import type { CryptoContext } from '@/services/crypto/context';
@@ -18,7 +19,7 @@ import { roomPolicy } from './policy';
 
 const KEYS_PER_BATCH = 1_000;
 /** The second is what Element sent before the standard adopted the first. */
-export const BUNDLE_TYPES = ['m.room_key_bundle', 'io.element.msc4268.room_key_bundle'];
+const BUNDLE_TYPES = ['m.room_key_bundle', 'io.element.msc4268.room_key_bundle'];
 
 export interface BundleStore {
   uploadBytes(bytes: Uint8Array<ArrayBuffer>): Promise<EncryptedFile>;
@@ -45,6 +46,7 @@ export class HistorySharing {
 
   async shareWith(roomId: string, userId: string): Promise<void> {
     const { core, devices } = this.context;
+    if (!core.rooms.get(roomId)?.encrypted || !isUserId(userId)) return;
     if (!roomPolicy(await core.rooms.details(roomId)).sharedHistory) return;
     await devices.refresh([userId], { force: true });
     const targets = (await this.audiences.ofUsers([userId])).allowed.filter(
@@ -61,9 +63,16 @@ export class HistorySharing {
   /** A bundle is only noted here. It is fetched once we accept an invite from its sender. */
   recordBundles(tx: Transaction, events: IdentifiedEvent[]): void {
     for (const { type, sender, senderDevice, content } of events) {
-      if (!BUNDLE_TYPES.includes(type) || !senderDevice || !isEncryptedFile(content.file)) continue;
+      const roomId = asString(content.room_id);
+      if (
+        !BUNDLE_TYPES.includes(type) ||
+        !senderDevice ||
+        !roomId ||
+        !isEncryptedFile(content.file)
+      )
+        continue;
       tx.run('REPLACE INTO key_bundles VALUES (?, ?, ?)', [
-        String(content.room_id),
+        roomId,
         sender,
         JSON.stringify(content.file),
       ]);
@@ -82,7 +91,7 @@ export class HistorySharing {
       for (const event of asArray(list?.events) as (StrippedStateEvent | null)[]) {
         if (event?.type !== 'm.room.member' || event.state_key !== userId) continue;
         if (asObject(event.content).membership === 'invite') {
-          tx.run('REPLACE INTO inviters VALUES (?, ?)', [roomId, String(event.sender)]);
+          tx.run('REPLACE INTO inviters VALUES (?, ?)', [roomId, asString(event.sender) ?? '']);
         }
         tx.afterCommit(this.prompt);
       }

@@ -1,12 +1,15 @@
 import type { Transaction } from '@/database/Database';
 import { byDevice, groupBy } from '@/services/crypto/collections';
 import type { CryptoContext } from '@/services/crypto/context';
-import { UNSTABLE_SHARED_HISTORY } from '@/services/crypto/megolm/keyOffers';
 import type { ToDevice } from '@/services/crypto/olm/ToDevice';
 import { MEGOLM, type Device } from '@/services/crypto/types';
 import type { JsonObject } from '@/protocol/json';
-import type { Audience, Audiences } from './Audiences';
+import type { Audiences, RoomAudience } from './Audiences';
 import {
+  ANY_DEVICE,
+  assignShare,
+  forgetSharesBefore,
+  type Recipient,
   readShares,
   recipientOf,
   setState,
@@ -26,7 +29,7 @@ const RESENT_AFTER_REPAIR = 100;
  */
 export class KeyDelivery {
   private readonly prompt: () => void;
-  private retryPlanned = false;
+  private cancelRetry?: () => void;
 
   constructor(
     private readonly context: CryptoContext,
@@ -37,26 +40,31 @@ export class KeyDelivery {
   }
 
   /** Brings a session to everyone in the audience who does not have it yet. */
-  async share(session: OutboundSession, audience: Audience, shares: Share[]): Promise<void> {
+  async share(session: OutboundSession, audience: RoomAudience, shares: Share[]): Promise<void> {
     const { db, env } = this.context.core;
+    const createdAt = env.clock.now();
     const states = new Map(shares.map((share) => [recipientOf(share), share.state]));
-    const stateOf = (device: Device): string | undefined => states.get(recipientOf(device));
+    const stateOf = (recipient: Recipient): string | undefined =>
+      states.get(recipientOf(recipient));
     const toShare =
       (state: Share['state']) =>
-      ({ userId, curve25519 }: Device): Share => ({
+      ({ userId, curve25519 }: Recipient): Share => ({
         ...session,
         userId,
         curve25519,
         state,
-        createdAt: env.clock.now(),
+        createdAt,
       });
 
-    const added = audience.allowed
-      .filter((device) => (stateOf(device) ?? 'withheld') === 'withheld')
-      .map(toShare('due'));
+    const isNew = (recipient: Recipient): boolean =>
+      (stateOf(recipient) ?? 'withheld') === 'withheld';
+    const due = audience.allowed.filter(isNew).map(toShare('due'));
+    const unanswered = audience.unanswered.map((userId) => ({ userId, curve25519: ANY_DEVICE }));
+    const added = [...due, ...unanswered.filter(isNew).map(toShare('waiting'))];
     if (added.length > 0) await db.write((tx) => added.forEach((share) => writeShare(tx, share)));
+    if (unanswered.length > 0) this.retryLater();
     await this.deliver(
-      [...shares.filter((share) => share.state === 'due'), ...added],
+      [...shares.filter(({ state }) => state === 'due'), ...due],
       audience.allowed,
     );
 
@@ -83,19 +91,36 @@ export class KeyDelivery {
     tx.afterCommit(this.prompt);
   }
 
+  private retryLater(): void {
+    this.cancelRetry ??= this.context.chores.later(RETRY_MS, this.prompt);
+  }
+
   private async deliverWaiting(): Promise<void> {
     const { core, devices } = this.context;
-    await core.db.write((tx) =>
-      tx.run(
-        `DELETE FROM key_shares WHERE state IN ('due', 'waiting', 'sent', 'withheld') AND created_at < ?`,
-        [core.env.clock.now() - SHARE_LIFE_MS],
-      ),
-    );
-    const shares = await readShares(core.db, 'state', 'waiting');
-    if (shares.length === 0) return;
-    const userIds = [...new Set(shares.map((share) => share.userId))];
-    await devices.refresh(userIds);
-    await this.deliver(shares, (await this.audiences.ofUsers(userIds)).allowed);
+    this.cancelRetry?.();
+    this.cancelRetry = undefined;
+    const waiting = await core.db.write((tx) => {
+      forgetSharesBefore(tx, core.env.clock.now() - SHARE_LIFE_MS);
+      return readShares(tx, 'state', 'waiting');
+    });
+    if (waiting.length === 0) return;
+    const userIds = [...new Set(waiting.map((share) => share.userId))];
+    const unanswered = await devices.refresh(userIds);
+    if (unanswered.length > 0) this.retryLater();
+    const { allowed } = await this.audiences.ofUsers(userIds);
+    const shares = await core.db.write((tx) => {
+      for (const share of waiting) {
+        if (share.curve25519 !== ANY_DEVICE || unanswered.includes(share.userId)) continue;
+        const theirs = allowed.filter(({ userId }) => userId === share.userId);
+        assignShare(
+          tx,
+          share,
+          theirs.map((device) => device.curve25519),
+        );
+      }
+      return readShares(tx, 'state', 'waiting');
+    });
+    await this.deliver(shares, allowed);
   }
 
   private async deliver(shares: Share[], allowed: Device[]): Promise<void> {
@@ -114,7 +139,6 @@ export class KeyDelivery {
         session_id: sessionId,
         session_key: (await engine.describeGroupSession(pickle)).sessionKey,
         shared_history: sharedHistory === 1,
-        [UNSTABLE_SHARED_HISTORY]: sharedHistory === 1,
       });
       await this.reportUnreached(unreached);
       const waiting = new Set(unreached);
@@ -127,13 +151,7 @@ export class KeyDelivery {
 
   private async reportUnreached(unreached: Device[]): Promise<void> {
     if (unreached.length === 0) return;
-    if (!this.retryPlanned) {
-      this.retryPlanned = true;
-      this.context.chores.later(RETRY_MS, () => {
-        this.retryPlanned = false;
-        this.prompt();
-      });
-    }
+    this.retryLater();
     // One notice covers every session, so a device that is already waiting has had it.
     const told = new Set(
       (await readShares(this.context.core.db, 'state', 'waiting')).map(recipientOf),

@@ -45,6 +45,6 @@ export function mayHaveKeys(
   { ownUserId, verifiedOnly }: { ownUserId: string; verifiedOnly: boolean },
 ): boolean {
   const isVerifiedPerson = !!identity?.wasVerified && device.userId !== ownUserId;
-  if (isVerifiedPerson) return device.verified;
+  if (isVerifiedPerson) return device.verified || (device.crossSigned && !identity?.changed);
   return device.verified || device.crossSigned || !(verifiedOnly || device.dehydrated);
 }

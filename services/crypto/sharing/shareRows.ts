@@ -1,4 +1,5 @@
 import type { Reader, Transaction } from '@/database/Database';
+import { IN_LIST } from '@/database/sql';
 import type { Pickle } from '@/platform/cryptoEngine/types';
 
 interface SessionAtIndex {
@@ -13,9 +14,16 @@ export interface OutboundSession extends SessionAtIndex {
   messages: number;
 }
 
-export interface Share extends SessionAtIndex {
+/** A recipient is a key, never a device ID, which the server could give to another device. */
+export interface Recipient {
   userId: string;
   curve25519: string;
+}
+
+/** In place of a device's key: the devices that the user's server names, once it answers. */
+export const ANY_DEVICE = '*';
+
+export interface Share extends SessionAtIndex, Recipient {
   /** `due` must go before the next message. `waiting` is tried again in the background. */
   state: 'due' | 'waiting' | 'sent' | 'withheld';
 }
@@ -23,14 +31,7 @@ export interface Share extends SessionAtIndex {
 const SESSION_COLUMNS = `room_id AS roomId, session_id AS sessionId, pickle,
   shared_history AS sharedHistory, created_at AS createdAt`;
 
-/** A recipient is a key, never a device ID, which the server could give to another device. */
-export function recipientOf({
-  userId,
-  curve25519,
-}: {
-  userId: string;
-  curve25519: string;
-}): string {
+export function recipientOf({ userId, curve25519 }: Recipient): string {
   return `${curve25519} ${userId}`;
 }
 
@@ -68,8 +69,12 @@ export function readShares(
   );
 }
 
-export function writeShare(tx: Transaction, share: Share): void {
-  tx.run('REPLACE INTO key_shares VALUES (?, ?, ?, ?, ?, ?, ?, ?)', [
+export function writeShare(
+  tx: Transaction,
+  share: Share,
+  onConflict: 'REPLACE' | 'IGNORE' = 'REPLACE',
+): void {
+  tx.run(`INSERT OR ${onConflict} INTO key_shares VALUES (?, ?, ?, ?, ?, ?, ?, ?)`, [
     share.sessionId,
     share.userId,
     share.curve25519,
@@ -79,6 +84,26 @@ export function writeShare(tx: Transaction, share: Share): void {
     share.state,
     share.createdAt,
   ]);
+}
+
+/** Turns an `ANY_DEVICE` share into one for each device that has not had the key since then. */
+export function assignShare(tx: Transaction, share: Share, deviceKeys: string[]): void {
+  const about = [share.sessionId, share.userId];
+  tx.run(
+    `DELETE FROM key_shares WHERE session_id = ? AND user_id = ?
+     AND (curve25519 = ? OR created_at >= ? AND curve25519 ${IN_LIST})`,
+    [...about, ANY_DEVICE, share.createdAt, JSON.stringify(deviceKeys)],
+  );
+  for (const curve25519 of deviceKeys) writeShare(tx, { ...share, curve25519 }, 'IGNORE');
+}
+
+export function forgetSharesBefore(tx: Transaction, time: number): void {
+  // Naming every state lets SQLite use the index.
+  tx.run(
+    `DELETE FROM key_shares WHERE state IN ('due', 'waiting', 'sent', 'withheld')
+     AND created_at < ?`,
+    [time],
+  );
 }
 
 /** Leaves a share alone if its state has changed since it was read. */

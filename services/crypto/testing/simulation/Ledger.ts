@@ -1,0 +1,57 @@
+import type { ClientEvent } from '@/protocol/events';
+import type { TestDevice } from '@/services/testing/TestDevice';
+
+export interface Message {
+  roomId: string;
+  body: string;
+  wire: ClientEvent;
+  /** Must read it, on every device. */
+  entitled: Set<string>;
+  /** Were invited later to shared history, by a device that did not hold this key just then. */
+  permitted: Set<string>;
+}
+
+export interface Tally {
+  entitled: number;
+  unreadable: number;
+  barred: number;
+  leaked: number;
+}
+
+/** Hands the device each ciphertext, whatever the server would show it. */
+export async function readableBy(device: TestDevice, roomId: string, messages: Message[]) {
+  const events = await device.session.events.decode(
+    roomId,
+    messages.map(({ wire }) => wire),
+  );
+  return new Set(messages.filter(({ body }, index) => events[index]?.content.body === body));
+}
+
+/** Who should be able to read each message, worked out from memberships alone. */
+export class Ledger {
+  readonly messages: Message[] = [];
+
+  inRoom(roomId: string) {
+    return this.messages.filter((message) => message.roomId === roomId);
+  }
+
+  async tally(devices: TestDevice[], roomIds: string[]): Promise<Tally> {
+    const tally = { entitled: 0, unreadable: 0, barred: 0, leaked: 0 };
+    for (const device of devices) {
+      for (const roomId of roomIds) {
+        const messages = this.inRoom(roomId);
+        const readable = await readableBy(device, roomId, messages);
+        for (const message of messages) {
+          if (message.entitled.has(device.userId)) {
+            tally.entitled++;
+            if (!readable.has(message)) tally.unreadable++;
+          } else if (!message.permitted.has(device.userId)) {
+            tally.barred++;
+            if (readable.has(message)) tally.leaked++;
+          }
+        }
+      }
+    }
+    return tally;
+  }
+}
