@@ -64,6 +64,8 @@ async function dehydrate(
     body: {
       ...body,
       device_id: deviceId,
+      // Synapse insists on a name.
+      initial_device_display_name: 'Dehydrated device',
       device_data: {
         algorithm: ALGORITHM,
         device_pickle: await engine.exportAccount(account, key),

@@ -115,7 +115,12 @@ async function storeSecrets(
     await publishRecoveryKey(core, recovery, secrets);
     await vault.update({ recovery: { ...recovery, stage: 'unsaved' } });
   } else {
-    const differing = SECRET_NAMES.filter((name) => secrets[name] !== stored[name]);
+    const differing = SECRET_NAMES.filter(
+      (name) => secrets[name] && secrets[name] !== stored[name],
+    );
+    if (differing.length === 0) return;
+    // They may have gone because another device has just retired this key.
+    if ((await fetchAccountData(core, DEFAULT_KEY))?.key !== recovery.id) return;
     await writeSecrets(
       core,
       recovery,

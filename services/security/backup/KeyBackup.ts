@@ -1,14 +1,12 @@
 import type { RoomKeyId } from '@/services/crypto/types';
 import { hasErrcode } from '@/services/http/errors';
 import type { SecurityContext } from '@/services/security/types';
-import { sleep } from '@/utils/clock';
+
 import { ObservableValue } from '@/utils/Observable';
 import { SerialQueue } from '@/utils/SerialQueue';
 import { downloadKeys, importKeys, uploadBatch } from './backupTransfer';
 import { fetchBackupVersion, type BackupVersion } from './backupVersion';
-
-/** A key that is missing here may be on its way into the backup from another device. */
-const LOOKUP_DELAYS_MS = [0, 5_000, 60_000];
+import { MissingKeys } from './MissingKeys';
 
 export interface BackupStatus {
   state: 'checking' | 'none' | 'untrusted' | 'active';
@@ -23,8 +21,7 @@ export class KeyBackup {
   readonly status = new ObservableValue<BackupStatus>({ state: 'checking', canRestore: false });
   private current: BackupVersion | undefined;
   private readonly uploads = new SerialQueue();
-  private readonly lookups = new SerialQueue();
-  private readonly sought = new Set<string>();
+  private readonly missing: MissingKeys;
   private readonly promptUpload: () => void;
   private readonly promptRestore: () => void;
 
@@ -34,17 +31,24 @@ export class KeyBackup {
     private readonly onReplaced: () => void,
   ) {
     this.promptUpload = context.crypto.chores.add(() => this.upload());
-    this.promptRestore = context.crypto.chores.add(() => this.restoreIfBehind());
+    this.promptRestore = context.crypto.chores.add(async () => {
+      if (!this.current?.privateKey) return;
+      await this.restoreIfBehind(this.current);
+      await this.missing.seekDue((key) => this.fetch(key));
+    });
+    this.missing = new MissingKeys(context.core.env.clock, this.promptRestore);
   }
 
   start(): void {
     const { core, crypto } = this.context;
-    crypto.roomKeys.added.subscribe(() => {
+    core.signal.addEventListener('abort', () => this.missing.stop());
+    crypto.roomKeys.added.subscribe((keys) => {
+      this.missing.remove(keys);
       this.report();
       this.promptUpload();
     });
-    crypto.roomKeys.missing.subscribe((key) => core.background(this.seek(key)));
-    crypto.history.beforeSharing = async (roomId) => void (await this.fetch({ roomId }));
+    crypto.roomKeys.missing.subscribe((key) => this.missing.add(key));
+    crypto.history.beforeSharing = (roomId) => this.fetch({ roomId });
   }
 
   /** Asks the server which backup is current, and starts whatever that calls for. */
@@ -91,7 +95,10 @@ export class KeyBackup {
         this.report({ restoring: { done, total: sealed.length } });
       onProgress(0);
       await importKeys(this.context, backup, sealed, onProgress);
-      const unusable = Math.max(0, sealed.length - (await this.count()).backedUp);
+      const unusable = Math.max(
+        0,
+        Math.max(sealed.length, backup.count) - (await this.count()).backedUp,
+      );
       await this.context.vault.update({ restored: { publicKey: backup.publicKey, unusable } });
     } finally {
       this.report({ restoring: undefined });
@@ -99,10 +106,8 @@ export class KeyBackup {
   }
 
   /** Reads the backup again only if it holds keys that have reached this device by no other way. */
-  private async restoreIfBehind(): Promise<void> {
+  private async restoreIfBehind(backup: BackupVersion): Promise<void> {
     const { core, vault } = this.context;
-    const backup = this.current;
-    if (!backup?.privateKey) return;
     const { restored } = vault.contents;
     const unusable = restored?.publicKey === backup.publicKey ? restored.unusable : 0;
     const isBehind = async (): Promise<boolean> =>
@@ -113,24 +118,11 @@ export class KeyBackup {
     if (await isBehind()) await this.restore();
   }
 
-  private async fetch(scope: Partial<RoomKeyId>): Promise<boolean> {
+  private async fetch(scope: Partial<RoomKeyId>): Promise<void> {
     const backup = this.current;
-    if (!backup?.privateKey) return false;
+    if (!backup?.privateKey) return;
     const sealed = await downloadKeys(this.context, backup, scope);
     await importKeys(this.context, backup, sealed);
-    return sealed.length > 0;
-  }
-
-  private async seek(key: RoomKeyId): Promise<void> {
-    const { env, signal } = this.context.core;
-    if (this.sought.has(key.sessionId)) return;
-    this.sought.add(key.sessionId);
-    for (const delay of LOOKUP_DELAYS_MS) {
-      if (delay > 0) await sleep(env.clock, delay, signal);
-      if (signal.aborted) return;
-      if (await this.lookups.run(() => this.fetch(key)).catch(() => false)) break;
-    }
-    this.sought.delete(key.sessionId);
   }
 
   private report(changes: Partial<BackupStatus> = {}): void {

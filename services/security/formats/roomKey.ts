@@ -1,4 +1,5 @@
 import { asArray, asObject, asString } from '@/protocol/json';
+
 import { MEGOLM, type ExportedRoomKey } from '@/services/crypto/types';
 
 /** A key from a backup or a file, if it has the standard's shape. */
@@ -20,6 +21,6 @@ export function parseRoomKey(value: unknown): ExportedRoomKey | undefined {
     sender_key: senderKey,
     sender_claimed_keys: { ed25519: asString(asObject(json.sender_claimed_keys).ed25519) },
     forwarding_curve25519_key_chain: asArray(json.forwarding_curve25519_key_chain).map(String),
-    shared_history: (json.shared_history ?? json['org.matrix.msc3061.shared_history']) === true,
+    shared_history: json.shared_history === true,
   };
 }

@@ -141,6 +141,9 @@ export class Verifications {
     const deviceId = asString(content.from_device);
     if (type === 'm.room.message') {
       if (content.to !== userId || sender === userId || !deviceId || !this.isRecent(ts)) return;
+      // Else anyone in a public room could put a sheet in front of any of its members.
+      const room = this.context.core.rooms.get(roomId);
+      if (!room || (!room.isDirect && room.joinedCount > 2)) return;
       this.add(roomChannel(this.context, roomId, eventId), sender, { deviceId });
       return;
     }
