@@ -1,8 +1,5 @@
 import { Accounts } from '@/services/accounts/Accounts';
 import { deviceEnvironment } from '@/services/session/deviceEnvironment';
-
-export function reportError(error: unknown): void {
-  console.error(error);
-}
+import { reportError } from '@/utils/reportError';
 
 export const accounts = new Accounts(deviceEnvironment(reportError));

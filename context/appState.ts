@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 import { host } from '@/platform/host';
 import type { Session } from '@/services/session/Session';
-import { accounts, reportError } from './accounts';
+import { reportError } from '@/utils/reportError';
+import { accounts } from './accounts';
 import { useConnection } from './connection';
 import { resetRoomListView } from './roomListView';
 

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { reportError } from '@/context/accounts';
+import { reportError } from '@/utils/reportError';
 import { ThemeRoot } from './ThemeRoot';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {

@@ -1,13 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
-import { lazyComponent } from '@/components/ui/lazyComponent';
+import { SignInScreen } from '@/components/auth/SignInScreen';
 import { Spinner } from '@/components/ui/Spinner';
 import { useAppState } from '@/context/appState';
 import { ObstacleScreen } from './ObstacleScreen';
-
-const SignInScreen = lazyComponent(
-  async () => (await import('@/components/auth/SignInScreen')).SignInScreen,
-);
 
 interface GateProps {
   needsSession: boolean;

@@ -1,9 +1,16 @@
 import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { BesideFocusContext } from '@/hooks/useIsOnScreen';
 import { usePaneCount } from '@/hooks/usePaneCount';
+import { asObject } from '@/protocol/json';
 
-/** A room's screens: a stack, or in a wide window the timeline with the top screen beside it. */
+const TIMELINE = '[roomId]/index';
+
+/**
+ * Rooms' screens. A phone stacks them. Beside the sidebar, every room picked joins the history, so
+ * only the open one is kept mounted: its timeline, and the screen on top, over it or beside it.
+ */
 export function RoomPanes(): ReactNode {
   const panes = usePaneCount();
   const focused = useIsFocused();
@@ -11,22 +18,27 @@ export function RoomPanes(): ReactNode {
     <Stack
       screenOptions={{ headerShown: false }}
       layout={({ state, descriptors, children }) => {
-        // Each room picked in the sidebar joins the history; only the open one keeps its timeline.
-        if (panes > 1 && !focused) return <View />;
-        if (panes < 3) return <View className="flex-1">{children}</View>;
-        const timeline = state.routes.findLast(({ name }) => name === 'index');
+        if (panes === 1) return <View className="flex-1">{children}</View>;
         const top = state.routes[state.index];
+        if (!focused || !top) return <View className="flex-1" />;
+        const timeline = state.routes.findLast(
+          ({ name, params }) =>
+            name === TIMELINE && asObject(params).roomId === asObject(top.params).roomId,
+        );
+        const covered = top !== timeline && panes === 2;
         return (
           <View className="flex-1 flex-row">
             {timeline && (
-              <View key={timeline.key} className="flex-1">
-                {descriptors[timeline.key]?.render()}
+              <View key={timeline.key} className={covered ? 'hidden' : 'flex-1'}>
+                <BesideFocusContext value={!covered}>
+                  {descriptors[timeline.key]?.render()}
+                </BesideFocusContext>
               </View>
             )}
-            {top && top !== timeline && (
+            {top !== timeline && (
               <View
                 key={top.key}
-                className={timeline ? 'w-[360px] border-l border-line' : 'flex-1'}
+                className={timeline && !covered ? 'w-[360px] border-l border-line' : 'flex-1'}
               >
                 {descriptors[top.key]?.render()}
               </View>

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { RoomSwitcher } from '@/components/rooms/RoomSwitcher';
 import { VerificationHost } from '@/components/security/VerificationHost';
 import { useWindowTitle } from '@/hooks/useWindowTitle';
+import { usePreloadedScreens } from './usePreloadedScreens';
 
 /** What runs or may appear on any screen while someone is signed in. */
 export function SessionOverlays(): ReactNode {
   useWindowTitle();
+  usePreloadedScreens();
   return (
     <>
       <RoomSwitcher />

@@ -13,6 +13,7 @@ import { useSession } from '@/hooks/useSession';
 import { i18n } from '@/locales/i18n';
 import { hasStatus } from '@/services/http/errors';
 import { joinByAddress } from '@/services/rooms/actions/membership';
+import { InvalidAddress } from '@/services/rooms/actions/shared';
 
 const schema = object({
   address: string()
@@ -21,8 +22,7 @@ const schema = object({
 });
 
 function describeRefusal(error: unknown): string {
-  if (error instanceof Error && error.name === 'InvalidAddress')
-    return i18n.t('rooms:join.invalid');
+  if (error instanceof InvalidAddress) return i18n.t('rooms:join.invalid');
   return hasStatus(error, 404) ? i18n.t('rooms:join.notFound') : describeError(error);
 }
 

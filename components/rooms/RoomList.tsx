@@ -71,7 +71,6 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
           )
         }
       />
-      <SecurityBanner />
       <FlashList
         data={rooms}
         renderItem={renderRoom}
@@ -81,18 +80,24 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
         maintainVisibleContentPosition={KEEP_POSITION}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
-          allRooms.length > 0 ? (
-            <View className={inSidebar ? undefined : 'pt-3'}>
-              <SearchField
-                label={t('list.search')}
-                value={query}
-                onChangeText={(text) => useRoomListView.setState({ query: text })}
-                onSubmitEditing={() => rooms[0] && router.navigate(roomHref(rooms[0].roomId))}
-                className="mx-3"
-              />
-              <RoomFilters inviteCount={filterRooms(allRooms, 'invites').length} wrap={inSidebar} />
-            </View>
-          ) : null
+          <>
+            <SecurityBanner />
+            {allRooms.length > 0 && (
+              <View className="pt-3">
+                <SearchField
+                  label={t('list.search')}
+                  value={query}
+                  onChangeText={(text) => useRoomListView.setState({ query: text })}
+                  onSubmitEditing={() => rooms[0] && router.navigate(roomHref(rooms[0].roomId))}
+                  className="mx-3"
+                />
+                <RoomFilters
+                  inviteCount={filterRooms(allRooms, 'invites').length}
+                  wrap={inSidebar}
+                />
+              </View>
+            )}
+          </>
         }
         ListEmptyComponent={<EmptyRoomList inSpace={!!space} />}
       />

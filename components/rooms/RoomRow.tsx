@@ -66,7 +66,11 @@ export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRow
             <Icon icon={ArrowDown} size={13} tone="muted" label={t('filters.lowPriority')} />
           )}
           {room.lastActivityTs > 0 && (
-            <Text size="caption" tone={selected ? 'ink' : 'muted'} className="ml-auto pl-1">
+            <Text
+              size="caption"
+              tone={selected ? 'ink' : 'muted'}
+              className="ml-auto shrink-0 pl-1"
+            >
               {formatRecency(room.lastActivityTs)}
             </Text>
           )}

@@ -6,6 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StorageGroup } from '@/components/search/StorageGroup';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Group } from '@/components/ui/Group';
@@ -65,6 +66,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Group>
       <ThemeChoice />
+      <StorageGroup />
       <Group footer={t('about', about)}>
         <SignOutRow />
       </Group>

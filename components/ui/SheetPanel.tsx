@@ -28,10 +28,12 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
   const insets = useSafeAreaInsets();
   return (
     <GestureHandlerRootView>
+      {/* Takes the first focus: giving that to a row still below the window would scroll the page. */}
       <View
+        tabIndex={-1}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
-        className="absolute inset-0 bg-black/60"
+        className="absolute inset-0 bg-black/60 outline-none"
       />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
         <View pointerEvents="box-none" className="flex-1">

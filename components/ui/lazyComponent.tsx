@@ -1,6 +1,18 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reportError } from '@/utils/reportError';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 
-type LazyComponent<Props> = ComponentType<Props> & { preload: () => Promise<void> };
+function LoadFailure({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon={CloudOff} title={t('notLoaded.title')} message={t('notLoaded.message')}>
+      <Button label={t('retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
 
 /**
  * Splits a component into a script of its own. Unlike `React.lazy` it does not suspend: React holds
@@ -8,26 +20,23 @@ type LazyComponent<Props> = ComponentType<Props> & { preload: () => Promise<void
  */
 export function lazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): LazyComponent<Props> {
-  let Loaded: ComponentType<Props> | undefined;
-  const preload = async (): Promise<void> => {
-    Loaded ??= await load();
-  };
+): ComponentType<Props> {
+  let cached: ComponentType<Props> | undefined;
 
-  function Lazy(props: Props): ReactNode {
-    const [{ Component, error }, setOutcome] = useState<{
-      Component?: ComponentType<Props>;
-      error?: unknown;
-    }>({ Component: Loaded });
+  return function Lazy(props: Props): ReactNode {
+    const [Loaded, setLoaded] = useState(() => cached);
+    const [failed, setFailed] = useState(false);
     useEffect(() => {
-      if (Component) return;
-      preload().then(
-        () => setOutcome({ Component: Loaded }),
-        (error: unknown) => setOutcome({ error }),
+      if (Loaded || failed) return;
+      load().then(
+        (component) => setLoaded(() => (cached = component)),
+        (error: unknown) => {
+          reportError(error);
+          setFailed(true);
+        },
       );
-    }, [Component]);
-    if (error) throw error;
-    return Component && <Component {...props} />;
-  }
-  return Object.assign(Lazy, { preload });
+    }, [Loaded, failed]);
+    if (failed) return <LoadFailure onRetry={() => setFailed(false)} />;
+    return Loaded && <Loaded {...props} />;
+  };
 }

@@ -1,5 +1,8 @@
+import { loadSharedScriptOnDemand } from './sharedScript';
 import { claimDatabase } from './tabLock';
 import type { Host } from './types';
+
+loadSharedScriptOnDemand();
 
 export const host: Host = {
   isSecure: window.isSecureContext,

@@ -1,0 +1,1 @@
+export { RoomPanes as default } from '@/components/frame/RoomPanes';
