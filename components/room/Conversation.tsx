@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Composer } from '@/components/composer/Composer';
 import { FileDrop } from '@/components/composer/FileDrop';
+import { IdentityChangeNotice } from '@/components/security/IdentityChangeNotice';
 import { PinnedBar } from '@/components/timeline/PinnedBar';
 import { RoomSheets } from '@/components/timeline/sheets/RoomSheets';
 import { TimelineView } from '@/components/timeline/TimelineView';
@@ -45,8 +47,11 @@ export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: st
         {details && details.pinnedEventIds.length > 0 && (
           <PinnedBar eventIds={details.pinnedEventIds} />
         )}
-        {timeline && <TimelineView timeline={timeline} jumps={counts} />}
-        <TypingLine roomId={roomId} />
+        <View className="flex-1">
+          {timeline && <TimelineView timeline={timeline} jumps={counts} />}
+          <TypingLine roomId={roomId} />
+        </View>
+        {canPost && <IdentityChangeNotice roomId={roomId} />}
         {canPost ? <Composer target={target} onEditLast={editLast} /> : <RoomFooter room={room} />}
       </FileDrop>
       {sheet && <RoomSheets sheet={sheet} onClose={() => open(undefined)} />}

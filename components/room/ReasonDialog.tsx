@@ -18,6 +18,8 @@ interface ReasonDialogProps {
   /** The dialog stays open, with its text, if this fails. */
   onSubmit: (reason: string) => Promise<unknown>;
   onClose: () => void;
+  /** Further choices, under the field. */
+  children?: ReactNode;
 }
 
 export function ReasonDialog({
@@ -26,6 +28,7 @@ export function ReasonDialog({
   action,
   onSubmit,
   onClose,
+  children,
 }: ReasonDialogProps): ReactNode {
   const { t } = useTranslation(['timeline', 'common']);
   const schema = object({
@@ -51,6 +54,7 @@ export function ReasonDialog({
         autoFocus
         onSubmitEditing={() => submit.run()}
       />
+      {children}
       <View className="flex-row justify-end gap-2">
         <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
         <Button label={action} busy={submit.busy} onPress={() => submit.run()} />

@@ -41,6 +41,7 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
     isLive: !state.hasNewer,
     initially: focusIndex < 0,
     request: jumps.end,
+    rows,
   });
   const focus = useFocusRow(list, {
     key: state.focusKey,
@@ -92,8 +93,8 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onLoad={focus.onLoad}
-        onLayout={end.keepAtEnd}
-        onContentSizeChange={end.keepAtEnd}
+        onLayout={({ nativeEvent }) => end.onResize({ view: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, content) => end.onResize({ content })}
         onScroll={({ nativeEvent }) => {
           end.onScroll(nativeEvent);
           page();

@@ -5,13 +5,19 @@ import { listNames } from '@/hooks/room/listNames';
 import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
 
-/** It keeps its height when empty, so that the messages stay still. */
+/** Lies over the foot of the list, so that the messages stay still. */
 export function TypingLine({ roomId }: { roomId: string }): ReactNode {
   const { t } = useTranslation('timeline');
   const people = useObservable(useSession().typing.watch(roomId));
+  if (people.length === 0) return null;
   return (
-    <Text size="caption" tone="muted" numberOfLines={1} aria-live="polite" className="min-h-5 px-5">
-      {people.length > 0 && t('typing', { names: listNames(people), count: people.length })}
+    <Text
+      size="caption"
+      tone="muted"
+      numberOfLines={1}
+      className="absolute bottom-0.5 left-3 max-w-[75%] rounded-full bg-page px-2"
+    >
+      {t('typing', { names: listNames(people), count: people.length })}
     </Text>
   );
 }

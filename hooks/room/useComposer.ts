@@ -23,7 +23,7 @@ function typedTextOf({ content }: TimelineEntry): string {
 /** The text being written. An edit has its own, so that the draft is there again afterwards. */
 export function useComposer(target: ComposeTarget | undefined): Composer {
   const { t } = useTranslation('timeline');
-  const { outbox, rooms, typing } = useSession();
+  const { crypto, outbox, rooms, typing } = useSession();
   const { roomId, compose, jumpToLatest } = useRoomActions();
   const [draft, setDraft] = useDraft(roomId);
   const [edit, setEdit] = useState<{ target: ComposeTarget; text: string }>();
@@ -37,6 +37,7 @@ export function useComposer(target: ComposeTarget | undefined): Composer {
   const setText = (next: string): void => {
     setError(undefined);
     if (editing) return setEdit({ target: editing, text: next });
+    if (draft === '') crypto.prepareToSend(roomId);
     setDraft(next);
     typing.set(roomId, next !== '');
   };

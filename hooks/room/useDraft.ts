@@ -1,27 +1,38 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSession } from '@/hooks/useSession';
 
 const SAVE_AFTER_MS = 300;
 
+/** Text on its way to the disk, for a composer that is mounted again meanwhile. */
+const unsaved = new Map<string, string>();
+
 /** The room's unsent text, stored shortly after each change and on leaving. */
 export function useDraft(roomId: string): [string, (text: string) => void] {
   const session = useSession();
-  const [text, setText] = useState(() => session.rooms.get(roomId)?.draft ?? '');
-  const unsaved = useRef<{ timer: ReturnType<typeof setTimeout>; save: () => void }>(undefined);
+  const key = `${session.storageId} ${roomId}`;
+  const [text, setText] = useState(
+    () => unsaved.get(key) ?? session.rooms.get(roomId)?.draft ?? '',
+  );
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(() => () => unsaved.current?.save(), []);
+  const save = useCallback(() => {
+    clearTimeout(timer.current);
+    const saving = unsaved.get(key);
+    if (saving === undefined) return;
+    const forget = (): void => {
+      if (unsaved.get(key) === saving) unsaved.delete(key);
+    };
+    session.background(session.rooms.setDraft(roomId, saving).finally(forget));
+  }, [session, roomId, key]);
+  useEffect(() => save, [save]);
 
   const change = (next: string): void => {
     setText(next);
-    clearTimeout(unsaved.current?.timer);
-    const save = (): void => {
-      clearTimeout(unsaved.current?.timer);
-      unsaved.current = undefined;
-      session.background(session.rooms.setDraft(roomId, next));
-    };
+    unsaved.set(key, next);
+    clearTimeout(timer.current);
     // Cleared at once, or a reload just after sending would bring the message back.
     if (next === '') save();
-    else unsaved.current = { timer: setTimeout(save, SAVE_AFTER_MS), save };
+    else timer.current = setTimeout(save, SAVE_AFTER_MS);
   };
   return [text, change];
 }

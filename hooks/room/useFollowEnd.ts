@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 
 const NEAR_END_PX = 48;
@@ -11,6 +11,7 @@ interface Options {
   initially: boolean;
   /** A new value goes to the end. */
   request: number;
+  rows: unknown;
 }
 
 interface FollowEnd {
@@ -18,44 +19,54 @@ interface FollowEnd {
   /** Call when the list is moved by anything but the user. */
   onMove: (isAtEnd: boolean) => void;
   onScroll: (event: NativeScrollEvent) => void;
-  /** Call when the list or its content changes size. */
-  keepAtEnd: () => void;
+  onResize: (heights: { content?: number; view?: number }) => void;
 }
 
 /** Holds a list at its end as it grows, until the user scrolls up. */
 export function useFollowEnd<Item>(
   list: RefObject<FlashListRef<Item> | null>,
-  { isLive, initially, request }: Options,
+  { isLive, initially, request, rows }: Options,
 ): FollowEnd {
   const [isFollowing, setState] = useState(initially);
-  const latest = useRef({ isFollowing, request, offset: 0, distance: 0 }).current;
+  const latest = useRef({ isFollowing, request, offset: 0, content: 0, view: Infinity }).current;
 
   const setFollowing = (value: boolean): void => {
     latest.isFollowing = value;
     setState(value);
   };
   const keepAtEnd = (): void => {
-    if (latest.isFollowing) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    if (!latest.isFollowing) return;
+    // FlashList swallows some scroll events, so the offset that this leads to is noted here.
+    latest.offset = Math.max(0, latest.content - latest.view);
+    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   };
 
-  useEffect(() => {
-    if (request === latest.request) return;
+  const follow = useEffectEvent(() => {
+    if (request !== latest.request) setFollowing(true);
     latest.request = request;
-    setFollowing(true);
     keepAtEnd();
   });
+  useEffect(() => {
+    // A full window drops a row for each that it gains, and may not change size at all.
+    const frame = requestAnimationFrame(() => follow());
+    return () => cancelAnimationFrame(frame);
+  }, [request, rows]);
 
   return {
     isFollowing,
-    keepAtEnd,
     onMove: (isAtEnd) => setFollowing(isAtEnd && isLive),
+    onResize(heights) {
+      Object.assign(latest, heights);
+      keepAtEnd();
+    },
     onScroll({ contentOffset: { y: offset }, contentSize, layoutMeasurement }) {
       const distance = contentSize.height - layoutMeasurement.height - offset;
-      // Growing content adds distance without moving the offset back; only the user does both.
-      const movedUp = offset < latest.offset && distance > latest.distance;
-      Object.assign(latest, { offset, distance });
+      // Growing content adds distance too, but only the user moves the offset back.
+      const movedUp = offset < latest.offset;
+      const movedDown = offset > latest.offset;
+      latest.offset = offset;
       if (movedUp && distance > AT_END_PX) setFollowing(false);
-      else if (isLive && distance < NEAR_END_PX) setFollowing(true);
+      else if (isLive && distance <= (movedDown ? NEAR_END_PX : AT_END_PX)) setFollowing(true);
     },
   };
 }

@@ -1,6 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useSession } from '@/hooks/useSession';
 
 function subscribe(onChange: () => void): () => void {
@@ -15,7 +15,7 @@ function subscribe(onChange: () => void): () => void {
 export function useMarkRead(roomId: string, isNewestVisible: boolean, newest: unknown): void {
   const session = useSession();
   const isInForeground = useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
-  const isSeen = useIsFocused() && isInForeground && isNewestVisible;
+  const isSeen = useIsOnScreen() && isInForeground && isNewestVisible;
   // An edit or a hidden event can count as unread without adding a row.
   const room = session.rooms.watch(roomId);
   const unreadCount = useSyncExternalStore(room.subscribe, () =>

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLoaded } from '@/hooks/useLoaded';
 import { useSession } from '@/hooks/useSession';
 import { currentContent } from '@/services/events/edits';
 import { readRelations } from '@/services/events/eventRows';
@@ -19,23 +20,14 @@ async function summarise(session: Session, roomId: string, eventId: string): Pro
 export function useMessageSummary(roomId: string, eventId: string): string | undefined {
   const { t } = useTranslation('timeline');
   const session = useSession();
-  const [summary, setSummary] = useState<{ eventId: string; text: string }>();
-  useEffect(() => {
-    let isWanted = true;
-    const show = (text: string): void => {
-      if (isWanted) setSummary({ eventId, text });
-    };
-    const read = (): void =>
-      void summarise(session, roomId, eventId).then(show, () => {
-        stop();
-        show(t('reply.missing'));
-      });
-    const stop = session.rooms.watch(roomId).subscribe(read);
-    read();
-    return () => {
-      isWanted = false;
-      stop();
-    };
-  }, [session, roomId, eventId, t]);
-  return summary?.eventId === eventId ? summary.text : undefined;
+  const load = useCallback(() => summarise(session, roomId, eventId), [session, roomId, eventId]);
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      session.sync.onLiveEvents((events) => {
+        if (events.some((event) => event.roomId === roomId)) onChange();
+      }),
+    [session, roomId],
+  );
+  const { value, error } = useLoaded(load, subscribe);
+  return error === undefined ? value : t('reply.missing');
 }

@@ -1,6 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { ListItem } from './useRows';
+
+/** Just after a page is added above, the list's offset still points at the wrong rows. */
+const REST_MS = 200;
 
 interface UnreadLine {
   /** True until the line has been on screen. */
@@ -19,9 +22,14 @@ export function useUnreadLine(
 ): UnreadLine {
   const index = rows.findIndex((row) => row?.startsUnread);
   const [place, setPlace] = useState<'above' | 'seen'>();
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const locate = (): void => {
-    if (!list.current || !isSettled || place === 'seen' || (index < 0 && !mayLieEarlier)) return;
-    setPlace(index < Math.max(0, list.current.getFirstVisibleIndex()) ? 'above' : 'seen');
+    clearTimeout(timer.current);
+    if (!isSettled || place === 'seen' || (index < 0 && !mayLieEarlier)) return;
+    timer.current = setTimeout(() => {
+      if (!list.current) return;
+      setPlace(index < Math.max(0, list.current.getFirstVisibleIndex()) ? 'above' : 'seen');
+    }, REST_MS);
   };
   useEffect(locate);
   return { isAbove: place === 'above', index, locate, dismiss: () => setPlace('seen') };

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Attachment } from '@/components/attachments/Attachment';
 import { isFewEmoji, RichText } from '@/components/richText/RichText';
+import { UndecryptableNotice } from '@/components/security/UndecryptableNotice';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { readAttachment } from '@/protocol/attachments';
@@ -18,7 +19,7 @@ interface MessageBodyProps {
   onLongPress: () => void;
 }
 
-function Placeholder({ kind }: { kind: 'deleted' | 'unreadable' | 'undecryptable' }): ReactNode {
+function Placeholder({ kind }: { kind: 'deleted' | 'unreadable' }): ReactNode {
   const { t } = useTranslation('timeline');
   return (
     <View className="shrink flex-row items-center gap-1.5 py-0.5">
@@ -32,8 +33,13 @@ function Placeholder({ kind }: { kind: 'deleted' | 'unreadable' | 'undecryptable
 
 export function MessageBody({ entry, onLongPress }: MessageBodyProps): ReactNode {
   const { kind, content, isOwn, reply } = entry;
-  if (kind === 'deleted' || kind === 'unreadable' || kind === 'undecryptable')
-    return <Placeholder kind={kind} />;
+  if (kind === 'undecryptable')
+    return (
+      <View className="shrink">
+        <UndecryptableNotice entry={entry} />
+      </View>
+    );
+  if (kind === 'deleted' || kind === 'unreadable') return <Placeholder kind={kind} />;
 
   const hasFile = isAttachment(entry);
   const hasText = !hasFile || readAttachment(content).caption !== undefined;

@@ -1,10 +1,7 @@
 import { clsx } from 'clsx';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRoomActions } from '@/context/roomActions';
@@ -14,6 +11,7 @@ import { lightHaptic } from '@/platform/haptics';
 import { asArray, asObject } from '@/protocol/json';
 import type { TimelineEntry } from '@/services/timeline/types';
 import { formatTime } from '@/utils/dates';
+import { MenuButton } from './MenuButton';
 import { MessageBody } from './MessageBody';
 import { Reactions } from './Reactions';
 import { Receipts } from './Receipts';
@@ -27,7 +25,6 @@ interface MessageRowProps {
 }
 
 export function MessageRow({ entry, startsRun, isHighlighted }: MessageRowProps): ReactNode {
-  const { t } = useTranslation('timeline');
   const { account } = useSession();
   const { open } = useRoomActions();
   const { sender, isOwn } = entry;
@@ -66,9 +63,14 @@ export function MessageRow({ entry, startsRun, isHighlighted }: MessageRowProps)
             </Touchable>
           )}
         </View>
-        <View className={clsx('flex-1', isOwn && 'items-end')}>
+        <View
+          className={clsx(
+            'flex-1',
+            isOwn ? 'items-end' : ['items-start', desktopInput.canHover && 'pr-8'],
+          )}
+        >
           {startsRun && (
-            <View className="flex-row items-baseline gap-2">
+            <View className="max-w-full flex-row items-baseline gap-2">
               {!isOwn && (
                 <Text weight="bold" numberOfLines={1} className="shrink">
                   {sender.name}
@@ -84,36 +86,21 @@ export function MessageRow({ entry, startsRun, isHighlighted }: MessageRowProps)
             </View>
           )}
           <View
+            key={entry.key}
             className={clsx(
               'max-w-full items-end gap-1.5',
               isOwn ? 'flex-row-reverse' : 'flex-row',
             )}
           >
-            <MessageBody key={entry.key} entry={entry} onLongPress={openMenu} />
+            <MessageBody entry={entry} onLongPress={openMenu} />
             <StatusMarks entry={entry} />
+            <MenuButton isOwn={isOwn} onPress={openMenu} />
           </View>
           {entry.reactions.length > 0 && <Reactions entry={entry} />}
           {entry.sendState === 'failed' && <SendFailure entry={entry} />}
         </View>
       </View>
       {entry.readBy.length > 0 && <Receipts entry={entry} />}
-      {/* Shown on hover or focus, and always there for a screen reader. */}
-      <View
-        className={clsx(
-          'pointer-events-none absolute top-0 h-full max-h-11 justify-center opacity-0',
-          'web:focus-within:opacity-100',
-          desktopInput.canHover && 'group-hover:pointer-events-auto group-hover:opacity-100',
-          isOwn ? 'left-3' : 'right-3',
-        )}
-      >
-        <IconButton
-          icon={Ellipsis}
-          size={18}
-          tone="muted"
-          label={t('menu.open')}
-          onPress={openMenu}
-        />
-      </View>
     </Pressable>
   );
 }

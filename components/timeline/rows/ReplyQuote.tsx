@@ -26,7 +26,7 @@ export function ReplyQuote({ reply, roomId, onAccent, onLongPress }: ReplyQuoteP
       onLongPress={onLongPress}
       className={clsx(
         'mt-0.5 min-h-11 max-w-full justify-center rounded-lg border-l-[3px] px-2.5 py-1',
-        onAccent ? '-mx-1 border-on-accent/60 bg-white/25' : 'border-accent bg-ink/5',
+        onAccent ? 'border-on-accent/60 bg-white/25' : 'border-accent bg-ink/5',
       )}
     >
       {original && (
