@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { installDebianPackages } from './debianPackages';
+import { installJsSdk } from './jsSdk';
 import { run, step } from './steps';
 
 const DEBIAN_PACKAGES = [
@@ -19,4 +20,5 @@ export async function installPeers(): Promise<void> {
   const missing = DEBIAN_PACKAGES.filter((name) => !isInstalled(name));
   if (missing.length > 0) await installDebianPackages(missing);
   await step('Installing Synapse', () => run('bash e2e/support/synapse.sh install'));
+  await step('Installing matrix-js-sdk', installJsSdk);
 }

@@ -2,6 +2,7 @@ import { run, step } from '@/scripts/steps';
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { glob } from 'tinyglobby';
+import { deferSharedScript } from './deferSharedScript';
 import { precompress } from './precompress';
 import { buildServiceWorker } from './serviceWorker';
 import { buildWorkers, WORKERS_DIR } from './workers';
@@ -35,6 +36,7 @@ export async function buildWeb(): Promise<void> {
   await step('Building the web app', async () => {
     await buildWorkers();
     await run(`npx expo export --platform web --output-dir ${WEB_DIR}`, EXPO_ENV);
+    await deferSharedScript(WEB_DIR);
     await buildServiceWorker(WEB_DIR);
     await precompress(WEB_DIR);
     await writeFile(STAMP_FILE, sources);

@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Spinner';
+import { useConnection } from '@/context/connection';
+import { describeError } from '@/hooks/describeError';
+import type { RoomPages } from '@/hooks/useRoomPages';
+import { ConnectionError } from '@/services/http/errors';
+import type { RoomPreview } from '@/services/rooms/actions/directory';
+import { DirectoryRow } from './DirectoryRow';
+
+interface DirectoryListProps {
+  pages: RoomPages;
+  empty: ReactElement;
+  rowAction?: (room: RoomPreview) => ReactNode;
+}
+
+export function DirectoryList({ pages, empty, rowAction }: DirectoryListProps): ReactNode {
+  const { t } = useTranslation(['roomInfo', 'common']);
+  const { rooms, error, hasMore, loadMore, refresh } = pages;
+  const connection = useConnection(({ state }) => state);
+  const retryIfFailed = useEffectEvent(() => error && refresh());
+  useEffect(() => {
+    if (connection === 'online') retryIfFailed();
+  }, [connection]);
+
+  const retry = <Button label={t('common:retry')} onPress={refresh} />;
+  if (error instanceof ConnectionError || connection === 'offline') {
+    return (
+      <EmptyState icon={CloudOff} title={t('explore.offline')} message={t('explore.offlineHint')}>
+        {retry}
+      </EmptyState>
+    );
+  }
+  if (error) {
+    return (
+      <EmptyState icon={TriangleAlert} title={t('explore.failed')} message={describeError(error)}>
+        {retry}
+      </EmptyState>
+    );
+  }
+  if (!rooms) return <Spinner fill />;
+  if (rooms.length === 0) return empty;
+  return (
+    <FlashList
+      data={rooms}
+      extraData={rowAction}
+      keyExtractor={(room) => room.roomId}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item: room }) => <DirectoryRow room={room} action={rowAction?.(room)} />}
+      onEndReached={loadMore}
+      ListFooterComponent={hasMore ? <Spinner fill /> : null}
+    />
+  );
+}

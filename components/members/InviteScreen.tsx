@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UserPicker } from '@/components/newRoom/UserPicker';
+import { infoHref } from '@/components/roomInfo/infoHref';
+import { roomScreen, type RoomProps } from '@/components/roomInfo/roomScreen';
+import { Badge } from '@/components/ui/Badge';
+import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/context/feedback';
+import { roomTitle } from '@/hooks/roomTitle';
+import { useAction } from '@/hooks/useAction';
+import { useObservable } from '@/hooks/useObservable';
+import { useSession } from '@/hooks/useSession';
+import { invite } from '@/services/rooms/actions/membership';
+import type { Profile } from '@/services/rooms/types';
+
+function Invite({ room }: RoomProps): ReactNode {
+  const { t } = useTranslation('roomInfo');
+  const session = useSession();
+  const members = useObservable(session.members.watch(room.roomId));
+  const { run, busy } = useAction(async ({ userId, name }: Profile) => {
+    await invite(session, room.roomId, userId);
+    showToast(t('invite.done', { name }));
+  });
+
+  return (
+    <Screen title={t('invite.title')} subtitle={roomTitle(room)} back={infoHref(room.roomId)}>
+      <UserPicker
+        rowProps={(user) => {
+          const membership = members?.find(({ userId }) => userId === user.userId)?.membership;
+          return membership === 'join' || membership === 'invite' || membership === 'ban'
+            ? { trailing: <Badge variant="neutral" value={t(`members.${membership}`)} /> }
+            : {
+                trailing: <Badge value={t('invite.action')} />,
+                disabled: busy,
+                onPress: () => run(user),
+              };
+        }}
+      />
+    </Screen>
+  );
+}
+
+export const InviteScreen = roomScreen(Invite);

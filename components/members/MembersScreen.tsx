@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { infoHref } from '@/components/roomInfo/infoHref';
+import { roomScreen, type RoomProps } from '@/components/roomInfo/roomScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { useMemberSearch } from '@/hooks/useMemberSearch';
+import { useObservable } from '@/hooks/useObservable';
+import { useSession } from '@/hooks/useSession';
+import type { Member } from '@/services/rooms/types';
+import { MemberRow } from './MemberRow';
+import { MemberSheet } from './MemberSheet';
+
+const SECTIONS = ['knock', 'join', 'invite', 'ban'] as const;
+type Section = (typeof SECTIONS)[number];
+
+function withHeadings(members: Member[]): (Member | Section)[] {
+  return SECTIONS.flatMap((section) => {
+    const found = members.filter(({ membership }) => membership === section);
+    return found.length > 0 ? [section, ...found] : [];
+  });
+}
+
+function Members({ room, details }: RoomProps): ReactNode {
+  const { t } = useTranslation('roomInfo');
+  const { roomId } = room;
+  const session = useSession();
+  const members = useObservable(session.members.watch(roomId));
+  const [query, setQuery] = useState('');
+  const [selected, setSelected] = useState<string>();
+  const found = useMemberSearch(members, query);
+  const rows = useMemo(() => withHeadings(found), [found]);
+
+  return (
+    <Screen
+      title={t('members.title')}
+      subtitle={t('members.count', { count: room.joinedCount })}
+      back={infoHref(roomId)}
+      actions={
+        details.can.invite &&
+        !session.account.isGuest && (
+          <IconButton
+            icon={UserPlus}
+            label={t('invite.title')}
+            onPress={() => router.push(infoHref(roomId, 'invite'))}
+          />
+        )
+      }
+    >
+      <SearchField
+        label={t('members.search')}
+        value={query}
+        onChangeText={setQuery}
+        className="m-3"
+      />
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.userId)}
+        getItemType={(row) => typeof row}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: row }) =>
+          typeof row === 'string' ? (
+            <Text
+              role="heading"
+              aria-level={2}
+              size="small"
+              weight="medium"
+              tone="muted"
+              className="px-4 pb-1 pt-3"
+            >
+              {t(`members.${row}`)}
+            </Text>
+          ) : (
+            <MemberRow member={row} onPress={() => setSelected(row.userId)} />
+          )
+        }
+        ListEmptyComponent={
+          members ? (
+            <EmptyState icon={UserRoundSearch} title={t('members.none')} />
+          ) : (
+            <Spinner fill />
+          )
+        }
+      />
+      {selected && (
+        <MemberSheet roomId={roomId} userId={selected} onClose={() => setSelected(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+export const MembersScreen = roomScreen(Members);

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonDialog } from '@/components/room/ReasonDialog';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useObservable } from '@/hooks/useObservable';
+import { useSession } from '@/hooks/useSession';
+import { ban, kick, unban } from '@/services/rooms/actions/moderation';
+import type { Member } from '@/services/rooms/types';
+import type { Measure } from './ModerationRows';
+
+interface ModerationDialogProps {
+  roomId: string;
+  member: Member;
+  measure: Measure;
+  onClose: () => void;
+}
+
+export function ModerationDialog({
+  roomId,
+  member,
+  measure,
+  onClose,
+}: ModerationDialogProps): ReactNode {
+  const { t } = useTranslation('roomInfo', { keyPrefix: 'person' });
+  const session = useSession();
+  const mayRedact = useObservable(session.rooms.watchDetails(roomId))?.can.redactOthers;
+  const [removeMessages, setRemoveMessages] = useState(false);
+
+  function carryOut(reason: string): Promise<void> {
+    if (measure === 'ban') return ban(session, roomId, member.userId, { reason, removeMessages });
+    return (measure === 'unban' ? unban : kick)(session, roomId, member.userId, reason);
+  }
+
+  return (
+    <ReasonDialog
+      title={t(`${measure}Title`, { name: member.name })}
+      hint={t('reasonHint')}
+      action={t(measure)}
+      onSubmit={carryOut}
+      onClose={onClose}
+    >
+      {measure === 'ban' && mayRedact && (
+        <SwitchRow
+          title={t('removeMessages')}
+          value={removeMessages}
+          onChange={setRemoveMessages}
+        />
+      )}
+    </ReasonDialog>
+  );
+}

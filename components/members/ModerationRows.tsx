@@ -1,0 +1,64 @@
+import Ban from 'lucide-react-native/icons/ban';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/ListRow';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import type { Membership } from '@/protocol/events';
+import { invite } from '@/services/rooms/actions/membership';
+import type { Member, RoomDetails } from '@/services/rooms/types';
+
+/** The first three are the same request, named for whom it concerns. */
+export type Measure = 'kick' | 'withdraw' | 'decline' | 'ban' | 'unban';
+
+const REMOVALS: Partial<Record<Membership, Measure>> = {
+  join: 'kick',
+  invite: 'withdraw',
+  knock: 'decline',
+};
+
+interface ModerationRowsProps {
+  details: RoomDetails;
+  member: Member;
+  onMeasure: (measure: Measure) => void;
+  onClose: () => void;
+}
+
+export function ModerationRows({
+  details,
+  member,
+  onMeasure,
+  onClose,
+}: ModerationRowsProps): ReactNode {
+  const { t } = useTranslation('roomInfo', { keyPrefix: 'person' });
+  const session = useSession();
+  const self = session.account.userId;
+  const { roomId, levels, can } = details;
+  const { userId, membership } = member;
+  const approve = useAction(() => invite(session, roomId, userId).then(onClose));
+  const removal = REMOVALS[membership];
+
+  return (
+    <>
+      {membership === 'knock' && can.invite && (
+        <ListRow
+          icon={UserCheck}
+          title={t('approve')}
+          disabled={approve.busy}
+          onPress={() => approve.run()}
+        />
+      )}
+      {removal && can.kick && levels.mayKick(self, userId) && (
+        <ListRow danger icon={UserMinus} title={t(removal)} onPress={() => onMeasure(removal)} />
+      )}
+      {membership !== 'ban' && can.ban && levels.mayBan(self, userId) && (
+        <ListRow danger icon={Ban} title={t('ban')} onPress={() => onMeasure('ban')} />
+      )}
+      {membership === 'ban' && can.ban && levels.mayUnban(self, userId) && (
+        <ListRow icon={UserCheck} title={t('unban')} onPress={() => onMeasure('unban')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Images from 'lucide-react-native/icons/images';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExportSheet } from '@/components/search/ExportSheet';
+import { Group } from '@/components/ui/Group';
+import { ListRow } from '@/components/ui/ListRow';
+import { infoHref } from './infoHref';
+
+export function HistoryGroup({ roomId }: { roomId: string }): ReactNode {
+  const { t } = useTranslation('search');
+  const [exporting, setExporting] = useState(false);
+  return (
+    <Group>
+      <ListRow
+        chevron
+        icon={Images}
+        title={t('files.title')}
+        onPress={() => router.push(infoHref(roomId, 'files'))}
+      />
+      <ListRow icon={FileDown} title={t('export.title')} onPress={() => setExporting(true)} />
+      {exporting && <ExportSheet roomId={roomId} onClose={() => setExporting(false)} />}
+    </Group>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/ListRow';
+import { confirm } from '@/context/feedback';
+import { roomTitle } from '@/hooks/roomTitle';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import { leaveRoom } from '@/services/rooms/actions/membership';
+import { checkLeaving, handOverAndLeave, type LeaveCheck } from '@/services/rooms/actions/roles';
+import type { Member, RoomSummary } from '@/services/rooms/types';
+import { SuccessorSheet } from './SuccessorSheet';
+
+export function LeaveRow({ room }: { room: RoomSummary }): ReactNode {
+  const { t } = useTranslation('roomInfo', { keyPrefix: 'leave' });
+  const session = useSession();
+  const [choosing, setChoosing] = useState<LeaveCheck>();
+
+  const leave = useAction(async ({ candidates, cannotRejoin }: LeaveCheck, successor?: Member) => {
+    const agreed = await confirm({
+      title: successor
+        ? t('handOverTitle', { name: successor.name })
+        : t('confirmTitle', { name: roomTitle(room) }),
+      message: t(candidates.length === 0 ? 'lastOne' : cannotRejoin ? 'needsInvite' : 'canRejoin'),
+      action: t(successor ? 'handOver' : 'title'),
+      destructive: true,
+    });
+    if (!agreed) return;
+    if (successor) await handOverAndLeave(session, room.roomId, successor.userId);
+    else await leaveRoom(session, room.roomId);
+    router.dismissTo('/');
+  });
+  const begin = useAction(async () => {
+    const check = await checkLeaving(session, room.roomId);
+    if (check.needsSuccessor) setChoosing(check);
+    else leave.run(check);
+  });
+
+  return (
+    <>
+      <ListRow
+        danger
+        icon={LogOut}
+        title={t('title')}
+        disabled={begin.busy || leave.busy}
+        onPress={() => begin.run()}
+      />
+      {choosing && (
+        <SuccessorSheet
+          candidates={choosing.candidates}
+          onChoose={(successor) => leave.run(choosing, successor)}
+          onClose={() => setChoosing(undefined)}
+        />
+      )}
+    </>
+  );
+}

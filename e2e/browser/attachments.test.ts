@@ -1,0 +1,131 @@
+import { randomBytes } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { see, useApp } from '@/e2e/support/app';
+import { button } from '@/e2e/support/controls';
+import { createDefaultRoom, message, openRoom, roomPath, say } from '@/e2e/support/conversation';
+import { silentWav, recordVideo, onePagePdf } from '@/e2e/support/sampleFiles';
+
+const app = useApp({ MAX_UPLOAD_MB: '3' });
+
+async function attach(page, from, ...files) {
+  await button(page, 'Attach').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, from).click();
+  await (
+    await chooser
+  ).setFiles(files.map(([name, mimeType, buffer]) => ({ name, mimeType, buffer })));
+}
+
+async function open(page, name) {
+  await see(button(page, `Open ${name}`));
+  await page.getByRole('progressbar', { name: 'Uploading' }).first().waitFor({ state: 'detached' });
+  await button(page, `Open ${name}`).click();
+  return page.getByRole('dialog');
+}
+
+async function save(page, name) {
+  const download = page.waitForEvent('download');
+  await button(await open(page, name), 'Save')
+    .first()
+    .click();
+  expect((await download).suggestedFilename()).toBe(name);
+  await button(page, 'Close').click();
+  return readFile(await (await download).path());
+}
+
+async function allStoredBytes() {
+  const entries = await readdir(app.server.dataDir, { recursive: true, withFileTypes: true });
+  const files = entries.filter((entry) => entry.isFile());
+  return Buffer.concat(
+    await Promise.all(files.map((file) => readFile(join(file.parentPath, file.name)))),
+  );
+}
+
+test('Encrypted room: members see an image, and the stored server copy is encrypted', async () => {
+  const [ann, ben] = [await app.server.register(), await app.server.register()];
+  const [annPage, benPage] = await Promise.all([app.signedIn(ann), app.signedIn(ben)]);
+  const roomId = await createDefaultRoom(annPage, 'Trip');
+  await ann.ok('POST', `/rooms/${roomId}/invite`, { user_id: ben.userId });
+  await ben.join(roomId);
+  await benPage.goto(roomPath(roomId));
+  await see(annPage.getByText('2 members'));
+
+  const sidewaysWithLocation = await sharp({
+    create: { width: 1200, height: 600, channels: 3, background: 'teal' },
+  })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
+    .jpeg()
+    .toBuffer();
+  await attach(annPage, 'Gallery', ['lighthouse.jpg', 'image/jpeg', sidewaysWithLocation]);
+  await say(annPage, 'the view from the quay');
+
+  await see(message(benPage, 'the view from the quay'));
+  const shown = button(benPage, 'Open lighthouse.jpg').locator('img').first();
+  await expect
+    .poll(() => shown.evaluate((img) => [img.naturalWidth, img.naturalHeight]))
+    .toEqual([400, 800]);
+  const photo = await save(benPage, 'lighthouse.jpg');
+  const { width, height, exif } = await sharp(photo).metadata();
+  expect({ width, height, exif }).toEqual({ width: 600, height: 1200, exif: undefined });
+
+  const stored = await allStoredBytes();
+  for (const secret of ['lighthouse', 'from the quay', 'mxc://', photo.subarray(0, 200)]) {
+    expect(stored.includes(secret), String(secret).slice(0, 20)).toBe(false);
+  }
+});
+
+test('any file is sent whole, and one over the limit is refused by name of the limit', async () => {
+  const user = await app.server.register();
+  const page = await openRoom(app, user, roomPath(await user.createRoom()));
+  const archive = randomBytes(2.5 * 1024 * 1024);
+  const drawing = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" onload="alert(1)"/>');
+  await attach(
+    page,
+    'File',
+    ['huge.zip', 'application/zip', Buffer.alloc(3 * 1024 * 1024 + 1)],
+    ['旅 plans.zip', 'application/zip', archive],
+    ['drawing.svg', 'image/svg+xml', drawing],
+  );
+
+  await see(page.getByText('File too large (max 3 MB)'));
+  expect((await save(page, '旅 plans.zip')).equals(archive)).toBe(true);
+  await see(
+    (await open(page, 'drawing.svg')).getByText('Save this file to open it in another app.'),
+  );
+});
+
+test('audio and video play, a PDF is shown, and the camera takes a photo', async () => {
+  const user = await app.server.register();
+  const page = await openRoom(app, user, roomPath(await user.createRoom()), {
+    permissions: ['camera'],
+  });
+  await attach(
+    page,
+    'File',
+    ['note.wav', 'audio/wav', silentWav(3)],
+    ['ticket.pdf', 'application/pdf', await onePagePdf(page)],
+    ['clip.webm', 'video/webm', await recordVideo(page)],
+  );
+
+  await button(await open(page, 'note.wav'), 'Play').click();
+  await see(page.getByText(/0:0[123] \/ 0:03/));
+  await button(page, 'Close').click();
+
+  await see((await open(page, 'ticket.pdf')).locator('iframe[src^="blob:"]'));
+  await button(page, 'Close').click();
+
+  await see(button(page, 'Open clip.webm').locator('img'));
+  const video = (await open(page, 'clip.webm')).locator('video');
+  await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0);
+  await button(page, 'Close').click();
+
+  await button(page, 'Attach').click();
+  await button(page, 'Camera').click();
+  await button(page, 'Take photo').click();
+  await button(page.getByRole('dialog'), 'Send').click();
+  await see(page.getByRole('button', { name: /^Open \d{4}-.*\.jpg$/ }).locator('img'));
+});
