@@ -65,6 +65,15 @@ async function releaseDatabase(): Promise<void> {
   await useAppState.getState().session?.close();
 }
 
+let hasLaunched = false;
+
+/** The frame mounts anew after a crash and on some jumps through history; the session lives on. */
+export function launchApp(): void {
+  if (hasLaunched) return;
+  hasLaunched = true;
+  void openApp();
+}
+
 /** Opens the stored account, if this tab may. `takeOver` takes it from a tab that has it open. */
 export async function openApp({ takeOver = false } = {}): Promise<void> {
   if (!host.isSecure) return useAppState.setState({ phase: 'insecure' });

@@ -4,7 +4,7 @@ import { RoomList } from '@/components/rooms/RoomList';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { SafeArea } from '@/components/ui/SafeArea';
 import { ToastView } from '@/components/ui/ToastView';
-import { openApp, useAppState } from '@/context/appState';
+import { launchApp, useAppState } from '@/context/appState';
 import { SessionContext } from '@/context/SessionContext';
 import { usePaneCount } from '@/hooks/usePaneCount';
 import { CryptoEngineHost } from '@/platform/cryptoEngine';
@@ -16,7 +16,7 @@ import { TabBar } from './TabBar';
 export function Frame({ children }: PropsWithChildren): ReactNode {
   const { session, generation } = useAppState();
   const hasSidebar = usePaneCount() > 1;
-  useEffect(() => void openApp(), []);
+  useEffect(launchApp, []);
 
   return (
     <SessionContext value={session}>
