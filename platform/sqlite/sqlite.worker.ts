@@ -68,6 +68,8 @@ const host = {
     await waitForFiles(name);
     pool = await openPool(name);
     database = new pool.OpfsSAHPoolDb('/account.db');
+    // OPFS charges by the write more than by the byte, so large pages commit sooner.
+    database.exec('PRAGMA page_size = 32768');
     database.exec(
       'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000',
     );
