@@ -43,12 +43,20 @@ describe('Olm in the web worker', () => {
       );
     });
     page = await context.newPage();
+    await page.addInitScript(`${outputFiles[0]!.text}; window.host = host;`);
     await page.goto(ORIGIN);
-    await page.addScriptTag({ content: outputFiles[0]!.text });
   });
 
   behavesAsAnEngine(create);
   keepsSecrets(create);
+
+  it('starts once the server is back, if it could not be fetched at first', async () => {
+    await page.reload();
+    await page.context().route('**/olm.wasm', (route) => route.abort(), { times: 3 });
+    await expect(create('key').createGroupSession()).rejects.toThrow('keeps stopping');
+    expect(await create('key').createGroupSession()).toMatchObject({ messageIndex: 0 });
+    await expect.poll(() => page.workers()).toHaveLength(1);
+  });
 
   it('finishes a call whose worker dies', async () => {
     await create('key').createGroupSession();

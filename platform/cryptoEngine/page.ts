@@ -6,7 +6,7 @@ import { startServing } from './olm/serve';
 declare const OLM_WASM: string;
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
-void startServing({ wasmBinary: decodeBase64(OLM_WASM) }).then((answer) => {
+void startServing(decodeBase64(OLM_WASM)).then((answer) => {
   const onMessage = async (event: Event): Promise<void> => {
     const request = JSON.parse((event as MessageEvent<string>).data) as EngineRequest;
     ReactNativeWebView.postMessage(JSON.stringify(await answer(request)));

@@ -116,7 +116,7 @@ export class CryptoService implements CryptoContext {
     return shieldOf(this, event);
   }
 
-  /** Members with a new identity. Sending fails while any of them `wasVerified`. */
+  /** Fetches the members' keys, and gives those with a new identity. Sending fails while any of them `wasVerified`. */
   changedIdentities(roomId: string): Promise<Identity[]> {
     return this.audiences.changedIdentities(roomId);
   }

@@ -102,6 +102,19 @@ const commands = {
     await encryptedRoom(roomId);
   },
 
+  invite: (roomId, userId) => client.invite(roomId, userId),
+
+  invited: (roomId) => eventually('the invite', () => !!client.getRoom(roomId)),
+
+  /** Milliseconds to decrypt these events afresh. */
+  async timeDecryption(roomId, wires) {
+    const events = wires.map((wire) => new sdk.MatrixEvent({ ...wire, room_id: roomId }));
+    const started = performance.now();
+    await Promise.all(events.map((event) => client.decryptEventIfNeeded(event)));
+    if (events.some((event) => event.isDecryptionFailure())) throw new Error('Not decrypted');
+    return performance.now() - started;
+  },
+
   say: async (roomId, body) => (await client.sendTextMessage(roomId, body)).event_id,
 
   /** Waits until the event can be decrypted, and resolves to its content and the colour of its shield. */

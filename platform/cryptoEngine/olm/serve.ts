@@ -4,11 +4,11 @@ import { runCall } from './runCall';
 
 /** Starts Olm in a worker or a page, and gives the function that answers its requests. */
 export async function startServing(
-  options: object,
+  wasmBinary: Uint8Array,
 ): Promise<(request: EngineRequest) => Promise<EngineReply>> {
   // Olm finds randomness through `window`, and assigns its options to an undeclared global.
   globalThis.window ??= self;
-  Object.assign(globalThis, { OLM_OPTIONS: options });
+  Object.assign(globalThis, { OLM_OPTIONS: { wasmBinary } });
   await Olm.init();
   return (request) =>
     runCall(request).then(

@@ -112,6 +112,15 @@ export function behavesAsAnEngine(create: CreateCryptoEngine) {
     ]);
   });
 
+  it('keeps a large batch in order', async () => {
+    const privateKey = randomKey();
+    const texts = Array.from({ length: 101 }, (_, index) => `text ${index}`);
+    const messages = await engine.pkEncrypt(await engine.pkPublicKey(privateKey), texts);
+    expect(await engine.pkDecrypt(privateKey, messages)).toEqual(
+      texts.map((plaintext) => ({ plaintext })),
+    );
+  });
+
   it('moves an account to an engine with another pickle key', async () => {
     const { bob, request } = await firstContact(engine, 'oneTimeKeys');
     const [key, elsewhere] = [randomKey(), create('another pickle key')];

@@ -10,7 +10,7 @@ import { readSessions, storeAsNewest, storeInPlace } from './sessionRows';
 
 /** Batches run side by side, so the server works on one while the next is being encrypted. */
 const DEVICES_PER_REQUEST = 50;
-const PARALLEL_REQUESTS = 4;
+const PARALLEL_REQUESTS = 6;
 
 /** Sends events straight to devices. */
 export class ToDevice {

@@ -67,7 +67,10 @@ export class Audiences {
   }
 
   async changedIdentities(roomId: string): Promise<Identity[]> {
-    return this.changedAmong(await this.memberIds(roomId, true));
+    const userIds = await this.memberIds(roomId, true);
+    // Offline, the answer rests on what is stored.
+    await this.context.devices.refresh(userIds).catch(() => undefined);
+    return this.changedAmong(userIds);
   }
 
   private async changedAmong(userIds: string[]): Promise<Identity[]> {
