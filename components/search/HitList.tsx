@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import type { LiveSearch } from '@/hooks/useSearch';
 import type { SearchHit } from '@/services/search/types';
 import { HitRow } from './HitRow';
+import { useKeptScroll } from './useKeptScroll';
 
 interface HitListProps {
   search: LiveSearch;
@@ -18,6 +20,8 @@ interface HitListProps {
 export function HitList({ search, header, empty, columns, renderHit }: HitListProps): ReactNode {
   const { t } = useTranslation('search');
   const list = useRef<FlashListRef<SearchHit>>(null);
+  const isFocused = useIsFocused();
+  const onScroll = useKeptScroll(list, isFocused);
   const { request, hits, terms, hasMore, status, loadMore } = search;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
   return (
@@ -29,7 +33,8 @@ export function HitList({ search, header, empty, columns, renderHit }: HitListPr
         keyExtractor={(hit) => hit.eventId}
         renderItem={renderHit ?? (({ item }) => <HitRow hit={item} terms={terms} />)}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadMore}
+        onScroll={onScroll}
+        onEndReached={isFocused ? loadMore : undefined}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}

@@ -6,6 +6,7 @@ import { DateField } from '@/components/timeline/DateField';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import type { Period } from './filters';
 
 const RECENT = ['week', 'month', 'year'] as const;
@@ -36,10 +37,16 @@ export function PeriodPicker({ onPick, onClose }: PeriodPickerProps): ReactNode 
         };
         return <ListRow key={unit} title={period.label} onPress={() => onPick(period)} />;
       })}
-      <View className="mt-2 gap-3 border-t border-line p-4">
+      <View className="mt-2 gap-2 border-t border-line p-4">
+        <Text size="small" tone="muted">
+          {t('date.first')}
+        </Text>
         <DateField label={t('date.first')} value={first} onChange={setFirst} />
+        <Text size="small" tone="muted">
+          {t('date.last')}
+        </Text>
         <DateField label={t('date.last')} value={last} onChange={setLast} />
-        <Button label={t('date.apply')} onPress={pickDays} />
+        <Button label={t('date.apply')} onPress={pickDays} className="mt-2" />
       </View>
     </Sheet>
   );

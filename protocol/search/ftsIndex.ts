@@ -39,7 +39,7 @@ export interface IndexHit extends EventFacts {
 export const FTS_SCHEMA = [
   `CREATE TABLE search_documents (
     id INTEGER PRIMARY KEY, room_id TEXT NOT NULL, event_id TEXT NOT NULL, sender TEXT NOT NULL,
-    type TEXT NOT NULL, position INTEGER, edit_position INTEGER, UNIQUE (event_id, room_id))`,
+    type TEXT NOT NULL, position INTEGER, edit_position INTEGER, UNIQUE (room_id, event_id))`,
   `CREATE VIRTUAL TABLE search_words USING fts5(
     tokens, tokenize = 'ascii', prefix = '1 2 3 4', columnsize = 0)`,
   `INSERT INTO search_words (search_words, rank) VALUES ('secure-delete', 1)`,

@@ -10,6 +10,8 @@ import type { DeviceIndex } from './DeviceIndex';
 import { scopeOf } from './scope';
 
 const PAGE = 250;
+/** The network, the decrypting worker and the database can each be busy with another page. */
+const AT_ONCE = 3;
 const RETRY_MS = 30_000;
 const GIVE_WAY_MS = 600;
 
@@ -24,6 +26,8 @@ export class Crawler {
   /** Plain rooms with a gap, and how far back the stretch behind it reaches. */
   private readonly gaps = new Map<string, number>();
   private readonly resting = new Set<string>();
+  private readonly fetching = new Set<string>();
+  private pagesUnderWay = 0;
   /** Counts sync gaps, so that coverage read before one is not believed after it. */
   private epoch = 0;
   private meteredAllowed = false;
@@ -102,8 +106,8 @@ export class Crawler {
         this.woken = false;
         const roomId = await this.nextRoom();
         this.publish();
-        if (roomId === undefined || this.pause()) continue;
-        await this.fillPage(roomId);
+        if (roomId === undefined || this.pause() || this.pagesUnderWay >= AT_ONCE) continue;
+        this.core.background(this.fillPage(roomId));
         this.woken = true;
       }
     } finally {
@@ -118,6 +122,7 @@ export class Crawler {
     );
     let next: { roomId: string; sinceTs: number } | undefined;
     for (const { roomId, encrypted } of wanted) {
+      if (this.fetching.has(roomId)) continue;
       if (!this.known.has(roomId)) await this.learn(roomId, this.core.history.coverage(roomId));
       const { complete, sinceTs = Infinity } = this.known.get(roomId) ?? {};
       if (!encrypted && (complete || sinceTs <= (this.gaps.get(roomId) ?? 0))) {
@@ -145,17 +150,19 @@ export class Crawler {
   }
 
   private async fillPage(roomId: string): Promise<void> {
-    const { env, signal } = this.core;
+    const { history, env, signal } = this.core;
+    this.pagesUnderWay++;
+    this.fetching.add(roomId);
     try {
-      const indexed = this.core.history.fillOlder(roomId, PAGE).then(async (coverage) => {
-        await this.index.drain();
-        return coverage;
-      });
-      await this.learn(roomId, indexed);
+      await this.learn(roomId, history.fillOlder(roomId, PAGE));
     } catch (error) {
       if (!isTransient(error) && !signal.aborted) env.reportError(error);
       this.core.background(this.rest(roomId));
     }
+    this.fetching.delete(roomId);
+    this.wake();
+    await this.index.drain().finally(() => this.pagesUnderWay--);
+    this.wake();
   }
 
   private async rest(roomId: string): Promise<void> {
