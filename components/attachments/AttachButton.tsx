@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { lazyComponent } from '@/components/ui/lazyComponent';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Spinner } from '@/components/ui/Spinner';
 import { useAction } from '@/hooks/useAction';
 import { useSendPicked } from '@/hooks/useSendFiles';
 import { pickDocuments, pickFromGallery } from '@/platform/pickers';
@@ -23,18 +24,31 @@ export function AttachButton({ roomId }: { roomId: string }): ReactNode {
   const [showing, setShowing] = useState<'sheet' | 'camera'>();
   const close = (): void => setShowing(undefined);
   const sendPicked = useSendPicked(roomId);
-  // The sheet stays until the picker is done: iOS closes a picker along with the modal under it.
-  const send = useAction(async (pick: () => Promise<PickedFile[]>) =>
-    sendPicked(await pick().finally(close)),
-  );
+  const [preparing, setPreparing] = useState(false);
+  // The sheet stays until the files are queued, so that a text typed next cannot overtake them.
+  const send = useAction(async (pick: () => Promise<PickedFile[]>) => {
+    const picked = await pick();
+    setShowing('sheet');
+    setPreparing(true);
+    await sendPicked(picked);
+    setPreparing(false);
+    close();
+  });
 
   return (
     <>
       <IconButton icon={Paperclip} label={t('attach')} onPress={() => setShowing('sheet')} />
       <Sheet visible={showing === 'sheet'} title={t('attach')} onClose={close}>
-        <ListRow icon={CameraIcon} title={t('camera')} onPress={() => setShowing('camera')} />
-        <ListRow icon={Images} title={t('gallery')} onPress={() => send.run(pickMedia)} />
-        <ListRow icon={FileIcon} title={t('file')} onPress={() => send.run(pickDocuments)} />
+        {preparing ? (
+          <ListRow leading={<Spinner />} title={t('preparing')} />
+        ) : (
+          <>
+            {' '}
+            <ListRow icon={CameraIcon} title={t('camera')} onPress={() => setShowing('camera')} />
+            <ListRow icon={Images} title={t('gallery')} onPress={() => send.run(pickMedia)} />
+            <ListRow icon={FileIcon} title={t('file')} onPress={() => send.run(pickDocuments)} />
+          </>
+        )}
       </Sheet>
       {showing === 'camera' && (
         <Camera onClose={close} onCapture={(file) => send.run(async () => [file])} />

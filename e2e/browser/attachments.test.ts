@@ -3,7 +3,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { see, useApp } from '@/e2e/support/app';
+import { see, seeNo, useApp } from '@/e2e/support/app';
 import { button } from '@/e2e/support/controls';
 import { createDefaultRoom, message, openRoom, roomPath, say } from '@/e2e/support/conversation';
 import { silentWav, recordVideo, onePagePdf } from '@/e2e/support/sampleFiles';
@@ -17,6 +17,7 @@ async function attach(page, from, ...files) {
   await (
     await chooser
   ).setFiles(files.map(([name, mimeType, buffer]) => ({ name, mimeType, buffer })));
+  await seeNo(page.getByRole('dialog'));
 }
 
 async function open(page, name) {
@@ -125,6 +126,7 @@ test('audio and video play, a PDF is shown, and the camera takes a photo', async
 
   await button(page, 'Attach').click();
   await button(page, 'Camera').click();
+  await expect.poll(() => page.locator('video').evaluate((view) => view.readyState)).toBe(4);
   await button(page, 'Take photo').click();
   await button(page.getByRole('dialog'), 'Send').click();
   await see(page.getByRole('button', { name: /^Open \d{4}-.*\.jpg$/ }).locator('img'));

@@ -10,7 +10,8 @@ export const DESKTOP = { width: 1280, height: 800 };
 
 /**
  * Gives a test file the real server and Chromium. Each page is a device of its own, closed after
- * its test; an uncaught error in any of them fails that test.
+ * its test; an uncaught error in any of them fails that test. A failed test leaves a picture of
+ * each page in `screenshots/`.
  */
 export function useApp(...serverOptions: Parameters<typeof startTestServer>) {
   let server: TestServer;
@@ -20,7 +21,13 @@ export function useApp(...serverOptions: Parameters<typeof startTestServer>) {
   beforeAll(async () => {
     [server, browser] = await Promise.all([startTestServer(...serverOptions), launchChromium()]);
   });
-  afterEach(async () => {
+  afterEach(async ({ task }) => {
+    const pages = browser.contexts().flatMap((context) => context.pages());
+    for (const [index, page] of task.result?.state === 'fail' ? pages.entries() : []) {
+      await page.screenshot({
+        path: `screenshots/${task.name.replace(/\W+/g, '-').slice(0, 40)}-${index}.png`,
+      });
+    }
     await Promise.all(browser.contexts().map((context) => context.close()));
     expect(uncaught.splice(0)).toEqual([]);
   });
