@@ -12,6 +12,7 @@ import {
   normaliseUsername,
   registerGuest,
   registerUser,
+  type DeviceFields,
 } from './authenticate';
 import { discover } from './discovery';
 import { SignInError, toSignInError } from './SignInError';
@@ -61,7 +62,7 @@ export class Accounts {
       earlier && (await this.store.storageKey(earlier)) ? earlier.deviceId : undefined;
     const identifier = { type: 'm.id.user', user: normaliseUsername(username) };
     return this.adopt(
-      await logIn(http, { type: 'm.login.password', identifier, password }, deviceId),
+      await logIn(http, { type: 'm.login.password', identifier, password }, this.device(deviceId)),
     );
   }
 
@@ -73,12 +74,16 @@ export class Accounts {
   }: SignInForm & { token?: string }): Promise<Session> {
     const http = await discover(this.env, server);
     return this.adopt(
-      await registerUser(http, { username: localpartOfTyped(username), password }, token),
+      await registerUser(
+        http,
+        { username: localpartOfTyped(username), password, ...this.device() },
+        token,
+      ),
     );
   }
 
   async continueAsGuest(server: string): Promise<Session> {
-    return this.adopt(await registerGuest(await discover(this.env, server)));
+    return this.adopt(await registerGuest(await discover(this.env, server), this.device()));
   }
 
   /** Keeps the guest's user ID, and so their rooms. On success the guest's session is closed. */
@@ -90,7 +95,7 @@ export class Accounts {
     const fields = {
       username: localpartOf(userId),
       password,
-      device_id: deviceId,
+      ...this.device(deviceId),
       guest_access_token: guest.http.authHeaders().Authorization?.replace('Bearer ', ''),
     };
     // The server revokes the guest's token, which the running session must not take for a sign-out.
@@ -113,6 +118,10 @@ export class Accounts {
     const session = await this.open(await this.store.save(credentials));
     if (!session) throw new Error('Secure storage did not keep the account.');
     return session;
+  }
+
+  private device(deviceId?: string): DeviceFields {
+    return { initial_device_display_name: this.env.deviceName, device_id: deviceId };
   }
 
   private async flowsOf(http: HttpClient): Promise<ServerCheck> {

@@ -6,8 +6,13 @@ import type { Credentials } from '@/services/session/types';
 import { answerChallenges } from './interactiveAuth';
 import { SignInError, toSignInError, type SignInReason } from './SignInError';
 
-const DEVICE_NAME = { initial_device_display_name: 'Parley' };
 const TOKEN_STAGE = 'm.login.registration_token';
+
+export interface DeviceFields {
+  initial_device_display_name: string;
+  /** Carries on an existing device. */
+  device_id?: string;
+}
 
 async function credentialsFrom(
   http: Http,
@@ -39,8 +44,8 @@ export function localpartOfTyped(typed: string): string {
 }
 
 /** `proof` is the login's `type` with its fields. */
-export function logIn(http: Http, proof: JsonObject, deviceId?: string): Promise<Credentials> {
-  const body = { ...proof, ...DEVICE_NAME, device_id: deviceId };
+export function logIn(http: Http, proof: JsonObject, device: DeviceFields): Promise<Credentials> {
+  const body = { ...proof, ...device };
   return credentialsFrom(
     http,
     'wrongCredentials',
@@ -48,10 +53,10 @@ export function logIn(http: Http, proof: JsonObject, deviceId?: string): Promise
   );
 }
 
-export async function registerGuest(http: Http): Promise<Credentials> {
+export async function registerGuest(http: Http, device: DeviceFields): Promise<Credentials> {
   const request = http.request('POST', '/register', {
     query: { kind: 'guest' },
-    body: DEVICE_NAME,
+    body: device,
     noRetry: true,
   });
   return { ...(await credentialsFrom(http, 'guestsClosed', request)), isGuest: true };
@@ -66,7 +71,7 @@ export async function registerUser(
   const request = answerChallenges(
     (auth) =>
       http.request('POST', '/register', {
-        body: { ...fields, ...DEVICE_NAME, auth },
+        body: { ...fields, auth },
         noRetry: true,
       }),
     { 'm.login.dummy': {}, ...(token && { [TOKEN_STAGE]: { token } }) },

@@ -1,3 +1,4 @@
+import { deviceName } from '@/platform/deviceName';
 import { network } from '@/platform/network';
 import { preferences } from '@/platform/preferences';
 import { primitives } from '@/platform/primitives';
@@ -16,6 +17,7 @@ export function deviceEnvironment(reportError: (error: unknown) => void): Enviro
     preferences,
     network,
     connectSocket,
+    deviceName,
     webAppUrl: typeof document === 'undefined' ? undefined : `${location.origin}/app/`,
     randomBytes: (length) => primitives.randomBytes(length),
     reportError,

@@ -33,6 +33,8 @@ export interface Environment {
   preferences: SecretStore;
   network: Network;
   connectSocket: ConnectSocket;
+  /** What a new device is called on the server. */
+  deviceName: string;
   /** Where this app is served, if it runs in a browser. */
   webAppUrl?: string;
   randomBytes(length: number): Uint8Array;

@@ -24,6 +24,7 @@ export function memoryEnvironment(
   const errors: unknown[] = [];
   return {
     ...parts,
+    deviceName: 'Parley',
     clock: parts.clock ?? systemClock,
     sqlite: parts.sqlite ?? sqlite,
     secrets: memoryStore(),
