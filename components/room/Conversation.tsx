@@ -54,7 +54,9 @@ export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: st
         {canPost && <IdentityChangeNotice roomId={roomId} />}
         {canPost ? <Composer target={target} onEditLast={editLast} /> : <RoomFooter room={room} />}
       </FileDrop>
-      {sheet && <RoomSheets sheet={sheet} onClose={() => open(undefined)} />}
+      {sheet && timeline && (
+        <RoomSheets opened={sheet} timeline={timeline} onClose={() => open(undefined)} />
+      )}
     </RoomActionsContext>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { RoomAccess } from '@/hooks/room/useRoomAccess';
+import { roomHref } from '@/hooks/roomHref';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { serverNameOf } from '@/protocol/ids';
@@ -28,7 +29,7 @@ function UpgradePrompt({
       const sender = events.find(({ type }) => type === 'm.room.tombstone')?.sender;
       await joinRoom(session, successorId, sender ? [serverNameOf(sender)] : []);
     }
-    router.replace({ pathname: '/room/[roomId]', params: { roomId: successorId } });
+    router.replace(roomHref(successorId));
   });
   return (
     <Prompt message={t('footer.upgraded')}>

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { infoHref } from '@/components/roomInfo/infoHref';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -11,19 +12,21 @@ import type { RoomAccess } from '@/hooks/room/useRoomAccess';
 import { usePaneCount } from '@/hooks/usePaneCount';
 
 /** The title bar's buttons for a member, left to right. */
-function MemberButtons({ roomId }: { roomId: string }): ReactNode {
+function MemberButtons({ room: { roomId, summary } }: { room: RoomAccess }): ReactNode {
   const { t } = useTranslation('timeline');
   return (
     <>
-      <IconButton
-        icon={Search}
-        label={t('bar.search')}
-        onPress={() => router.push({ pathname: '/search', params: { roomId } })}
-      />
+      {!summary?.isSpace && (
+        <IconButton
+          icon={Search}
+          label={t('bar.search')}
+          onPress={() => router.push({ pathname: '/search', params: { roomId } })}
+        />
+      )}
       <IconButton
         icon={Info}
         label={t('bar.info')}
-        onPress={() => router.navigate({ pathname: '/room/[roomId]/info', params: { roomId } })}
+        onPress={() => router.navigate(infoHref(roomId))}
       />
     </>
   );
@@ -49,7 +52,7 @@ export function RoomFrame({
           <Icon icon={Lock} size={16} tone="muted" label={t('bar.encrypted')} />
         )
       }
-      actions={room?.isJoined && <MemberButtons roomId={room.roomId} />}
+      actions={room?.isJoined && <MemberButtons room={room} />}
     >
       {children}
     </Screen>

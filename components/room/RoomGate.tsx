@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { lazyComponent } from '@/components/ui/lazyComponent';
 import { Spinner } from '@/components/ui/Spinner';
 import { describeError } from '@/hooks/describeError';
 import { useRoomAccess } from '@/hooks/room/useRoomAccess';
@@ -10,6 +11,10 @@ import { hasStatus } from '@/services/http/errors';
 import { Conversation } from './Conversation';
 import { Doorstep } from './Doorstep';
 import { RoomFrame } from './RoomFrame';
+
+const SpaceRooms = lazyComponent(
+  async () => (await import('@/components/explore/SpaceRooms')).SpaceRooms,
+);
 
 interface RoomGateProps {
   /** A room's ID or alias. */
@@ -43,7 +48,9 @@ export function RoomGate({ address, eventId, via }: RoomGateProps): ReactNode {
   }
   return (
     <RoomFrame room={room}>
-      {room.isReadable ? (
+      {room.isJoined && room.summary?.isSpace ? (
+        <SpaceRooms space={room.summary} />
+      ) : room.isReadable ? (
         // Joining changes what may be read, so the timeline starts afresh.
         <Conversation key={`${room.isJoined} ${eventId}`} room={room} eventId={eventId} />
       ) : (

@@ -16,8 +16,6 @@ interface ListEdgeProps {
 export function ListEdge({ side, timeline, state }: ListEdgeProps): ReactNode {
   const { t } = useTranslation('timeline');
   const isOlder = side === 'older';
-  // Room for the typing line.
-  if (!isOlder && !state.hasNewer) return <View className="h-6" />;
 
   const content = (): ReactNode => {
     if (isOlder && !state.hasOlder)

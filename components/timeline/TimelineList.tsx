@@ -8,7 +8,7 @@ import { useFollowEnd } from '@/hooks/room/useFollowEnd';
 import type { JumpCounts } from '@/hooks/room/useJumps';
 import { useMarkRead } from '@/hooks/room/useMarkRead';
 import { usePaging } from '@/hooks/room/usePaging';
-import { useRows, type ListItem } from '@/hooks/room/useRows';
+import { indexOfEntry, isRow, useRows, type ListItem } from '@/hooks/room/useRows';
 import { useUnreadLine } from '@/hooks/room/useUnreadLine';
 import type { Timeline, TimelineState } from '@/services/timeline/types';
 import { holds, isNotice } from '@/services/timelineRows/buildRows';
@@ -25,9 +25,10 @@ interface TimelineListProps {
 const ANCHORED = { startRenderingFromBottom: true };
 const ROWS_ABOVE_FOCUS = 3;
 
-const keyOf = (row: ListItem): string => row?.key ?? 'spacer';
+const keyOf = (item: ListItem): string => item.key;
 const typeOf = (row: ListItem): string => {
-  if (!row || isNotice(row.entries[0])) return 'notice';
+  if (!isRow(row)) return 'gap';
+  if (isNotice(row.entries[0])) return 'notice';
   return row.entries[0].isOwn ? 'own' : 'other';
 };
 
@@ -36,7 +37,7 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
   const { roomId, jumpTo } = useRoomActions();
   const list = useRef<FlashListRef<ListItem>>(null);
   const rows = useRows(state);
-  const focusIndex = rows.findIndex((row) => row && holds(row, state.focusKey));
+  const focusIndex = indexOfEntry(rows, state.focusKey);
   const end = useFollowEnd(list, {
     isLive: !state.hasNewer,
     initially: focusIndex < 0,
@@ -48,7 +49,7 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
     request: jumps.focus,
     onMove: end.onMove,
   });
-  const page = usePaging(list, timeline, state, focus.isSettled || rows.length === 0);
+  const page = usePaging(list, timeline, state, focus.isSettled);
   useMarkRead(
     roomId,
     end.isFollowing && !state.hasNewer,
@@ -62,14 +63,16 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
   });
   const jumpToUnread = (): void => {
     unread.dismiss();
-    const first = rows[unread.index]?.entries[0].eventId ?? earlierMarkerId;
+    const first = unread.firstId ?? earlierMarkerId;
     if (first) jumpTo(first);
   };
 
   const { highlightKey } = focus;
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<ListItem>) =>
-      item && (
+      !isRow(item) ? (
+        <View style={{ height: item.height }} />
+      ) : (
         <TimelineRow
           row={item}
           highlightKey={holds(item, highlightKey) ? highlightKey : undefined}
@@ -101,7 +104,9 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
           unread.locate();
         }}
         ListHeaderComponent={<ListEdge side="older" timeline={timeline} state={state} />}
-        ListFooterComponent={<ListEdge side="newer" timeline={timeline} state={state} />}
+        ListFooterComponent={
+          state.hasNewer ? <ListEdge side="newer" timeline={timeline} state={state} /> : null
+        }
       />
       {unread.isAbove && <JumpToUnread onPress={jumpToUnread} />}
       {focus.isSettled && (!end.isFollowing || state.hasNewer) && <HistoryButtons />}

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import { showToast } from '@/context/feedback';
 import { useRoomActions } from '@/context/roomActions';
+import { useHasSurroundings } from '@/hooks/room/useHasSurroundings';
 import { describeJumpError, type JumpCounts } from '@/hooks/room/useJumps';
 import { useObservable } from '@/hooks/useObservable';
 import { hasStatus } from '@/services/http/errors';
@@ -22,6 +23,7 @@ export function TimelineView({
   const { t } = useTranslation('timeline');
   const { jumpToLatest } = useRoomActions();
   const state = useObservable(timeline.state);
+  const hasSurroundings = useHasSurroundings(state);
   // A link to a message that cannot be had opens the room at its end instead.
   const linkError =
     jumps.focus + jumps.end === 0 && hasStatus(state.error, 403, 404) && state.status === 'ready'
@@ -31,7 +33,7 @@ export function TimelineView({
     if (linkError) showToast(describeJumpError(linkError), 'error');
   }, [linkError]);
 
-  if (state.status === 'loading') return <Spinner fill />;
+  if (state.status === 'loading' || !hasSurroundings) return <Spinner fill />;
   if (state.status === 'failed') {
     return (
       <EmptyState

@@ -54,7 +54,7 @@ test('12. Long-press a message, Copy permalink, and open it on another signed-in
   await see(roomRow(b, 'Trip').getByText('Remember this'));
   await seeNo(a.getByLabel('Pending'));
 
-  await message(a, 'Remember this').hover();
+  await message(a, 'Remember this').getByText('Remember this').hover();
   await a.mouse.down();
   await see(button(a, 'Copy permalink'));
   await a.mouse.up();

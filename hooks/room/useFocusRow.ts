@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import { holds } from '@/services/timelineRows/buildRows';
-import type { ListItem } from './useRows';
+import { indexOfEntry, type ListItem } from './useRows';
 
 /** FlashList keeps placing its first row for 100 ms, and cannot anchor new pages meanwhile. */
 const SETTLE_MS = 150;
@@ -23,7 +22,7 @@ interface FocusRow {
 }
 
 async function reveal(list: FlashListRef<ListItem>, key: string): Promise<void> {
-  const index = list.props.data?.findIndex((row) => row && holds(row, key)) ?? -1;
+  const index = indexOfEntry(list.props.data ?? [], key);
   const row = list.getLayout(index);
   if (!row) return;
   const top = row.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();

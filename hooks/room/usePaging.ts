@@ -17,16 +17,16 @@ export function usePaging<Item>(
   const lastTry = useRef(0);
 
   const fill = useCallback(() => {
-    const { entries, hasOlder, hasNewer, loadingOlder, loadingNewer, error } = timeline.state.get();
+    const { hasOlder, hasNewer, loadingOlder, loadingNewer, error } = timeline.state.get();
     const isBusy =
       loadingOlder ||
       loadingNewer ||
       (error !== undefined && Date.now() - lastTry.current < RETRY_AFTER_MS);
     if (!list.current || !isEnabled || isBusy || pages.current >= MAX_PAGES_PER_SCROLL) return;
-    const isEmpty = entries.length === 0;
-    const above = isEmpty ? 0 : list.current.getAbsoluteLastScrollOffset();
-    const screen = isEmpty ? 1 : list.current.getWindowSize().height;
-    const below = isEmpty ? 0 : list.current.getChildContainerDimensions().height - above - screen;
+
+    const above = list.current.getAbsoluteLastScrollOffset();
+    const screen = list.current.getWindowSize().height;
+    const below = list.current.getChildContainerDimensions().height - above - screen;
     if (hasNewer && below < screen) void timeline.loadNewer();
     else if (hasOlder && above < screen) void timeline.loadOlder();
     else return;

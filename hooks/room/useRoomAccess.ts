@@ -67,7 +67,9 @@ export function useRoomAccess(address: string, via: string[]): Lookup {
     guestCanJoin: preview?.guestCanJoin ?? false,
     isJoined,
     // A former member keeps what was said while they were there.
-    isReadable: !isWaiting && (isJoined || !!preview?.worldReadable || !!summary?.preview),
+    isReadable:
+      !isWaiting &&
+      (isJoined || (!!preview?.worldReadable && !preview.isSpace) || !!summary?.preview),
     summary,
   };
   return { room, retry };

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { ListItem } from './useRows';
+import { isRow, type ListItem } from './useRows';
 
 /** Just after a page is added above, the list's offset still points at the wrong rows. */
 const REST_MS = 200;
@@ -8,8 +8,8 @@ const REST_MS = 200;
 interface UnreadLine {
   /** True until the line has been on screen. */
   isAbove: boolean;
-  /** -1 while its page is not loaded. */
-  index: number;
+  /** The first unread event, once its page is loaded. */
+  firstId?: string;
   /** Call on scrolling. */
   locate: () => void;
   dismiss: () => void;
@@ -20,7 +20,8 @@ export function useUnreadLine(
   rows: ListItem[],
   { isSettled, mayLieEarlier }: { isSettled: boolean; mayLieEarlier: boolean },
 ): UnreadLine {
-  const index = rows.findIndex((row) => row?.startsUnread);
+  const first = rows.filter(isRow).find((row) => row.startsUnread);
+  const index = first ? rows.indexOf(first) : -1;
   const [place, setPlace] = useState<'above' | 'seen'>();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const locate = (): void => {
@@ -32,5 +33,10 @@ export function useUnreadLine(
     }, REST_MS);
   };
   useEffect(locate);
-  return { isAbove: place === 'above', index, locate, dismiss: () => setPlace('seen') };
+  return {
+    isAbove: place === 'above',
+    firstId: first?.entries[0].eventId,
+    locate,
+    dismiss: () => setPlace('seen'),
+  };
 }

@@ -17,7 +17,14 @@ export function MenuButton({ isOwn, onPress }: { isOwn: boolean; onPress: () => 
         isOwn ? '-left-11' : desktopInput.canHover ? '-right-11' : 'right-0',
       )}
     >
-      <IconButton icon={Ellipsis} size={18} tone="muted" label={t('menu.open')} onPress={onPress} />
+      <IconButton
+        icon={Ellipsis}
+        size={18}
+        tone="muted"
+        label={t('menu.open')}
+        onPress={onPress}
+        onLongPress={onPress}
+      />
     </View>
   );
 }

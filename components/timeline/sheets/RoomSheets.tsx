@@ -2,23 +2,30 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lazyComponent } from '@/components/ui/lazyComponent';
 import { Sheet } from '@/components/ui/Sheet';
-import type { RoomSheet } from '@/context/roomActions';
+import { useRoomActions, type RoomSheet } from '@/context/roomActions';
+import { useLiveSheet } from '@/hooks/room/useLiveSheet';
+import type { Timeline } from '@/services/timeline/types';
 import { formatRecency } from '@/utils/dates';
-import { DateDialog } from './DateDialog';
 import { MessageMenu } from './MessageMenu';
 import { PeopleSheet } from './PeopleSheet';
-import { PersonSheet } from './PersonSheet';
 
+const MemberSheet = lazyComponent(
+  async () => (await import('@/components/members/MemberSheet')).MemberSheet,
+);
+const DateDialog = lazyComponent(async () => (await import('./DateDialog')).DateDialog);
 const EmojiPicker = lazyComponent(async () => (await import('./EmojiPicker')).EmojiPicker);
 const ReportDialog = lazyComponent(async () => (await import('./ReportDialog')).ReportDialog);
 
 interface RoomSheetsProps {
-  sheet: RoomSheet;
+  opened: RoomSheet;
+  timeline: Timeline;
   onClose: () => void;
 }
 
-export function RoomSheets({ sheet, onClose }: RoomSheetsProps): ReactNode {
+export function RoomSheets({ opened, timeline, onClose }: RoomSheetsProps): ReactNode {
   const { t } = useTranslation('timeline');
+  const { roomId } = useRoomActions();
+  const sheet = useLiveSheet(opened, timeline);
   switch (sheet.kind) {
     case 'menu':
       return <MessageMenu entry={sheet.entry} onClose={onClose} />;
@@ -44,7 +51,7 @@ export function RoomSheets({ sheet, onClose }: RoomSheetsProps): ReactNode {
       return <PeopleSheet title={t('reactions.title')} people={people} onClose={onClose} />;
     }
     case 'person':
-      return <PersonSheet userId={sheet.userId} onClose={onClose} />;
+      return <MemberSheet roomId={roomId} userId={sheet.userId} onClose={onClose} />;
     case 'date':
       return <DateDialog ts={sheet.ts} onClose={onClose} />;
   }
