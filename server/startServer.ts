@@ -83,7 +83,8 @@ export async function startServer(
       started.push(feature);
     }
     await mountFeatures(app, server);
-    await app.listen({ port: settings.port, host: settings.host });
+    // After a restart every client reconnects at once, which overflows the default backlog.
+    await app.listen({ port: settings.port, host: settings.host, backlog: 4096 });
   } catch (error) {
     await close();
     throw error;

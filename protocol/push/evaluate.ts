@@ -2,6 +2,7 @@ import type { BasicEvent } from '@/protocol/events';
 import { asArray, asObject, asString } from '@/protocol/json';
 import { containsWords, wholeGlob, wordGlob } from './glob';
 import {
+  OWN_USER_ID,
   RULE_KINDS,
   type PushAction,
   type PushCondition,
@@ -58,6 +59,7 @@ function conditionTest({ kind, key = '', pattern, value, is = '' }: PushConditio
   switch (kind) {
     case 'event_match': {
       if (typeof pattern !== 'string') return never;
+      if (pattern === OWN_USER_ID) return (event, { userId }) => read(event) === userId;
       const matches = key === 'content.body' ? wordGlob(pattern) : wholeGlob(pattern);
       return (event) => {
         const text = read(event);
@@ -67,7 +69,8 @@ function conditionTest({ kind, key = '', pattern, value, is = '' }: PushConditio
     case 'event_property_is':
       return value === undefined ? never : (event) => read(event) === value;
     case 'event_property_contains':
-      return (event) => asArray(read(event)).includes(value);
+      return (event, { userId }) =>
+        asArray(read(event)).includes(value === OWN_USER_ID ? userId : value);
     case 'contains_display_name':
       return ({ content }, { displayName }) =>
         !!displayName && containsWords(asString(content.body) ?? '', displayName);

@@ -27,3 +27,6 @@ export interface PushRule {
 export type Ruleset = Record<RuleKind, PushRule[]>;
 
 export const MASTER_RULE = '.m.rule.master';
+
+/** Stands for the user's ID in a condition, so that one compiled ruleset can serve many users. */
+export const OWN_USER_ID = "[the user's Matrix ID]";

@@ -47,7 +47,9 @@ function handlerFor(server: Homeserver, route: Route, short?: Translation): Rout
     const rate = route.rate ?? (route.method === 'GET' ? undefined : 'write');
     if (rate) await limitRate(server, rate, session?.userId ?? request.ip);
     const input = readInput(request);
-    const { params, query, body } = { ...input, ...short?.request?.(input, server) };
+    const { params, query, body } = short?.request
+      ? { ...input, ...short.request(input, server) }
+      : input;
     const result = await route.handle({
       server,
       session,

@@ -1,6 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { MODERATOR_LEVEL, type PowerLevels } from '@/protocol/PowerLevels';
+import { defaultRules } from '@/protocol/push/defaultRules';
 import { compileRules, type PushEvaluator, type PushOutcome } from '@/protocol/push/evaluate';
+import { OWN_USER_ID } from '@/protocol/push/pushRules';
 import { GLOBAL } from '@/server/accountData/accountData';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { MAIN_THREAD, UNTHREADED, type Receipt } from '@/server/receipts/receipts';
@@ -41,9 +43,12 @@ interface Tally extends Unread {
   upTo: number;
 }
 
+const evaluateDefaults = compileRules(defaultRules(OWN_USER_ID));
+
 const cachesOf = perServer(() => ({
   tallies: new LRUCache<string, Tally>({ max: 50_000 }),
-  evaluators: new LRUCache<string, PushEvaluator>({ max: 1000 }),
+  /** By the position at which the rules were saved. */
+  evaluators: new LRUCache<number, PushEvaluator>({ max: 2000 }),
 }));
 
 /**
@@ -55,19 +60,22 @@ export class UnreadCounter {
   private constructor(
     private readonly server: Homeserver,
     private readonly sql: Sql,
-    private readonly settingsVersion: string,
+    private readonly settingsVersion: number,
     private readonly evaluate: PushEvaluator,
   ) {}
 
   static async for(server: Homeserver, sql: Sql, userId: string): Promise<UnreadCounter> {
-    const settings = await server.db.all<{ position: number }>(
-      'SELECT position FROM account_data WHERE user_id = ? AND room_id = ? AND type IN (?, ?)',
+    const settings = await server.db.all<{ type: string; position: number }>(
+      'SELECT type, position FROM account_data WHERE user_id = ? AND room_id = ? AND type IN (?, ?)',
       [userId, GLOBAL, ...UNREAD_SETTINGS],
     );
-    const version = `${userId} ${Math.max(0, ...settings.map(({ position }) => position))}`;
+    const version = Math.max(0, ...settings.map(({ position }) => position));
+    const saved = settings.find(({ type }) => type === PUSH_RULES);
+    if (!saved) return new UnreadCounter(server, sql, version, evaluateDefaults);
     const { evaluators } = cachesOf(server);
-    const evaluate = evaluators.get(version) ?? compileRules(await rulesOf(server.db, userId));
-    evaluators.set(version, evaluate);
+    const evaluate =
+      evaluators.get(saved.position) ?? compileRules(await rulesOf(server.db, userId));
+    evaluators.set(saved.position, evaluate);
     return new UnreadCounter(server, sql, version, evaluate);
   }
 

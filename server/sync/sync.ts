@@ -8,7 +8,7 @@ import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
 import { formatToken, type StreamToken } from '@/server/storage/stream';
 import { typingOf } from '@/server/typing/Typing';
 import { accountDataChanges } from './accountDataChanges';
-import type { RoomsLook, SyncOptions } from './RoomsLook';
+import type { SyncOptions } from './RoomsLook';
 import { roomsSection } from './roomsSection';
 import { SharedReads } from './SharedReads';
 import { UserWatch } from './UserWatch';
@@ -23,14 +23,26 @@ async function lookOnce(
   request: SyncRequest,
   watch: UserWatch,
 ): Promise<{ json: string; isNews: boolean }> {
-  const { server, since, filter } = request;
+  const { server, session, since, filter, fullState, useStateAfter } = request;
   let upTo: number;
   // The watch must know every room joined by `upTo`, and have subscribed before it was read.
   do upTo = await server.db.position();
   while (await watch.refresh());
   const shared = since && SharedReads.at(server, upTo);
   const nextCursors = { t: typingOf(server).serial };
-  const look: RoomsLook = { ...request, upTo, nextCursors, shared, sql: shared ?? server.db };
+  const sql = shared ?? server.db;
+  const look = {
+    server,
+    session,
+    since,
+    upTo,
+    nextCursors,
+    filter,
+    fullState,
+    useStateAfter,
+    shared,
+    sql,
+  };
 
   const accountData = await accountDataChanges(look);
   const rooms = await roomsSection(look, watch, accountData);
@@ -39,7 +51,14 @@ async function lookOnce(
   );
   const response: Partial<SyncResponse> = events.length > 0 ? { account_data: { events } } : {};
   let isNews = rooms.json !== undefined || events.length > 0;
-  const window = { ...look, changedRoomIds: rooms.changedRoomIds };
+  const window = {
+    server,
+    session,
+    since,
+    upTo,
+    nextCursors,
+    changedRoomIds: rooms.changedRoomIds,
+  };
   for (const { sync } of server.features) if (sync && (await sync(window, response))) isNews = true;
 
   response.next_batch = formatToken(upTo, nextCursors);
