@@ -21,6 +21,14 @@ export interface Settings {
   rateLimits: boolean;
   /** Addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
+  /** No other server could reach one that is named plain `localhost`. */
+  federates: boolean;
+  /** A second listener, with TLS. `cert` and `key` are PEM files. */
+  tls: { port: number; cert: string; key: string } | undefined;
+  /** Private and loopback ranges that outgoing requests may reach. */
+  outboundAllow: string[];
+  /** A PEM file of further certificate authorities to trust. */
+  extraCaFile: string | undefined;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
 }
 
@@ -85,6 +93,15 @@ export function readSettings(env: Environment): Settings {
     return value;
   }
 
+  function readTls(): Settings['tls'] {
+    const port = read('FEDERATION_PORT', integer(1, 65_535));
+    const cert = read('TLS_CERT', anyText);
+    const key = read('TLS_KEY', anyText);
+    if (port && cert && key) return { port, cert, key };
+    if (!port && !cert && !key) return undefined;
+    throw new StartupError('FEDERATION_PORT, TLS_CERT and TLS_KEY must be set together.');
+  }
+
   const host = read('HOST', anyText) ?? '127.0.0.1';
   const name = read('SERVER_NAME', serverName) ?? 'localhost';
   const publicUrl = read('PUBLIC_URL', webAddress);
@@ -103,6 +120,10 @@ export function readSettings(env: Environment): Settings {
     maxUploadBytes: (read('MAX_UPLOAD_MB', integer(1, 100_000)) ?? 100) * 1024 * 1024,
     rateLimits: read('RATE_LIMITS', oneOf('on', 'off')) !== 'off',
     trustedProxies: read('TRUSTED_PROXIES', addressRanges) ?? ['127.0.0.0/8', '::1'],
+    federates: name !== 'localhost',
+    tls: readTls(),
+    outboundAllow: read('OUTBOUND_ALLOW', addressRanges) ?? [],
+    extraCaFile: read('NODE_EXTRA_CA_CERTS', anyText),
     logLevel: read('LOG_LEVEL', oneOf('debug', 'info', 'warn', 'error', 'silent')) ?? 'warn',
   };
 }

@@ -22,7 +22,7 @@ type SegmentParam<Segment> = Segment extends `:${infer Name}?`
     ? Record<Name, string>
     : unknown;
 
-type PathParams<Path> = Path extends `${infer Head}/${infer Rest}`
+export type PathParams<Path> = Path extends `${infer Head}/${infer Rest}`
   ? SegmentParam<Head> & PathParams<Rest>
   : SegmentParam<Path>;
 
