@@ -2,6 +2,7 @@ import { accountDataFeature } from './accountData/accountDataFeature';
 import { accountsFeature } from './accounts/accountsFeature';
 import { discoveryFeature } from './discovery/discoveryFeature';
 import type { Feature } from './Feature';
+import { federationFeature } from './federation/federationFeature';
 import { keysFeature } from './keys/keysFeature';
 import { mediaFeature } from './media/mediaFeature';
 import { profilesFeature } from './profiles/profilesFeature';
@@ -27,6 +28,7 @@ export const FEATURES: readonly Feature[] = [
   profilesFeature,
   receiptsFeature,
   typingFeature,
+  federationFeature,
   syncFeature,
   realtimeFeature,
 ];

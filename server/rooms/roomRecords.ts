@@ -13,6 +13,8 @@ export interface Room {
   snapshotId: number | null;
   lastPosition: number;
   joinedCount: number;
+  /** Those of the joined who are on this server. */
+  localCount: number;
   invitedCount: number;
   published: 0 | 1;
   roomType: string | null;
@@ -32,7 +34,7 @@ type RoomRow = Omit<Room, 'version' | 'extremities'> & { version: string; extrem
 
 const SELECT_ROOMS = `SELECT room_id AS "roomId", version, extremities, depth,
   snapshot_id AS "snapshotId", last_position AS "lastPosition", joined_count AS "joinedCount",
-  invited_count AS "invitedCount", published, room_type AS "roomType",
+  local_count AS "localCount", invited_count AS "invitedCount", published, room_type AS "roomType",
   predecessor_id AS "predecessorId", join_rule AS "joinRule",
   history_visibility AS "historyVisibility", guest_access AS "guestAccess", encryption, name, topic,
   avatar_url AS "avatarUrl", canonical_alias AS "canonicalAlias" FROM rooms `;

@@ -13,6 +13,7 @@ export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered 
     snapshot_id BIGINT,
     last_position BIGINT NOT NULL DEFAULT 0,
     joined_count INTEGER NOT NULL DEFAULT 0,
+    local_count INTEGER NOT NULL DEFAULT 0,
     invited_count INTEGER NOT NULL DEFAULT 0,
     published INTEGER NOT NULL DEFAULT 0,
     room_type TEXT,
@@ -41,6 +42,7 @@ export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered 
     sender TEXT NOT NULL,
     origin_server_ts BIGINT NOT NULL,
     state_before BIGINT,
+    state_after BIGINT,
     replaces_state TEXT,
     redacts TEXT,
     redacted_by TEXT,
@@ -107,6 +109,14 @@ export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered 
     PRIMARY KEY (user_id, room_id)
   ) ${clustered}`,
   'CREATE INDEX memberships_by_room ON memberships (room_id, membership, position)',
+
+  // The other servers that have members in a room.
+  `CREATE TABLE room_servers (
+    room_id TEXT NOT NULL,
+    server_name TEXT NOT NULL,
+    joined_count INTEGER NOT NULL,
+    PRIMARY KEY (room_id, server_name)
+  ) ${clustered}`,
 
   'CREATE TABLE room_aliases (alias TEXT PRIMARY KEY, room_id TEXT NOT NULL, creator TEXT NOT NULL)',
   'CREATE INDEX room_aliases_by_room ON room_aliases (room_id)',

@@ -7,6 +7,10 @@ import { keepValue } from '@/server/storage/serverValues';
 /** What stands before the 32-byte seed in an Ed25519 key's PKCS #8 form (RFC 8410). */
 const PKCS8_PREFIX = Buffer.from('302e020100300506032b657004220420', 'hex');
 
+export interface ServerSigner extends Signer {
+  publicKey: string;
+}
+
 export const sha256: Sha256 = (text) => hash('sha256', text, 'buffer');
 
 export const verifySignature: VerifySignature = (text, signature, publicKey) => {
@@ -19,13 +23,19 @@ export const verifySignature: VerifySignature = (text, signature, publicKey) => 
   }
 };
 
-export function signerFromSeed(name: string, keyId: string, seed: string): Signer {
+export function signerFromSeed(name: string, keyId: string, seed: string): ServerSigner {
   const der = Buffer.concat([PKCS8_PREFIX, decodeBase64(seed)]);
   const key = createPrivateKey({ key: der, format: 'der', type: 'pkcs8' });
-  return { name, keyId, sign: (text) => encodeBase64(sign(null, Buffer.from(text), key)) };
+  const publicKey = encodeBase64(decodeBase64(key.export({ format: 'jwk' }).x ?? ''));
+  return {
+    name,
+    keyId,
+    publicKey,
+    sign: (text) => encodeBase64(sign(null, Buffer.from(text), key)),
+  };
 }
 
-const keyringOf = perServer((): { signer?: Signer } => ({}));
+const keyringOf = perServer((): { signer?: ServerSigner } => ({}));
 
 /** The first start makes the key. It lives in the database, so every node signs with the same. */
 export async function loadSigningKey(server: Homeserver): Promise<void> {
@@ -35,7 +45,7 @@ export async function loadSigningKey(server: Homeserver): Promise<void> {
   keyringOf(server).signer = signerFromSeed(server.settings.serverName, keyId, seed);
 }
 
-export function signerOf(server: Homeserver): Signer {
+export function signerOf(server: Homeserver): ServerSigner {
   const { signer } = keyringOf(server);
   if (!signer) throw new Error('The signing key is used before it was loaded.');
   return signer;

@@ -1,4 +1,5 @@
 import type { Membership } from '@/protocol/events';
+import { serverNameOf } from '@/protocol/ids';
 import { asString } from '@/protocol/json';
 import type { Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
@@ -6,6 +7,7 @@ import type { StoredEvent } from '@/server/rooms/events/storedEvents';
 import { membershipChanged } from '@/server/rooms/hooks';
 import type { Room } from '@/server/rooms/roomRecords';
 import type { Transaction } from '@/server/storage/sql';
+import { countRemoteMember } from './roomServers';
 
 /** Follows a member event that became current: the member's row, and the room's counts. */
 export async function recordMembership(
@@ -40,13 +42,16 @@ export async function recordMembership(
   server.notifier.notifyAfterCommit(tx, topics.user(userId));
   if (membership === previous) return;
 
-  const gain = (kind: Membership): number => Number(membership === kind) - Number(previous === kind);
+  const gain = (kind: Membership): number =>
+    Number(membership === kind) - Number(previous === kind);
   room.joinedCount += gain('join');
   room.invitedCount += gain('invite');
-  await tx.run('UPDATE rooms SET joined_count = ?, invited_count = ? WHERE room_id = ?', [
-    room.joinedCount,
-    room.invitedCount,
-    roomId,
-  ]);
+  const home = serverNameOf(userId);
+  if (home === server.settings.serverName) room.localCount += gain('join');
+  else if (gain('join') !== 0) await countRemoteMember(tx, roomId, home, gain('join'));
+  await tx.run(
+    'UPDATE rooms SET joined_count = ?, local_count = ?, invited_count = ? WHERE room_id = ?',
+    [room.joinedCount, room.localCount, room.invitedCount, roomId],
+  );
   await membershipChanged.run(server, tx, { roomId, userId, membership, previous, position });
 }

@@ -1,0 +1,19 @@
+import { asArray, asString, type JsonObject } from '@/protocol/json';
+import { forbidden } from '@/protocol/MatrixError';
+import { wholeGlob } from '@/protocol/push/glob';
+import { currentStateEvent } from '@/server/rooms/state/readState';
+import type { Sql } from '@/server/storage/sql';
+import { splitServerName } from './transport/resolveServer';
+
+export function aclAllows(acl: JsonObject, serverName: string): boolean {
+  const { hostname, isIp } = splitServerName(serverName);
+  const lists = (patterns: unknown): boolean =>
+    asArray(patterns).some((pattern) => wholeGlob(asString(pattern) ?? '')(hostname));
+  return !(isIp && acl.allow_ip_literals === false) && !lists(acl.deny) && lists(acl.allow);
+}
+
+export async function requireAllowedByAcl(sql: Sql, roomId: string, origin: string): Promise<void> {
+  const acl = await currentStateEvent(sql, roomId, 'm.room.server_acl');
+  if (acl && !aclAllows(acl.content, origin))
+    throw forbidden('That server is barred from this room.');
+}
