@@ -168,3 +168,33 @@ describe('a room that was once encrypted', () => {
     expect(JSON.stringify(bob.faults.requests)).not.toContain('still secret');
   });
 });
+
+describe('a walk along predecessors', () => {
+  it('ends when the server makes them a circle', async () => {
+    const alice = await scenes.person('Alice');
+    const [first, second] = [await encryptedRoom(alice), await encryptedRoom(alice)];
+    const about = { state_key: '', sender: alice.userId, origin_server_ts: 1 };
+    const linkedTo = (room_id: string) => ({
+      state_after: {
+        events: [
+          {
+            ...about,
+            event_id: '$create',
+            type: 'm.room.create',
+            content: { predecessor: { room_id } },
+          },
+          {
+            ...about,
+            event_id: '$tombstone',
+            type: 'm.room.tombstone',
+            content: { replacement_room: room_id },
+          },
+        ],
+      },
+    });
+    const join = { [first]: linkedTo(second), [second]: linkedTo(first) };
+    alice.faults.rewrite(/^GET .*\/sync\?/, (body) => ({ ...body, rooms: { join } }), 1);
+    await catchUp(alice);
+    expect(alice.session.history.lineage(first)).toEqual([first, second]);
+  });
+});
