@@ -43,7 +43,9 @@ export const files: Files = {
   ...blobFiles,
   folder,
   async upload(body, { url, headers, signal, onProgress, fetch }) {
-    const reply = await fetch(url, { method: 'POST', headers, body, signal });
+    // Unless redirects are ruled out, fetch keeps a copy of the whole body to send again.
+    const once = { redirect: 'error', window: null } as const;
+    const reply = await fetch(url, { method: 'POST', headers, body, signal, ...once });
     onProgress(1);
     return { status: reply.status, body: await reply.text() };
   },
