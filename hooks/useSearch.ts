@@ -15,9 +15,11 @@ export interface LiveSearch extends SearchResults {
 
 /** `request` must keep its identity while it is unchanged. */
 export function useSearch(request: SearchRequest): LiveSearch {
-  const { search, sync } = useSession();
-  const { connection, hasSynced } = useObservable(sync.status);
-  const offline = connection === 'offline';
+  const { search, sync, rooms } = useSession();
+  const offline = useObservable(sync.status).connection === 'offline';
+  // A search is made again when a room enters or leaves its scope, or becomes encrypted.
+  const joined = useObservable(rooms.list).filter((room) => room.membership === 'join');
+  const scopeKey = `${joined.length} ${joined.filter((room) => room.encrypted).length}`;
   const [attempt, setAttempt] = useState(0);
   const [shown, setShown] = useState<SearchResults & { request?: SearchRequest }>(NO_RESULTS);
   const current = useRef<SearchRun>(undefined);
@@ -26,7 +28,7 @@ export function useSearch(request: SearchRequest): LiveSearch {
     const run = (current.current = search.open(request));
     run.results.subscribe(() => setShown({ ...run.results.get(), request }));
     return () => run.close();
-  }, [search, request, attempt, offline, hasSynced]);
+  }, [search, request, attempt, offline, scopeKey]);
 
   const loadMore = useCallback(() => void current.current?.loadMore(), []);
   const retry = useCallback(() => {
