@@ -4,6 +4,7 @@ import { installJsSdk } from './jsSdk';
 import { run, step } from './steps';
 
 const DEBIAN_PACKAGES = [
+  'coturn',
   'curl',
   'openssl',
   'python3-matrix-nio',

@@ -13,6 +13,7 @@ import { roomsFeature } from './rooms/roomsFeature';
 import { searchFeature } from './search/searchFeature';
 import { syncFeature } from './sync/syncFeature';
 import { typingFeature } from './typing/typingFeature';
+import { voipFeature } from './voip/voipFeature';
 import { webAppFeature } from './webApp/webAppFeature';
 
 export const FEATURES: readonly Feature[] = [
@@ -28,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
   profilesFeature,
   receiptsFeature,
   typingFeature,
+  voipFeature,
   federationFeature,
   syncFeature,
   realtimeFeature,

@@ -29,6 +29,8 @@ export interface Settings {
   outboundAllow: string[];
   /** A PEM file of further certificate authorities to trust. */
   extraCaFile: string | undefined;
+  /** A relay for calls, and the secret that it shares with this server. */
+  turn: { uris: string[]; secret: string } | undefined;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
 }
 
@@ -63,6 +65,18 @@ const addressRanges: Format<string[]> = {
   parse(text) {
     const ranges = text.split(/[\s,]+/);
     return ranges.every(isAddressRange) ? ranges : undefined;
+  },
+};
+
+const relayAddresses: Format<string[]> = {
+  expected: 'a list of turn:, turns: or stun: addresses, such as turn:turn.example.org:3478',
+  parse(text) {
+    const uris = text
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean);
+    const shape = /^(turns?|stuns?):([\w.-]+|\[[\da-f:]+\])(:\d+)?(\?transport=(udp|tcp))?$/;
+    return uris.every((uri) => shape.test(uri)) ? uris : undefined;
   },
 };
 
@@ -102,6 +116,14 @@ export function readSettings(env: Environment): Settings {
     throw new StartupError('FEDERATION_PORT, TLS_CERT and TLS_KEY must be set together.');
   }
 
+  function readTurn(): Settings['turn'] {
+    const uris = read('TURN_URIS', relayAddresses);
+    const secret = read('TURN_SECRET', anyText);
+    if (!uris !== !secret)
+      throw new StartupError('TURN_URIS and TURN_SECRET must be set together.');
+    return uris && secret ? { uris, secret } : undefined;
+  }
+
   const host = read('HOST', anyText) ?? '127.0.0.1';
   const name = read('SERVER_NAME', serverName) ?? 'localhost';
   const publicUrl = read('PUBLIC_URL', webAddress);
@@ -124,6 +146,7 @@ export function readSettings(env: Environment): Settings {
     tls: readTls(),
     outboundAllow: read('OUTBOUND_ALLOW', addressRanges) ?? [],
     extraCaFile: read('NODE_EXTRA_CA_CERTS', anyText),
+    turn: readTurn(),
     logLevel: read('LOG_LEVEL', oneOf('debug', 'info', 'warn', 'error', 'silent')) ?? 'warn',
   };
 }

@@ -1,9 +1,10 @@
+import { CALL, CONFERENCE, OUTCOME } from '@/services/calls/eventTypes';
 import type { EntryKind } from '@/services/timeline/types';
 import { UNREADABLE_TYPE } from './roomEvent';
 import type { RoomEvent } from './types';
 
 const MESSAGE_TYPES = ['m.room.message', 'm.sticker'];
-const CALL_TYPES = ['m.call.invite', 'm.call.hangup', 'm.call.reject'];
+const CALL_TYPES: string[] = [CALL.invite, CALL.hangup, CALL.reject, CONFERENCE.start];
 const SHOWN_STATE_TYPES = [
   'm.room.avatar',
   'm.room.canonical_alias',
@@ -36,6 +37,6 @@ export function entryKind(event: RoomEvent, ignored: ReadonlySet<string>): Entry
   if (type === 'm.room.encrypted') return 'undecryptable';
   if (MESSAGE_TYPES.includes(type))
     return typeof content.body === 'string' ? 'message' : 'unreadable';
-  if (CALL_TYPES.includes(type)) return 'call';
+  if (CALL_TYPES.includes(type)) return content[OUTCOME] === 'replaced' ? undefined : 'call';
   return type === UNREADABLE_TYPE ? 'unreadable' : undefined;
 }

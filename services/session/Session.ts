@@ -1,3 +1,4 @@
+import { CallService } from '@/services/calls/CallService';
 import { CryptoService } from '@/services/crypto/CryptoService';
 import { MediaService } from '@/services/media/MediaService';
 import { Search } from '@/services/search/Search';
@@ -9,6 +10,7 @@ export interface Session extends SessionCore {
   readonly crypto: CryptoService;
   readonly security: SecurityService;
   readonly search: Search;
+  readonly calls: CallService;
 }
 
 /** Each feature is one line here and one in the type above. */
@@ -17,5 +19,6 @@ export function addFeatures(core: SessionCore): Session {
   const crypto = new CryptoService(core, media);
   const security = core.use(new SecurityService(core, crypto));
   const search = core.use(new Search(core));
-  return Object.assign(core, { media, crypto, security, search });
+  const calls = core.use(new CallService(core, crypto));
+  return Object.assign(core, { media, crypto, security, search, calls });
 }

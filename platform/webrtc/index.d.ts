@@ -1,0 +1,3 @@
+import type { WebRtc } from './types';
+
+export const webRtc: WebRtc;

@@ -1,0 +1,73 @@
+import QuickLRU from 'quick-lru';
+import { asString, type JsonObject } from '@/protocol/json';
+import { sanitiseEvents } from '@/services/events/roomEvent';
+import type { RoomEvent } from '@/services/events/types';
+import { ignoredIn } from '@/services/sync/AccountDataStore';
+import type { SessionCore } from '@/services/session/types';
+import { readLiveEnd } from '@/services/timeline/fragments';
+import { Emitter } from '@/utils/Emitter';
+import { CALL, CONFERENCE, SOCKET_SIGNALS } from './eventTypes';
+
+const TYPES = new Set<string>([...Object.values(CALL), ...Object.values(CONFERENCE)]);
+const RECENT_EVENTS = 200;
+
+export interface CallEvent extends RoomEvent {
+  /** By this device's clock, however wrong that is. */
+  sentAt: number;
+}
+
+/** Every call event once, from whichever comes first: the socket, sync, or a key that was late. */
+export class CallEvents {
+  readonly arrived = new Emitter<CallEvent[]>();
+  private readonly seen = new QuickLRU<string, true>({ maxSize: 2000 });
+  /** How far the server's clock is ahead. */
+  private skewMs = 0;
+
+  constructor(private readonly core: SessionCore) {
+    core.events.observe({
+      onEvents: (tx, { stored, changed }) =>
+        tx.afterCommit(() => {
+          this.readServerClock(stored);
+          this.take([...stored, ...changed]);
+        }),
+    });
+    for (const name of SOCKET_SIGNALS) {
+      core.realtime.on(name, (payload) => core.background(this.takeFromSocket(payload)));
+    }
+  }
+
+  /** Goes through what the device held before this run. */
+  async recall(roomId: string): Promise<void> {
+    this.take((await readLiveEnd(this.core.db, roomId, RECENT_EVENTS)).reverse());
+  }
+
+  private async takeFromSocket(payload: JsonObject): Promise<void> {
+    const roomId = asString(payload.room_id) ?? '';
+    const events = await this.core.events.decode(roomId, sanitiseEvents([payload]));
+    this.readServerClock(events);
+    this.take(events);
+  }
+
+  /** Only for events that have just left the server. */
+  private readServerClock(events: RoomEvent[]): void {
+    const { ts = 0, wire } = events.at(-1) ?? {};
+    const age = wire?.unsigned?.age;
+    if (typeof age === 'number') this.skewMs = ts + age - this.core.env.clock.now();
+  }
+
+  private take(events: RoomEvent[]): void {
+    const fresh = events.filter((event) => TYPES.has(event.type) && this.isNewAndTrusted(event));
+    for (const { eventId } of fresh) this.seen.set(eventId, true);
+    if (fresh.length === 0) return;
+    this.arrived.emit(fresh.map((event) => ({ ...event, sentAt: event.ts - this.skewMs })));
+  }
+
+  private isNewAndTrusted({ eventId, roomId, sender, decryption }: RoomEvent): boolean {
+    const { account, accountData, rooms } = this.core;
+    const room = rooms.get(roomId);
+    if (account.isGuest || room?.membership !== 'join' || this.seen.has(eventId)) return false;
+    // A server could otherwise put its own offer or answer into an encrypted call.
+    if (room.encrypted && !decryption?.ok) return false;
+    return !ignoredIn(accountData.get('m.ignored_user_list')).has(sender);
+  }
+}

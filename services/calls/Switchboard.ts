@@ -1,0 +1,76 @@
+import type { ObservableValue } from '@/utils/Observable';
+import type { BaseCall } from './BaseCall';
+import { CallRefusal } from './CallRefusal';
+import { ConferenceCall } from './conference/ConferenceCall';
+import { DirectCall } from './DirectCall';
+import { CONFERENCE_SIZE } from './rules';
+import type { Call, CallContext, CallKind } from './types';
+
+/** Decides which call the device is in. */
+export class Switchboard {
+  private call?: BaseCall;
+
+  constructor(
+    private readonly context: CallContext,
+    private readonly current: ObservableValue<Call | undefined>,
+  ) {}
+
+  async place(roomId: string, kind: CallKind, { asConference = false } = {}): Promise<void> {
+    const { core, rosters } = this.context;
+    const { isGuest, userId, deviceId } = core.account;
+    if (isGuest) throw new CallRefusal('guest');
+    const [members, conference] = await Promise.all([
+      core.members.load(roomId),
+      rosters.load(roomId),
+    ]);
+    if (this.call) {
+      if (this.call.view.get().roomId !== roomId) throw new CallRefusal('busy');
+      return this.call.answer();
+    }
+    const [peer, third] = members.filter(
+      (member) => member.membership === 'join' && member.userId !== userId,
+    );
+    if (asConference || conference || third) {
+      const taken = conference?.seats.filter(
+        (seat) => seat.userId !== userId || seat.deviceId !== deviceId,
+      );
+      if (taken && taken.length >= CONFERENCE_SIZE) throw new CallRefusal('full');
+      return this.begin(new ConferenceCall(this.context, roomId, conference?.kind ?? kind));
+    }
+    if (!peer) throw new CallRefusal('alone');
+    this.begin(DirectCall.outgoing(this.context, roomId, kind, peer.userId));
+  }
+
+  /** Acts on what the inbox holds. */
+  review(): void {
+    const { core, inbox } = this.context;
+    if (core.signal.aborted) return;
+    if (this.call instanceof DirectCall) this.call.review();
+    // A busy device stays quiet, and leaves the invite to the user's other devices.
+    for (const invite of inbox.waiting()) {
+      const { call } = this;
+      if (!call) {
+        inbox.claim(invite);
+        this.begin(DirectCall.incoming(this.context, invite));
+      } else if (call instanceof DirectCall && call.collidesWith(invite)) {
+        inbox.claim(invite);
+        call.settleGlare(invite);
+      }
+    }
+  }
+
+  close(): void {
+    this.call?.end('hungUp');
+  }
+
+  private begin(call: BaseCall): void {
+    this.call = call;
+    call.view.subscribe(() => {
+      if (this.call !== call || !call.view.get().endReason) return;
+      this.call = undefined;
+      this.review();
+    });
+    this.current.set(call);
+    call.begin();
+  }
+}

@@ -1,0 +1,41 @@
+import type { JsonObject } from '@/protocol/json';
+import { isTransient } from '@/services/http/errors';
+import { path } from '@/services/http/path';
+import { sleep } from '@/utils/clock';
+import { SOCKET_SIGNALS } from './eventTypes';
+import { randomId } from './randomId';
+import type { CallContext } from './types';
+
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
+const TIMEOUT_MS = 10_000;
+
+/**
+ * Sends past the outbox: a signal must not wait behind an upload, nor outlive the app. The socket
+ * and the request share a transaction ID, so the server stores whichever reaches it first.
+ */
+export async function sendCallEvent(
+  { core, crypto }: CallContext,
+  roomId: string,
+  type: string,
+  content: JsonObject,
+): Promise<void> {
+  const txnId = randomId(core);
+  const signal = SOCKET_SIGNALS.find((name) => type === `m.${name}`);
+  for (let attempt = 0; !core.signal.aborted; attempt++) {
+    try {
+      const isPlain = core.rooms.get(roomId)?.encrypted === false;
+      const body = isPlain ? content : await crypto.encrypt(roomId, type, content);
+      // A socket that is down would keep the signal, and ring someone long after.
+      if (signal && core.sync.status.get().connection === 'online') {
+        core.realtime.emit(signal, { room_id: roomId, txn_id: txnId, content: body });
+      }
+      const target = path`/rooms/${roomId}/send/${isPlain ? type : 'm.room.encrypted'}/${txnId}`;
+      await core.http.request('PUT', target, { body, timeoutMs: TIMEOUT_MS });
+      return;
+    } catch (error) {
+      const delay = RETRY_DELAYS_MS[attempt];
+      if (!delay || !isTransient(error)) throw error;
+      await sleep(core.env.clock, delay, core.signal);
+    }
+  }
+}

@@ -1,0 +1,73 @@
+import type { CryptoService } from '@/services/crypto/CryptoService';
+import type { SessionCore } from '@/services/session/types';
+import type { Observable } from '@/utils/Observable';
+import type { Rosters } from './conference/Rosters';
+import type { SignalInbox } from './SignalInbox';
+
+export type CallKind = 'voice' | 'video';
+
+export type EndReason =
+  | 'hungUp'
+  | 'declined'
+  | 'unanswered'
+  /** Another of the user's devices answered or declined. */
+  | 'elsewhere'
+  /** The camera or microphone was refused. */
+  | 'denied'
+  | 'noDevice'
+  | 'full'
+  /** No path for the media was found. */
+  | 'unreachable'
+  | 'lost'
+  /** See `error`. */
+  | 'failed';
+
+export interface Participant {
+  id: string;
+  userId: string;
+  stream?: MediaStream;
+  isConnected: boolean;
+  isMuted: boolean;
+  hasVideo: boolean;
+}
+
+export interface OwnMedia {
+  stream: MediaStream;
+  isMuted: boolean;
+  hasVideo: boolean;
+  cameraCount: number;
+  isMirrored: boolean;
+}
+
+export interface CallView {
+  callId: string;
+  roomId: string;
+  kind: CallKind;
+  role: 'caller' | 'callee' | 'conference';
+  state: 'ringing' | 'connecting' | 'connected' | 'ended' | 'missed';
+  startedTs: number;
+  connectedTs?: number;
+  conferenceUrl?: string;
+  own?: OwnMedia;
+  others: Participant[];
+  endReason?: EndReason;
+  error?: unknown;
+}
+
+/** No method throws: a failure ends the call, and the view says why. */
+export interface Call {
+  readonly view: Observable<CallView>;
+  answer(): void;
+  /** Also declines, cancels and leaves. */
+  hangUp(): void;
+  setMuted(isMuted: boolean): void;
+  setCamera(isOn: boolean): void;
+  flipCamera(): void;
+}
+
+export interface CallContext {
+  readonly core: SessionCore;
+  readonly crypto: CryptoService;
+  readonly inbox: SignalInbox;
+  readonly rosters: Rosters;
+}
