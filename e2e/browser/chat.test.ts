@@ -129,7 +129,7 @@ test('typing, replies, mentions, edits, reactions, pins and deletion reach the o
   await seeNo(b.getByText('Lunch at 2?'));
 });
 
-test('the composer keeps lines, drafts, unfinished input and what is too long to send', async () => {
+test('the composer keeps lines, drafts and what is too long, and takes code and files', async () => {
   const user = await app.server.register();
   const page = await openRoom(app, user, roomPath(await user.createRoom({ name: 'Notes' })));
   const input = field(page, 'Message');
@@ -154,4 +154,17 @@ test('the composer keeps lines, drafts, unfinished input and what is too long to
   await see(page.getByRole('log').getByText('const', { exact: true }));
   await button(page, 'Copy code').click();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('const tag = "<b>";');
+
+  for (const way of ['paste', 'drop']) {
+    await input.evaluate((element, type) => {
+      const data = new DataTransfer();
+      data.items.add(new File(['hello'], `${type}.txt`, { type: 'text/plain' }));
+      const init = { bubbles: true, cancelable: true, clipboardData: data, dataTransfer: data };
+      element.dispatchEvent(
+        type === 'paste' ? new ClipboardEvent(type, init) : new DragEvent(type, init),
+      );
+    }, way);
+    await button(page, 'Send file').click();
+    await see(button(page, `Open ${way}.txt`));
+  }
 });
