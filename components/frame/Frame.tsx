@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { RoomList } from '@/components/rooms/RoomList';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { SafeArea } from '@/components/ui/SafeArea';
@@ -17,6 +18,11 @@ export function Frame({ children }: PropsWithChildren): ReactNode {
   const { session, generation } = useAppState();
   const hasSidebar = usePaneCount() > 1;
   useEffect(launchApp, []);
+  useEffect(() => {
+    // The router records the first history entry before its screens have keys, so going back to it
+    // would mount them anew and lose the list's place. Any change of state records it again.
+    if (session && Platform.OS === 'web') router.setParams({});
+  }, [session]);
 
   return (
     <SessionContext value={session}>

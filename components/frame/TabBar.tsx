@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { router, usePathname, useSegments } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Search from 'lucide-react-native/icons/search';
@@ -24,7 +24,6 @@ const TABS = [
 export function TabBar({ vertical }: { vertical?: boolean }): ReactNode {
   const { t } = useTranslation();
   const pathname = usePathname();
-  const onTab = useSegments()[0] === '(tabs)';
   const waiting = useWaitingRoomCount();
   const current = TABS.findLast(({ path }) => pathname.startsWith(path));
 
@@ -41,8 +40,7 @@ export function TabBar({ vertical }: { vertical?: boolean }): ReactNode {
             role="tab"
             aria-label={t(`tabs.${tab.name}`)}
             aria-selected={selected}
-            // From a room, return to the tabs as they were left instead of stacking a second set.
-            onPress={() => (onTab ? router.navigate(tab.path) : router.dismissTo(tab.path))}
+            onPress={() => router.navigate(tab.path)}
             className={clsx('items-center gap-0.5 rounded-2xl pb-1 pt-2', !vertical && 'flex-1')}
           >
             <View

@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { confirm } from '@/context/feedback';
-import { roomHref } from '@/hooks/roomHref';
 import { roomTitle } from '@/hooks/roomTitle';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
@@ -29,10 +28,8 @@ export function RoomMenu({ room, onClose }: { room: RoomSummary; onClose: () => 
     onClose();
     await work();
   });
-  const openInfo = (): void => {
-    router.navigate(roomHref(roomId));
-    router.push({ pathname: '/room/[roomId]/info', params: { roomId } });
-  };
+  const openInfo = (): void =>
+    router.navigate({ pathname: '/room/[roomId]/info', params: { roomId } });
   const forget = async (): Promise<void> => {
     const question = { title: t('menu.forgetTitle'), message: t('menu.forgetMessage') };
     if (await confirm({ ...question, action: t('menu.forget'), destructive: true })) {

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { PictureEditor } from '@/components/attachments/PictureEditor';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Group } from '@/components/ui/Group';
@@ -17,8 +19,7 @@ import { useAction } from '@/hooks/useAction';
 import { useOwnProfile } from '@/hooks/useOwnProfile';
 import { useSession } from '@/hooks/useSession';
 import { i18n } from '@/locales/i18n';
-import { setDisplayName } from '@/services/rooms/actions/profile';
-import { ProfilePicture } from './ProfilePicture';
+import { setAvatar, setDisplayName } from '@/services/rooms/actions/profile';
 
 const MAX_NAME = 100;
 
@@ -45,6 +46,10 @@ export function ProfileScreen(): ReactNode {
       showToast(t('profile.saved'));
     }),
   );
+  const savePicture = async (mxc: string | undefined): Promise<void> => {
+    await setAvatar(session, mxc);
+    await refreshOwnProfile(session);
+  };
   const copyId = useAction(async () => {
     await setStringAsync(profile.userId);
     showToast(t('common:copied'));
@@ -52,7 +57,12 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen title={t('profile.title')} back="/settings" scroll>
-      <ProfilePicture profile={profile} />
+      <PictureEditor
+        hasPicture={!!profile.avatarUrl}
+        onChange={session.account.isGuest ? undefined : savePicture}
+      >
+        <Avatar id={profile.userId} name={profile.name} mxc={profile.avatarUrl} size={112} />
+      </PictureEditor>
       <FormField
         control={control}
         name="name"

@@ -31,3 +31,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(68),
   };
 });
+
+// The phone's own twins of these need native code, or a WebView.
+jest.mock('@/platform/primitives', () => jest.requireActual('@/platform/primitives/index.ts'));
+jest.mock('@/platform/cryptoEngine', () => ({
+  createCryptoEngine: () =>
+    jest.requireActual('@/platform/cryptoEngine/testing/plainEngine').plainEngine,
+  CryptoEngineHost: () => null,
+}));
