@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { afterEach, expect, it } from 'vitest';
+import { tab } from '@/e2e/support/controls';
 import { see, seeNo, useApp } from '@/e2e/support/app';
 import {
   backedUpMessage,
@@ -27,6 +28,12 @@ it('offers the recovery key at once, and a new device reads history with it', as
   const encryption = { type: 'm.room.encryption', content: { algorithm: 'm.megolm.v1.aes-sha2' } };
   await user.createRoom({ name: 'Diary', initial_state: [encryption] });
   const first = await app.signedIn(user);
+  await see(first.getByText('Save your recovery key'));
+  await tab(first, 'Settings').click();
+  await press(first, 'Sign out');
+  await see(first.getByText("You haven't saved your recovery key."));
+  await press(first, 'Cancel');
+  await tab(first, 'Rooms').click();
   await press(first, 'Show key');
   await press(first, 'Copy');
   await see(first.getByText('Copied'));
@@ -54,6 +61,20 @@ it('offers the recovery key at once, and a new device reads history with it', as
   await field.fill(` ${key.replaceAll(' ', '  ')} `);
   await press(second, 'Unlock');
   await see(second.getByText('1 key backed up'));
+
+  await press(second, 'Export keys');
+  await second.getByLabel('Passphrase', { exact: true }).fill('long enough');
+  await second.getByLabel('Passphrase again').fill('long enough');
+  const [file] = await Promise.all([second.waitForEvent('download'), press(second, 'Export')]);
+  const [chooser] = await Promise.all([
+    second.waitForEvent('filechooser'),
+    press(second, 'Import keys'),
+  ]);
+  await chooser.setFiles(await file.path());
+  await second.getByLabel('Passphrase', { exact: true }).fill('long enough');
+  await press(second, 'Import');
+  await see(second.getByText('Imported 1 key'));
+
   await second.goBack();
   await see(second.getByText('Dear diary', { exact: true }));
 });
@@ -90,6 +111,8 @@ it('unlocks a new device by emoji, which then renames and signs out the old one'
 
   await laptop.goto(`room/${encodeURIComponent(roomId)}`);
   await see(laptop.getByText('From before', { exact: true }));
+  await press(laptop, 'Read with a restored key');
+  await see(laptop.getByText("this device can't prove who wrote it"));
 });
 
 it("answers someone's request to verify, and later warns that their identity changed", async () => {

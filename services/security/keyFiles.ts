@@ -21,19 +21,19 @@ export async function exportKeyFile(
   }
 }
 
-/** Resolves to how many keys the file holds, and how many of them this device lacked. */
+/** Resolves to how many keys the file holds. */
 export async function importKeyFile(
   { roomKeys }: CryptoService,
   file: Blob,
   passphrase: string,
-): Promise<{ total: number; added: number }> {
+): Promise<number> {
   if (file.size > MAX_FILE_BYTES) throw new SecurityError('notAnExport');
   const keys = (await openKeyExport(await file.text(), passphrase)).flatMap(
     (key) => parseRoomKey(key) ?? [],
   );
-  let added = 0;
+
   for (const batch of chunks(keys, BATCH)) {
-    added += await roomKeys.import(batch, { source: 'file' });
+    await roomKeys.import(batch, { source: 'file' });
   }
-  return { total: keys.length, added };
+  return keys.length;
 }

@@ -201,7 +201,7 @@ it('carries keys to a locked device in a file', async () => {
   const { roomId } = await backedUpMessage(ann, 'filed');
   const file = new Blob([await exportKeyFile(ann.session.crypto, 'phrase')]);
   const phone = await lockedDevice(ann);
-  expect(await importKeyFile(phone.session.crypto, file, 'phrase')).toEqual({ total: 1, added: 1 });
+  expect(await importKeyFile(phone.session.crypto, file, 'phrase')).toBe(1);
   await reads(phone, roomId, 'filed');
 });
 

@@ -25,7 +25,8 @@ export function DeviceRow({
   const { name, trust, isCurrent, lastSeenTs, lastSeenIp } = device;
   const lastSeen =
     !isCurrent && lastSeenTs && t('devices.lastSeen', { when: formatRecency(lastSeenTs) });
-  const subtitle = [t(`devices.trust.${trust}`), lastSeen, lastSeenIp].filter(Boolean).join(' · ');
+  const status = [t(`devices.trust.${trust}`), lastSeenIp].filter(Boolean).join(' · ');
+  const subtitle = lastSeen ? `${status}\n${lastSeen}` : status;
   return (
     <ListRow
       leading={<Icon size={22} {...MARKS[trust]} />}

@@ -25,8 +25,8 @@ export function KeyFileGroup(): ReactNode {
   const pick = (): void =>
     void pickDocuments().then(([file]) => setPicked(file), toastSecurityError);
   async function importKeys(file: PickedFile, passphrase: string): Promise<void> {
-    const { total, added } = await importKeyFile(crypto, file.blob, passphrase);
-    showToast(t('files.imported', { count: total, added }));
+    const count = await importKeyFile(crypto, file.blob, passphrase);
+    showToast(t('files.imported', { count }));
   }
   return (
     <>

@@ -22,9 +22,12 @@ export function RecoveryGroup(): ReactNode {
   const close = (): void => setDialog(undefined);
   const reset = useAction(() => security.resetRecovery().then(() => setDialog('show')));
   const askToReset = async (): Promise<void> => {
+    const { state, canRestore } = security.backup.status.get();
     const question = {
       title: t('recovery.resetTitle'),
-      message: t('recovery.resetMessage'),
+      message: t(
+        canRestore || state === 'none' ? 'recovery.resetMessage' : 'recovery.resetWithoutBackup',
+      ),
       action: t('recovery.resetAction'),
     };
     if (!hasRecovery || (await confirm(question))) reset.run();

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { signedDeviceKeys } from '@/services/crypto/publicKeys';
+import { openDirectChat } from '@/services/rooms/actions/create';
+import { joinRoom } from '@/services/rooms/actions/membership';
 import { randomKey } from '@/services/security/randomKey';
 import {
   compare,
@@ -91,6 +93,15 @@ describe('own devices', () => {
 });
 
 describe('two people', () => {
+  it('can verify in a chat that the other has yet to join', async () => {
+    const [ann, bob] = [await newUser('Ann'), await newUser('Bob')];
+    const roomId = await openDirectChat(ann.session, bob.userId);
+    const request = await ann.session.security.verifications.requestUser(bob.userId, roomId);
+    await joinRoom(bob.session, roomId);
+    await verify(request, bob);
+    expect((await keysOf(ann, bob.userId)).identity.verified).toBe(true);
+  });
+
   it('verify each other in a room, for all their devices, until an identity changes', async () => {
     const [ann, bob] = [await newUser('Ann'), await newUser('Bob')];
     const tablet = await unlockedDevice(ann);
