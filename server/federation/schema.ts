@@ -1,6 +1,6 @@
 import { migration } from '@/server/storage/migration';
 
-export const createFederation = migration('Federation1790000000600', ({ clustered }) => [
+export const createFederation = migration('Federation1790000000700', ({ clustered }) => [
   // `document` is the signed reply that the key came in.
   `CREATE TABLE server_keys (
     server_name TEXT NOT NULL,

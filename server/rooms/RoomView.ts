@@ -1,5 +1,6 @@
 import { NOT_A_MEMBER } from '@/protocol/auth/membershipRules';
 import type { Membership } from '@/protocol/events';
+import { serverNameOf } from '@/protocol/ids';
 import { forbidden } from '@/protocol/MatrixError';
 import { ignoredUsers } from '@/server/accountData/accountData';
 import type { Sql } from '@/server/storage/sql';
@@ -171,6 +172,29 @@ export async function viewRooms(
       new RoomView(viewer, roomId, changes, ignored),
     ]),
   );
+}
+
+/** Another server sees what any of its people may see, and what anyone may. */
+export async function viewRoomAsServer(
+  sql: Sql,
+  serverName: string,
+  roomId: string,
+): Promise<Pick<RoomView, 'seesPosition'>> {
+  const shared = await readChanges(sql, '', roomId);
+  const byUser = new Map([['', shared]]);
+  const theirs = await sql.all<Change & { userId: string }>(
+    `SELECT room_id AS "roomId", position, type, value, state_key AS "userId" FROM state_changes
+    WHERE room_id = ? AND type = 'm.room.member' AND state_key LIKE ?`,
+    [roomId, `%:${serverName}`],
+  );
+  for (const change of theirs.filter(({ userId }) => serverNameOf(userId) === serverName)) {
+    byUser.set(change.userId, [...(byUser.get(change.userId) ?? shared), change]);
+  }
+  const views = [...byUser].map(([userId, changes]) => {
+    const inOrder = changes.toSorted((left, right) => left.position - right.position);
+    return new RoomView({ userId }, roomId, inOrder, new Set());
+  });
+  return { seesPosition: (position) => views.some((view) => view.seesPosition(position)) };
 }
 
 /** Refuses strangers, in the same words whether or not the room exists. */

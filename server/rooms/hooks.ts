@@ -10,6 +10,10 @@ export interface EventStored {
   room: Room;
   /** As they were before the event. */
   levels: PowerLevels;
+  /** The state event that it takes the place of. */
+  replaced: StoredEvent | undefined;
+  /** Another server sends it round. */
+  isForeign: boolean;
   /** What a redaction erased, as it read before: its target, then the target's edits. */
   erased: StoredEvent[];
 }

@@ -17,6 +17,8 @@ export interface Room {
   localCount: number;
   invitedCount: number;
   published: 0 | 1;
+  /** "This server only". */
+  localOnly: 0 | 1;
   roomType: string | null;
   predecessorId: string | null;
   joinRule: string | null;
@@ -34,7 +36,7 @@ type RoomRow = Omit<Room, 'version' | 'extremities'> & { version: string; extrem
 
 const SELECT_ROOMS = `SELECT room_id AS "roomId", version, extremities, depth,
   snapshot_id AS "snapshotId", last_position AS "lastPosition", joined_count AS "joinedCount",
-  local_count AS "localCount", invited_count AS "invitedCount", published, room_type AS "roomType",
+  local_count AS "localCount", invited_count AS "invitedCount", published, local_only AS "localOnly", room_type AS "roomType",
   predecessor_id AS "predecessorId", join_rule AS "joinRule",
   history_visibility AS "historyVisibility", guest_access AS "guestAccess", encryption, name, topic,
   avatar_url AS "avatarUrl", canonical_alias AS "canonicalAlias" FROM rooms `;

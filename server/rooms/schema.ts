@@ -16,6 +16,7 @@ export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered 
     local_count INTEGER NOT NULL DEFAULT 0,
     invited_count INTEGER NOT NULL DEFAULT 0,
     published INTEGER NOT NULL DEFAULT 0,
+    local_only INTEGER NOT NULL DEFAULT 0,
     room_type TEXT,
     predecessor_id TEXT,
     join_rule TEXT,
@@ -58,6 +59,7 @@ export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered 
     WHERE status = 'timeline'`,
   `CREATE INDEX events_relations ON events (relates_to, rel_type, position)
     WHERE relates_to IS NOT NULL`,
+  'CREATE INDEX events_redactions ON events (redacts) WHERE redacts IS NOT NULL',
   `CREATE INDEX events_threads ON events (room_id, position)
     WHERE status = 'timeline' AND rel_type = 'm.thread'`,
   `CREATE INDEX events_transactions ON events (sender, txn_device, txn_id, room_id)
@@ -83,19 +85,21 @@ export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered 
     event_id TEXT NOT NULL,
     PRIMARY KEY (room_id, type, state_key)
   ) ${clustered}`,
-  // Each position here is also the ID of the snapshot that was current from then on.
+  // `snapshot_id` is the whole state from that position on.
   // `value` is the membership or the history visibility: all that decides who sees what.
   `CREATE TABLE state_changes (
     room_id TEXT NOT NULL,
     type TEXT NOT NULL,
     state_key TEXT NOT NULL,
     position BIGINT NOT NULL,
+    snapshot_id BIGINT,
     event_id TEXT,
     value TEXT,
     PRIMARY KEY (room_id, type, state_key, position)
   ) ${clustered}`,
   'CREATE INDEX state_changes_in_order ON state_changes (room_id, position)',
 
+  // `stripped_state` is what another server showed with an invitation or a knock.
   `CREATE TABLE memberships (
     user_id TEXT NOT NULL,
     room_id TEXT NOT NULL,
@@ -106,6 +110,7 @@ export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered 
     display_name TEXT,
     avatar_url TEXT,
     forgotten INTEGER NOT NULL,
+    stripped_state TEXT,
     PRIMARY KEY (user_id, room_id)
   ) ${clustered}`,
   'CREATE INDEX memberships_by_room ON memberships (room_id, membership, position)',

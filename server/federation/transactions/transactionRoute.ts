@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { Type, type Static } from 'typebox';
 import { MAX_EVENT_BYTES } from '@/protocol/pdu';
+import { receiveEvents } from '@/server/federation/events/receiveEvents';
 import { federationRoute } from '@/server/federation/transport/federationRoute';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { MAX_BATCH } from './batches';
@@ -21,10 +22,11 @@ const repliesOf = perServer(
 async function receiveTransaction(
   server: Homeserver,
   origin: string,
-  { edus = [] }: Static<typeof TransactionBody>,
+  { pdus = [], edus = [] }: Static<typeof TransactionBody>,
 ): Promise<object> {
+  const results = await receiveEvents(server, origin, pdus);
   for (const edu of edus) await receiveEdu(server, origin, edu);
-  return { pdus: {} };
+  return { pdus: results };
 }
 
 export const transactionRoute = federationRoute({

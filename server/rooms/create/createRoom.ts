@@ -1,12 +1,14 @@
+import { serverNameOf } from '@/protocol/ids';
 import type { JsonObject } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
 import { DEFAULT_ROOM_VERSION, type RoomVersion } from '@/protocol/roomVersions';
+import { inviteRemoteUser, proposeInvitation } from '@/server/federation/membership/invites';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { addAlias } from '@/server/rooms/directory/aliases';
 import { setPublished } from '@/server/rooms/directory/publicRooms';
 import { appendEvent } from '@/server/rooms/events/appendEvent';
-import { changeMembership } from '@/server/rooms/members/changeMembership';
+import { changeMembership, type MembershipDraft } from '@/server/rooms/members/changeMembership';
 import type { Transaction } from '@/server/storage/sql';
 import { foundRoom, requireRoomVersion } from './foundRoom';
 import { CreateRoomBody, initialState, peersOf, type RoomOptions } from './initialState';
@@ -17,6 +19,30 @@ function creationContent(options: RoomOptions, version: RoomVersion): JsonObject
   const peers = version.privilegedCreators ? peersOf(options) : [];
   if (peers.length === 0 || !Array.isArray(named)) return content;
   return { ...content, additional_creators: [...new Set([...named, ...peers])] };
+}
+
+function invitations(sender: string, roomId: string, options: RoomOptions): MembershipDraft[] {
+  const content = { membership: 'invite', ...(options.is_direct && { is_direct: true }) };
+  return (options.invite ?? []).map((target) => ({ roomId, sender, target, content }));
+}
+
+function isLocal({ settings }: Homeserver, { target }: MembershipDraft): boolean {
+  return serverNameOf(target) === settings.serverName;
+}
+
+async function abandonRoom(
+  server: Homeserver,
+  tx: Transaction,
+  roomId: string,
+  sender: string,
+): Promise<void> {
+  await changeMembership(server, tx, {
+    roomId,
+    sender,
+    target: sender,
+    content: { membership: 'leave' },
+  });
+  await tx.run('DELETE FROM room_aliases WHERE room_id = ?', [roomId]);
 }
 
 /** One transaction: if any part is refused, no room is left behind. */
@@ -44,9 +70,9 @@ async function createRoom(
     throw new MatrixError(400, 'M_INVALID_ROOM_STATE', error.message);
   }
 
-  const invitation = { membership: 'invite', ...(options.is_direct && { is_direct: true }) };
-  for (const target of options.invite ?? []) {
-    await changeMembership(server, tx, { roomId, sender: creator, target, content: invitation });
+  for (const draft of invitations(creator, roomId, options)) {
+    if (isLocal(server, draft)) await changeMembership(server, tx, draft);
+    else await proposeInvitation(server, tx, draft);
   }
   if (options.visibility === 'public') await setPublished(tx, roomId, true);
   return roomId;
@@ -58,7 +84,16 @@ export const createRoomRoute = route({
   auth: 'user',
   rate: 'createRoom',
   body: CreateRoomBody,
-  handle: async ({ server, session, body }) => ({
-    room_id: await server.db.write((tx) => createRoom(server, tx, session.userId, body)),
-  }),
+  async handle({ server, session: { userId }, body }) {
+    const roomId = await server.db.write((tx) => createRoom(server, tx, userId, body));
+    const remote = invitations(userId, roomId, body).filter((draft) => !isLocal(server, draft));
+    const sent = await Promise.allSettled(remote.map((draft) => inviteRemoteUser(server, draft)));
+    // The room stands if anyone could be invited. Else it is left, and the request fails as a whole.
+    const failures = sent.filter((outcome) => outcome.status === 'rejected');
+    if (failures[0] && failures.length === body.invite?.length) {
+      await server.db.write((tx) => abandonRoom(server, tx, roomId, userId));
+      throw failures[0].reason;
+    }
+    return { room_id: roomId };
+  },
 });

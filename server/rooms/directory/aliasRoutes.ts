@@ -2,6 +2,7 @@ import { Type } from 'typebox';
 import { NOT_A_MEMBER } from '@/protocol/auth/membershipRules';
 import { isRoomId } from '@/protocol/ids';
 import { forbidden, invalidParam, MatrixError } from '@/protocol/MatrixError';
+import { resolveAlias } from '@/server/federation/directory/remoteAliases';
 import { route } from '@/server/http/route';
 import { appendEvent } from '@/server/rooms/events/appendEvent';
 import { requireJoined } from '@/server/rooms/members/memberships';
@@ -16,10 +17,11 @@ export const aliasRoutes = [
     method: 'GET',
     path: '/directory/room/:alias',
     auth: 'none',
-    handle: async ({ server, params }) => ({
-      room_id: (await requireAlias(server.db, params.alias)).roomId,
-      servers: [server.settings.serverName],
-    }),
+    rate: 'search',
+    async handle({ server, params }) {
+      const { roomId, servers } = await resolveAlias(server, params.alias);
+      return { room_id: roomId, servers };
+    },
   }),
   route({
     method: 'PUT',

@@ -1,4 +1,4 @@
-import { isRoomAlias, isRoomId, serverNameOf } from '@/protocol/ids';
+import { isRoomAlias, serverNameOf } from '@/protocol/ids';
 import { asArray, type JsonObject } from '@/protocol/json';
 import { invalidParam, MatrixError, notFound } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
@@ -25,10 +25,6 @@ export async function requireAlias(sql: Sql, alias: string): Promise<RoomAlias> 
   return found;
 }
 
-export async function resolveRoomId(sql: Sql, idOrAlias: string): Promise<string> {
-  return isRoomId(idOrAlias) ? idOrAlias : (await requireAlias(sql, idOrAlias)).roomId;
-}
-
 /** Resolves to false if the address is taken. */
 export async function addAlias(
   server: Homeserver,
@@ -50,8 +46,16 @@ export function advertisedAliases({ alias, alt_aliases }: JsonObject): unknown[]
   return [...(alias == null || alias === '' ? [] : [alias]), ...asArray(alt_aliases)];
 }
 
-/** A room may newly advertise only addresses that lead to it. */
-export async function checkCanonicalAlias(sql: Sql, { draft, replaced }: Proposal): Promise<void> {
+export function badAlias(alias: unknown): MatrixError {
+  return new MatrixError(400, 'M_BAD_ALIAS', `${String(alias)} does not lead to this room.`);
+}
+
+/** A room may newly advertise only addresses that lead to it. This checks our own. */
+export async function checkCanonicalAlias(
+  server: Homeserver,
+  sql: Sql,
+  { draft, replaced }: Proposal,
+): Promise<void> {
   if (!Array.isArray(draft.content.alt_aliases ?? [])) {
     throw invalidParam('alt_aliases must be a list of room addresses.');
   }
@@ -59,9 +63,8 @@ export async function checkCanonicalAlias(sql: Sql, { draft, replaced }: Proposa
   for (const alias of advertisedAliases(draft.content)) {
     if (known.includes(alias)) continue;
     if (!isRoomAlias(alias)) throw invalidParam('A room address looks like #name:example.org.');
-    if ((await findAlias(sql, String(alias)))?.roomId !== draft.roomId) {
-      throw new MatrixError(400, 'M_BAD_ALIAS', `${String(alias)} does not lead to this room.`);
-    }
+    if (serverNameOf(String(alias)).toLowerCase() !== server.settings.serverName) continue;
+    if ((await findAlias(sql, String(alias)))?.roomId !== draft.roomId) throw badAlias(alias);
   }
 }
 

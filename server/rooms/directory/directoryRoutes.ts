@@ -1,29 +1,44 @@
-import { Type } from 'typebox';
+import { Type, type Static } from 'typebox';
+import { isRoomId } from '@/protocol/ids';
+import { asArray, asString } from '@/protocol/json';
 import { forbidden, notFound } from '@/protocol/MatrixError';
+import { resolveAddress } from '@/server/federation/directory/remoteAliases';
+import { cleanOutline } from '@/server/federation/directory/remoteOutlines';
+import { federationRequest } from '@/server/federation/transport/federationRequest';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { membershipOf } from '@/server/rooms/members/memberships';
-import { findRoom, requireRoom } from '@/server/rooms/roomRecords';
+import { requireRoom } from '@/server/rooms/roomRecords';
 import { maySetState } from '@/server/rooms/state/readState';
 import { Limit, OptionalText } from '@/server/rooms/timeline/paging';
-import { resolveRoomId } from './aliases';
-import { listPublicRooms, setPublished, type DirectoryQuery } from './publicRooms';
-import { maySeeOutline, outlineOf } from './roomOutline';
+import { DirectoryBody, directoryQueryOf, listPublicRooms, setPublished } from './publicRooms';
+import { visibleOutline } from './roomOutline';
 
-const DirectoryFilter = Type.Object({
-  generic_search_term: Type.Optional(Type.Union([Type.String(), Type.Null()])),
-  room_types: Type.Optional(Type.Array(Type.Union([Type.String(), Type.Null()]), { maxItems: 50 })),
-});
-
-function listDirectory(
+async function listDirectory(
   server: Homeserver,
-  serverName: string | undefined,
-  query: DirectoryQuery,
+  typedName: string | undefined,
+  body: Static<typeof DirectoryBody>,
 ): Promise<object> {
-  if (serverName && serverName !== server.settings.serverName) {
-    throw notFound("This server does not fetch other servers' directories.");
-  }
-  return listPublicRooms(server.db, query);
+  const name = typedName?.trim().toLowerCase();
+  if (!name || name === server.settings.serverName)
+    return listPublicRooms(server.db, directoryQueryOf(body));
+  const { limit, since, filter } = body;
+  const path = '/v1/publicRooms';
+  const reply = await federationRequest(
+    server,
+    name,
+    filter
+      ? { method: 'POST', path, body: { limit, since, filter } }
+      : { path, query: { limit, since } },
+  );
+  return {
+    chunk: asArray(reply.chunk)
+      .map(cleanOutline)
+      .filter(({ room_id }) => isRoomId(room_id)),
+    next_batch: asString(reply.next_batch),
+    prev_batch: asString(reply.prev_batch),
+    total_room_count_estimate: Number(reply.total_room_count_estimate) || undefined,
+  };
 }
 
 export const directoryRoutes = [
@@ -41,14 +56,8 @@ export const directoryRoutes = [
     auth: 'guest',
     rate: 'search',
     query: Type.Object({ server: OptionalText }),
-    body: Type.Object({ limit: Limit, since: OptionalText, filter: Type.Optional(DirectoryFilter) }),
-    handle: ({ server, query, body: { limit, since, filter } }) =>
-      listDirectory(server, query.server, {
-        limit,
-        since,
-        search: filter?.generic_search_term ?? undefined,
-        roomTypes: filter?.room_types,
-      }),
+    body: DirectoryBody,
+    handle: ({ server, query, body }) => listDirectory(server, query.server, body),
   }),
   route({
     method: 'GET',
@@ -77,13 +86,20 @@ export const directoryRoutes = [
     path: '/room_summary/:address',
     under: 'v1',
     auth: 'optional',
-    async handle({ server: { db }, session, params }) {
-      const room = await findRoom(db, await resolveRoomId(db, params.address));
-      if (!room || !(await maySeeOutline(db, room, session?.userId))) {
-        throw notFound('There is no such room, or it is private.');
-      }
-      const membership = session && ((await membershipOf(db, room.roomId, session.userId)) ?? 'leave');
-      return { ...(await outlineOf(db, room)), membership };
+    rate: 'search',
+    query: Type.Object({ via: Type.Optional(Type.Array(Type.String())) }),
+    async handle({ server, session, params, query }) {
+      const { roomId, servers } = await resolveAddress(server, params.address);
+      const outline = await visibleOutline(
+        server,
+        roomId,
+        [...(query.via ?? []), ...servers],
+        session?.userId,
+      );
+      if (!outline) throw notFound('There is no such room, or it is private.');
+      const membership =
+        session && ((await membershipOf(server.db, roomId, session.userId)) ?? 'leave');
+      return { ...outline, children_state: undefined, membership };
     },
   }),
 ];

@@ -1,22 +1,16 @@
 import { Type } from 'typebox';
-import { compareCodePoints } from '@/protocol/canonicalJson';
 import { asArray, asString } from '@/protocol/json';
 import { forbidden } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
-import type { StoredEvent } from '@/server/rooms/events/storedEvents';
-import { findRoom, type Room } from '@/server/rooms/roomRecords';
-import { currentStateOfType } from '@/server/rooms/state/readState';
-import { strip } from '@/server/rooms/state/strippedState';
 import { Limit, OptionalText, pageSize } from '@/server/rooms/timeline/paging';
-import type { Sql } from '@/server/storage/sql';
 import { formatOffset, parseOffset } from './publicRooms';
-import { maySeeOutline, outlineOf } from './roomOutline';
+import { childrenOf, visibleOutline, type Outline } from './roomOutline';
 
 const DEFAULT_PAGE = 100;
 const MAX_ROOMS_VISITED = 10_000;
-
-/** Sorts after every valid `order`. */
-const UNORDERED = '\x7f';
+/** After this long, a walk asks no more servers, and shows what this one knows. */
+const MAX_ASKING_MS = 20_000;
 
 interface Walk {
   userId: string;
@@ -24,43 +18,32 @@ interface Walk {
   maxDepth: number;
 }
 
-function orderOf({ content }: StoredEvent): string {
-  const order = asString(content.order) ?? UNORDERED;
-  return /^[ -~]{0,50}$/.test(order) ? order : UNORDERED;
-}
-
-async function childrenOf(sql: Sql, room: Room, suggestedOnly: boolean): Promise<StoredEvent[]> {
-  if (room.roomType !== 'm.space') return [];
-  return (await currentStateOfType(sql, room.roomId, 'm.space.child'))
-    .filter(({ content }) => asArray(content.via).length > 0)
-    .filter(({ content }) => !suggestedOnly || content.suggested === true)
-    .sort(
-      (left, right) =>
-        compareCodePoints(orderOf(left), orderOf(right)) ||
-        left.originServerTs - right.originServerTs ||
-        compareCodePoints(left.stateKey ?? '', right.stateKey ?? ''),
-    );
-}
-
 /** Depth first, each room once, leaving out what the user may not see and all beneath it. */
 async function* walkSpace(
-  sql: Sql,
+  server: Homeserver,
   rootId: string,
   { userId, suggestedOnly, maxDepth }: Walk,
-): AsyncGenerator<{ room: Room; children: StoredEvent[] }> {
+): AsyncGenerator<Outline> {
+  const deadline = server.now() + MAX_ASKING_MS;
   const visited = new Set<string>();
-  const pending = [{ roomId: rootId, depth: 0 }];
+  const pending = [{ roomId: rootId, via: [] as string[], depth: 0 }];
   for (let next = pending.pop(); next && visited.size < MAX_ROOMS_VISITED; next = pending.pop()) {
-    const { roomId, depth } = next;
+    const { roomId, via, depth } = next;
     if (visited.has(roomId)) continue;
     visited.add(roomId);
-    const room = await findRoom(sql, roomId);
-    if (!room || !(await maySeeOutline(sql, room, userId))) continue;
-    const children = await childrenOf(sql, room, suggestedOnly);
-    yield { room, children };
+    const outline = await visibleOutline(
+      server,
+      roomId,
+      server.now() < deadline ? via : [],
+      userId,
+    );
+    if (!outline) continue;
+    const children = childrenOf(outline, suggestedOnly);
+    yield { ...outline, children_state: children };
     if (depth >= maxDepth) continue;
-    for (const { stateKey = '' } of children.toReversed()) {
-      pending.push({ roomId: stateKey, depth: depth + 1 });
+    for (const { state_key, content } of children.toReversed()) {
+      const servers = asArray(content.via).flatMap((name) => asString(name) ?? []);
+      pending.push({ roomId: state_key, via: servers, depth: depth + 1 });
     }
   }
 }
@@ -77,7 +60,7 @@ export const hierarchyRoute = route({
     limit: Type.Optional(Type.Integer({ minimum: 1 })),
     from: OptionalText,
   }),
-  async handle({ server: { db }, session: { userId }, params, query }) {
+  async handle({ server, session: { userId }, params, query }) {
     const offset = parseOffset(query.from);
     const limit = pageSize(query.limit, DEFAULT_PAGE);
     const suggestedOnly = query.suggested_only ?? false;
@@ -85,16 +68,10 @@ export const hierarchyRoute = route({
 
     const rooms: object[] = [];
     let found = 0;
-    for await (const { room, children } of walkSpace(db, params.roomId, walk)) {
+    for await (const outline of walkSpace(server, params.roomId, walk)) {
       if (found++ < offset) continue;
       if (rooms.length === limit) return { rooms, next_batch: formatOffset(offset + limit) };
-      rooms.push({
-        ...(await outlineOf(db, room)),
-        children_state: children.map((child) => ({
-          ...strip(child),
-          origin_server_ts: child.originServerTs,
-        })),
-      });
+      rooms.push(outline);
     }
     if (found === 0) throw forbidden('There is no such space, or it is private.');
     return { rooms };

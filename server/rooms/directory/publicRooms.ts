@@ -1,14 +1,16 @@
+import { Type, type Static } from 'typebox';
 import type { JsonObject } from '@/protocol/json';
 import { invalidParam } from '@/protocol/MatrixError';
 import { selectRooms, type Room } from '@/server/rooms/roomRecords';
 import { foldForDirectory } from '@/server/rooms/state/roomSummary';
+import { Limit, OptionalText } from '@/server/rooms/timeline/paging';
 import type { Sql, SqlParam, Transaction } from '@/server/storage/sql';
 
 const MAX_PAGE = 500;
 const MAX_SEARCH_WORDS = 8;
 
-/** A listed room that has since been made private, or that everyone has left, is not shown. */
-const LISTED = `WHERE published = 1 AND joined_count > 0
+/** A listed room that has since been made private, or that everyone here has left, is not shown. */
+const LISTED = `WHERE published = 1 AND local_count > 0
   AND (join_rule IN ('public', 'knock', 'knock_restricted') OR history_visibility = 'world_readable')`;
 
 export interface DirectoryQuery {
@@ -17,9 +19,41 @@ export interface DirectoryQuery {
   search?: string;
   /** Null stands for ordinary rooms. */
   roomTypes?: (string | null)[];
+  /** Leaves out the rooms that are for this server only. */
+  forOtherServers?: boolean;
 }
 
-export async function setPublished(tx: Transaction, roomId: string, listed: boolean): Promise<void> {
+const TextOrNull = Type.Union([Type.String(), Type.Null()]);
+
+export const DirectoryBody = Type.Object({
+  limit: Limit,
+  since: OptionalText,
+  filter: Type.Optional(
+    Type.Object({
+      generic_search_term: Type.Optional(TextOrNull),
+      room_types: Type.Optional(Type.Array(TextOrNull, { maxItems: 50 })),
+    }),
+  ),
+});
+
+export function directoryQueryOf({
+  limit,
+  since,
+  filter,
+}: Static<typeof DirectoryBody>): DirectoryQuery {
+  return {
+    limit,
+    since,
+    search: filter?.generic_search_term ?? undefined,
+    roomTypes: filter?.room_types,
+  };
+}
+
+export async function setPublished(
+  tx: Transaction,
+  roomId: string,
+  listed: boolean,
+): Promise<void> {
   await tx.run('UPDATE rooms SET published = ? WHERE room_id = ?', [Number(listed), roomId]);
 }
 
@@ -52,7 +86,7 @@ export async function listPublicRooms(sql: Sql, query: DirectoryQuery): Promise<
   const limit = Math.min(query.limit || MAX_PAGE, MAX_PAGE);
   const offset = parseOffset(query.since);
   const words = foldForDirectory(query.search ?? '').match(/\S{1,100}/g) ?? [];
-  let where = LISTED;
+  let where = query.forOtherServers ? `${LISTED} AND local_only = 0` : LISTED;
   const params: SqlParam[] = [];
   for (const word of words.slice(0, MAX_SEARCH_WORDS)) {
     where += ` AND search_text LIKE ? ESCAPE '!'`;

@@ -8,15 +8,17 @@ import { forbidden } from '@/protocol/MatrixError';
 import type { UnsignedPdu } from '@/protocol/pdu';
 import { hashAndSignEvent } from '@/protocol/signing';
 import type { Homeserver } from '@/server/Homeserver';
+import { resolveTips } from '@/server/rooms/graph/forks';
+import { isCurrent } from '@/server/rooms/members/roomServers';
 import { findRoom } from '@/server/rooms/roomRecords';
 import { sha256, signerOf, verifySignature } from '@/server/rooms/signingKey';
 import { currentStateLookup } from '@/server/rooms/state/readState';
-import type { Transaction } from '@/server/storage/sql';
-import { checkContent, checkLocalRules } from './localRules';
+import type { Sql, Transaction } from '@/server/storage/sql';
+import { checkContent, checkLocalRules, type Proposal } from './localRules';
 import type { StoredEvent } from './storedEvents';
 import { storeEvent, type ClientTransaction } from './storeEvent';
 
-const MAX_PREV_EVENTS = 10;
+const MAX_PREV_EVENTS = 20;
 
 /** An event that one of this server's users wants to send. */
 export interface EventDraft {
@@ -35,18 +37,15 @@ function repeats(draft: EventDraft, existing: StoredEvent): boolean {
   );
 }
 
-/**
- * Authorises, signs and stores an event at the live end of its room. Setting a piece of state to
- * what the same sender has already set adds nothing, and resolves to the earlier event.
- */
-export async function appendEvent(
+/** Links a draft to the live end of its room, if the room's current state allows it. Unsigned. */
+export async function proposeEvent(
   server: Homeserver,
-  tx: Transaction,
+  sql: Sql,
   draft: EventDraft,
-): Promise<StoredEvent> {
+): Promise<Proposal & { event: UnsignedPdu }> {
   const { roomId, sender, type, stateKey, content } = draft;
-  const room = await findRoom(tx, roomId);
-  if (!room) throw forbidden(NOT_A_MEMBER);
+  const room = await findRoom(sql, roomId);
+  if (!room || !isCurrent(room)) throw forbidden(NOT_A_MEMBER);
   const { version } = room;
 
   const event: UnsignedPdu = {
@@ -65,7 +64,7 @@ export async function appendEvent(
   }
 
   const authKeys = authEventKeys(event, version);
-  const state = await currentStateLookup(tx, roomId, [
+  const state = await currentStateLookup(sql, roomId, [
     ['m.room.create', ''],
     ...authKeys,
     ...(stateKey === undefined ? [] : [[type, stateKey] as [string, string]]),
@@ -78,9 +77,34 @@ export async function appendEvent(
   const refusal = authorise(event, { version, state, createEventId, verify: verifySignature });
   if (refusal) throw forbidden(refusal);
   const replaced = stateKey === undefined ? undefined : state(type, stateKey);
-  if (replaced && repeats(draft, replaced)) return replaced;
-  await checkLocalRules(server, tx, { draft, room, levels, replaced });
+  return { draft, event, room, levels, replaced };
+}
 
-  const signed = hashAndSignEvent(event, version, signerOf(server), sha256);
-  return storeEvent(server, tx, signed, { room, levels, replaced, transaction: draft.transaction });
+/**
+ * Authorises, signs and stores an event at the live end of its room. Setting a piece of state to
+ * what the same sender has already set adds nothing, and resolves to the earlier event.
+ */
+export async function appendEvent(
+  server: Homeserver,
+  tx: Transaction,
+  draft: EventDraft,
+): Promise<StoredEvent> {
+  const proposal = await proposeEvent(server, tx, draft);
+  const { event, room, levels, replaced } = proposal;
+  if (replaced && repeats(draft, replaced)) return replaced;
+  await checkLocalRules(server, tx, proposal);
+
+  const signed = hashAndSignEvent(event, room.version, signerOf(server), sha256);
+  const otherTips = room.extremities.slice(0, -MAX_PREV_EVENTS);
+  const fork =
+    otherTips.length > 0
+      ? { otherTips, stateBefore: await resolveTips(tx, room, event.prev_events) }
+      : undefined;
+  return storeEvent(server, tx, signed, {
+    room,
+    levels,
+    replaced,
+    fork,
+    transaction: draft.transaction,
+  });
 }

@@ -5,7 +5,7 @@ import type { Room } from '@/server/rooms/roomRecords';
 import { summariseState } from '@/server/rooms/state/roomSummary';
 import { currentStateEvent } from '@/server/rooms/state/readState';
 import type { Transaction } from '@/server/storage/sql';
-import { findEvent, selectEvents, type StoredEvent } from './storedEvents';
+import { findEvents, selectEvents, type StoredEvent } from './storedEvents';
 
 /** Long enough that clearing out a spammer's messages costs one checkpoint, and not one each. */
 const SCRUB_DELAY_MS = 1000;
@@ -59,7 +59,7 @@ export async function applyRedaction(
   room: Room,
   redaction: StoredEvent,
 ): Promise<StoredEvent[]> {
-  const target = await findEvent(tx, redaction.redacts ?? '');
+  const [target] = await findEvents(tx, [redaction.redacts ?? '']);
   if (target?.roomId !== room.roomId || target.redactedBy) return [];
   const edits = await selectEvents(
     tx,

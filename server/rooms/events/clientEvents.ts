@@ -74,7 +74,10 @@ export async function toClientEvents(
 
   const serialised: ClientEvent[] = [];
   for (const event of events) {
-    const unsigned: UnsignedData = { membership: view.membershipAt(event.position) };
+    const unsigned: UnsignedData = {
+      age: Date.now() - event.originServerTs,
+      membership: view.membershipAt(event.position),
+    };
     if (event.txnId && event.sender === userId && event.txnDevice === deviceId) {
       unsigned.transaction_id = event.txnId;
     }

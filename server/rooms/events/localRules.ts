@@ -81,7 +81,10 @@ function checkEncryption({ draft, room }: Proposal): void {
   if (typeof algorithm !== 'string' || !algorithm) throw badJson('Encryption needs an algorithm.');
 }
 
-async function checkRelation(sql: Sql, { roomId, sender, type, content }: EventDraft): Promise<void> {
+async function checkRelation(
+  sql: Sql,
+  { roomId, sender, type, content }: EventDraft,
+): Promise<void> {
   const relation = relationOf(content);
   if (relation?.relType === 'm.thread') {
     const root = await findEvent(sql, relation.relatesTo);
@@ -112,5 +115,5 @@ export async function checkLocalRules(
   if (type === 'm.room.member') return checkLocalMembership(server, sql, proposal);
   if (stateKey === undefined) return checkRelation(sql, proposal.draft);
   if (type === 'm.room.encryption' && stateKey === '') return checkEncryption(proposal);
-  if (type === 'm.room.canonical_alias') return checkCanonicalAlias(sql, proposal);
+  if (type === 'm.room.canonical_alias') return checkCanonicalAlias(server, sql, proposal);
 }

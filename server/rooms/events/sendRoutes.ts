@@ -34,7 +34,7 @@ async function findEarlier(
 }
 
 /** Sends once, however often the same device repeats the request. */
-async function sendOnce(
+export async function sendOnce(
   server: Homeserver,
   session: Session,
   txnId: string,

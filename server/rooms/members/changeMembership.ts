@@ -1,9 +1,9 @@
 import type { JsonObject } from '@/protocol/json';
 import { memberProfile } from '@/server/accounts/users';
 import type { Homeserver } from '@/server/Homeserver';
-import { appendEvent } from '@/server/rooms/events/appendEvent';
+import { appendEvent, type EventDraft } from '@/server/rooms/events/appendEvent';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
-import type { Transaction } from '@/server/storage/sql';
+import type { Sql, Transaction } from '@/server/storage/sql';
 import { findJoinAuthoriser } from './restrictedJoins';
 
 const SHOWS_PROFILE: unknown[] = ['join', 'invite', 'knock'];
@@ -16,17 +16,35 @@ export interface MembershipDraft {
   content: JsonObject;
 }
 
-export async function changeMembership(
-  server: Homeserver,
-  tx: Transaction,
-  { roomId, sender, target, content: given }: MembershipDraft,
-): Promise<StoredEvent> {
-  const profile = SHOWS_PROFILE.includes(given.membership) ? await memberProfile(tx, target) : {};
+export async function memberContent(
+  sql: Sql,
+  { target, content: given }: MembershipDraft,
+): Promise<JsonObject> {
+  const profile = SHOWS_PROFILE.includes(given.membership) ? await memberProfile(sql, target) : {};
   const content: JsonObject = { ...profile, ...given };
   // Only the server may vouch for a join: a client that named someone could enter any such room.
   delete content.join_authorised_via_users_server;
+  return content;
+}
+
+export async function memberDraft(
+  server: Homeserver,
+  sql: Sql,
+  change: MembershipDraft,
+): Promise<EventDraft> {
+  const { roomId, sender, target } = change;
+  const content = await memberContent(sql, change);
   const authoriser =
-    given.membership === 'join' && (await findJoinAuthoriser(server, tx, roomId, target));
+    content.membership === 'join' && (await findJoinAuthoriser(server, sql, roomId, target));
   if (authoriser) content.join_authorised_via_users_server = authoriser;
-  return appendEvent(server, tx, { roomId, sender, type: 'm.room.member', stateKey: target, content });
+  return { roomId, sender, type: 'm.room.member', stateKey: target, content };
+}
+
+/** For changes that need no other server's help. `setMembership` makes any change. */
+export async function changeMembership(
+  server: Homeserver,
+  tx: Transaction,
+  change: MembershipDraft,
+): Promise<StoredEvent> {
+  return appendEvent(server, tx, await memberDraft(server, tx, change));
 }

@@ -2,11 +2,10 @@ import { Type } from 'typebox';
 import type { Membership } from '@/protocol/events';
 import type { JsonObject } from '@/protocol/json';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
-import type { Homeserver } from '@/server/Homeserver';
+import { resolveAddress } from '@/server/federation/directory/remoteAliases';
+import { setMembership } from '@/server/federation/membership/setMembership';
 import { route, type Route } from '@/server/http/route';
 import { UserId } from '@/server/http/schemas';
-import { resolveRoomId } from '@/server/rooms/directory/aliases';
-import { requireRoom } from '@/server/rooms/roomRecords';
 import { changeMembership } from './changeMembership';
 import { membershipOf, requireJoined } from './memberships';
 
@@ -21,23 +20,7 @@ function contentOf(membership: Membership, reason: string | null | undefined): J
 const isGone = (membership: Membership | undefined): boolean =>
   membership === 'leave' || membership === 'ban';
 
-async function enter(
-  server: Homeserver,
-  userId: string,
-  address: string,
-  membership: 'join' | 'knock',
-  reason: string | null | undefined,
-): Promise<{ room_id: string }> {
-  const roomId = await resolveRoomId(server.db, address);
-  await server.db.write(async (tx) => {
-    await requireRoom(tx, roomId);
-    // Joining again must not undo a name that was chosen for this room.
-    if (membership === 'join' && (await membershipOf(tx, roomId, userId)) === 'join') return;
-    const content = contentOf(membership, reason);
-    await changeMembership(server, tx, { roomId, sender: userId, target: userId, content });
-  });
-  return { room_id: roomId };
-}
+const Servers = Type.Optional(Type.Array(Type.String()));
 
 function entryRoute(
   path: '/join/:address' | '/rooms/:address/join' | '/knock/:address',
@@ -48,15 +31,24 @@ function entryRoute(
     path,
     auth: 'guest',
     rate: 'join',
+    query: Type.Object({ via: Servers, server_name: Servers }),
     body: OwnBody,
-    handle: ({ server, session, params, body }) =>
-      enter(server, session.userId, params.address, membership, body.reason),
+    async handle({ server, session: { userId }, params, query, body }) {
+      const { roomId, servers } = await resolveAddress(server, params.address);
+      // Joining again must not undo a name that was chosen for this room.
+      if (membership !== 'join' || (await membershipOf(server.db, roomId, userId)) !== 'join') {
+        const content = contentOf(membership, body.reason);
+        const via = [...(query.via ?? query.server_name ?? []), ...servers];
+        await setMembership(server, { roomId, sender: userId, target: userId, content }, via);
+      }
+      return { room_id: roomId };
+    },
   });
 }
 
 /** @param objection Why the action makes no sense for someone with that membership, if so. */
 function moderationRoute(
-  action: 'invite' | 'kick' | 'ban' | 'unban',
+  action: 'kick' | 'ban' | 'unban',
   membership: Membership,
   objection?: (current: Membership | undefined) => string | false,
 ): Route {
@@ -64,7 +56,7 @@ function moderationRoute(
     method: 'POST',
     path: `/rooms/:roomId/${action}`,
     auth: 'user',
-    rate: action === 'invite' ? 'invite' : 'send',
+    rate: 'send',
     body: TargetBody,
     handle: ({ server, session: { userId: sender }, params: { roomId }, body }) =>
       server.db.write(async (tx) => {
@@ -82,9 +74,23 @@ export const membershipRoutes = [
   entryRoute('/join/:address', 'join'),
   entryRoute('/rooms/:address/join', 'join'),
   entryRoute('/knock/:address', 'knock'),
-  moderationRoute('invite', 'invite'),
+  route({
+    method: 'POST',
+    path: '/rooms/:roomId/invite',
+    auth: 'user',
+    rate: 'invite',
+    body: TargetBody,
+    async handle({ server, session: { userId: sender }, params: { roomId }, body }) {
+      const content = contentOf('invite', body.reason);
+      await setMembership(server, { roomId, sender, target: body.user_id, content });
+    },
+  }),
   moderationRoute('ban', 'ban'),
-  moderationRoute('kick', 'leave', (now) => (!now || isGone(now)) && 'That person is not in this room.'),
+  moderationRoute(
+    'kick',
+    'leave',
+    (now) => (!now || isGone(now)) && 'That person is not in this room.',
+  ),
   moderationRoute('unban', 'leave', (now) => now !== 'ban' && 'That person is not banned.'),
   route({
     method: 'POST',
@@ -92,12 +98,11 @@ export const membershipRoutes = [
     auth: 'guest',
     rate: 'write',
     body: OwnBody,
-    handle: ({ server, session: { userId }, params: { roomId }, body }) =>
-      server.db.write(async (tx) => {
-        if ((await membershipOf(tx, roomId, userId)) === 'leave') return;
-        const content = contentOf('leave', body.reason);
-        await changeMembership(server, tx, { roomId, sender: userId, target: userId, content });
-      }),
+    async handle({ server, session: { userId }, params: { roomId }, body }) {
+      if ((await membershipOf(server.db, roomId, userId)) === 'leave') return;
+      const content = contentOf('leave', body.reason);
+      await setMembership(server, { roomId, sender: userId, target: userId, content });
+    },
   }),
   route({
     method: 'POST',

@@ -1,12 +1,13 @@
 import type { Membership } from '@/protocol/events';
 import { serverNameOf } from '@/protocol/ids';
-import { asString } from '@/protocol/json';
 import type { Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
 import { membershipChanged } from '@/server/rooms/hooks';
 import type { Room } from '@/server/rooms/roomRecords';
+import { columnText } from '@/server/rooms/state/roomSummary';
 import type { Transaction } from '@/server/storage/sql';
+import { membershipOf } from './memberships';
 import { countRemoteMember } from './roomServers';
 
 /** Follows a member event that became current: the member's row, and the room's counts. */
@@ -15,18 +16,17 @@ export async function recordMembership(
   tx: Transaction,
   room: Room,
   event: StoredEvent,
-  replaced: StoredEvent | undefined,
 ): Promise<void> {
   const { roomId, stateKey: userId = '', position, content } = event;
   const membership = content.membership as Membership;
-  const previous = replaced?.content.membership as Membership | undefined;
+  const previous = await membershipOf(tx, roomId, userId);
   // A forgotten room comes back with an invitation, a knock or a join, but not with a ban.
   await tx.run(
     `INSERT INTO memberships (user_id, room_id, membership, position, event_id, sender,
       display_name, avatar_url, forgotten) VALUES (?, ?, ?, ?, ?, ?, ?, ?, 0)
     ON CONFLICT (user_id, room_id) DO UPDATE SET membership = excluded.membership,
       position = excluded.position, event_id = excluded.event_id, sender = excluded.sender,
-      display_name = excluded.display_name, avatar_url = excluded.avatar_url,
+      display_name = excluded.display_name, avatar_url = excluded.avatar_url, stripped_state = NULL,
       forgotten = CASE WHEN excluded.membership IN ('leave', 'ban') THEN memberships.forgotten ELSE 0 END`,
     [
       userId,
@@ -35,8 +35,8 @@ export async function recordMembership(
       position,
       event.eventId,
       event.sender,
-      asString(content.displayname),
-      asString(content.avatar_url),
+      columnText(content.displayname),
+      columnText(content.avatar_url),
     ],
   );
   server.notifier.notifyAfterCommit(tx, topics.user(userId));

@@ -7,6 +7,7 @@ import { findRoom, type Room } from '@/server/rooms/roomRecords';
 import { currentStateEvent, powerLevelsOf } from '@/server/rooms/state/readState';
 import type { Sql } from '@/server/storage/sql';
 import { joinedUserIds, membershipOf } from './memberships';
+import { isCurrent } from './roomServers';
 
 /** The rooms, usually spaces, whose members may join this one without an invitation. */
 export async function allowedRoomIds(sql: Sql, room: Room): Promise<string[]> {
@@ -19,7 +20,8 @@ export async function allowedRoomIds(sql: Sql, room: Room): Promise<string[]> {
 
 export async function isInAllowedRoom(sql: Sql, room: Room, userId: string): Promise<boolean> {
   for (const allowedId of await allowedRoomIds(sql, room)) {
-    if ((await membershipOf(sql, allowedId, userId)) === 'join') return true;
+    const isMember = (await membershipOf(sql, allowedId, userId)) === 'join';
+    if (isMember && isCurrent(await findRoom(sql, allowedId))) return true;
   }
   return false;
 }

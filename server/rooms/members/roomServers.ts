@@ -37,7 +37,7 @@ export async function countRemoteMember(
  * Whether what this server holds of a room is up to date: one of its own people is in the room,
  * or everyone had left when it last heard.
  */
-export function isCurrent(room: Room | undefined): room is Room {
+export function isCurrent(room: Room | undefined): boolean {
   if (!room) return false;
   return room.localCount > 0 || (room.joinedCount === 0 && room.extremities.length > 0);
 }

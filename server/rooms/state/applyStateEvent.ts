@@ -1,15 +1,34 @@
 import { asString } from '@/protocol/json';
+import { stateChanges, stateSlot, type StateMap } from '@/protocol/stateResolution/stateMap';
 import type { Homeserver } from '@/server/Homeserver';
-import type { StoredEvent } from '@/server/rooms/events/storedEvents';
+import { findEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import { recordMembership } from '@/server/rooms/members/recordMembership';
 import type { Room } from '@/server/rooms/roomRecords';
-import type { Transaction } from '@/server/storage/sql';
+import type { Sql, Transaction } from '@/server/storage/sql';
 import { summariseState } from './roomSummary';
-import { writeSnapshot } from './snapshots';
+import { readSnapshot, type SnapshotEntry } from './snapshots';
 
-function visibilityValue({ type, content }: StoredEvent): string | undefined {
-  if (type === 'm.room.member') return asString(content.membership);
-  return type === 'm.room.history_visibility' ? asString(content.history_visibility) : undefined;
+export interface LoggedChange extends SnapshotEntry {
+  position: number;
+  /** The whole state from then on. */
+  snapshotId: number | null;
+  content: StoredEvent['content'];
+}
+
+export async function logStateChange(
+  tx: Transaction,
+  roomId: string,
+  change: LoggedChange,
+): Promise<void> {
+  const { type, stateKey, position, snapshotId, eventId, content } = change;
+  let value: unknown;
+  if (type === 'm.room.member') value = content.membership;
+  if (type === 'm.room.history_visibility') value = content.history_visibility;
+  await tx.run(
+    `INSERT INTO state_changes (room_id, type, state_key, position, snapshot_id, event_id, value)
+    VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [roomId, type, stateKey, position, snapshotId, eventId, asString(value)?.replaceAll('\0', '?')],
+  );
 }
 
 /** Makes an event part of the room's current state, and of all that is derived from that. */
@@ -18,21 +37,59 @@ export async function applyStateEvent(
   tx: Transaction,
   room: Room,
   event: StoredEvent,
-  replaced: StoredEvent | undefined,
+  { isRemoval = false } = {},
 ): Promise<void> {
-  const { position, eventId, roomId, type, stateKey = '' } = event;
-  await writeSnapshot(tx, position, room.snapshotId, [{ type, stateKey, eventId }]);
-  room.snapshotId = position;
+  const { roomId, type, stateKey = '' } = event;
   await tx.run(
-    `INSERT INTO current_state (room_id, type, state_key, event_id) VALUES (?, ?, ?, ?)
-    ON CONFLICT (room_id, type, state_key) DO UPDATE SET event_id = excluded.event_id`,
-    [roomId, type, stateKey, eventId],
+    isRemoval
+      ? 'DELETE FROM current_state WHERE room_id = ? AND type = ? AND state_key = ? AND event_id = ?'
+      : `INSERT INTO current_state (room_id, type, state_key, event_id) VALUES (?, ?, ?, ?)
+        ON CONFLICT (room_id, type, state_key) DO UPDATE SET event_id = excluded.event_id`,
+    [roomId, type, stateKey, event.eventId],
   );
-  await tx.run(
-    `INSERT INTO state_changes (room_id, type, state_key, position, event_id, value)
-    VALUES (?, ?, ?, ?, ?, ?)`,
-    [roomId, type, stateKey, position, eventId, visibilityValue(event)],
-  );
-  if (type === 'm.room.member') await recordMembership(server, tx, room, event, replaced);
+  const eventId = isRemoval ? null : event.eventId;
+  await logStateChange(tx, roomId, { ...event, stateKey, eventId, snapshotId: room.snapshotId });
+  if (type === 'm.room.member') await recordMembership(server, tx, room, event);
   else await summariseState(tx, room, event);
+}
+
+export async function readCurrentState(sql: Sql, roomId: string): Promise<StateMap> {
+  const rows = await sql.all<{ type: string; state_key: string; event_id: string }>(
+    'SELECT type, state_key, event_id FROM current_state WHERE room_id = ?',
+    [roomId],
+  );
+  return new Map(rows.map((row) => [stateSlot(row.type, row.state_key), row.event_id]));
+}
+
+/** Brings the current state into line with `next`, as a change at one position. */
+export async function replaceCurrentState(
+  server: Homeserver,
+  tx: Transaction,
+  room: Room,
+  next: StateMap,
+  position: number,
+): Promise<void> {
+  const current = await readCurrentState(tx, room.roomId);
+  const changed = [...stateChanges(current, next)].flatMap(
+    ([slot, id]) => id ?? current.get(slot) ?? [],
+  );
+  for (const event of await findEvents(tx, changed)) {
+    const isRemoval = !next.has(stateSlot(event.type, event.stateKey));
+    const gone = event.type === 'm.room.member' ? { membership: 'leave' } : {};
+    const content = isRemoval ? gone : event.content;
+    await applyStateEvent(server, tx, room, { ...event, position, content }, { isRemoval });
+  }
+}
+
+/** The caller saves the room's new `snapshotId`. */
+export async function moveCurrentState(
+  server: Homeserver,
+  tx: Transaction,
+  room: Room,
+  snapshotId: number | null,
+  position: number,
+): Promise<void> {
+  if (snapshotId === room.snapshotId) return;
+  room.snapshotId = snapshotId;
+  await replaceCurrentState(server, tx, room, await readSnapshot(tx, snapshotId), position);
 }

@@ -1,11 +1,12 @@
 import type { StateKey } from '@/protocol/auth/authEvents';
 import { powerLevelsIn } from '@/protocol/auth/roomState';
 import type { PowerLevels } from '@/protocol/PowerLevels';
+import { stateSlot } from '@/protocol/stateResolution/stateMap';
 import { findEvents, selectEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import { membershipOf } from '@/server/rooms/members/memberships';
 import { LAST_POSITION } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
-import { readSnapshot } from './snapshots';
+import { readSnapshot, readSnapshotPart } from './snapshots';
 
 const CURRENT = 'JOIN current_state AS s ON s.event_id = e.event_id WHERE s.room_id = ?';
 
@@ -23,18 +24,31 @@ export function currentStateOfType(sql: Sql, roomId: string, type: string): Prom
   return selectEvents(sql, `${CURRENT} AND s.type = ?`, [roomId, type]);
 }
 
+export type LoadedState = (type: string, stateKey: string) => StoredEvent | undefined;
+
 /** Loads some pieces of current state, for rules that look them up without waiting. */
 export async function currentStateLookup(
   sql: Sql,
   roomId: string,
   keys: StateKey[],
-): Promise<(type: string, stateKey: string) => StoredEvent | undefined> {
+): Promise<LoadedState> {
   const loaded = new Map<string, StoredEvent | undefined>();
   for (const [type, stateKey] of keys) {
     const key = `${type}\0${stateKey}`;
     if (!loaded.has(key)) loaded.set(key, await currentStateEvent(sql, roomId, type, stateKey));
   }
   return (type, stateKey) => loaded.get(`${type}\0${stateKey}`);
+}
+
+export async function snapshotLookup(
+  sql: Sql,
+  snapshotId: number | null,
+  keys: StateKey[],
+): Promise<LoadedState> {
+  const part = await readSnapshotPart(sql, snapshotId, keys);
+  const events = await findEvents(sql, [...part.values()]);
+  const loaded = new Map(events.map((event) => [stateSlot(event.type, event.stateKey), event]));
+  return (type, stateKey) => loaded.get(stateSlot(type, stateKey));
 }
 
 export async function powerLevelsOf(sql: Sql, roomId: string): Promise<PowerLevels> {
@@ -94,14 +108,14 @@ export async function stateAt(
   position: number,
   { members }: { members?: Iterable<string> } = {},
 ): Promise<StoredEvent[]> {
-  const change = await sql.get<{ position: number }>(
-    `SELECT position FROM state_changes WHERE room_id = ? AND position <= ?
+  const change = await sql.get<{ snapshot_id: number | null }>(
+    `SELECT snapshot_id FROM state_changes WHERE room_id = ? AND position <= ?
     ORDER BY position DESC LIMIT 1`,
     [roomId, Math.min(position, LAST_POSITION)],
   );
   if (!change) return [];
-  const eventIds = await readSnapshot(sql, change.position, { withMembers: !members });
-  const state = await findEvents(sql, eventIds);
+  const snapshot = await readSnapshot(sql, change.snapshot_id, { withMembers: !members });
+  const state = await findEvents(sql, [...snapshot.values()]);
   return members ? [...state, ...(await memberEventsAt(sql, roomId, position, members))] : state;
 }
 

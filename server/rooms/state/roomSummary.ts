@@ -11,11 +11,17 @@ export function foldForDirectory(text: string): string {
     .toLowerCase();
 }
 
+/** Other servers let NUL into an event's content, but a column cannot hold it. */
+export function columnText(value: unknown): string | undefined {
+  return asString(value)?.replaceAll('\0', '');
+}
+
 function summaryChange(room: Room, { type, content }: StoredEvent): Partial<Room> | undefined {
-  const text = (value: unknown): string | null => asString(value) || null;
+  const text = (value: unknown): string | null => columnText(value) || null;
   switch (type) {
     case 'm.room.create':
       return {
+        localOnly: content['m.federate'] === false ? 1 : 0,
         roomType: text(content.type),
         predecessorId: text(asObject(content.predecessor).room_id),
       };
@@ -50,10 +56,11 @@ export async function summariseState(
   if (!change) return;
   Object.assign(room, change);
   await tx.run(
-    `UPDATE rooms SET room_type = ?, predecessor_id = ?, join_rule = ?, history_visibility = ?,
+    `UPDATE rooms SET local_only = ?, room_type = ?, predecessor_id = ?, join_rule = ?, history_visibility = ?,
       guest_access = ?, encryption = ?, name = ?, topic = ?, avatar_url = ?, canonical_alias = ?,
       search_text = ? WHERE room_id = ?`,
     [
+      room.localOnly,
       room.roomType,
       room.predecessorId,
       room.joinRule,

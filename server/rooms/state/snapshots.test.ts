@@ -28,7 +28,7 @@ test('every snapshot of a long, forking history reads back whole, from a short c
   });
 
   for (const { id, state } of snapshots) {
-    expect((await readSnapshot(db, id)).sort()).toEqual([...state.values()].sort());
+    expect([...(await readSnapshot(db, id)).values()].sort()).toEqual([...state.values()].sort());
   }
   const rows = await db.all<{ chain: string }>('SELECT chain FROM state_snapshots');
   expect(Math.max(...rows.map(({ chain }) => JSON.parse(chain).length))).toBeLessThan(25);

@@ -1,3 +1,5 @@
+import type { StateKey } from '@/protocol/auth/authEvents';
+import { stateSlot, type StateMap } from '@/protocol/stateResolution/stateMap';
 import type { Sql, Transaction } from '@/server/storage/sql';
 
 /**
@@ -62,22 +64,46 @@ export async function writeSnapshot(
   ]);
 }
 
-/** The IDs of a snapshot's state events. */
+type Delta = SnapshotEntry & { deltaId: number };
+
+const SELECT_DELTAS = `SELECT snapshot_id AS "deltaId", type, state_key AS "stateKey",
+  event_id AS "eventId" FROM snapshot_entries WHERE snapshot_id IN (?)`;
+
+function flatten(chain: number[], deltas: Delta[]): StateMap {
+  const state: StateMap = new Map();
+  deltas.sort((left, right) => chain.indexOf(left.deltaId) - chain.indexOf(right.deltaId));
+  for (const { type, stateKey, eventId } of deltas) {
+    if (eventId === null) state.delete(stateSlot(type, stateKey));
+    else state.set(stateSlot(type, stateKey), eventId);
+  }
+  return state;
+}
+
 export async function readSnapshot(
   sql: Sql,
   snapshotId: number | null,
   { withMembers = true } = {},
-): Promise<string[]> {
+): Promise<StateMap> {
   const { chain } = await loadSnapshot(sql, snapshotId);
-  const select = `SELECT snapshot_id AS "deltaId", type, state_key AS "stateKey",
-    event_id AS "eventId" FROM snapshot_entries WHERE snapshot_id IN (?)`;
-  const entries = await sql.all<SnapshotEntry & { deltaId: number }>(
+  const deltas = await sql.all<Delta>(
     withMembers
-      ? select
-      : `${select} AND type < 'm.room.member' UNION ALL ${select} AND type > 'm.room.member'`,
+      ? SELECT_DELTAS
+      : `${SELECT_DELTAS} AND type < 'm.room.member' UNION ALL ${SELECT_DELTAS} AND type > 'm.room.member'`,
     withMembers ? [chain] : [chain, chain],
   );
-  entries.sort((left, right) => chain.indexOf(left.deltaId) - chain.indexOf(right.deltaId));
-  const state = new Map(entries.map((entry) => [`${entry.type}\0${entry.stateKey}`, entry.eventId]));
-  return [...state.values()].filter((eventId) => eventId !== null);
+  return flatten(chain, deltas);
+}
+
+/** At least the pieces of a snapshot that `keys` name. */
+export async function readSnapshotPart(
+  sql: Sql,
+  snapshotId: number | null,
+  keys: StateKey[],
+): Promise<StateMap> {
+  const { chain } = await loadSnapshot(sql, snapshotId);
+  const params = [chain, keys.map(([type]) => type), keys.map(([, stateKey]) => stateKey)];
+  return flatten(
+    chain,
+    await sql.all(`${SELECT_DELTAS} AND type IN (?) AND state_key IN (?)`, params),
+  );
 }

@@ -1,10 +1,11 @@
 import { Type } from 'typebox';
 import { notFound } from '@/protocol/MatrixError';
+import { checkRemoteAliases } from '@/server/federation/directory/remoteAliases';
+import { setMembership } from '@/server/federation/membership/setMembership';
 import { route } from '@/server/http/route';
 import { AnyObject } from '@/server/http/schemas';
 import { appendEvent } from '@/server/rooms/events/appendEvent';
 import { toClientEvents } from '@/server/rooms/events/clientEvents';
-import { changeMembership } from '@/server/rooms/members/changeMembership';
 import { requireStatePosition, viewRoom } from '@/server/rooms/RoomView';
 import { stateAt, stateEventAt } from './readState';
 
@@ -28,7 +29,9 @@ export const stateRoutes = [
       const position = requireStatePosition(view);
       const event = await stateEventAt(db, roomId, position, [eventType, stateKey]);
       if (!event) throw notFound('The room has no such state.');
-      return query.format === 'event' ? (await toClientEvents(db, view, [event]))[0] : event.content;
+      return query.format === 'event'
+        ? (await toClientEvents(db, view, [event]))[0]
+        : event.content;
     },
   }),
   route({
@@ -39,10 +42,12 @@ export const stateRoutes = [
     body: AnyObject,
     async handle({ server, session, params: { roomId, eventType: type, stateKey = '' }, body }) {
       const draft = { roomId, sender: session.userId, content: body };
+      if (type === 'm.room.member') {
+        return { event_id: await setMembership(server, { ...draft, target: stateKey }) };
+      }
+      if (type === 'm.room.canonical_alias') await checkRemoteAliases(server, draft);
       const event = await server.db.write((tx) =>
-        type === 'm.room.member'
-          ? changeMembership(server, tx, { ...draft, target: stateKey })
-          : appendEvent(server, tx, { ...draft, type, stateKey }),
+        appendEvent(server, tx, { ...draft, type, stateKey }),
       );
       return { event_id: event.eventId };
     },

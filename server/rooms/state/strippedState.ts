@@ -18,6 +18,23 @@ export function strip({ type, stateKey = '', sender, content }: StoredEvent): St
   return { type, state_key: stateKey, sender, content };
 }
 
+/** The state by which a room is shown to someone whom `sender` invited, as it was at `position`. */
+export async function introducingState(
+  sql: Sql,
+  roomId: string,
+  position: number,
+  sender?: string,
+): Promise<StoredEvent[]> {
+  const keys = SHOWN_TYPES.map((type): StateKey => [type, '']);
+  if (sender) keys.push(['m.room.member', sender]);
+  const shown: StoredEvent[] = [];
+  for (const key of keys) {
+    const event = await stateEventAt(sql, roomId, position, key);
+    if (event) shown.push(event);
+  }
+  return shown;
+}
+
 /** What someone who is invited or has knocked is shown: the room as it was at that moment. */
 export async function strippedState(
   sql: Sql,
@@ -25,15 +42,15 @@ export async function strippedState(
   userId: string,
 ): Promise<StrippedStateEvent[]> {
   const own = await currentStateEvent(sql, roomId, 'm.room.member', userId);
-  if (!own) return [];
-  const keys = SHOWN_TYPES.map((type): StateKey => [type, '']);
-  if (own.sender !== userId) keys.push(['m.room.member', own.sender]);
-
-  const shown: StrippedStateEvent[] = [];
-  for (const key of keys) {
-    const event = await stateEventAt(sql, roomId, own.position, key);
-    if (event) shown.push(strip(event));
-  }
+  const row = await sql.get<{ position: number; stripped_state: string | null }>(
+    'SELECT position, stripped_state FROM memberships WHERE user_id = ? AND room_id = ?',
+    [userId, roomId],
+  );
+  if (!own || !row) return [];
+  const inviter = own.sender === userId ? undefined : own.sender;
+  const shown = row.stripped_state
+    ? (JSON.parse(row.stripped_state) as StrippedStateEvent[])
+    : (await introducingState(sql, roomId, row.position, inviter)).map(strip);
   const whole = { ...strip(own), event_id: own.eventId, origin_server_ts: own.originServerTs };
   return [...shown, whole];
 }

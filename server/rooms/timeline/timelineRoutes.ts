@@ -1,15 +1,15 @@
 import { Type } from 'typebox';
+import { readWithBackfill, viewReaching } from '@/server/federation/history/readWithBackfill';
 import { route } from '@/server/http/route';
 import { toClientEvents } from '@/server/rooms/events/clientEvents';
 import { requireVisibleEvent, type StoredEvent } from '@/server/rooms/events/storedEvents';
-import { requireView, viewRoom, type RoomView } from '@/server/rooms/RoomView';
+import { viewRoom, type RoomView } from '@/server/rooms/RoomView';
 import { memberEventsAt, stateAt } from '@/server/rooms/state/readState';
 import type { Sql } from '@/server/storage/sql';
 import { formatToken } from '@/server/storage/stream';
 import { readContext } from './eventContext';
 import { matchesFilter, parseEventFilter, type EventFilter } from './eventFilter';
 import { Dir, Limit, OptionalText, pageBounds, pageSize } from './paging';
-import { readTimeline } from './readTimeline';
 
 /** Each sender's member event, as it was at the last of their events here. */
 async function sendersOf(sql: Sql, roomId: string, events: StoredEvent[]): Promise<StoredEvent[]> {
@@ -50,12 +50,16 @@ export const timelineRoutes = [
       limit: Limit,
       filter: OptionalText,
     }),
-    async handle({ server: { db }, session, params: { roomId }, query }) {
+    async handle({ server, session, params: { roomId }, query }) {
+      const { db } = server;
       const bounds = await pageBounds(db, query);
-      const view = await requireView(db, session, roomId);
       const filter = parseEventFilter(query.filter);
       const limit = pageSize(query.limit ?? filter.limit);
-      const { events, end, more } = await readTimeline(db, view, { ...bounds, limit, filter });
+      const { view, events, end, more } = await readWithBackfill(server, session, roomId, {
+        ...bounds,
+        limit,
+        filter,
+      });
       // Going forwards, the newest event is a place to come back to.
       const goesOn = more || (bounds.dir === 'f' && events.length > 0);
       return {
@@ -82,8 +86,9 @@ export const timelineRoutes = [
     path: '/rooms/:roomId/context/:eventId',
     auth: 'guest',
     query: Type.Object({ limit: Limit, filter: OptionalText }),
-    async handle({ server: { db }, session, params: { roomId, eventId }, query }) {
-      const view = await requireView(db, session, roomId);
+    async handle({ server, session, params: { roomId, eventId }, query }) {
+      const { db } = server;
+      const view = await viewReaching(server, session, roomId, eventId);
       const event = await requireVisibleEvent(db, view, eventId);
       const filter = parseEventFilter(query.filter);
       const half = pageSize(query.limit) / 2;

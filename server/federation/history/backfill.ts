@@ -1,0 +1,113 @@
+import type { SignedEvent } from '@/protocol/signing';
+import type { Source } from '@/server/federation/events/fetchContext';
+import { rulesOf, unplacedAmong } from '@/server/federation/events/judgeEvent';
+import { reachableFrom } from '@/server/federation/events/missingEvents';
+import { placeInOrder } from '@/server/federation/events/placeInOrder';
+import { inGraphOrder } from '@/server/federation/events/saveEvent';
+import { ignoreRefusal, parseEvents, verifyEvents } from '@/server/federation/events/verifyEvent';
+import {
+  askAny,
+  badReply,
+  encoded,
+  federationRequest,
+} from '@/server/federation/transport/federationRequest';
+import { perServer, type Homeserver } from '@/server/Homeserver';
+import { serversIn } from '@/server/rooms/members/roomServers';
+import { findRoom, requireRoom } from '@/server/rooms/roomRecords';
+import type { Sql, Transaction } from '@/server/storage/sql';
+import { placeHistory } from './placeHistory';
+
+export const BACKFILL_BATCH = 100;
+const EDGES_PER_REQUEST = 5;
+const BATCHES_AFTER_JOIN = 100;
+
+const roundsOf = perServer(() => new Map<string, Promise<boolean>>());
+
+/** The newest of the events at which our copy of a room's history stops. */
+export async function historyEdges(sql: Sql, roomId: string): Promise<string[]> {
+  const rows = await sql.all<{ event_id: string }>(
+    `SELECT event_id FROM history_edges WHERE room_id = ? ORDER BY depth DESC LIMIT ${EDGES_PER_REQUEST}`,
+    [roomId],
+  );
+  return rows.map((row) => row.event_id);
+}
+
+/** Notes which predecessors of `events` are still to be fetched. */
+export async function addHistoryEdges(
+  tx: Transaction,
+  roomId: string,
+  events: SignedEvent[],
+): Promise<void> {
+  const depths = new Map(
+    events.flatMap(({ pdu }) => pdu.prev_events.map((id) => [id, pdu.depth] as const)),
+  );
+  for (const { eventId } of events) depths.delete(eventId);
+  for (const eventId of await unplacedAmong(tx, roomId, [...depths.keys()])) {
+    await tx.run(
+      'INSERT INTO history_edges (room_id, event_id, depth) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
+      [roomId, eventId, depths.get(eventId)],
+    );
+  }
+}
+
+async function backfillFrom(source: Source, edges: string[]): Promise<true> {
+  const { server, origin, rules } = source;
+  const { roomId } = rules;
+  const path = encoded`/v1/backfill/${roomId}`;
+  const reply = await federationRequest(server, origin, {
+    path,
+    query: { v: edges, limit: BACKFILL_BATCH },
+  });
+  const events = inGraphOrder(reachableFrom(edges, parseEvents(reply.pdus, rules)), 'prev_events');
+  const eventIds = events.map(({ eventId }) => eventId);
+  const verified = await verifyEvents(server, events, rules.version);
+  await placeInOrder(source, verified, 'history');
+
+  // The edges stay where they are unless this got somewhere, so that it can be tried again.
+  const unplaced = await unplacedAmong(server.db, roomId, eventIds);
+  if (unplaced.length === events.length || server.stopping.aborted)
+    throw badReply(origin, 'sent no history');
+  await server.db.write(async (tx) => {
+    await placeHistory(server, tx, await requireRoom(tx, roomId), eventIds);
+    await tx.run('DELETE FROM history_edges WHERE room_id = ? AND event_id IN (?)', [
+      roomId,
+      eventIds,
+    ]);
+    await addHistoryEdges(tx, roomId, events);
+  });
+  return true;
+}
+
+async function runRound(server: Homeserver, roomId: string): Promise<boolean> {
+  const { db } = server;
+  const room = await findRoom(db, roomId);
+  const edges = await historyEdges(db, roomId);
+  if (!room?.localCount || edges.length === 0) return false;
+  const rules = await rulesOf(db, room);
+  const servers = await serversIn(db, roomId);
+  const fetched = askAny(server, servers, (origin) =>
+    backfillFrom({ server, origin, rules }, edges),
+  );
+  return (await fetched.catch(ignoreRefusal)) ?? false;
+}
+
+/** Fetches one batch of older history. Resolves to false if there is none, or none to be had now. */
+export function backfill(server: Homeserver, roomId: string): Promise<boolean> {
+  if (server.stopping.aborted) return Promise.resolve(false);
+  const rounds = roundsOf(server);
+  const round = rounds.get(roomId) ?? runRound(server, roomId).finally(() => rounds.delete(roomId));
+  rounds.set(roomId, round);
+  return round;
+}
+
+/** Fetches recent history unasked, so that search finds it. */
+export function backfillAfterJoin(server: Homeserver, roomId: string): void {
+  async function run(): Promise<void> {
+    for (let left = BATCHES_AFTER_JOIN; left > 0 && (await backfill(server, roomId));) left--;
+  }
+  run().catch((error: Error) => server.log.error({ stack: error.stack }, 'Backfill failed'));
+}
+
+export async function backfillStopped(server: Homeserver): Promise<void> {
+  await Promise.allSettled(roundsOf(server).values());
+}

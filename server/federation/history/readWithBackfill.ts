@@ -1,0 +1,51 @@
+import type { Homeserver } from '@/server/Homeserver';
+import { findEvent } from '@/server/rooms/events/storedEvents';
+import { requireView, type RoomView, type Viewer } from '@/server/rooms/RoomView';
+import {
+  readTimeline,
+  type TimelinePage,
+  type TimelineQuery,
+} from '@/server/rooms/timeline/readTimeline';
+import { backfill, historyEdges } from './backfill';
+
+const BATCHES_PER_PAGE = 10;
+const BATCHES_PER_LINK = 20;
+
+/** A page of the timeline. Where our copy of it runs out, older events are fetched first. */
+export async function readWithBackfill(
+  server: Homeserver,
+  viewer: Viewer,
+  roomId: string,
+  query: TimelineQuery,
+): Promise<TimelinePage & { view: RoomView }> {
+  const { db } = server;
+  const mayGoBack = query.dir === 'b' && (query.to ?? -1) < 0;
+  for (let left = BATCHES_PER_PAGE, isStuck = false; ; left--) {
+    // Asked first, since the last batch may arrive while the page is being read.
+    const hasOlder = mayGoBack && (await historyEdges(db, roomId)).length > 0;
+    const view = await requireView(db, viewer, roomId);
+    const page = { ...(await readTimeline(db, view, query)), view };
+    if (page.more || !hasOlder || view.membership !== 'join') return page;
+    const { length } = page.events;
+    // An empty page with a token would have clients ask again at once, for ever.
+    if (isStuck || left === 0 || length === query.limit)
+      return { ...page, more: length > 0 || !isStuck };
+    isStuck = !(await backfill(server, roomId));
+  }
+}
+
+/** The viewer's view, after looking a little further back for an event that we do not hold. */
+export async function viewReaching(
+  server: Homeserver,
+  viewer: Viewer,
+  roomId: string,
+  eventId: string,
+): Promise<RoomView> {
+  const { db } = server;
+  for (let left = BATCHES_PER_LINK; ; left--) {
+    const isHeld = await findEvent(db, eventId);
+    const view = await requireView(db, viewer, roomId);
+    if (isHeld || left === 0 || view.membership !== 'join') return view;
+    if (!(await backfill(server, roomId))) left = 1;
+  }
+}

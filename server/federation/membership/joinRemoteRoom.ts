@@ -1,0 +1,154 @@
+import { powerLevelsIn } from '@/protocol/auth/roomState';
+import { serverNameOf } from '@/protocol/ids';
+import { forbidden } from '@/protocol/MatrixError';
+import type { StateMap } from '@/protocol/stateResolution/stateMap';
+import {
+  keepOutliers,
+  LARGE_REPLY,
+  stateOf,
+  type Source,
+} from '@/server/federation/events/fetchContext';
+import {
+  refusalBy,
+  refusalByAuthEvents,
+  rulesOf,
+  stateFor,
+  unknownAmong,
+} from '@/server/federation/events/judgeEvent';
+import { fillGapBefore } from '@/server/federation/events/missingEvents';
+import { receiveEvent } from '@/server/federation/events/receiveEvents';
+import { takeBestCopy } from '@/server/federation/events/saveEvent';
+import {
+  authoriserOf,
+  parseEvents,
+  verifyEvent,
+  withSignaturesOf,
+  type VerifiedEvent,
+} from '@/server/federation/events/verifyEvent';
+import { addHistoryEdges, backfillAfterJoin } from '@/server/federation/history/backfill';
+import { askAny, badReply } from '@/server/federation/transport/federationRequest';
+import { perServer, type Homeserver } from '@/server/Homeserver';
+import { storeEvent } from '@/server/rooms/events/storeEvent';
+import { saveState } from '@/server/rooms/graph/forks';
+import type { MembershipDraft } from '@/server/rooms/members/changeMembership';
+import { findRoom, type Room } from '@/server/rooms/roomRecords';
+import { readCurrentState, replaceCurrentState } from '@/server/rooms/state/applyStateEvent';
+import { readSnapshot } from '@/server/rooms/state/snapshots';
+import type { Transaction } from '@/server/storage/sql';
+import { shakeHands } from './handshake';
+import { ensureRoom } from './outsideMemberships';
+
+/** By room. Each promise settles, and never rejects, when the last join in line has ended. */
+export const joinsUnderWay = perServer(() => new Map<string, Promise<unknown>>());
+
+/** What we were told from outside the room gives way to the room's own graph. */
+async function retireOutsideEvents(tx: Transaction, roomId: string): Promise<void> {
+  await tx.run(
+    `UPDATE events SET status = 'outlier' WHERE room_id = ? AND status = 'timeline' AND state_after IS NULL`,
+    [roomId],
+  );
+}
+
+/** Fetches what happened while nobody here was in the room, so that it stands before the join. */
+async function catchUp(source: Source, join: VerifiedEvent, state: StateMap): Promise<void> {
+  const { server, rules } = source;
+  await server.db.write(async (tx) => {
+    const room = await ensureRoom(tx, rules);
+    await retireOutsideEvents(tx, room.roomId);
+    // An invitation that the room does not confirm must not open those events to anyone.
+    const current = await readCurrentState(tx, room.roomId);
+    const confirmed = [...current].filter(([slot, eventId]) => state.get(slot) === eventId);
+    const trusted = new Map([...(await readSnapshot(tx, room.snapshotId)), ...confirmed]);
+    await replaceCurrentState(server, tx, room, trusted, await tx.nextPosition());
+  });
+  await fillGapBefore(source, join);
+}
+
+/** Takes the state that another server gave as the room's, and our join as its only tip. */
+async function adoptRoom(
+  { server, rules }: Source,
+  tx: Transaction,
+  join: VerifiedEvent,
+  state: StateMap,
+): Promise<void> {
+  const room = await ensureRoom(tx, rules);
+  if (room.snapshotId === null) await addHistoryEdges(tx, room.roomId, [join]);
+  room.snapshotId = await saveState(tx, state, room.snapshotId);
+  const before = await stateFor(tx, room.snapshotId, join.pdu, rules);
+  const refusal =
+    (await refusalByAuthEvents(tx, join, rules)) ?? refusalBy(before, join.pdu, rules);
+  if (refusal) throw forbidden(refusal);
+
+  await retireOutsideEvents(tx, room.roomId);
+  await replaceCurrentState(server, tx, room, state, await tx.nextPosition());
+  const replaced = before('m.room.member', join.pdu.sender);
+  const placement = { room, levels: powerLevelsIn(before), replaced, isForeign: true };
+  await storeEvent(server, tx, await takeBestCopy(tx, join, rules), placement);
+}
+
+async function joinThrough(
+  server: Homeserver,
+  origin: string,
+  draft: MembershipDraft,
+): Promise<string> {
+  const { db } = server;
+  const { format, event, reply } = await shakeHands(server, origin, draft, LARGE_REPLY);
+  const authoriser = authoriserOf(event.pdu, format.version);
+  const pdu = authoriser
+    ? withSignaturesOf(event.pdu, serverNameOf(authoriser), reply.event)
+    : event.pdu;
+  const join = await verifyEvent(server, { ...event, pdu }, format.version);
+
+  const stateEvents = parseEvents(reply.state, format).filter(
+    ({ eventId }) => eventId !== join.eventId,
+  );
+  const create = stateEvents.find(
+    (each) => each.pdu.type === 'm.room.create' && each.pdu.state_key === '',
+  );
+  const known: Room | undefined = await findRoom(db, format.roomId);
+  const createEventId = known?.snapshotId
+    ? (await rulesOf(db, known)).createEventId
+    : create?.eventId;
+  const statedVersion = create?.pdu.content.room_version ?? format.version.id;
+  if (!create || create.eventId !== createEventId || statedVersion !== format.version.id) {
+    throw badReply(origin, "did not send the room's create event");
+  }
+  const source = { server, origin, rules: { ...format, createEventId } };
+  if (known?.localCount) {
+    const refusal = await receiveEvent(source, join);
+    if (refusal) throw forbidden(refusal);
+    return join.eventId;
+  }
+
+  await keepOutliers(source, [...parseEvents(reply.auth_chain, format), ...stateEvents]);
+  if ((await unknownAmong(db, [createEventId, ...pdu.auth_events])).length > 0) {
+    throw badReply(origin, 'sent a room whose founding events could not be verified');
+  }
+  const state = await stateOf(
+    db,
+    source,
+    stateEvents.map(({ eventId }) => eventId),
+  );
+  if (known?.snapshotId) await catchUp(source, join, state);
+  await db.write((tx) => adoptRoom(source, tx, join, state));
+  backfillAfterJoin(server, format.roomId);
+  return join.eventId;
+}
+
+/** Joins through the first of `servers` that lets us. Resolves to the event's ID. */
+export function joinRemoteRoom(
+  server: Homeserver,
+  draft: MembershipDraft,
+  servers: string[],
+): Promise<string> {
+  const { roomId } = draft;
+  const joins = joinsUnderWay(server);
+  const join = Promise.resolve(joins.get(roomId)).then(() =>
+    askAny(server, servers, (origin) => joinThrough(server, origin, draft)),
+  );
+  const ended: Promise<unknown> = Promise.allSettled([join]).then(
+    () => joins.get(roomId) === ended && joins.delete(roomId),
+  );
+  joins.set(roomId, ended);
+  return join;
+}

@@ -1,0 +1,12 @@
+import { afterAll, beforeAll } from 'vitest';
+import type { TestServer } from '@/server/testing/startTestServer';
+import { startFederatedServer } from './testing/federatedServers';
+import { sharedRoomCases } from './testing/sharedRoomCases';
+
+let servers: [TestServer, TestServer];
+beforeAll(async () => {
+  servers = [await startFederatedServer(), await startFederatedServer()];
+});
+afterAll(() => Promise.all(servers.map((server) => server.close())));
+
+sharedRoomCases(() => servers, ['6', '7', '8', '9', '10', '11', '12']);
