@@ -196,6 +196,22 @@ describe('a stored session', () => {
     await expectToRead(bob, roomId, first, '(missingKey)');
   });
 
+  it('is not offered to the backup as authentic unless it is whole', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const session = await looseSession(alice, roomId);
+    await session.say('before the key');
+    await sendOlm(alice, bob, 'm.room_key', await session.roomKey());
+    await catchUp(bob);
+    const { roomKeys } = bob.session.crypto;
+    expect(await roomKeys.notBackedUp('1', 9)).toMatchObject([
+      { firstKnownIndex: 1, authentic: false },
+    ]);
+    await roomKeys.import([await session.exported()], { source: 'file' });
+    expect(await roomKeys.notBackedUp('1', 9)).toMatchObject([
+      { firstKnownIndex: 0, authentic: true },
+    ]);
+  });
+
   it('keeps its owner when another member sends the same key', async () => {
     const { alice, bob, roomId } = await scenes.pair();
     const carol = await scenes.person('Carol');

@@ -112,7 +112,8 @@ export class RoomKeys {
     return zip(keys, await this.toExported(keys)).map(([{ firstKnownIndex, source }, key]) => ({
       key,
       firstKnownIndex,
-      authentic: source === 'direct',
+      // A backup prefers an authentic copy to an earlier one, so a partial copy must not say so.
+      authentic: source === 'direct' && firstKnownIndex === 0,
     }));
   }
 

@@ -27,15 +27,24 @@ export async function readableBy(device: TestDevice, roomId: string, messages: M
   return new Set(messages.filter(({ body }, index) => events[index]?.content.body === body));
 }
 
+async function describeLoss({ session }: TestDevice, { body, roomId, wire }: Message) {
+  const [event] = await session.events.decode(roomId, [wire]);
+  const { userId, deviceId } = session.account;
+  return `${body} in session ${wire.content.session_id}, on ${userId} ${deviceId}: ${JSON.stringify(event?.decryption)}`;
+}
+
 /** Who should be able to read each message, worked out from memberships alone. */
 export class Ledger {
   readonly messages: Message[] = [];
+  /** What the last tally found unreadable, in words. */
+  losses: string[] = [];
 
   inRoom(roomId: string) {
     return this.messages.filter((message) => message.roomId === roomId);
   }
 
   async tally(devices: TestDevice[], roomIds: string[]): Promise<Tally> {
+    this.losses = [];
     const tally = { entitled: 0, unreadable: 0, barred: 0, leaked: 0 };
     for (const device of devices) {
       for (const roomId of roomIds) {
@@ -44,7 +53,9 @@ export class Ledger {
         for (const message of messages) {
           if (message.entitled.has(device.userId)) {
             tally.entitled++;
-            if (!readable.has(message)) tally.unreadable++;
+            if (readable.has(message)) continue;
+            tally.unreadable++;
+            this.losses.push(await describeLoss(device, message));
           } else if (!message.permitted.has(device.userId)) {
             tally.barred++;
             if (readable.has(message)) tally.leaked++;

@@ -31,7 +31,7 @@ interface Room {
  */
 export class Simulation {
   readonly counts: Record<string, number> = {};
-  private readonly ledger = new Ledger();
+  readonly ledger = new Ledger();
   private readonly rooms: Room[] = [];
   private readonly offline = new Set<TestDevice>();
   private users: SimulatedUser[] = [];
