@@ -8,6 +8,8 @@ import { ThemeRoot } from '@/components/frame/ThemeRoot';
 
 export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';
 
+const OPEN_ROUTES = ['register', 'reset-password', 'invite', 'sso'];
+
 export default function RootLayout(): ReactNode {
   return (
     <ThemeRoot>
@@ -15,7 +17,7 @@ export default function RootLayout(): ReactNode {
         <Stack
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) => (
-            <Gate needsSession={route.name !== 'register'}>{children}</Gate>
+            <Gate needsSession={!OPEN_ROUTES.includes(route.name)}>{children}</Gate>
           )}
         />
       </Frame>

@@ -4,6 +4,8 @@ import { discoveryFeature } from './discovery/discoveryFeature';
 import type { Feature } from './Feature';
 import { federationFeature } from './federation/federationFeature';
 import { keysFeature } from './keys/keysFeature';
+import { withEmailInvites } from './mail/invitations/withEmailInvites';
+import { mailFeature } from './mail/mailFeature';
 import { mediaFeature } from './media/mediaFeature';
 import { profilesFeature } from './profiles/profilesFeature';
 import { pushFeature } from './push/pushFeature';
@@ -11,6 +13,7 @@ import { realtimeFeature } from './realtime/realtimeFeature';
 import { receiptsFeature } from './receipts/receiptsFeature';
 import { roomsFeature } from './rooms/roomsFeature';
 import { searchFeature } from './search/searchFeature';
+import { ssoFeature } from './sso/ssoFeature';
 import { syncFeature } from './sync/syncFeature';
 import { typingFeature } from './typing/typingFeature';
 import { voipFeature } from './voip/voipFeature';
@@ -18,7 +21,7 @@ import { webAppFeature } from './webApp/webAppFeature';
 
 export const FEATURES: readonly Feature[] = [
   accountsFeature,
-  roomsFeature,
+  withEmailInvites(roomsFeature),
   keysFeature,
   searchFeature,
   mediaFeature,
@@ -30,6 +33,8 @@ export const FEATURES: readonly Feature[] = [
   receiptsFeature,
   typingFeature,
   voipFeature,
+  mailFeature,
+  ssoFeature,
   federationFeature,
   syncFeature,
   realtimeFeature,

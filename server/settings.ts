@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
+import { normaliseEmail } from '@/protocol/email';
 import { isServerName } from '@/protocol/ids';
 import { StartupError } from './StartupError';
 
@@ -31,6 +32,10 @@ export interface Settings {
   extraCaFile: string | undefined;
   /** A relay for calls, and the secret that it shares with this server. */
   turn: { uris: string[]; secret: string } | undefined;
+  smtpUrl: string | undefined;
+  mailFrom: string;
+  /** The OpenID Connect provider for single sign-on. */
+  oidc: { issuer: string; clientId: string; clientSecret: string | undefined } | undefined;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
 }
 
@@ -80,6 +85,25 @@ const relayAddresses: Format<string[]> = {
   },
 };
 
+const mailServer: Format<string> = {
+  expected: 'an smtp or smtps address, such as smtps://user:password@mail.example.org',
+  parse: (text) => (/^smtps?:\/\/[^/]/.test(text) && URL.canParse(text) ? text : undefined),
+};
+
+const mailbox: Format<string> = {
+  expected: 'an email address, such as Parley <chat@example.org>',
+  parse: (text) => normaliseEmail(text) && text,
+};
+
+const issuerAddress: Format<string> = {
+  expected: 'an https address, or an http one on loopback',
+  parse(text) {
+    if (!webAddress.parse(text)) return undefined;
+    const { protocol, host } = new URL(text);
+    return protocol === 'https:' || isLoopback(host) ? text : undefined;
+  },
+};
+
 function integer(min: number, max: number): Format<number> {
   return {
     expected: `a whole number from ${min} to ${max}`,
@@ -124,6 +148,15 @@ export function readSettings(env: Environment): Settings {
     return uris && secret ? { uris, secret } : undefined;
   }
 
+  function readOidc(): Settings['oidc'] {
+    const issuer = read('OIDC_ISSUER', issuerAddress);
+    const clientId = read('OIDC_CLIENT_ID', anyText);
+    const clientSecret = read('OIDC_CLIENT_SECRET', anyText);
+    if (issuer && clientId) return { issuer, clientId, clientSecret };
+    if (!issuer && !clientId && !clientSecret) return undefined;
+    throw new StartupError('OIDC_ISSUER and OIDC_CLIENT_ID must be set together.');
+  }
+
   const host = read('HOST', anyText) ?? '127.0.0.1';
   const name = read('SERVER_NAME', serverName) ?? 'localhost';
   const publicUrl = read('PUBLIC_URL', webAddress);
@@ -147,6 +180,9 @@ export function readSettings(env: Environment): Settings {
     outboundAllow: read('OUTBOUND_ALLOW', addressRanges) ?? [],
     extraCaFile: read('NODE_EXTRA_CA_CERTS', anyText),
     turn: readTurn(),
+    smtpUrl: read('SMTP_URL', mailServer),
+    mailFrom: read('MAIL_FROM', mailbox) ?? `Parley <noreply@${name.replace(/:\d+$/, '')}>`,
+    oidc: readOidc(),
     logLevel: read('LOG_LEVEL', oneOf('debug', 'info', 'warn', 'error', 'silent')) ?? 'warn',
   };
 }

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useUnstableGlobalHref } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,15 +15,25 @@ export function SignInScreen(): ReactNode {
   const expired = useAppState((state) => state.expired);
   const pathname = usePathname();
   const form = useAuthForm();
-  const signingIn = form.busyWith?.includes('password');
+  const href = useUnstableGlobalHref();
+  const busyWith = form.busyWith?.name;
 
   const signIn = (): void =>
     form.submit({
+      name: 'password',
       fields: ['server', 'username', 'password'],
       start: (values) => accounts.signIn(values),
     });
+  const signInWithSso = (): void =>
+    form.submit({
+      name: 'sso',
+      fields: ['server'],
+      start: async ({ server }) =>
+        (await import('@/components/account/startSso')).startSso(server, href),
+    });
   const continueAsGuest = (): void =>
     form.submit({
+      name: 'guest',
       fields: ['server'],
       start: ({ server }) => accounts.continueAsGuest(server),
       onDone: () => pathname === '/' && router.replace('/explore'),
@@ -37,8 +47,21 @@ export function SignInScreen(): ReactNode {
       message={t(expired ? 'welcome.expired' : welcome)}
     >
       <AuthFields form={form} purpose="signIn" onSubmit={signIn} />
-      <View className="gap-2 pt-2">
-        <Button label={t('signIn')} busy={signingIn} onPress={signIn} />
+      <Button
+        label={t('forgotPassword')}
+        variant="ghost"
+        compact
+        className="-my-3 self-end"
+        onPress={() => router.push('/reset-password')}
+      />
+      <View className="gap-2">
+        <Button label={t('signIn')} busy={busyWith === 'password'} onPress={signIn} />
+        <Button
+          label={t('sso')}
+          variant="secondary"
+          busy={busyWith === 'sso'}
+          onPress={signInWithSso}
+        />
         <Button
           label={t('createAccount')}
           variant="secondary"
@@ -47,7 +70,7 @@ export function SignInScreen(): ReactNode {
         <Button
           label={t('continueAsGuest')}
           variant="ghost"
-          busy={form.busyWith && !signingIn}
+          busy={busyWith === 'guest'}
           onPress={continueAsGuest}
         />
       </View>

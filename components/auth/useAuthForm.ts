@@ -2,9 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { object, string, type InferType } from 'yup';
+import { describeAccountError } from '@/components/account/describeAccountError';
 import { adoptSession } from '@/context/appState';
 import { useSignInDraft } from '@/context/signInDraft';
-import { describeError } from '@/hooks/describeError';
 import { i18n } from '@/locales/i18n';
 import { SignInError } from '@/services/accounts/SignInError';
 import type { Session } from '@/services/session/Session';
@@ -40,17 +40,20 @@ interface AuthFailure {
 }
 
 interface AuthAttempt {
+  /** Tells apart the buttons of one form. */
+  name?: string;
   /** The fields that must be filled in. */
   fields: Field[];
-  start: (values: AuthValues) => Promise<Session>;
+  /** Gives no session if the attempt goes on in a browser. */
+  start: (values: AuthValues) => Promise<Session | undefined>;
   onDone?: () => void;
 }
 
 export interface AuthForm {
   control: Control<AuthValues>;
   submit: (attempt: AuthAttempt) => void;
-  /** The fields of the attempt that is under way. */
-  busyWith?: Field[];
+  /** The attempt that is under way. */
+  busyWith?: AuthAttempt;
   failure?: AuthFailure;
   needsToken: boolean;
   focus: (field: Field) => void;
@@ -62,7 +65,7 @@ export function useAuthForm(): AuthForm {
     resolver: yupResolver(schema),
     defaultValues: { ...useSignInDraft.getState(), password: '', token: '' },
   });
-  const [busyWith, setBusyWith] = useState<Field[]>();
+  const [busyWith, setBusyWith] = useState<AuthAttempt>();
   const [failure, setFailure] = useState<AuthFailure>();
   const [needsToken, setNeedsToken] = useState(false);
 
@@ -79,8 +82,8 @@ export function useAuthForm(): AuthForm {
   );
 
   function show(error: unknown, attempt: AuthAttempt): void {
-    if (!(error instanceof SignInError)) return setFailure({ message: describeError(error) });
-    const message = i18n.t(`auth:errors.${error.reason}`, { detail: error.message });
+    const message = describeAccountError(error);
+    if (!(error instanceof SignInError)) return setFailure({ message });
     const field = FIELD_AT_FAULT[error.reason];
     if (field === 'token') setNeedsToken(true);
     if (field) return setError(field, { message }, { shouldFocus: true });
@@ -92,9 +95,10 @@ export function useAuthForm(): AuthForm {
     setFailure(undefined);
     clearErrors();
     if (!(await trigger(attempt.fields, { shouldFocus: true }))) return;
-    setBusyWith(attempt.fields);
+    setBusyWith(attempt);
     try {
-      adoptSession(await attempt.start(schema.cast(getValues())));
+      const session = await attempt.start(schema.cast(getValues()));
+      if (session) adoptSession(session);
       attempt.onDone?.();
     } catch (error) {
       show(error, attempt);

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailInviteRow } from '@/components/account/EmailInviteRow';
+import { PendingEmailInvites } from '@/components/account/PendingEmailInvites';
 import { UserPicker } from '@/components/newRoom/UserPicker';
 import { infoHref } from '@/components/roomInfo/infoHref';
 import { roomScreen, type RoomProps } from '@/components/roomInfo/roomScreen';
@@ -10,10 +12,12 @@ import { roomTitle } from '@/hooks/roomTitle';
 import { useAction } from '@/hooks/useAction';
 import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
+import { normaliseEmail } from '@/protocol/email';
+import { emailInvitesOf } from '@/services/accounts/emailInvites';
 import { invite } from '@/services/rooms/actions/membership';
 import type { Profile } from '@/services/rooms/types';
 
-function Invite({ room }: RoomProps): ReactNode {
+function Invite({ room, details }: RoomProps): ReactNode {
   const { t } = useTranslation('roomInfo');
   const session = useSession();
   const members = useObservable(session.members.watch(room.roomId));
@@ -22,9 +26,22 @@ function Invite({ room }: RoomProps): ReactNode {
     showToast(t('invite.done', { name }));
   });
 
+  function emailOptions(query: string): ReactNode {
+    const address = normaliseEmail(query);
+    const pending = emailInvitesOf(details).filter(({ hint }) => hint);
+    if (!address && (query.trim() || pending.length === 0)) return undefined;
+    return (
+      <>
+        {address && <EmailInviteRow roomId={room.roomId} address={address} />}
+        <PendingEmailInvites roomId={room.roomId} invites={pending} />
+      </>
+    );
+  }
+
   return (
     <Screen title={t('invite.title')} subtitle={roomTitle(room)} back={infoHref(room.roomId)}>
       <UserPicker
+        whenNobody={emailOptions}
         rowProps={(user) => {
           const membership = members?.find(({ userId }) => userId === user.userId)?.membership;
           return membership === 'join' || membership === 'invite' || membership === 'ban'

@@ -14,14 +14,17 @@ import type { Profile } from '@/services/rooms/types';
 interface UserPickerProps {
   /** What a person's row does, and shows at its end. */
   rowProps: (user: Profile) => Pick<ListRowProps, 'onPress' | 'trailing' | 'disabled'>;
+  /** May give something to show in place of the empty state. */
+  whenNobody?: (query: string) => ReactNode;
 }
 
-/** Finds people by name or ID. */
-export function UserPicker({ rowProps }: UserPickerProps): ReactNode {
+/** Finds people by name, ID or email address. */
+export function UserPicker({ rowProps, whenNobody }: UserPickerProps): ReactNode {
   const { t } = useTranslation('rooms');
   const [query, setQuery] = useState('');
   const { users, loading, error } = useUserSearch(query);
   const state = query.trim() === '' ? 'start' : error ? 'failed' : 'nobody';
+  const offer = whenNobody?.(query);
 
   return (
     <>
@@ -49,6 +52,8 @@ export function UserPicker({ rowProps }: UserPickerProps): ReactNode {
         ListEmptyComponent={
           loading ? (
             <Spinner fill />
+          ) : offer ? (
+            <>{offer}</>
           ) : (
             <EmptyState
               icon={UserRoundSearch}

@@ -15,6 +15,7 @@ jest.mock('@/components/timeline/rows/MessageBody', () => ({
 // Files and encryption need native modules, and have tests of their own.
 jest.mock('@/hooks/useThumbnailUri', () => ({ useThumbnailUri: () => undefined }));
 jest.mock('@/hooks/useSendFiles', () => ({ useSendFiles: () => jest.fn() }));
+jest.mock('@/components/account/ShareHistoryOffers', () => ({ ShareHistoryOffers: () => null }));
 jest.mock('@/components/attachments/AttachButton', () => ({ AttachButton: () => null }));
 jest.mock('@/components/attachments/Attachment', () => ({ Attachment: () => null }));
 jest.mock('@/components/security/MessageShield', () => ({ MessageShield: () => null }));

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ShareHistoryOffers } from '@/components/account/ShareHistoryOffers';
 import { Composer } from '@/components/composer/Composer';
 import { FileDrop } from '@/components/composer/FileDrop';
 import { IdentityChangeNotice } from '@/components/security/IdentityChangeNotice';
@@ -51,6 +52,7 @@ export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: st
           {timeline && <TimelineView timeline={timeline} jumps={counts} />}
           <TypingLine roomId={roomId} />
         </View>
+        {details && <ShareHistoryOffers details={details} />}
         {canPost && <IdentityChangeNotice roomId={roomId} />}
         {canPost ? <Composer target={target} onEditLast={editLast} /> : <RoomFooter room={room} />}
       </FileDrop>

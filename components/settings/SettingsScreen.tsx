@@ -6,6 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountGroup } from '@/components/account/AccountGroup';
 import { StorageGroup } from '@/components/search/StorageGroup';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactNode {
           action={{ label: t('auth:createAccount'), onPress: () => router.push('/register') }}
         />
       )}
+      {!account.isGuest && <AccountGroup />}
       <Group title={t('privacy')}>
         {!account.isGuest && (
           <>

@@ -1,4 +1,5 @@
 import common from './common.json';
+import account from './account.json';
 import auth from './auth.json';
 import rooms from './rooms.json';
 import roomInfo from './roomInfo.json';
@@ -9,4 +10,15 @@ import search from './search.json';
 import settings from './settings.json';
 
 /** One i18next namespace per feature. */
-export const en = { common, auth, rooms, roomInfo, timeline, media, security, search, settings };
+export const en = {
+  common,
+  auth,
+  account,
+  rooms,
+  roomInfo,
+  timeline,
+  media,
+  security,
+  search,
+  settings,
+};

@@ -1,4 +1,6 @@
 import type { Feature } from '@/server/Feature';
+import { changePasswordRoute } from './changePassword';
+import { deactivateRoute } from './deactivate';
 import { deviceRoutes } from './devices';
 import { createAccounts, Device, User } from './entities';
 import { loginRoutes } from './login';
@@ -7,7 +9,14 @@ import { prepareRegistrationToken } from './registrationToken';
 import { sharedSecretRoutes } from './sharedSecret';
 
 export const accountsFeature: Feature = {
-  routes: [...registerRoutes, ...sharedSecretRoutes, ...loginRoutes, ...deviceRoutes],
+  routes: [
+    ...registerRoutes,
+    ...sharedSecretRoutes,
+    ...loginRoutes,
+    ...deviceRoutes,
+    changePasswordRoute,
+    deactivateRoute,
+  ],
   entities: [User, Device],
   migrations: [createAccounts],
   start: prepareRegistrationToken,

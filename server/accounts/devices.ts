@@ -31,7 +31,7 @@ async function signOut(
   deviceIds: string[],
   proof: unknown,
 ): Promise<void> {
-  await confirmIdentity(server, session, proof);
+  await confirmIdentity(server, session, proof, 'sign out some of your devices');
   await server.db.write((tx) => deleteDevices(server, tx, session.userId, deviceIds));
 }
 

@@ -13,6 +13,9 @@ export class User {
   @Column('integer', { name: 'is_guest' })
   isGuest!: 0 | 1;
 
+  @Column('integer', { name: 'is_deactivated' })
+  isDeactivated!: 0 | 1;
+
   /** The profile's fields, as JSON. */
   @Column('text')
   profile!: string;
@@ -48,6 +51,7 @@ export const createAccounts = migration('Accounts1790000000100', () => [
     user_id TEXT PRIMARY KEY,
     password_hash TEXT,
     is_guest INTEGER NOT NULL,
+    is_deactivated INTEGER NOT NULL DEFAULT 0,
     profile TEXT NOT NULL,
     created_ts BIGINT NOT NULL
   )`,
@@ -60,4 +64,6 @@ export const createAccounts = migration('Accounts1790000000100', () => [
     last_seen_ip TEXT,
     PRIMARY KEY (user_id, device_id)
   )`,
+  'CREATE TABLE tickets (hash TEXT PRIMARY KEY, data TEXT NOT NULL, expires_ts BIGINT NOT NULL)',
+  'CREATE INDEX tickets_expiry ON tickets (expires_ts)',
 ]);

@@ -11,3 +11,4 @@ export const deviceRenamed = new Hook<DeviceRef>();
 export const tokenRevoked = new Hook<DeviceRef>();
 /** An account was made, or its profile changed. */
 export const profileStored = new Hook<{ userId: string }>();
+export const accountDeactivated = new Hook<{ userId: string }>();

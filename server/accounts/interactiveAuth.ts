@@ -3,8 +3,10 @@ import { asObject, asString, type JsonObject } from '@/protocol/json';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import { validate } from '@/server/http/validate';
-import { claimedUserId, isCorrectPassword, PasswordClaim } from './passwords';
+import type { DeviceRef } from './hooks';
+import { claimedUserId, hasPassword, isCorrectPassword, PasswordClaim } from './passwords';
 import type { Session } from './sessions';
+import { Tickets } from './tickets';
 
 export interface Stage {
   type: string;
@@ -12,17 +14,25 @@ export interface Stage {
   objection(auth: JsonObject): Promise<string | undefined>;
 }
 
+export interface SsoConfirmation extends DeviceRef {
+  purpose: string;
+  confirmed: boolean;
+}
+
+/** The sessions of `m.login.sso`, which is completed in a browser, between two requests. */
+export const ssoConfirmations = new Tickets<SsoConfirmation>('confirmation', 15 * 60_000);
+
 /** The 401 that asks for a stage. It carries an `errcode` only after a failed attempt. */
 class Challenge extends MatrixError {
   constructor(
-    stage: Stage,
-    auth: JsonObject,
+    type: string,
+    session: unknown,
     private readonly objection?: string,
   ) {
     super(401, 'M_FORBIDDEN', objection ?? 'More authentication is needed.', {
-      flows: [{ stages: [stage.type] }],
+      flows: [{ stages: [type] }],
       params: {},
-      session: asString(auth.session) ?? randomUUID(),
+      session: asString(session) ?? randomUUID(),
     });
   }
 
@@ -37,16 +47,42 @@ class Challenge extends MatrixError {
  */
 export async function requireStage(stage: Stage, offered: unknown): Promise<void> {
   const auth = asObject(offered);
-  if (auth.type !== stage.type) throw new Challenge(stage, auth);
+  if (auth.type !== stage.type) throw new Challenge(stage.type, auth.session);
   const objection = await stage.objection(auth);
-  if (objection) throw new Challenge(stage, auth, objection);
+  if (objection) throw new Challenge(stage.type, auth.session, objection);
 }
 
-/** Asks a signed-in user for their password before something that cannot be undone. */
-export function confirmIdentity(
+/** A confirmation serves once, and only the device and the purpose that it was given for. */
+async function requireSso(
+  server: Homeserver,
+  { userId, deviceId }: Session,
+  auth: unknown,
+  purpose: string,
+): Promise<void> {
+  const offered = asString(asObject(auth).session) ?? '';
+  const unconfirmed = await server.db.write(async (tx) => {
+    const found = await ssoConfirmations.find(server, tx, offered);
+    if (found?.userId !== userId || found.deviceId !== deviceId || found.purpose !== purpose) {
+      return ssoConfirmations.issue(server, tx, { userId, deviceId, purpose, confirmed: false });
+    }
+    return found.confirmed && (await ssoConfirmations.spend(server, tx, offered))
+      ? undefined
+      : offered;
+  });
+  if (unconfirmed) throw new Challenge('m.login.sso', unconfirmed);
+}
+
+/**
+ * Asks a signed-in user for their password, or to sign in again at their identity provider, before
+ * something that cannot be undone.
+ *
+ * @param purpose Ends the sentence "You have asked to…".
+ */
+export async function confirmIdentity(
   server: Homeserver,
   session: Session,
   auth: unknown,
+  purpose: string,
 ): Promise<void> {
   async function objection(offered: JsonObject): Promise<string | undefined> {
     const claim = validate(PasswordClaim, offered);
@@ -56,5 +92,7 @@ export function confirmIdentity(
     const isCorrect = await isCorrectPassword(server, session.userId, claim.password);
     return isCorrect ? undefined : 'Incorrect password.';
   }
-  return requireStage({ type: 'm.login.password', objection }, auth);
+  return (await hasPassword(server.db, session.userId))
+    ? requireStage({ type: 'm.login.password', objection }, auth)
+    : requireSso(server, session, auth, purpose);
 }

@@ -1,16 +1,23 @@
 import { Type } from 'typebox';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import { route } from '@/server/http/route';
-import { Device } from './entities';
 import { claimedUserId, isCorrectPassword, PasswordClaim } from './passwords';
-import { deleteDevices, NewDevice, openSession } from './sessions';
+import { deleteDevices, NewDevice, openSession, signOutEverywhere } from './sessions';
+import { Tickets } from './tickets';
+import { refuseIfDeactivated } from './users';
+
+/** What single sign-on hands to the client, to be exchanged for a session. */
+export const loginTokens = new Tickets<{ userId: string }>('login', 2 * 60_000);
 
 export const loginRoutes = [
   route({
     method: 'GET',
     path: '/login',
     auth: 'none',
-    handle: () => ({ flows: [{ type: 'm.login.password' }] }),
+    handle({ server }) {
+      const viaProvider = server.settings.oidc ? ['m.login.sso', 'm.login.token'] : [];
+      return { flows: ['m.login.password', ...viaProvider].map((type) => ({ type })) };
+    },
   }),
   route({
     method: 'POST',
@@ -19,15 +26,24 @@ export const loginRoutes = [
     rate: 'login',
     body: Type.Object({
       type: Type.String(),
+      token: Type.Optional(Type.String()),
       ...PasswordClaim.properties,
       ...NewDevice.properties,
     }),
     async handle({ server, body, request }) {
+      if (body.type === 'm.login.token') {
+        return server.db.write(async (tx) => {
+          const ticket = await loginTokens.spend(server, tx, body.token ?? '');
+          if (!ticket) throw forbidden('This sign-in has expired. Start again.');
+          return openSession(server, tx, ticket.userId, body);
+        });
+      }
       if (body.type !== 'm.login.password') {
         throw new MatrixError(400, 'M_UNKNOWN', 'This server does not offer that kind of login.');
       }
       const userId = claimedUserId(server, body);
       if (!(await isCorrectPassword(server, userId, body.password, request.ip))) {
+        await refuseIfDeactivated(server.db, userId);
         throw forbidden('Incorrect username or password.');
       }
       return server.db.write((tx) => openSession(server, tx, userId, body));
@@ -44,15 +60,8 @@ export const loginRoutes = [
     method: 'POST',
     path: '/logout/all',
     auth: 'guest',
-    handle: ({ server, session: { userId } }) =>
-      server.db.write(async (tx) => {
-        const devices = await tx.repository(Device).findBy({ userId });
-        // A dehydrated device has no token, and exists to receive keys while all are signed out.
-        const signedIn = devices
-          .filter(({ tokenHash }) => tokenHash)
-          .map(({ deviceId }) => deviceId);
-        await deleteDevices(server, tx, userId, signedIn);
-      }),
+    handle: ({ server, session }) =>
+      server.db.write((tx) => signOutEverywhere(server, tx, session.userId)),
   }),
   route({
     method: 'GET',

@@ -3,6 +3,7 @@ import { Type, type Static } from 'typebox';
 import { MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import { limitRate, resetRate } from '@/server/http/rateLimits';
+import type { Sql } from '@/server/storage/sql';
 import { User } from './entities';
 
 export const Password = Type.String({ minLength: 1, maxLength: 1024 });
@@ -19,6 +20,10 @@ export const PasswordClaim = Type.Object({
 /** Keyboards differ in how they compose accents. The library's default is Argon2id. */
 export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
+}
+
+export async function hasPassword(sql: Sql, userId: string): Promise<boolean> {
+  return Boolean((await sql.repository(User).findOneBy({ userId }))?.passwordHash);
 }
 
 /** Takes `alice`, `Alice ` or `@alice:example.org`. */

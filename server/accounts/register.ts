@@ -1,10 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { Type, type Static } from 'typebox';
 import { isNewLocalpart, isUserId, localpartOf, serverNameOf } from '@/protocol/ids';
+import { asObject } from '@/protocol/json';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import { limitRate } from '@/server/http/rateLimits';
 import { route } from '@/server/http/route';
+import { claimInvitation } from '@/server/mail/invitations/claim';
+import { offerFor } from '@/server/mail/invitations/invitations';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { User } from './entities';
 import { profileStored } from './hooks';
@@ -34,19 +37,21 @@ async function checkAvailable(server: Homeserver, sql: Sql, userId: string): Pro
   }
 }
 
-/** With no password hash, the account is a guest's. */
+/** With no password hash, the account is a guest's unless stated otherwise. */
 export async function createAccount(
   server: Homeserver,
   tx: Transaction,
   userId: string,
   passwordHash: string | null,
+  { isGuest = !passwordHash, displayName }: { isGuest?: boolean; displayName?: string } = {},
 ): Promise<void> {
   await checkAvailable(server, tx, userId);
   await tx.repository(User).insert({
     userId,
     passwordHash,
-    isGuest: passwordHash ? 0 : 1,
-    profile: JSON.stringify({ displayname: localpartOf(userId) }),
+    isGuest: isGuest ? 1 : 0,
+    isDeactivated: 0,
+    profile: JSON.stringify({ displayname: displayName || localpartOf(userId) }),
     createdTs: server.now(),
   });
   await profileStored.run(server, tx, { userId });
@@ -56,6 +61,12 @@ function randomUserId(server: Homeserver, kind: string): string {
   return toUserId(server, `${kind}-${randomBytes(5).toString('hex')}`);
 }
 
+/** The link in an invitation serves as a registration token, for one account. */
+async function admits(server: Homeserver, token: unknown): Promise<boolean> {
+  if (isRegistrationToken(server, token)) return true;
+  return typeof token === 'string' && (await offerFor(server.db, token)) !== undefined;
+}
+
 function registrationStage(server: Homeserver): Stage {
   if (server.settings.registration === 'open') {
     return { type: 'm.login.dummy', objection: async () => undefined };
@@ -63,7 +74,7 @@ function registrationStage(server: Homeserver): Stage {
   return {
     type: 'm.login.registration_token',
     objection: async ({ token }) =>
-      isRegistrationToken(server, token) ? undefined : 'This registration token is not valid.',
+      (await admits(server, token)) ? undefined : 'This registration token is not valid.',
   };
 }
 
@@ -96,6 +107,10 @@ async function registerUser(
   return server.db.write(async (tx) => {
     if (guestId) await tx.repository(User).update({ userId }, { passwordHash, isGuest: 0 });
     else await createAccount(server, tx, userId, passwordHash);
+    const { token } = asObject(body.auth);
+    if (server.settings.registration === 'token' && !isRegistrationToken(server, token)) {
+      await claimInvitation(server, tx, String(token), userId);
+    }
     return body.inhibit_login ? { user_id: userId } : openSession(server, tx, userId, body);
   });
 }
@@ -143,9 +158,9 @@ export const registerRoutes = [
     auth: 'none',
     rate: 'register',
     query: Type.Object({ token: Type.String() }),
-    handle({ server, query }) {
+    async handle({ server, query }) {
       refuseIfClosed(server);
-      return { valid: isRegistrationToken(server, query.token) };
+      return { valid: await admits(server, query.token) };
     },
   }),
 ];

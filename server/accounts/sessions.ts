@@ -5,6 +5,7 @@ import type { Homeserver } from '@/server/Homeserver';
 import type { Transaction } from '@/server/storage/sql';
 import { Device } from './entities';
 import { deviceDeleted, tokenRevoked, type DeviceRef } from './hooks';
+import { refuseIfDeactivated } from './users';
 
 export const MAX_DEVICES = 500;
 const LAST_SEEN_PRECISION_MS = 60_000;
@@ -39,6 +40,7 @@ export async function openSession(
   userId: string,
   device: Static<typeof NewDevice>,
 ): Promise<Credentials> {
+  await refuseIfDeactivated(tx, userId);
   const deviceId = device.device_id ?? randomBytes(6).toString('hex').toUpperCase();
   const token = `parley_${randomBytes(32).toString('base64url')}`;
   const devices = tx.repository(Device);
@@ -111,6 +113,19 @@ export async function deleteDevices(
     await tokenRevoked.run(server, tx, { userId, deviceId });
     await deviceDeleted.run(server, tx, { userId, deviceId });
   }
+}
+
+/** A dehydrated device stays: it has no token, and exists to get keys while all are signed out. */
+export async function signOutEverywhere(
+  server: Homeserver,
+  tx: Transaction,
+  userId: string,
+  exceptDeviceId?: string,
+): Promise<void> {
+  const signedIn = (await tx.repository(Device).findBy({ userId }))
+    .filter(({ tokenHash, deviceId }) => tokenHash && deviceId !== exceptDeviceId)
+    .map(({ deviceId }) => deviceId);
+  await deleteDevices(server, tx, userId, signedIn);
 }
 
 /** Refusing a login past the limit would lock the user out, so the stalest device goes instead. */

@@ -1,4 +1,5 @@
 import { asString, type JsonObject } from '@/protocol/json';
+import { MatrixError } from '@/protocol/MatrixError';
 import type { Sql } from '@/server/storage/sql';
 
 export interface Account {
@@ -13,6 +14,12 @@ export async function findAccount(sql: Sql, userId: string): Promise<Account | u
     [userId],
   );
   return row && { isGuest: row.is_guest === 1, profile: JSON.parse(row.profile) as JsonObject };
+}
+
+export async function refuseIfDeactivated(sql: Sql, userId: string): Promise<void> {
+  if (await sql.get('SELECT 1 FROM users WHERE user_id = ? AND is_deactivated = 1', [userId])) {
+    throw new MatrixError(403, 'M_USER_DEACTIVATED', 'This account has been deactivated.');
+  }
 }
 
 /** The part of a profile that member events carry. */

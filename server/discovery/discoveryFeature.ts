@@ -1,5 +1,6 @@
 import { DEFAULT_ROOM_VERSION, ROOM_VERSIONS } from '@/protocol/roomVersions';
 import { SHORT_ROUTES_FEATURE } from '@/protocol/routes';
+import { hasPassword } from '@/server/accounts/passwords';
 import type { Feature } from '@/server/Feature';
 import { route } from '@/server/http/route';
 
@@ -38,14 +39,14 @@ export const discoveryFeature: Feature = {
       method: 'GET',
       path: '/capabilities',
       auth: 'guest',
-      handle: () => ({
+      handle: async ({ server, session }) => ({
         capabilities: {
           'm.room_versions': {
             default: DEFAULT_ROOM_VERSION.id,
             available: Object.fromEntries(ROOM_VERSIONS.map(({ id }) => [id, 'stable'])),
           },
-          'm.change_password': { enabled: false },
-          'm.3pid_changes': { enabled: false },
+          'm.change_password': { enabled: await hasPassword(server.db, session.userId) },
+          'm.3pid_changes': { enabled: !session.isGuest },
           'm.profile_fields': { enabled: true },
         },
       }),

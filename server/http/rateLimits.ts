@@ -15,6 +15,11 @@ const RATES = {
   profile: { points: 60, duration: 60 },
   search: { points: 300, duration: 10 },
   upload: { points: 600, duration: 60 },
+  emailLookup: { points: 300, duration: 3600 },
+  /** Mails that one account, or one network address, asks for. */
+  mail: { points: 100, duration: 3600 },
+  /** Mails of one kind to one recipient. */
+  mailTo: { points: 10, duration: 3600 },
   write: { points: 2000, duration: 10 },
 };
 

@@ -101,7 +101,8 @@ export const keyRoutes = [
     body: IdentityUpload,
     async handle({ server, session, body }) {
       const replaces = replacesIdentity(await readIdentity(server.db, session.userId), body);
-      if (replaces) await confirmIdentity(server, session, body.auth ?? undefined);
+      if (replaces)
+        await confirmIdentity(server, session, body.auth, 'replace your encryption identity');
       await server.db.write(async (tx) => {
         if (!replaces && replacesIdentity(await readIdentity(tx, session.userId), body)) {
           throw forbidden('Another device has just published an identity.');

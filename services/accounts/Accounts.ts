@@ -33,7 +33,7 @@ export interface ServerCheck {
 export class Accounts {
   readonly store: AccountStore;
 
-  constructor(private readonly env: Environment) {
+  constructor(readonly env: Environment) {
     this.store = new AccountStore(env);
   }
 

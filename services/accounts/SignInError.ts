@@ -14,6 +14,8 @@ export type SignInReason =
   | 'wrongToken'
   | 'registrationClosed'
   | 'guestsClosed'
+  | 'noSso'
+  | 'ssoExpired'
   | 'rateLimited'
   | 'unsupported'
   | 'refused';

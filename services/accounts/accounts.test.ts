@@ -5,7 +5,7 @@ import { createRoom } from '@/services/rooms/actions/create';
 import { PASSWORD, TestDevice, textsOf, until } from '@/services/testing/TestDevice';
 import { useServer } from '@/services/testing/useServer';
 import { normaliseServer } from './discovery';
-import { withPassword } from './interactiveAuth';
+import { withProof } from './interactiveAuth';
 
 const server = useServer();
 const closedServer = useServer({ REGISTRATION: 'closed' });
@@ -128,7 +128,7 @@ it('stays signed in through a password challenge, even a failed one', async () =
   const phone = await TestDevice.register(server().url);
   const laptop = await phone.signInElsewhere();
   const remove = (password: string) =>
-    withPassword(phone.session, password, (auth) =>
+    withProof(phone.session, password, (auth) =>
       phone.session.http.request('DELETE', `/devices/${laptop.session.account.deviceId}`, {
         body: { auth },
       }),

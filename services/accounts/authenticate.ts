@@ -44,13 +44,14 @@ export function localpartOfTyped(typed: string): string {
 }
 
 /** `proof` is the login's `type` with its fields. */
-export function logIn(http: Http, proof: JsonObject, device: DeviceFields): Promise<Credentials> {
+export function logIn(
+  http: Http,
+  proof: JsonObject,
+  device: DeviceFields,
+  whenDenied: SignInReason = 'wrongCredentials',
+): Promise<Credentials> {
   const body = { ...proof, ...device };
-  return credentialsFrom(
-    http,
-    'wrongCredentials',
-    http.request('POST', '/login', { body, noRetry: true }),
-  );
+  return credentialsFrom(http, whenDenied, http.request('POST', '/login', { body, noRetry: true }));
 }
 
 export async function registerGuest(http: Http, device: DeviceFields): Promise<Credentials> {

@@ -29,15 +29,37 @@ export async function answerChallenges<Reply>(
   }
 }
 
-/** Confirms a sensitive request with the account's password. A wrong one is `M_FORBIDDEN`. */
-export async function withPassword<Reply>(
-  { account }: SessionCore,
-  password: string,
+/** The password, or a function that has the user sign in at a page and resolves when they say so. */
+export type Proof = string | ((pageUrl: string) => Promise<void>);
+
+async function withSso<Reply>(
+  { http }: SessionCore,
+  visit: (pageUrl: string) => Promise<void>,
   request: AuthRequest<Reply>,
 ): Promise<Reply> {
-  const identifier = { type: 'm.id.user', user: account.userId };
+  for (let auth: JsonObject | undefined; ;) {
+    try {
+      return await request(auth);
+    } catch (error) {
+      if (!(error instanceof AuthChallenge)) throw error;
+      const { flows, session } = error.body;
+      if (!flows.some(({ stages }) => stages.join() === 'm.login.sso')) throw error;
+      await visit(http.url('/auth/m.login.sso/fallback/web', { session }));
+      auth = { session };
+    }
+  }
+}
+
+/** Confirms a sensitive request. A wrong password is `M_FORBIDDEN`. */
+export async function withProof<Reply>(
+  session: SessionCore,
+  proof: Proof,
+  request: AuthRequest<Reply>,
+): Promise<Reply> {
+  if (typeof proof !== 'string') return withSso(session, proof, request);
+  const identifier = { type: 'm.id.user', user: session.account.userId };
   try {
-    return await answerChallenges(request, { 'm.login.password': { identifier, password } });
+    return await answerChallenges(request, { 'm.login.password': { identifier, password: proof } });
   } catch (error) {
     throw error instanceof AuthChallenge && error.body.errcode ? forbidden(error.message) : error;
   }

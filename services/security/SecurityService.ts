@@ -1,5 +1,5 @@
 import { decodeBase64 } from '@/protocol/base64';
-import { withPassword } from '@/services/accounts/interactiveAuth';
+import { withProof, type Proof } from '@/services/accounts/interactiveAuth';
 import type { CryptoService } from '@/services/crypto/CryptoService';
 import type { Lifecycle, SessionCore } from '@/services/session/types';
 import { ObservableValue } from '@/utils/Observable';
@@ -104,14 +104,14 @@ export class SecurityService implements Lifecycle {
   }
 
   /** A new identity, backup and recovery key. Whatever this device can read is carried over. */
-  resetIdentity(password: string): Promise<void> {
+  resetIdentity(proof: Proof): Promise<void> {
     const { core, vault } = this.context;
     return this.change(async () => {
       await this.backup.check();
       await this.backup.restore();
       const seeds = newIdentitySeeds();
       const keys = await describeIdentity(this.context, seeds);
-      await withPassword(core, password, (auth) =>
+      await withProof(core, proof, (auth) =>
         core.http.request('POST', '/keys/device_signing/upload', { body: { ...keys, auth } }),
       );
       await vault.update({

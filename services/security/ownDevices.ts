@@ -1,4 +1,4 @@
-import { withPassword } from '@/services/accounts/interactiveAuth';
+import { withProof, type Proof } from '@/services/accounts/interactiveAuth';
 import { path } from '@/services/http/path';
 import type { Session } from '@/services/session/Session';
 
@@ -58,9 +58,9 @@ export async function renameDevice(
 export async function signOutDevices(
   session: Session,
   deviceIds: string[],
-  password: string,
+  proof: Proof,
 ): Promise<void> {
-  await withPassword(session, password, (auth) =>
+  await withProof(session, proof, (auth) =>
     session.http.request('POST', '/delete_devices', { body: { devices: deviceIds, auth } }),
   );
 }

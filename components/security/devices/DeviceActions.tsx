@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { string } from 'yup';
+import { IdentityDialog } from '@/components/account/IdentityDialog';
 import { toastSecurityError } from '@/components/security/describeSecurityError';
 import { FormDialog } from '@/components/security/FormDialog';
 import { ListRow } from '@/components/ui/ListRow';
@@ -28,13 +29,12 @@ export function SignOutDevicesDialog({
   const session = useSession();
   const deviceIds = devices.map((device) => device.deviceId);
   return (
-    <FormDialog
+    <IdentityDialog
       title={t('devices.signOutTitle', { count: devices.length })}
       message={t('devices.signOutMessage')}
-      field={{ label: t('password'), secret: true, autoComplete: 'current-password' }}
       action={t('devices.signOut')}
       destructive
-      onSubmit={(password) => signOutDevices(session, deviceIds, password).then(onChanged)}
+      onSubmit={(proof) => signOutDevices(session, deviceIds, proof).then(onChanged)}
       onClose={onClose}
     />
   );

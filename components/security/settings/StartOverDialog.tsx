@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormDialog } from '@/components/security/FormDialog';
+import { IdentityDialog } from '@/components/account/IdentityDialog';
 import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
 
@@ -9,13 +9,12 @@ export function StartOverDialog({ onClose }: { onClose: () => void }): ReactNode
   const { security } = useSession();
   const { phase } = useObservable(security.state);
   return (
-    <FormDialog
+    <IdentityDialog
       title={t('startOver.title')}
       message={t(phase === 'ready' ? 'startOver.unlocked' : 'startOver.locked')}
-      field={{ label: t('password'), secret: true, autoComplete: 'current-password' }}
       action={t('startOver.action')}
       destructive
-      onSubmit={(password) => security.resetIdentity(password)}
+      onSubmit={(proof) => security.resetIdentity(proof)}
       onClose={onClose}
     />
   );

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { encodeBase64 } from '@/protocol/base64';
 import { signableJson, withSignature } from '@/protocol/signing';
 import { PASSWORD, type TestDevice } from '@/services/testing/TestDevice';
-import { withPassword } from '@/services/accounts/interactiveAuth';
+import { withProof } from '@/services/accounts/interactiveAuth';
 import { keysOf } from './steps';
 
 type Usage = 'master' | 'self_signing' | 'user_signing';
@@ -25,7 +25,7 @@ export class TestIdentity {
       self_signing_key: await identity.sign('master', await identity.publicKey('self_signing')),
       user_signing_key: await identity.sign('master', await identity.publicKey('user_signing')),
     };
-    await withPassword(owner.session, PASSWORD, (auth) =>
+    await withProof(owner.session, PASSWORD, (auth) =>
       owner.session.http.request('POST', '/keys/device_signing/upload', {
         body: { ...body, auth },
       }),

@@ -1,7 +1,9 @@
 import type { JoinRule } from '@/protocol/events';
+import { normaliseEmail } from '@/protocol/email';
 import { isUserId } from '@/protocol/ids';
 import { asArray, asObject, asString, type JsonObject } from '@/protocol/json';
 import { isTransient } from '@/services/http/errors';
+import { findByEmail } from '@/services/accounts/emailInvites';
 import { path } from '@/services/http/path';
 import { stateEventsOf } from '@/services/rooms/memberRows';
 import type { Profile } from '@/services/rooms/types';
@@ -126,6 +128,8 @@ export async function searchUsers(
 ): Promise<Profile[]> {
   const term = typed.trim();
   if (!term) return [];
+  const address = normaliseEmail(term);
+  if (address) return findByEmail(session, address);
   const { results } = await session.http.request('POST', '/user_directory/search', {
     body: { search_term: term, limit: 20 },
     signal,

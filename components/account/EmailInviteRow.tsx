@@ -1,0 +1,62 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/context/feedback';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import { inviteByEmail } from '@/services/accounts/emailInvites';
+
+/** An address that no account has. */
+export function EmailInviteRow({
+  roomId,
+  address,
+}: {
+  roomId: string;
+  address: string;
+}): ReactNode {
+  const { t } = useTranslation(['account', 'common', 'roomInfo']);
+  const session = useSession();
+  const [link, setLink] = useState<string>();
+  const invite = useAction(async () => {
+    const unsent = await inviteByEmail(session, roomId, address);
+    if (unsent) setLink(unsent);
+    else showToast(t('invite.sent', { address }));
+  });
+  const copy = useAction(async (text: string) => {
+    await setStringAsync(text);
+    showToast(t('common:copied'));
+    setLink(undefined);
+  });
+
+  return (
+    <>
+      <ListRow
+        icon={MailPlus}
+        title={address}
+        subtitle={t('invite.byEmail')}
+        trailing={<Badge value={t('roomInfo:invite.action')} />}
+        disabled={invite.busy}
+        onPress={() => invite.run()}
+      />
+      {link && (
+        <Dialog title={t('invite.notMailedTitle')} onClose={() => setLink(undefined)}>
+          <Text tone="muted">{t('invite.notMailed', { address })}</Text>
+          <View className="rounded-2xl bg-page p-3">
+            <Text size="small" selectable>
+              {link}
+            </Text>
+          </View>
+          <Button icon={Copy} label={t('invite.copy')} onPress={() => copy.run(link)} />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Group } from '@/components/ui/Group';
+import { Screen } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { goBack } from '@/components/ui/TitleBar';
+import { showToast } from '@/context/feedback';
+import { describeError } from '@/hooks/describeError';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import { changePassword } from '@/services/accounts/ownAccount';
+import { hasErrcode } from '@/services/http/errors';
+import { passwordRule } from './rules';
+
+const schema = object({ current: passwordRule, next: passwordRule });
+
+export function PasswordScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const session = useSession();
+  const [signOutOthers, setSignOutOthers] = useState(true);
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { current: '', next: '' },
+  });
+  const save = useAction(
+    handleSubmit(async (values) => {
+      try {
+        await changePassword(session, { ...values, signOutOthers });
+      } catch (error) {
+        const field = hasErrcode(error, 'M_FORBIDDEN') ? 'current' : 'next';
+        return setError(field, { message: describeError(error) });
+      }
+      showToast(t('password.changed'));
+      goBack('/settings');
+    }),
+  );
+
+  return (
+    <Screen title={t('password.title')} back="/settings" scroll>
+      <FormField
+        control={control}
+        name="current"
+        label={t('password.current')}
+        secret
+        autoComplete="current-password"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('next')}
+      />
+      <FormField
+        control={control}
+        name="next"
+        label={t('password.next')}
+        secret
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={() => save.run()}
+      />
+      <Group footer={t('password.signOutHint')}>
+        <SwitchRow
+          title={t('password.signOut')}
+          value={signOutOthers}
+          onChange={setSignOutOthers}
+        />
+      </Group>
+      <Button label={t('password.title')} busy={save.busy} onPress={() => save.run()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { describeSecurityError } from '@/components/security/describeSecurityError';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import type { Proof } from '@/services/accounts/interactiveAuth';
+
+export interface IdentityDialogProps {
+  title: string;
+  message: string;
+  action: string;
+  destructive?: boolean;
+  /** The dialog closes when this resolves, and shows why it rejects. */
+  onSubmit: (proof: Proof) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** The action waits on this while the user is at the page. */
+interface Visit {
+  url: string;
+  isRepeat: boolean;
+  resume: () => void;
+  abandon: (reason: Error) => void;
+}
+
+export function SsoDialog(props: IdentityDialogProps): ReactNode {
+  const { title, message, action, destructive, onSubmit, onClose } = props;
+  const { t } = useTranslation(['account', 'common']);
+  const [visit, setVisit] = useState<Visit>();
+  const [failure, setFailure] = useState<string>();
+  useEffect(() => () => visit?.abandon(new Error('The dialog was closed.')), [visit]);
+
+  const submit = useAction(async () => {
+    let visits = 0;
+    const proof: Proof = (url) =>
+      new Promise<void>((resume, abandon) =>
+        setVisit({ url, isRepeat: visits++ > 0, resume, abandon }),
+      ).finally(() => setVisit(undefined));
+    setFailure(undefined);
+    await onSubmit(proof).then(onClose, (error: unknown) =>
+      setFailure(describeSecurityError(error)),
+    );
+  });
+  const open = useAction((url: string) => Linking.openURL(url));
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text tone="muted">{visit ? t('sso.confirm', { action }) : message}</Text>
+      {visit && (
+        <Button
+          icon={ExternalLink}
+          label={t('sso.open')}
+          variant="secondary"
+          onPress={() => open.run(visit.url)}
+        />
+      )}
+      {visit?.isRepeat && <Banner variant="warning" message={t('sso.notYet')} />}
+      {failure && <Banner variant="danger" icon={CircleAlert} message={failure} />}
+      <View className="mt-2 flex-row flex-wrap gap-3">
+        <Button label={t('common:cancel')} variant="secondary" onPress={onClose} className="grow" />
+        <Button
+          label={action}
+          variant={destructive ? 'danger' : 'primary'}
+          busy={submit.busy && !visit}
+          onPress={() => (visit ? visit.resume() : submit.run())}
+          className="grow"
+        />
+      </View>
+    </Dialog>
+  );
+}

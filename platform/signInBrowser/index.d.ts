@@ -1,0 +1,3 @@
+import type { OpenSignInPage } from './types';
+
+export declare const openSignInPage: OpenSignInPage;

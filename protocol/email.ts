@@ -1,0 +1,33 @@
+/** Parley's own routes for what the standard leaves to an identity server. */
+export const EMAIL_ROUTES = '/_matrix/client/unstable/chat.parley/email';
+
+/** Account data. `{enabled: false}` stops mail about missed messages and invites. */
+export const EMAIL_NOTICES = 'chat.parley.email_notices';
+
+/** In a reply, where the server has no mail server and so has sent nothing. */
+export const NOT_MAILED = 'chat.parley.not_mailed';
+
+/** In the reply to an invite that was not mailed: the link for the inviter to pass on. */
+export const INVITE_LINK = 'chat.parley.invite_link';
+
+export const THIRD_PARTY_INVITE = 'm.room.third_party_invite';
+
+/** In an `m.room.third_party_invite` that has been used: the user whom it invited. */
+export const CLAIMED_BY = 'chat.parley.claimed_by';
+
+const MAX_LENGTH = 254;
+const ADDRESS =
+  /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]+$/u;
+
+/** One address in its stored form. Takes ` Ann@Example.org`, `Ann <ann@…>` and `mailto:ann@…`. */
+export function normaliseEmail(typed: string): string | undefined {
+  if (typed.length > 2 * MAX_LENGTH) return undefined;
+  const address = (/^[^<>@]*<([^<>]*)>\s*$/.exec(typed)?.[1] ?? typed)
+    .split('@')
+    .map((part) => part.trim())
+    .join('@')
+    .replace(/^mailto:/i, '')
+    .toLowerCase()
+    .normalize('NFC');
+  return address.length <= MAX_LENGTH && ADDRESS.test(address) ? address : undefined;
+}

@@ -1,0 +1,72 @@
+import { Type } from 'typebox';
+import { EMAIL_ROUTES } from '@/protocol/email';
+import { confirmIdentity } from '@/server/accounts/interactiveAuth';
+import { memberProfile } from '@/server/accounts/users';
+import { route } from '@/server/http/route';
+import { addAddress } from './addAddress';
+import { addressesOf, ownerOfAddress, requireEmail } from './addresses';
+import { requestTokenRoute, spendValidation, ValidationClaim } from './validation';
+
+export const addressRoutes = [
+  requestTokenRoute(
+    '/account/3pid/email/requestToken',
+    'add',
+    async ({ settings }) =>
+      `Someone has asked to add this address to their account on ${settings.serverName}.`,
+  ),
+  route({
+    method: 'GET',
+    path: '/account/3pid',
+    auth: 'user',
+    handle: async ({ server, session }) => ({
+      threepids: (await addressesOf(server.db, session.userId)).map(
+        ({ address, validated_ts: ts }) => ({
+          medium: 'email',
+          address,
+          validated_at: ts,
+          added_at: ts,
+        }),
+      ),
+    }),
+  }),
+  route({
+    method: 'POST',
+    path: '/account/3pid/add',
+    auth: 'user',
+    body: Type.Object({ ...ValidationClaim.properties, auth: Type.Optional(Type.Unknown()) }),
+    async handle({ server, session, body }) {
+      // An address can reset the password, so a borrowed device must not be enough to add one.
+      await confirmIdentity(server, session, body.auth, 'add an email address to your account');
+      await server.db.write(async (tx) =>
+        addAddress(server, tx, session.userId, await spendValidation(server, tx, 'add', body)),
+      );
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/account/3pid/delete',
+    auth: 'user',
+    body: Type.Object({ medium: Type.Literal('email'), address: Type.String() }),
+    async handle({ server, session, body }) {
+      await server.db.write((tx) =>
+        tx.run('DELETE FROM email_addresses WHERE user_id = ? AND address = ?', [
+          session.userId,
+          requireEmail(body.address),
+        ]),
+      );
+      return { id_server_unbind_result: 'no-support' };
+    },
+  }),
+  route({
+    method: 'POST',
+    path: `${EMAIL_ROUTES}/lookup`,
+    under: 'root',
+    auth: 'user',
+    rate: 'emailLookup',
+    body: Type.Object({ address: Type.String() }),
+    async handle({ server, body }) {
+      const userId = await ownerOfAddress(server.db, requireEmail(body.address));
+      return userId && { user_id: userId, ...(await memberProfile(server.db, userId)) };
+    },
+  }),
+];

@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest';
+import { EMAIL_ROUTES } from '@/protocol/email';
+import { passwordOf, usePost } from '@/server/mail/testing/usePost';
+import type { TestUser } from '@/server/testing/TestUser';
+
+const post = usePost();
+
+const add = (user: TestUser, claim: object) =>
+  user.request('POST', '/account/3pid/add', { ...claim, auth: passwordOf(user) });
+const reset = (claim: object, new_password = 'a new password') =>
+  post.server.request('POST', '/account/password', {
+    new_password,
+    auth: { type: 'm.login.email.identity', threepid_creds: claim },
+  });
+
+test('an address is verified, found whatever its case, and removed', async () => {
+  const [ann, bob] = [await post.server.register(), await post.server.register()];
+  const lookUp = () => bob.ok('POST', `${EMAIL_ROUTES}/lookup`, { address: ' ANN@example.org' });
+  const claim = await post.request('3pid', 'Ann@Example.org ');
+  const { link } = await post.mailbox.next('ann@example.org');
+
+  expect(await (await fetch(link)).text()).toContain('<form method="post"');
+  expect((await add(ann, claim)).body.errcode).toBe('M_THREEPID_AUTH_FAILED');
+  expect(await lookUp()).toEqual({});
+
+  await fetch(link, { method: 'POST', body: new URLSearchParams() });
+  expect((await ann.request('POST', '/account/3pid/add', claim)).status).toBe(401);
+  expect((await add(ann, { ...claim, client_secret: 'another' })).status).toBe(400);
+  expect((await add(ann, claim)).status).toBe(200);
+  expect((await ann.ok('GET', '/account/3pid')).threepids).toMatchObject([
+    { medium: 'email', address: 'ann@example.org' },
+  ]);
+
+  const address = { medium: 'email', address: 'ann@example.org' };
+  await bob.ok('POST', '/account/3pid/delete', address);
+  expect((await lookUp()).user_id).toBe(ann.userId);
+  await ann.ok('POST', '/account/3pid/delete', address);
+  expect(await lookUp()).toEqual({});
+});
+
+test('an address belongs to one account', async () => {
+  const address = await post.verify(await post.server.register());
+  await expect(post.verify(await post.server.register(), address)).rejects.toThrow('IN_USE');
+});
+
+test('a link expires after an hour', async () => {
+  await post.request('3pid', 'late@example.org');
+  const { link } = await post.mailbox.next('late@example.org');
+  await post.pass(60);
+  const reply = await fetch(link, { method: 'POST' });
+  expect([reply.status, await reply.text()]).toEqual([404, expect.stringContaining('expired')]);
+});
+
+test('a confirmed link resets the password once, and signs every device out', async () => {
+  const ann = await post.server.register();
+  const address = await post.verify(ann);
+  const claim = await post.request('password', address);
+  expect((await reset(claim)).status).toBe(401);
+  await post.confirm(address);
+  expect((await reset(claim)).status).toBe(200);
+  expect((await reset(claim, 'yet another')).status).toBe(401);
+
+  expect((await ann.request('GET', '/account/whoami')).status).toBe(401);
+  await expect(post.server.login(ann)).rejects.toThrow('M_FORBIDDEN');
+  const again = await post.server.login(ann, { password: 'a new password' });
+  expect(again.userId).toBe(ann.userId);
+});
+
+test('a link for adding an address does not reset a password', async () => {
+  const address = await post.verify(await post.server.register());
+  const claim = await post.request('3pid', address);
+  await post.confirm(address);
+  expect((await reset(claim)).status).toBe(401);
+});
+
+test('a reset for an unknown address looks the same, and mails nobody', async () => {
+  expect((await post.request('password', 'nobody@example.org')).sid).toBeTypeOf('string');
+  expect(await post.mailsTo('nobody@example.org')).toEqual([]);
+});

@@ -1,0 +1,40 @@
+import { accountDeactivated } from '@/server/accounts/hooks';
+import type { Feature } from '@/server/Feature';
+import { membershipChanged } from '@/server/rooms/hooks';
+import { addressRoutes } from './addresses/addressRoutes';
+import { requestResetRoute } from './addresses/passwordReset';
+import { validationPages } from './addresses/validation';
+import { senderOf } from './delivery/mailQueue';
+import { invitationRoutes } from './invitations/invitationRoutes';
+import { advanceHorizon, markInvited } from './notices/schedule';
+import { inviteNoticesOf, missedNoticesOf } from './notices/sendNotices';
+import { unsubscribePages } from './notices/unsubscribe';
+import { createMailTables } from './schema';
+
+const ROUTINES = [inviteNoticesOf, missedNoticesOf, senderOf];
+
+export const mailFeature: Feature = {
+  routes: [
+    ...addressRoutes,
+    requestResetRoute,
+    ...validationPages,
+    ...invitationRoutes,
+    ...unsubscribePages,
+  ],
+  migrations: [createMailTables],
+  async start(server) {
+    membershipChanged.on(server, async (tx, { userId, roomId, membership }) => {
+      if (membership !== 'invite' || !(await markInvited(tx, userId, roomId))) return;
+      tx.afterCommit(() => void inviteNoticesOf(server).run());
+    });
+    accountDeactivated.on(server, async (tx, { userId }) => {
+      await tx.run('DELETE FROM email_addresses WHERE user_id = ?', [userId]);
+      await tx.run('DELETE FROM email_notices WHERE user_id = ?', [userId]);
+    });
+    await advanceHorizon(server);
+    for (const routineOf of ROUTINES) routineOf(server).start();
+  },
+  async stop(server) {
+    for (const routineOf of ROUTINES) await routineOf(server).stop();
+  },
+};
