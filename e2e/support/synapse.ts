@@ -3,6 +3,8 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { loopbackCertificate } from '@/server/federation/testing/loopbackTls';
+import { sendRequest, TestUser } from '@/server/testing/TestUser';
 import { freePort } from './freePort';
 
 /** What a test needs to know of any homeserver, ours or another. */
@@ -26,12 +28,12 @@ const control = (...args: string[]): Promise<unknown> =>
   promisify(execFile)('bash', ['e2e/support/synapse.sh', ...args]);
 
 /** Starts a throwaway Synapse on loopback. `config` replaces top-level keys of its settings. */
-export async function startSynapse(config: object = {}): Promise<Homeserver> {
+export async function startSynapse(config: object = {}, ...options: string[]): Promise<Homeserver> {
   const directory = await mkdtemp(path.join(tmpdir(), 'parley-synapse-'));
   const configFile = path.join(directory, 'extra.yaml');
   await writeFile(configFile, JSON.stringify({ ...DEFAULTS, ...config }));
   const port = await freePort();
-  await control('start', directory, String(port), '--config', configFile);
+  await control('start', directory, String(port), '--config', configFile, ...options);
   return {
     url: `http://127.0.0.1:${port}`,
     serverName: `localhost:${port}`,
@@ -39,6 +41,31 @@ export async function startSynapse(config: object = {}): Promise<Homeserver> {
     async close() {
       await control('stop', directory);
       await rm(directory, { recursive: true });
+    },
+  };
+}
+
+/** Synapse waits minutes before it tries a server again, unless told otherwise. */
+const QUICK_RETRIES = {
+  destination_min_retry_interval: '1s',
+  destination_max_retry_interval: '2s',
+  max_long_retry_delay: '1s',
+  max_short_retry_delay: '1s',
+};
+
+/** A Synapse that federates over TLS on loopback, with the servers of `startFederatedServer`. */
+export async function startFederatedSynapse(config: object = {}) {
+  const port = String(await freePort());
+  const options = ['--federation', port, '--ca', await loopbackCertificate()];
+  const synapse = await startSynapse({ federation: QUICK_RETRIES, ...config }, ...options);
+  let users = 0;
+  return {
+    ...synapse,
+    serverName: `localhost:${port}`,
+    async register(username = `user${++users}`, password = 'correct horse battery') {
+      const form = { username, password, auth: { type: 'm.login.dummy' } };
+      const { body } = await sendRequest(synapse.url, 'POST', '/register', form);
+      return new TestUser(synapse.url, body, password);
     },
   };
 }

@@ -4,6 +4,7 @@ import { directoryRoutes } from './directory/directoryRoutes';
 import { publishEvent } from './events/publishEvent';
 import { backfillStopped } from './history/backfill';
 import { historyRoutes } from './history/historyRoutes';
+import { emailInviteRoutes } from './membership/emailInvites';
 import { handshakeRoutes } from './membership/handshakeRoutes';
 import { inviteRoute } from './membership/invites';
 import { createFederation } from './schema';
@@ -19,6 +20,7 @@ export const federationFeature: Feature = {
     transactionRoute,
     ...handshakeRoutes,
     inviteRoute,
+    ...emailInviteRoutes,
     ...historyRoutes,
     ...directoryRoutes,
   ],

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll } from 'vitest';
 import type { TestServer } from '@/server/testing/startTestServer';
 import { startFederatedServer } from './testing/federatedServers';
+import { partitionCases } from './testing/partitionCases';
 import { sharedRoomCases } from './testing/sharedRoomCases';
 
 let servers: [TestServer, TestServer];
@@ -10,3 +11,4 @@ beforeAll(async () => {
 afterAll(() => Promise.all(servers.map((server) => server.close())));
 
 sharedRoomCases(() => servers, ['6', '7', '8', '9', '10', '11', '12']);
+partitionCases(() => servers);

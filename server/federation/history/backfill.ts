@@ -1,13 +1,13 @@
+import { MatrixError, notFound } from '@/protocol/MatrixError';
 import type { SignedEvent } from '@/protocol/signing';
 import type { Source } from '@/server/federation/events/fetchContext';
 import { rulesOf, unplacedAmong } from '@/server/federation/events/judgeEvent';
 import { reachableFrom } from '@/server/federation/events/missingEvents';
 import { placeInOrder } from '@/server/federation/events/placeInOrder';
 import { inGraphOrder } from '@/server/federation/events/saveEvent';
-import { ignoreRefusal, parseEvents, verifyEvents } from '@/server/federation/events/verifyEvent';
+import { parseEvents, verifyEvents } from '@/server/federation/events/verifyEvent';
 import {
   askAny,
-  badReply,
   encoded,
   federationRequest,
 } from '@/server/federation/transport/federationRequest';
@@ -21,7 +21,10 @@ export const BACKFILL_BATCH = 100;
 const EDGES_PER_REQUEST = 5;
 const BATCHES_AFTER_JOIN = 100;
 
-const roundsOf = perServer(() => new Map<string, Promise<boolean>>());
+/** `exhausted`: there is no more, or nobody has it. `unreachable`: no server that may have it answers. */
+export type Outcome = 'fetched' | 'exhausted' | 'unreachable';
+
+const roundsOf = perServer(() => new Map<string, Promise<Outcome>>());
 
 /** The newest of the events at which our copy of a room's history stops. */
 export async function historyEdges(sql: Sql, roomId: string): Promise<string[]> {
@@ -50,7 +53,7 @@ export async function addHistoryEdges(
   }
 }
 
-async function backfillFrom(source: Source, edges: string[]): Promise<true> {
+async function backfillFrom(source: Source, edges: string[]): Promise<Outcome> {
   const { server, origin, rules } = source;
   const { roomId } = rules;
   const path = encoded`/v1/backfill/${roomId}`;
@@ -66,7 +69,7 @@ async function backfillFrom(source: Source, edges: string[]): Promise<true> {
   // The edges stay where they are unless this got somewhere, so that it can be tried again.
   const unplaced = await unplacedAmong(server.db, roomId, eventIds);
   if (unplaced.length === events.length || server.stopping.aborted)
-    throw badReply(origin, 'sent no history');
+    throw notFound(`${origin} sent no history.`);
   await server.db.write(async (tx) => {
     await placeHistory(server, tx, await requireRoom(tx, roomId), eventIds);
     await tx.run('DELETE FROM history_edges WHERE room_id = ? AND event_id IN (?)', [
@@ -75,25 +78,28 @@ async function backfillFrom(source: Source, edges: string[]): Promise<true> {
     ]);
     await addHistoryEdges(tx, roomId, events);
   });
-  return true;
+  return 'fetched';
 }
 
-async function runRound(server: Homeserver, roomId: string): Promise<boolean> {
+async function runRound(server: Homeserver, roomId: string): Promise<Outcome> {
   const { db } = server;
   const room = await findRoom(db, roomId);
   const edges = await historyEdges(db, roomId);
-  if (!room?.localCount || edges.length === 0) return false;
+  if (!room?.localCount || edges.length === 0) return 'exhausted';
   const rules = await rulesOf(db, room);
   const servers = await serversIn(db, roomId);
   const fetched = askAny(server, servers, (origin) =>
     backfillFrom({ server, origin, rules }, edges),
   );
-  return (await fetched.catch(ignoreRefusal)) ?? false;
+  return fetched.catch((error: unknown) => {
+    if (!(error instanceof MatrixError)) throw error;
+    return error.status >= 429 ? 'unreachable' : 'exhausted';
+  });
 }
 
-/** Fetches one batch of older history. Resolves to false if there is none, or none to be had now. */
-export function backfill(server: Homeserver, roomId: string): Promise<boolean> {
-  if (server.stopping.aborted) return Promise.resolve(false);
+/** Fetches one batch of older history. Callers for the same room share it. */
+export function backfill(server: Homeserver, roomId: string): Promise<Outcome> {
+  if (server.stopping.aborted) return Promise.resolve('unreachable');
   const rounds = roundsOf(server);
   const round = rounds.get(roomId) ?? runRound(server, roomId).finally(() => rounds.delete(roomId));
   rounds.set(roomId, round);
@@ -103,7 +109,8 @@ export function backfill(server: Homeserver, roomId: string): Promise<boolean> {
 /** Fetches recent history unasked, so that search finds it. */
 export function backfillAfterJoin(server: Homeserver, roomId: string): void {
   async function run(): Promise<void> {
-    for (let left = BATCHES_AFTER_JOIN; left > 0 && (await backfill(server, roomId));) left--;
+    for (let left = BATCHES_AFTER_JOIN; left > 0 && (await backfill(server, roomId)) === 'fetched';)
+      left--;
   }
   run().catch((error: Error) => server.log.error({ stack: error.stack }, 'Backfill failed'));
 }

@@ -67,11 +67,16 @@ export async function placeHistory(
   const lowest = await tx.get<{ position: number }>('SELECT MIN(position) AS position FROM events');
   const top = Math.min(lowest?.position ?? 0, 0) - 1;
   const logged = new Map<string, string | null>();
+  let loggedState: number | null | undefined;
 
   async function place(event: GraphEvent, position: number): Promise<void> {
     const { eventId, pdu, stateBefore, stateAfter } = event;
     const own: StateKey[] = pdu.state_key === undefined ? [] : [[pdu.type, pdu.state_key]];
-    const keys: StateKey[] = [...watched, ['m.room.member', pdu.sender]];
+    const keys: StateKey[] = [
+      ...(stateBefore === loggedState ? [] : watched),
+      ['m.room.member', pdu.sender],
+    ];
+    loggedState = stateAfter;
     const before = await snapshotLookup(tx, stateBefore, [...keys, ...own]);
     for (const [type, stateKey] of keys) {
       const { eventId = null, content = {} } = before(type, stateKey) ?? {};

@@ -1,3 +1,4 @@
+import { MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import { findEvent } from '@/server/rooms/events/storedEvents';
 import { requireView, type RoomView, type Viewer } from '@/server/rooms/RoomView';
@@ -6,7 +7,7 @@ import {
   type TimelinePage,
   type TimelineQuery,
 } from '@/server/rooms/timeline/readTimeline';
-import { backfill, historyEdges } from './backfill';
+import { backfill, historyEdges, type Outcome } from './backfill';
 
 const BATCHES_PER_PAGE = 10;
 const BATCHES_PER_LINK = 20;
@@ -20,17 +21,26 @@ export async function readWithBackfill(
 ): Promise<TimelinePage & { view: RoomView }> {
   const { db } = server;
   const mayGoBack = query.dir === 'b' && (query.to ?? -1) < 0;
-  for (let left = BATCHES_PER_PAGE, isStuck = false; ; left--) {
+  let outcome: Outcome = 'fetched';
+  for (let left = BATCHES_PER_PAGE; ; left--) {
     // Asked first, since the last batch may arrive while the page is being read.
     const hasOlder = mayGoBack && (await historyEdges(db, roomId)).length > 0;
     const view = await requireView(db, viewer, roomId);
     const page = { ...(await readTimeline(db, view, query)), view };
     if (page.more || !hasOlder || view.membership !== 'join') return page;
     const { length } = page.events;
-    // An empty page with a token would have clients ask again at once, for ever.
-    if (isStuck || left === 0 || length === query.limit)
-      return { ...page, more: length > 0 || !isStuck };
-    isStuck = !(await backfill(server, roomId));
+    if (outcome === 'exhausted') return page;
+    // Clients would take an empty last page for the start of the room, and never ask again.
+    if (outcome === 'unreachable' && length === 0) {
+      throw new MatrixError(
+        502,
+        'M_UNKNOWN',
+        'The servers that hold older messages cannot be reached.',
+      );
+    }
+    if (outcome === 'unreachable' || left === 0 || length === query.limit)
+      return { ...page, more: true };
+    outcome = await backfill(server, roomId);
   }
 }
 
@@ -46,6 +56,6 @@ export async function viewReaching(
     const isHeld = await findEvent(db, eventId);
     const view = await requireView(db, viewer, roomId);
     if (isHeld || left === 0 || view.membership !== 'join') return view;
-    if (!(await backfill(server, roomId))) left = 1;
+    if ((await backfill(server, roomId)) !== 'fetched') left = 1;
   }
 }

@@ -49,9 +49,7 @@ export const membershipSeenBy = async (user: TestUser, room: string, subject: Te
 
 /** A room's entry in one section of a fresh sync. */
 export const listed = async (user: TestUser, section: string, room: string) =>
-  (await user.sync({ since: '', filter: { room: { include_leave: true } } })).rooms?.[section]?.[
-    room
-  ];
+  (await user.ok('GET', '/sync?filter={"room":{"include_leave":true}}')).rooms?.[section]?.[room];
 
 const stateRule = (type: string, content: object) => ({ initial_state: [{ type, content }] });
 

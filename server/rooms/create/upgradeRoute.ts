@@ -1,11 +1,14 @@
 import { Type } from 'typebox';
+import { serverNameOf } from '@/protocol/ids';
 import { asString } from '@/protocol/json';
-import { forbidden } from '@/protocol/MatrixError';
+import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import { inviteRemoteUser } from '@/server/federation/membership/invites';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { UserId } from '@/server/http/schemas';
 import { changeMembership } from '@/server/rooms/members/changeMembership';
-import { requireJoined } from '@/server/rooms/members/memberships';
+import { joinedUserIds, membershipOf, requireJoined } from '@/server/rooms/members/memberships';
+import { serversIn } from '@/server/rooms/members/roomServers';
 import { findRoom, requireRoom } from '@/server/rooms/roomRecords';
 import { currentStateEvent, powerLevelsOf } from '@/server/rooms/state/readState';
 import type { Sql } from '@/server/storage/sql';
@@ -48,6 +51,35 @@ async function inviteMembers(
   } while (invited === INVITE_BATCH);
 }
 
+/** Where the new room is not public, members on other servers could not follow without this. */
+async function inviteRemoteMembers(
+  server: Homeserver,
+  sender: string,
+  oldRoomId: string,
+  roomId: string,
+): Promise<void> {
+  const { db } = server;
+  if ((await requireRoom(db, roomId)).joinRule === 'public') return;
+  const members = await joinedUserIds(db, oldRoomId);
+  async function inviteFrom(name: string): Promise<void> {
+    for (const target of members.filter((userId) => serverNameOf(userId) === name)) {
+      if (await membershipOf(db, roomId, target)) continue;
+      try {
+        await inviteRemoteUser(server, {
+          roomId,
+          sender,
+          target,
+          content: { membership: 'invite' },
+        });
+      } catch (error) {
+        if (!(error instanceof MatrixError)) throw error;
+        if (error.status >= 429) return;
+      }
+    }
+  }
+  await Promise.all((await serversIn(db, oldRoomId)).map(inviteFrom));
+}
+
 /** Asking twice makes one replacement; the second request finishes any invitations left over. */
 export const upgradeRoute = route({
   method: 'POST',
@@ -74,6 +106,7 @@ export const upgradeRoute = route({
       return upgradeRoom({ server, tx, sender, old, oldLevels, version, additionalCreators });
     });
     await inviteMembers(server, sender, roomId, replacementId);
+    await inviteRemoteMembers(server, sender, roomId, replacementId);
     return { replacement_room: replacementId };
   },
 });

@@ -1,0 +1,235 @@
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { hashAndSignEvent } from '@/protocol/signing';
+import { startFederatedServer, whileCutOff } from '@/server/federation/testing/federatedServers';
+import {
+  addressedRoom,
+  membershipSeenBy,
+  said,
+  stateIds,
+  wholeHistory,
+} from '@/server/federation/testing/sharedRoomCases';
+import { encoded, federationRequest } from '@/server/federation/transport/federationRequest';
+import { proposeEvent } from '@/server/rooms/events/appendEvent';
+import { loadGraphEvent } from '@/server/rooms/graph/graphEvents';
+import { sha256, signerOf } from '@/server/rooms/signingKey';
+import { act, getState, moderate, putState } from '@/server/rooms/testing/roomActions';
+import type { TestServer } from '@/server/testing/startTestServer';
+import type { TestUser } from '@/server/testing/TestUser';
+
+let home: TestServer, away: TestServer, third: TestServer;
+let alice: TestUser, bob: TestUser, carol: TestUser;
+let room: string;
+let enter: (user: TestUser) => Promise<void>;
+let transactions = 0;
+
+beforeAll(async () => {
+  [home, away, third] = [
+    await startFederatedServer(),
+    await startFederatedServer(),
+    await startFederatedServer(),
+  ];
+  [alice, bob, carol] = [await home.register(), await away.register(), await third.register()];
+});
+beforeEach(async () => {
+  ({ room, enter } = await addressedRoom(alice));
+  await enter(bob);
+});
+afterAll(() => Promise.all([home, away, third].map((server) => server.close())));
+
+/** A message of Bob's at the tip of his server's graph, with changes, signed but not stored. */
+async function craft(body: string, changes: object = {}) {
+  const { homeserver } = away;
+  const draft = {
+    roomId: room,
+    sender: bob.userId,
+    type: 'm.room.message',
+    content: { msgtype: 'm.text', body },
+  };
+  const proposal = await proposeEvent(homeserver, homeserver.db, draft);
+  return hashAndSignEvent(
+    { ...proposal.event, ...changes },
+    proposal.room.version,
+    signerOf(homeserver),
+    sha256,
+  );
+}
+
+const ask = (from: TestServer, path: string, rest: object = {}): Promise<any> =>
+  federationRequest(from.homeserver, home.serverName, { path, ...rest });
+
+const push = (...pdus: unknown[]) =>
+  ask(away, `/v1/send/${++transactions}`, { method: 'PUT', body: { pdus } });
+
+const statusOf = async ({ eventId }: { eventId: string }) =>
+  (await loadGraphEvent(home.homeserver.db, eventId))?.status;
+
+test('a malformed or wrongly signed event is dropped, and spoils no other', async () => {
+  const good = await craft('good\0');
+  const unsigned = { ...(await craft('unsigned')).pdu, signatures: good.pdu.signatures };
+  const posing = await craft('posing', { sender: alice.userId });
+  const huge = await craft('x'.repeat(70_000));
+  await push(
+    null,
+    { room_id: room },
+    { ...good.pdu, depth: '1' },
+    unsigned,
+    posing.pdu,
+    huge.pdu,
+    good.pdu,
+    good.pdu,
+  );
+  expect(await said(alice, room)).toEqual(['good\0']);
+  expect(await statusOf(posing)).toBeUndefined();
+});
+
+test('an event whose content was changed on the way is kept without it', async () => {
+  const { eventId, pdu } = await craft('true');
+  await push({ ...pdu, content: { msgtype: 'm.text', body: 'false' } });
+  expect((await alice.ok('GET', `/rooms/${room}/event/${eventId}`)).content).toEqual({});
+});
+
+test('an event that the rules forbid is rejected, and what follows it is not', async () => {
+  const state = await stateIds(alice, room);
+  const coup = await craft('', {
+    type: 'm.room.power_levels',
+    state_key: '',
+    content: { users: { [bob.userId]: 100 } },
+  });
+  const citing = await craft('citing', { auth_events: [coup.eventId] });
+  const after = await craft('after', { prev_events: [coup.eventId] });
+  const { pdus } = await push(coup.pdu, citing.pdu, after.pdu);
+  expect(pdus[coup.eventId].error).toContain('power level');
+  expect([await statusOf(coup), await statusOf(citing)]).toEqual(['rejected', 'rejected']);
+  expect(await said(alice, room)).toEqual(['after']);
+  expect(await stateIds(alice, room)).toEqual(state);
+  const next = await loadGraphEvent(home.homeserver.db, await alice.send(room, 'next'));
+  expect(next?.pdu.prev_events).toEqual([after.eventId]);
+});
+
+test('someone banned cannot speak from before the ban', async () => {
+  const backdated = await craft('backdated');
+  await moderate(alice, room, 'ban', bob);
+  await push(backdated.pdu);
+  expect(await statusOf(backdated)).toBe('soft_failed');
+  expect(await said(alice, room)).toEqual([]);
+});
+
+test('an event that follows one which nobody can show is not stored', async () => {
+  const adrift = await craft('adrift', { prev_events: [`$${'A'.repeat(43)}`] });
+  expect((await push(adrift.pdu)).pdus[adrift.eventId].error).toBeDefined();
+  expect(await statusOf(adrift)).toBeUndefined();
+});
+
+test('a redaction needs the right, and waits for a target that comes after it', async () => {
+  const redaction = (redacts: string) =>
+    craft('', { type: 'm.room.redaction', content: { redacts } });
+  const presumptuous = await redaction(await alice.send(room, 'stays'));
+  const late = await craft('late');
+  await push(presumptuous.pdu, (await redaction(late.eventId)).pdu, late.pdu);
+  expect(await said(alice, room)).toEqual(['stays']);
+  const shown = await wholeHistory(alice, room);
+  expect(shown.map((event) => event.event_id)).not.toContain(presumptuous.eventId);
+  expect(shown.at(-1).unsigned.redacted_because.sender).toBe(bob.userId);
+});
+
+test('events that never arrived are fetched from whoever cites them', async () => {
+  await enter(carol);
+  await expect.poll(() => membershipSeenBy(bob, room, carol)).toBe('join');
+  const script = Array.from({ length: 120 }, (_, n) => `missed ${n}`);
+  await whileCutOff(third, async () => {
+    await Promise.all(script.map((text) => bob.send(room, text)));
+    await putState(
+      bob,
+      room,
+      'm.room.member',
+      { membership: 'join', displayname: 'Bobby' },
+      bob.userId,
+    );
+    await expect
+      .poll(() => getState(alice, room, 'm.room.member', bob.userId))
+      .toMatchObject({ displayname: 'Bobby' });
+    await away.stop();
+  });
+  try {
+    await alice.send(room, 'last');
+    await expect.poll(() => said(carol, room)).toEqual(await said(alice, room));
+    expect(await stateIds(carol, room)).toEqual(await stateIds(alice, room));
+  } finally {
+    await away.restart();
+  }
+});
+
+test('a server that the ACL bars can neither send, read nor join', async () => {
+  const barred = await craft('barred');
+  await putState(alice, room, 'm.room.server_acl', { allow: ['*'], deny: ['LOCAL*'] });
+  await push(barred.pdu);
+  expect(await statusOf(barred)).toBeUndefined();
+  await expect(
+    ask(away, encoded`/v1/backfill/${room}`, { query: { v: '$x', limit: 1 } }),
+  ).rejects.toThrow('barred');
+  await expect(enter(carol)).rejects.toThrow('barred');
+});
+
+test('a server reads only rooms that it is in, and there only what its people may', async () => {
+  await putState(alice, room, 'm.room.history_visibility', { history_visibility: 'joined' });
+  const eventId = await alice.send(room, 'private');
+  const query = { v: eventId, event_id: eventId, limit: 5 };
+  const paths = [
+    `event/${eventId}`,
+    `backfill/${room}`,
+    `state/${room}`,
+    `state_ids/${room}`,
+    `event_auth/${room}/${eventId}`,
+  ];
+  for (const path of paths)
+    await expect(ask(third, `/v1/${path}`, { query })).rejects.toMatchObject({ status: 403 });
+
+  await enter(carol);
+  for (const path of paths.slice(0, 2)) {
+    expect((await ask(away, `/v1/${path}`, { query })).pdus[0].content.body).toBe('private');
+    expect((await ask(third, `/v1/${path}`, { query })).pdus[0].content).toEqual({});
+  }
+});
+
+test('a server joins only its own people, and only where they may', async () => {
+  const query = { ver: '12' };
+  await expect(
+    ask(away, encoded`/v1/make_join/${room}/${carol.userId}`, { query }),
+  ).rejects.toMatchObject({ status: 403 });
+  const old = ask(third, encoded`/v1/make_join/${room}/${carol.userId}`, { query: { ver: '1' } });
+  await expect(old).rejects.toMatchObject({ errcode: 'M_INCOMPATIBLE_ROOM_VERSION' });
+  const { eventId, pdu } = await craft('not a join');
+  const sent = ask(away, encoded`/v2/send_join/${room}/${eventId}`, { method: 'PUT', body: pdu });
+  await expect(sent).rejects.toMatchObject({ status: 400 });
+});
+
+test('a restricted room is entered through another server when nobody here may invite', async () => {
+  const space = await addressedRoom(alice, { creation_content: { type: 'm.space' } });
+  const dan = await away.register();
+  await space.enter(dan);
+  await putState(alice, room, 'm.room.power_levels', { invite: 50 });
+  const allow = [{ type: 'm.room_membership', room_id: space.room }];
+  await putState(alice, room, 'm.room.join_rules', { join_rule: 'restricted', allow });
+  await expect.poll(() => getState(bob, room, 'm.room.join_rules')).toMatchObject({ allow });
+  await dan.join(room);
+  expect(await getState(bob, room, 'm.room.member', dan.userId)).toMatchObject({
+    join_authorised_via_users_server: alice.userId,
+  });
+});
+
+test('a room outlives the server that made it', async () => {
+  await alice.send(room, 'founding words');
+  await act(alice, room, 'leave');
+  await expect.poll(() => membershipSeenBy(bob, room, alice)).toBe('leave');
+  await carol.ok('POST', `/join/${room}?via=${home.serverName}&via=${away.serverName}`, {});
+  await expect.poll(() => said(carol, room)).toEqual(['founding words']);
+});
+
+test('a room whose only invitation fails is not left behind', async () => {
+  const { joined_rooms } = await alice.ok('GET', '/joined_rooms');
+  const reply = await alice.request('POST', '/createRoom', {
+    invite: [`@nobody:${away.serverName}`],
+  });
+  expect(reply.status).toBe(404);
+  expect(await alice.ok('GET', '/joined_rooms')).toEqual({ joined_rooms });
+});
