@@ -16,6 +16,8 @@ jest.mock('@/context/accounts', () => ({
 export function withStandInServer() {
   beforeEach(() => {
     mockServer = new StandInServer();
+    // The real client updates screens by itself, outside any `act`; tests wait for what they expect.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   });
   afterEach(() => act(async () => useAppState.getState().session?.close()));
   return () => mockServer;

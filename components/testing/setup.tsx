@@ -39,3 +39,7 @@ jest.mock('@/platform/cryptoEngine', () => ({
     jest.requireActual('@/platform/cryptoEngine/testing/plainEngine').plainEngine,
   CryptoEngineHost: () => null,
 }));
+
+// These reach for native code as soon as they are imported, and jest-expo does not supply it.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-video', () => ({}));
