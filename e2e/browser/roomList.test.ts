@@ -7,7 +7,7 @@ const app = useApp();
 
 async function start(page: Page, what: string) {
   await button(page, 'Start a conversation').click();
-  await button(page, what).click();
+  await page.getByRole('dialog').getByRole('button', { name: what, exact: true }).click();
 }
 
 test('2. Signed in, no rooms. Create a private room "Trip" → the room appears at the top of the list, with the user as admin', async () => {
