@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { CallHost } from '@/components/calls/CallHost';
 import { RoomList } from '@/components/rooms/RoomList';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { SafeArea } from '@/components/ui/SafeArea';
@@ -27,6 +28,7 @@ export function Frame({ children }: PropsWithChildren): ReactNode {
   return (
     <SessionContext value={session}>
       <SafeArea>
+        {session && <CallHost />}
         {session && <OfflineBanner />}
         <View className="flex-1 flex-row">
           {session && hasSidebar && (

@@ -16,6 +16,7 @@ jest.mock('@/components/timeline/rows/MessageBody', () => ({
 jest.mock('@/hooks/useThumbnailUri', () => ({ useThumbnailUri: () => undefined }));
 jest.mock('@/hooks/useSendFiles', () => ({ useSendFiles: () => jest.fn() }));
 jest.mock('@/components/account/ShareHistoryOffers', () => ({ ShareHistoryOffers: () => null }));
+jest.mock('@/components/calls/ConferenceBanner', () => ({ ConferenceBanner: () => null }));
 jest.mock('@/components/attachments/AttachButton', () => ({ AttachButton: () => null }));
 jest.mock('@/components/attachments/Attachment', () => ({ Attachment: () => null }));
 jest.mock('@/components/security/MessageShield', () => ({ MessageShield: () => null }));

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ShareHistoryOffers } from '@/components/account/ShareHistoryOffers';
+import { ConferenceBanner } from '@/components/calls/ConferenceBanner';
 import { Composer } from '@/components/composer/Composer';
 import { FileDrop } from '@/components/composer/FileDrop';
 import { IdentityChangeNotice } from '@/components/security/IdentityChangeNotice';
@@ -45,6 +46,7 @@ export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: st
   return (
     <RoomActionsContext value={actions}>
       <FileDrop isEnabled={canPost} onFiles={sendFiles}>
+        <ConferenceBanner roomId={roomId} />
         {details && details.pinnedEventIds.length > 0 && (
           <PinnedBar eventIds={details.pinnedEventIds} />
         )}

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallButtons } from '@/components/calls/CallButtons';
 import { infoHref } from '@/components/roomInfo/infoHref';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,6 +24,7 @@ function MemberButtons({ room: { roomId, summary } }: { room: RoomAccess }): Rea
           onPress={() => router.push({ pathname: '/search', params: { roomId } })}
         />
       )}
+      <CallButtons roomId={roomId} />
       <IconButton
         icon={Info}
         label={t('bar.info')}

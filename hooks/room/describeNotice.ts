@@ -1,3 +1,4 @@
+import { describeCall } from '@/hooks/calls/describeCall';
 import { i18n } from '@/locales/i18n';
 import { asArray, asString } from '@/protocol/json';
 import type { TimelineEntry } from '@/services/timeline/types';
@@ -9,6 +10,7 @@ function oneOf<Value extends string>(value: unknown, known: Value[], otherwise: 
 
 /** A state change or a call as a sentence. Undefined for those that mean nothing to a reader. */
 export function describeNotice(entry: TimelineEntry): string | undefined {
+  if (entry.kind === 'call') return describeCall(entry);
   const { content, prevContent } = entry;
   const t = i18n.getFixedT(null, 'timeline', 'notices');
   const sender = entry.sender.name;
@@ -33,12 +35,6 @@ export function describeNotice(entry: TimelineEntry): string | undefined {
       const isAdded = asArray(content.pinned).length > asArray(prevContent?.pinned).length;
       return t(isAdded ? 'pinned' : 'unpinned', { sender });
     }
-    case 'm.call.invite':
-      return t('callStarted', { sender });
-    case 'm.call.hangup':
-      return t('callEnded');
-    case 'm.call.reject':
-      return t('callDeclined', { sender });
     case 'm.room.third_party_invite':
       return content.display_name
         ? t('emailInvite', { sender, value: asString(content.display_name) })

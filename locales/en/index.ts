@@ -7,6 +7,7 @@ import timeline from './timeline.json';
 import media from './media.json';
 import security from './security.json';
 import search from './search.json';
+import calls from './calls.json';
 import settings from './settings.json';
 
 /** One i18next namespace per feature. */
@@ -20,5 +21,6 @@ export const en = {
   media,
   security,
   search,
+  calls,
   settings,
 };

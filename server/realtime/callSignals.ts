@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Socket } from 'socket.io';
 import { Type } from 'typebox';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
@@ -7,47 +8,62 @@ import { checkJson } from '@/server/http/parseJson';
 import { limitRate } from '@/server/http/rateLimits';
 import { AnyObject } from '@/server/http/schemas';
 import { validate } from '@/server/http/validate';
-import { appendEvent } from '@/server/rooms/events/appendEvent';
+import { toClientEvents } from '@/server/rooms/events/clientEvents';
+import { sendOnce } from '@/server/rooms/events/sendRoutes';
+import { findEvent, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import { requireJoined } from '@/server/rooms/members/memberships';
 import { findRoom } from '@/server/rooms/roomRecords';
-import { sessionOf } from './Connections';
+import { sessionOf, type Connections } from './Connections';
 
 /** Each stands for the room event of the same name with `m.` before it. */
 export const CALL_SIGNALS = ['call.invite', 'call.answer', 'call.candidates', 'call.hangup'];
 
-const Signal = Type.Object({ room_id: Type.String(), content: AnyObject });
+const Signal = Type.Object({
+  room_id: Type.String(),
+  content: AnyObject,
+  txn_id: Type.Optional(Type.String()),
+});
 
-async function sendSignal(
-  server: Homeserver,
-  socket: Socket,
-  name: string,
-  payload: unknown,
-): Promise<object> {
-  const { userId, isGuest } = sessionOf(socket);
-  await limitRate(server, 'send', userId);
-  if (isGuest) throw new MatrixError(403, 'M_GUEST_ACCESS_FORBIDDEN', 'Guests cannot call.');
-  checkJson(payload);
-  const { room_id: roomId, content } = validate(Signal, payload);
-  return server.db.write(async (tx) => {
-    await requireJoined(tx, roomId, userId);
-    if ((await findRoom(tx, roomId))?.encryption) {
-      throw forbidden('In an encrypted room, call signalling must be encrypted.');
-    }
-    const event = await appendEvent(server, tx, {
-      roomId,
-      sender: userId,
-      type: `m.${name}`,
-      content,
-    });
-    return { event_id: event.eventId };
+export function deliverSignal(connections: Connections, name: string, event: StoredEvent): void {
+  connections.deliver(event.roomId, async ({ socket, view, sql }) => {
+    if (!view.sees(event) || sessionOf(socket).isGuest) return;
+    socket.emit(name, (await toClientEvents(sql, view, [event], { bundle: false }))[0]);
   });
 }
 
-export function acceptCallSignals(server: Homeserver, socket: Socket): void {
+async function sendSignal(
+  server: Homeserver,
+  connections: Connections,
+  { socket, name, payload }: { socket: Socket; name: string; payload: unknown },
+): Promise<object> {
+  const session = sessionOf(socket);
+  await limitRate(server, 'send', session.userId);
+  if (session.isGuest)
+    throw new MatrixError(403, 'M_GUEST_ACCESS_FORBIDDEN', 'Guests cannot call.');
+  checkJson(payload);
+  const { room_id: roomId, content, txn_id: txnId = randomUUID() } = validate(Signal, payload);
+  await requireJoined(server.db, roomId, session.userId);
+  const isCiphertext = typeof content.ciphertext === 'string';
+  if (!isCiphertext && (await findRoom(server.db, roomId))?.encryption) {
+    throw forbidden('In an encrypted room, call signalling must be encrypted.');
+  }
+  const type = isCiphertext ? 'm.room.encrypted' : `m.${name}`;
+  const reply = await sendOnce(server, session, txnId, { roomId, type, content });
+  // A plain signal is known by its type wherever it came from. Only here has ciphertext a name.
+  const sealed = isCiphertext && (await findEvent(server.db, reply.event_id));
+  if (sealed) deliverSignal(connections, name, sealed);
+  return reply;
+}
+
+export function acceptCallSignals(
+  server: Homeserver,
+  connections: Connections,
+  socket: Socket,
+): void {
   for (const name of CALL_SIGNALS) {
     socket.on(name, async (payload: unknown, acknowledge: unknown) => {
-      const reply = await sendSignal(server, socket, name, payload).catch((error: Error) =>
-        toMatrixError(server.log, error, name).toJSON(),
+      const reply = await sendSignal(server, connections, { socket, name, payload }).catch(
+        (error: Error) => toMatrixError(server.log, error, name).toJSON(),
       );
       if (typeof acknowledge === 'function') acknowledge(reply);
     });

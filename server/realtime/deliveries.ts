@@ -5,8 +5,8 @@ import { receiptStored, toReceiptEvent } from '@/server/receipts/receipts';
 import { toClientEvents } from '@/server/rooms/events/clientEvents';
 import { eventStored, membershipChanged } from '@/server/rooms/hooks';
 import { typingOf } from '@/server/typing/Typing';
-import { CALL_SIGNALS } from './callSignals';
-import { sessionOf, type Connections } from './Connections';
+import { CALL_SIGNALS, deliverSignal } from './callSignals';
+import type { Connections } from './Connections';
 
 export function startDeliveries(server: Homeserver, connections: Connections): void {
   eventStored.on(server, (tx, { event }) => {
@@ -20,11 +20,11 @@ export function startDeliveries(server: Homeserver, connections: Connections): v
           if (!view.sees(event) || isUnwantedInvite) return;
           const [payload] = await toClientEvents(sql, view, [event], { bundle: false });
           socket.emit('event', payload);
-          if (signal && !sessionOf(socket).isGuest) socket.emit(signal, payload);
         },
         subject,
       ),
     );
+    if (signal) tx.afterCommit(() => deliverSignal(connections, signal, event));
   });
 
   receiptStored.on(server, (tx, receipt) =>

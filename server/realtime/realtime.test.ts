@@ -99,6 +99,15 @@ it('carries call signals as room events, but none in the clear in an encrypted r
     algorithm: 'm.megolm.v1.aes-sha2',
   });
   expect((await ring(signal)).errcode).toBe('M_FORBIDDEN');
+
+  const content = { algorithm: 'm.megolm.v1.aes-sha2', ciphertext: 'AwgA' };
+  const sealed = await ring({ room_id: roomId, content, txn_id: 't1' });
+  await expect
+    .poll(() => callee.got('call.invite').at(-1))
+    .toMatchObject({ ...sealed, type: 'm.room.encrypted', content });
+  expect(await alice.ok('PUT', `/rooms/${roomId}/send/m.room.encrypted/t1`, content)).toEqual(
+    sealed,
+  );
 });
 
 it('closes the socket of a device that signs out, and the rest when the server stops', async () => {

@@ -42,7 +42,7 @@ function welcome(server: Homeserver, socket: Socket): void {
   connectionsOf(server).enqueue(async () => {
     await socket.join((await joinedRoomIds(server.db, userId)).map(topics.room));
   });
-  acceptCallSignals(server, socket);
+  acceptCallSignals(server, connectionsOf(server), socket);
 }
 
 /** The HTTP server waits for upgraded connections when it closes, yet cannot end them itself. */

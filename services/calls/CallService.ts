@@ -5,7 +5,7 @@ import { CallEvents, type CallEvent } from './CallEvents';
 import { Rosters } from './conference/Rosters';
 import { SignalInbox } from './SignalInbox';
 import type { Switchboard } from './Switchboard';
-import type { Call, CallContext, CallKind } from './types';
+import type { Call, CallContext, CallKind, PlaceOptions } from './types';
 
 /** The part that is always listening. All that makes a call is loaded when one begins. */
 export class CallService implements CallContext, Lifecycle {
@@ -26,13 +26,8 @@ export class CallService implements CallContext, Lifecycle {
   }
 
   /** Rings the other member of a room of two. In a larger one, starts or joins the conference. */
-  async place(roomId: string, kind: CallKind): Promise<void> {
-    await (await this.loadSwitchboard()).place(roomId, kind);
-  }
-
-  /** Starts a conference of this kind if the room has none. */
-  async joinConference(roomId: string, kind: CallKind): Promise<void> {
-    await (await this.loadSwitchboard()).place(roomId, kind, { asConference: true });
+  async place(roomId: string, kind: CallKind, options: PlaceOptions = {}): Promise<void> {
+    await (await this.loadSwitchboard()).place(roomId, kind, options);
   }
 
   dismiss(call: Call): void {

@@ -1,7 +1,8 @@
-import { asObject, asString, type JsonObject } from '@/protocol/json';
+import type { JsonObject } from '@/protocol/json';
 import { BaseCall } from './BaseCall';
 import type { CallEvent } from './CallEvents';
 import { CALL, OUTCOME } from './eventTypes';
+import { inviteKind } from './inviteKind';
 import { Leg, type Equipment } from './Leg';
 import { randomId } from './randomId';
 import { RING_MS } from './rules';
@@ -16,10 +17,6 @@ const WIRE_REASONS: Partial<Record<EndReason, string>> = {
   unreachable: 'ice_failed',
   lost: 'ice_timeout',
 };
-
-function kindOf(invite: CallEvent): CallKind {
-  return asString(asObject(invite.content.offer).sdp)?.includes('m=video') ? 'video' : 'voice';
-}
 
 function reasonIn({ type, content: { reason } }: CallEvent, isRinging: boolean): EndReason {
   if (type === CALL.reject || isRinging) return 'declined';
@@ -58,7 +55,7 @@ export class DirectCall extends BaseCall {
 
   static incoming(context: CallContext, invite: CallEvent): DirectCall {
     const { roomId, sender, content } = invite;
-    const [callId, kind] = [String(content.call_id), kindOf(invite)];
+    const [callId, kind] = [String(content.call_id), inviteKind(invite.content)];
     const call = new DirectCall(context, { callId, roomId, kind, role: 'callee' }, sender);
     call.opponent = invite;
     return call;
@@ -112,7 +109,7 @@ export class DirectCall extends BaseCall {
     this.isEngaged = false;
     this.opponent = invite;
     // Someone who asked for a voice call has not agreed to be seen.
-    const kind = this.view.get().kind === 'video' ? kindOf(invite) : 'voice';
+    const kind = this.view.get().kind === 'video' ? inviteKind(invite.content) : 'voice';
     this.update({ callId, kind, role: 'callee' });
     this.answer();
   }

@@ -4,7 +4,7 @@ import { CallRefusal } from './CallRefusal';
 import { ConferenceCall } from './conference/ConferenceCall';
 import { DirectCall } from './DirectCall';
 import { CONFERENCE_SIZE } from './rules';
-import type { Call, CallContext, CallKind } from './types';
+import type { Call, CallContext, CallKind, PlaceOptions } from './types';
 
 /** Decides which call the device is in. */
 export class Switchboard {
@@ -15,7 +15,7 @@ export class Switchboard {
     private readonly current: ObservableValue<Call | undefined>,
   ) {}
 
-  async place(roomId: string, kind: CallKind, { asConference = false } = {}): Promise<void> {
+  async place(roomId: string, kind: CallKind, { asConference }: PlaceOptions): Promise<void> {
     const { core, rosters } = this.context;
     const { isGuest, userId, deviceId } = core.account;
     if (isGuest) throw new CallRefusal('guest');
@@ -35,7 +35,7 @@ export class Switchboard {
         (seat) => seat.userId !== userId || seat.deviceId !== deviceId,
       );
       if (taken && taken.length >= CONFERENCE_SIZE) throw new CallRefusal('full');
-      return this.begin(new ConferenceCall(this.context, roomId, conference?.kind ?? kind));
+      return this.begin(new ConferenceCall(this.context, roomId, kind));
     }
     if (!peer) throw new CallRefusal('alone');
     this.begin(DirectCall.outgoing(this.context, roomId, kind, peer.userId));

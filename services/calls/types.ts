@@ -6,6 +6,11 @@ import type { SignalInbox } from './SignalInbox';
 
 export type CallKind = 'voice' | 'video';
 
+export interface PlaceOptions {
+  /** Even in a room of two, as a conference's link asks. */
+  asConference?: boolean;
+}
+
 export type EndReason =
   | 'hungUp'
   | 'declined'

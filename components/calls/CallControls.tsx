@@ -1,0 +1,98 @@
+import { clsx } from 'clsx';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import Video from 'lucide-react-native/icons/video';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import Volume1 from 'lucide-react-native/icons/volume-1';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Speaker } from '@/hooks/calls/useCallAudio';
+import type { Call, CallView } from '@/services/calls/types';
+import type { en } from '@/locales/en';
+import { RoundButton } from './RoundButton';
+
+type Control = Omit<ComponentProps<typeof RoundButton>, 'label' | 'hasCaption'> & {
+  name: keyof typeof en.calls.controls;
+};
+
+function whileRinging(call: Call, { kind }: CallView): Control[] {
+  const icon = kind === 'video' ? Video : Phone;
+  return [
+    { name: 'decline', icon: PhoneOff, fill: 'danger', onPress: () => call.hangUp() },
+    { name: 'accept', icon, fill: 'accent', onPress: () => call.answer() },
+  ];
+}
+
+function duringCall(call: Call, { kind, own }: CallView, speaker: Speaker): Control[] {
+  const { isMuted = false, hasVideo = false, cameraCount = 0 } = own ?? {};
+  const camera: Control[] = [
+    {
+      name: 'camera',
+      icon: hasVideo ? Video : VideoOff,
+      isOn: hasVideo,
+      disabled: cameraCount === 0,
+      onPress: () => call.setCamera(!hasVideo),
+    },
+    {
+      name: 'flip',
+      icon: SwitchCamera,
+      disabled: cameraCount < 2 || !hasVideo,
+      onPress: () => call.flipCamera(),
+    },
+  ];
+  const quietIcon = speaker.isSilent ? VolumeX : Volume1;
+  return [
+    {
+      name: 'mute',
+      icon: isMuted ? MicOff : Mic,
+      isOn: isMuted,
+      disabled: !own,
+      onPress: () => call.setMuted(!isMuted),
+    },
+    ...(kind === 'video' ? camera : []),
+    {
+      name: 'speaker',
+      icon: speaker.isOn ? Volume2 : quietIcon,
+      isOn: speaker.isOn,
+      onPress: speaker.toggle,
+    },
+    { name: 'hangUp', icon: PhoneOff, fill: 'danger', onPress: () => call.hangUp() },
+  ];
+}
+
+interface CallControlsProps {
+  call: Call;
+  view: CallView;
+  speaker: Speaker;
+  isVertical: boolean;
+}
+
+export function CallControls({ call, view, speaker, isVertical }: CallControlsProps): ReactNode {
+  const { t } = useTranslation('calls');
+  const isIncoming = view.role === 'callee' && view.state === 'ringing';
+  const controls = isIncoming ? whileRinging(call, view) : duringCall(call, view, speaker);
+  return (
+    <View
+      className={clsx(
+        'justify-center',
+        isVertical ? 'px-2' : 'flex-row px-2 pb-5 pt-4',
+        isIncoming ? 'gap-20' : 'gap-2',
+      )}
+    >
+      {controls.map(({ name, ...control }) => (
+        <RoundButton
+          key={name}
+          label={t(`controls.${name}`)}
+          hasCaption={isIncoming || !isVertical}
+          {...control}
+        />
+      ))}
+    </View>
+  );
+}

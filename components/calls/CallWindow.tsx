@@ -1,0 +1,44 @@
+import { useEffect, type ReactNode } from 'react';
+import { useCallWindow } from '@/context/callWindow';
+import { showToast } from '@/context/feedback';
+import { describeEnding } from '@/hooks/calls/describeCall';
+import { useCallAudio } from '@/hooks/calls/useCallAudio';
+import { roomTitle } from '@/hooks/roomTitle';
+import { useObservable } from '@/hooks/useObservable';
+import { useSession } from '@/hooks/useSession';
+import { StreamAudio } from '@/platform/streamView';
+import type { Call } from '@/services/calls/types';
+import { AccessDialog } from './AccessDialog';
+import { CallBar } from './CallBar';
+import { CallScreen } from './CallScreen';
+
+export function CallWindow({ call }: { call: Call }): ReactNode {
+  const { calls, rooms } = useSession();
+  const view = useObservable(call.view);
+  const room = useObservable(rooms.watch(view.roomId));
+  const isMinimised = useCallWindow(({ minimised }) => minimised === call);
+  const speaker = useCallAudio(view);
+
+  useEffect(() => {
+    if (!view.endReason || view.endReason === 'denied') return;
+    showToast(describeEnding(view), view.error ? 'error' : 'info');
+    calls.dismiss(call);
+  }, [calls, call, view]);
+
+  if (view.endReason === 'denied') return <AccessDialog onClose={() => calls.dismiss(call)} />;
+  if (view.endReason) return null;
+  const title = room ? roomTitle(room) : '';
+  return (
+    <>
+      {view.others.map(
+        ({ id, stream }) =>
+          stream && <StreamAudio key={id} stream={stream} isSilent={speaker.isSilent} />,
+      )}
+      {isMinimised ? (
+        <CallBar view={view} title={title} />
+      ) : (
+        <CallScreen call={call} view={view} title={title} speaker={speaker} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { describeError } from '@/hooks/describeError';
+import { i18n } from '@/locales/i18n';
+import type { CallRefusal } from '@/services/calls/CallRefusal';
+import { CALL, CONFERENCE, OUTCOME } from '@/services/calls/eventTypes';
+import { inviteKind } from '@/services/calls/inviteKind';
+import { CONFERENCE_SIZE } from '@/services/calls/rules';
+import type { CallView, EndReason } from '@/services/calls/types';
+import { IdentityChangedError } from '@/services/crypto/IdentityChangedError';
+import type { TimelineEntry } from '@/services/timeline/types';
+
+/** A call's row in the timeline. */
+export function describeCall({ type, content, sender, isOwn }: TimelineEntry): string {
+  const t = i18n.getFixedT(null, 'calls', 'notices');
+  const values = { sender: sender.name };
+  if (type === CONFERENCE.start) return t('conference', values);
+  if (type === CALL.invite) return t(inviteKind(content), values);
+  if (type === CALL.reject) return t('declined', values);
+  if (content.reason === 'invite_timeout' || content[OUTCOME] === 'missed')
+    return isOwn ? t('unanswered') : t('missed', values);
+  return t(
+    content.reason === 'ice_failed' || content.reason === 'ice_timeout' ? 'failed' : 'ended',
+  );
+}
+
+export function describeReason(
+  reason: CallRefusal['reason'] | Exclude<EndReason, 'denied' | 'failed'>,
+): string {
+  return i18n.t(`calls:reasons.${reason}`, { size: CONFERENCE_SIZE });
+}
+
+export function describeEnding({ endReason = 'hungUp', role, error }: CallView): string {
+  if (error instanceof IdentityChangedError) return i18n.t('calls:reasons.identityChanged');
+  if (endReason === 'failed' || endReason === 'denied') return describeError(error);
+  if (endReason === 'unanswered' && role === 'callee') return i18n.t('calls:reasons.missed');
+  return describeReason(endReason);
+}

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { callAudio } from '@/platform/callAudio';
+import type { CallView } from '@/services/calls/types';
+
+export interface Speaker {
+  isOn: boolean;
+  isSilent: boolean;
+  toggle: () => void;
+}
+
+/** Rings, and routes the sound, for as long as a call lasts. */
+export function useCallAudio({ role, state, kind, own }: CallView): Speaker {
+  const [choice, choose] = useState<boolean>();
+  const isOn = choice ?? (kind === 'video' || !callAudio.hasEarpiece);
+  const isCapturing = own !== undefined;
+  const isRinging = state === 'ringing';
+
+  useEffect(() => {
+    if (isRinging && role === 'callee') return callAudio.ring();
+  }, [isRinging, role]);
+  useEffect(() => {
+    if (isCapturing) return callAudio.hold(kind === 'video' ? 'video' : 'audio');
+  }, [isCapturing, kind]);
+  useEffect(() => {
+    if (isRinging && isCapturing) return callAudio.ringBack();
+  }, [isRinging, isCapturing]);
+  // Until the user chooses, the system routes the sound, and so prefers a headset.
+  useEffect(() => {
+    if (choice !== undefined && isCapturing) callAudio.setSpeaker(choice);
+  }, [choice, isCapturing]);
+
+  return { isOn, isSilent: !isOn && !callAudio.hasEarpiece, toggle: () => choose(!isOn) };
+}

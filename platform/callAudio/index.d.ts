@@ -1,0 +1,3 @@
+import type { CallAudio } from './types';
+
+export const callAudio: CallAudio;

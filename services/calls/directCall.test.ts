@@ -1,0 +1,239 @@
+import { expect, it, vi } from 'vitest';
+import { leaveRoom } from '@/services/rooms/actions/membership';
+import { post } from '@/services/testing/rooms';
+import { TestDevice } from '@/services/testing/TestDevice';
+import { useServer } from '@/services/testing/useServer';
+import { callOf, catchUp, closeCallersAfterEach, gather, seeCall, viewOf } from './testing/callers';
+import { world } from './testing/standInWebRtc';
+
+vi.mock('@/platform/webrtc', () => import('./testing/standInWebRtc'));
+const server = useServer();
+closeCallersAfterEach();
+
+async function twoPeople(options?: Parameters<typeof gather>[2]) {
+  const { people, ...rest } = await gather(server().url, 2, options);
+  return { alice: people[0], bob: people[1], ...rest };
+}
+
+async function ringing(options?: Parameters<typeof gather>[2]) {
+  const room = await twoPeople(options);
+  await room.alice.session.calls.place(room.roomId, 'video');
+  await seeCall(room.bob, { role: 'callee', state: 'ringing', kind: 'video' });
+  return room;
+}
+
+async function connected(options?: Parameters<typeof gather>[2]) {
+  const room = await ringing(options);
+  callOf(room.bob).answer();
+  await seeCall([room.alice, room.bob], { state: 'connected' });
+  return room;
+}
+
+async function expectRows(device: TestDevice, roomId: string, rows: object[]) {
+  const { state } = await device.open(roomId);
+  await expect
+    .poll(() => state.get().entries.filter(({ kind }) => kind !== 'state'))
+    .toMatchObject(rows);
+}
+
+async function storedEvents({ session }: TestDevice, roomId: string) {
+  const page = await session.http.request<{ chunk: any[] }>('GET', `/rooms/${roomId}/messages`, {
+    query: { dir: 'f', limit: 100 },
+  });
+  return page.chunk.filter((event) => event.state_key === undefined);
+}
+
+const liveTracks = () =>
+  world.streams.flatMap(({ tracks }) => tracks).filter(({ readyState }) => readyState === 'live');
+
+it.each([{ noSocket: false }, { noSocket: true }])(
+  'connects, passes on mute and camera, and hangs up, all as ciphertext (%o)',
+  async (options) => {
+    const { alice, bob, roomId } = await connected(options);
+    await seeCall(bob, { others: [{ userId: alice.userId, hasVideo: true, isMuted: false }] });
+    callOf(alice).setMuted(true);
+    callOf(alice).setCamera(false);
+    await seeCall(bob, { others: [{ hasVideo: false, isMuted: true }] });
+    expect(world.streams[0].tracks.map(({ enabled }) => enabled)).toEqual([false, false]);
+
+    callOf(bob).hangUp();
+    await seeCall([alice, bob], { state: 'ended', endReason: 'hungUp' });
+    expect(liveTracks()).toEqual([]);
+    expect(world.connections).toHaveLength(2);
+    await expectRows(alice, roomId, [{ type: 'm.call.invite' }, { type: 'm.call.hangup' }]);
+    const stored = await storedEvents(alice, roomId);
+    expect(new Set(stored.map(({ type }) => type))).toEqual(new Set(['m.room.encrypted']));
+    expect(JSON.stringify(stored)).not.toMatch(/m\.call|candidate:/);
+  },
+);
+
+it("sends the standard's events, each once, though by both the socket and HTTP", async () => {
+  const { alice, bob, roomId } = await connected({ encrypted: false });
+  const stored = await storedEvents(alice, roomId);
+  const from = ({ userId }: TestDevice) => stored.filter(({ sender }) => sender === userId);
+  const common = { call_id: viewOf(alice)!.callId, version: '1', party_id: expect.any(String) };
+  const candidates = { candidates: [{ sdpMid: '0' }, { candidate: '' }] };
+  expect(from(bob)).toMatchObject([
+    { type: 'm.call.answer', content: { ...common, answer: { type: 'answer' } } },
+    { type: 'm.call.candidates', content: { ...common, ...candidates } },
+  ]);
+  expect(from(alice).slice(0, 2)).toMatchObject([
+    { type: 'm.call.invite', content: { ...common, lifetime: 60_000, invitee: bob.userId } },
+    { type: 'm.call.candidates', content: { ...common, ...candidates } },
+  ]);
+});
+
+it('rings from the socket alone while sync is held up, and not again when sync follows', async () => {
+  const { alice, bob, roomId } = await twoPeople();
+  await alice.say(roomId, 'This shares the key');
+  await catchUp(bob);
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  bob.faults.add({ match: /\/sync/, action: (forward) => released.then(forward) });
+  const polls = bob.faults.matching(/\/sync/).length;
+  const caughtUp = catchUp(bob);
+  await expect.poll(() => bob.faults.matching(/\/sync/).length).toBeGreaterThan(polls);
+
+  await alice.session.calls.place(roomId, 'voice');
+  await seeCall(bob, { state: 'ringing', kind: 'voice' });
+  const call = callOf(bob);
+  call.hangUp();
+  release();
+  await caughtUp;
+  await seeCall(alice, { state: 'ended', endReason: 'declined' });
+  await catchUp(bob);
+  expect(callOf(bob)).toBe(call);
+});
+
+it('rings for 60 s, and is then missed on both sides and in the timeline', async () => {
+  const { alice, bob, roomId, clock } = await ringing();
+  // The callee counts from when the invite was sent, which the server's own clock tells.
+  clock.advance(45_000);
+  expect(viewOf(bob)?.state).toBe('ringing');
+  clock.advance(14_999);
+  expect(viewOf(alice)?.state).toBe('ringing');
+  clock.advance(1);
+  await seeCall([alice, bob], { state: 'missed' });
+  await expectRows(bob, roomId, [{}, { content: { reason: 'invite_timeout' } }]);
+  expect(liveTracks()).toEqual([]);
+});
+
+it('counts a call that the caller gave up as missed', async () => {
+  const { alice, bob, roomId } = await ringing();
+  callOf(alice).hangUp();
+  await seeCall(bob, { state: 'missed' });
+  await expectRows(bob, roomId, [{}, { content: { 'chat.parley.outcome': 'missed' } }]);
+});
+
+it("rings whatever the device's clock says, but not for an invite that is a minute old", async () => {
+  const { alice, bob, roomId, clock } = await twoPeople({ encrypted: false, noSocket: true });
+  const invite = (id: string) => ({ call_id: id, lifetime: 90_000, offer: { sdp: 'm=audio' } });
+  const stop = bob.faults.rewrite(/\/sync/, (body) => {
+    for (const event of body.rooms?.join?.[roomId]?.timeline?.events ?? [])
+      event.unsigned.age += 60_000;
+  });
+  await catchUp(bob);
+  await post(alice, roomId, [invite('stale')], 'm.call.invite');
+  await catchUp(bob);
+  stop();
+  await catchUp(bob);
+  clock.advance(3_600_000);
+  await post(alice, roomId, [invite('fresh')], 'm.call.invite');
+  await seeCall(bob, { callId: 'fresh', state: 'ringing' });
+
+  callOf(bob).answer();
+  await seeCall(bob, { state: 'ended', endReason: 'unreachable' });
+});
+
+it('ignores a plaintext invite in an encrypted room', async () => {
+  const { alice, bob, roomId } = await twoPeople();
+  const forged = { call_id: 'forged', lifetime: 60_000, offer: { sdp: 'm=audio' } };
+  await post(alice, roomId, [forged], 'm.call.invite');
+  await alice.session.calls.place(roomId, 'voice');
+  await seeCall(bob, { state: 'ringing', callId: viewOf(alice)!.callId });
+});
+
+it.each(['answers', 'declines', 'answers at the same time'])(
+  'rings on every device, until one %s',
+  async (what) => {
+    const { alice, bob, roomId, clock } = await twoPeople();
+    const laptop = await bob.signInElsewhere({ clock });
+    await laptop.session.crypto.account.published();
+    await catchUp(alice);
+    await alice.session.calls.place(roomId, 'voice');
+    await seeCall([bob, laptop], { state: 'ringing' });
+
+    if (what === 'declines') callOf(laptop).hangUp();
+    else callOf(laptop).answer();
+    if (what === 'answers at the same time') callOf(bob).answer();
+    await seeCall(alice, what === 'declines' ? { endReason: 'declined' } : { state: 'connected' });
+    await expect
+      .poll(() =>
+        [bob, laptop].map((each) => viewOf(each)?.endReason ?? viewOf(each)?.state).sort(),
+      )
+      .toEqual(what === 'declines' ? ['elsewhere', 'hungUp'] : ['connected', 'elsewhere']);
+  },
+);
+
+it('makes one call of two that cross, and turns on no camera that was not asked for', async () => {
+  const { alice, bob, roomId } = await twoPeople({ noSocket: true });
+  const bothSent = Promise.all(
+    [alice, bob].map(({ faults }) =>
+      expect.poll(() => faults.matching(/\/send\//)).not.toEqual([]),
+    ),
+  );
+  for (const { faults } of [alice, bob])
+    faults.add({ match: /\/send\//, action: (forward) => bothSent.then(forward) });
+  await Promise.all([
+    alice.session.calls.place(roomId, 'voice'),
+    bob.session.calls.place(roomId, 'video'),
+  ]);
+  const [lesser] = [alice, bob].map((each) => viewOf(each)!.callId).sort();
+  await seeCall([alice, bob], { state: 'connected', callId: lesser });
+  expect(viewOf(alice)?.own?.hasVideo).toBe(false);
+  expect(world.streams).toHaveLength(2);
+});
+
+it('gives the media 30 s to connect', async () => {
+  const { alice, bob, clock } = await ringing();
+  world.isBlocked = true;
+  callOf(bob).answer();
+  await seeCall([alice, bob], { state: 'connecting', others: [{ hasVideo: true }] });
+  clock.advance(29_999);
+  expect(viewOf(alice)?.state).toBe('connecting');
+  clock.advance(1);
+  await seeCall([alice, bob], { endReason: 'unreachable' });
+});
+
+it('outlasts a short break, and ends 15 s into a long one', async () => {
+  const { alice, bob, clock } = await connected();
+  world.connections[0].become('disconnected');
+  clock.advance(14_999);
+  world.connections[0].become('connected');
+  clock.advance(60_000);
+  expect(viewOf(alice)?.state).toBe('connected');
+  await bob.session.close();
+  clock.advance(15_000);
+  expect(viewOf(alice)).toMatchObject({ state: 'ended', endReason: 'lost' });
+});
+
+it('sends the other camera after a flip, and ends when the other person leaves the room', async () => {
+  const { alice, bob, roomId } = await connected();
+  const sent = () => world.connections[0].getSenders()[1].track;
+  const front = sent();
+  callOf(alice).flipCamera();
+  await expect.poll(sent).not.toBe(front);
+  await leaveRoom(bob.session, roomId);
+  await seeCall([alice, bob], { state: 'ended' });
+});
+
+it('rings nobody without access to the microphone, or for a guest', async () => {
+  const { alice, roomId } = await twoPeople();
+  world.isDenied = true;
+  await alice.session.calls.place(roomId, 'video');
+  await seeCall(alice, { endReason: 'denied' });
+  expect(await storedEvents(alice, roomId)).toEqual([]);
+
+  const { session } = await TestDevice.guest(server().url);
+  await expect(session.calls.place(roomId, 'voice')).rejects.toMatchObject({ reason: 'guest' });
+});
