@@ -19,6 +19,10 @@ export interface Settings {
   registrationToken: string | undefined;
   registrationSharedSecret: string | undefined;
   maxUploadBytes: number;
+  /** How much of other servers' media is kept. */
+  mediaCacheBytes: number;
+  /** The registration files of application services. */
+  appserviceFiles: string[];
   rateLimits: boolean;
   /** Addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
@@ -173,6 +177,11 @@ export function readSettings(env: Environment): Settings {
     registrationToken: read('REGISTRATION_TOKEN', anyText),
     registrationSharedSecret: read('REGISTRATION_SHARED_SECRET', anyText),
     maxUploadBytes: (read('MAX_UPLOAD_MB', integer(1, 100_000)) ?? 100) * 1024 * 1024,
+    mediaCacheBytes: (read('MEDIA_CACHE_MB', integer(1, 10_000_000)) ?? 10_240) * 1024 * 1024,
+    appserviceFiles:
+      read('APPSERVICES', anyText)
+        ?.split(/\s*,\s*/)
+        .filter(Boolean) ?? [],
     rateLimits: read('RATE_LIMITS', oneOf('on', 'off')) !== 'off',
     trustedProxies: read('TRUSTED_PROXIES', addressRanges) ?? ['127.0.0.0/8', '::1'],
     federates: name !== 'localhost',

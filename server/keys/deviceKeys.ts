@@ -49,7 +49,7 @@ export async function storeDeviceKeys(
      ON CONFLICT (user_id, device_id) DO UPDATE SET json = excluded.json`,
     [device.userId, device.deviceId, json],
   );
-  await announceKeyChange(server, tx, device.userId);
+  await announceKeyChange(server, tx, device.userId, device.deviceId);
 }
 
 export async function uploadKeys(
@@ -79,5 +79,5 @@ export async function forgetDevice(
     'to_device_messages',
     'to_device_transactions',
   ]);
-  await announceKeyChange(server, tx, device.userId);
+  await announceKeyChange(server, tx, device.userId, device.deviceId);
 }

@@ -1,6 +1,7 @@
 import type { Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
 import type { Sql, Transaction } from '@/server/storage/sql';
+import { publishKeyChange } from './remote/publishChanges';
 
 export interface DeviceListChanges {
   changed: string[];
@@ -11,16 +12,17 @@ export interface DeviceListChanges {
 const ENCRYPTED_ROOMS = `memberships theirs JOIN rooms ON rooms.room_id = theirs.room_id
   AND rooms.encryption IS NOT NULL AND theirs.membership IN ('join', 'invite')`;
 
-/** Tells the user's own devices, and everyone who encrypts for them, to query their keys again. */
-export async function announceKeyChange(
+/** Tells the user's own devices, and everyone here who encrypts for them, to query their keys again. */
+export async function recordKeyChange(
   server: Homeserver,
   tx: Transaction,
   userId: string,
-): Promise<void> {
+): Promise<number> {
+  const position = await tx.nextPosition();
   await tx.run(
     `INSERT INTO key_changes (user_id, position) VALUES (?, ?)
      ON CONFLICT (user_id) DO UPDATE SET position = excluded.position`,
-    [userId, await tx.nextPosition()],
+    [userId, position],
   );
   const rooms = await tx.all<{ room_id: string }>(
     `SELECT rooms.room_id FROM ${ENCRYPTED_ROOMS} WHERE theirs.user_id = ?`,
@@ -31,6 +33,18 @@ export async function announceKeyChange(
     topics.user(userId),
     ...rooms.map((room) => topics.room(room.room_id)),
   );
+  return position;
+}
+
+/** Tells other servers as well. With no `deviceId`, it is the cross-signing keys that changed. */
+export async function announceKeyChange(
+  server: Homeserver,
+  tx: Transaction,
+  userId: string,
+  deviceId?: string,
+): Promise<void> {
+  const position = await recordKeyChange(server, tx, userId);
+  await publishKeyChange(server, tx, { userId, deviceId }, position);
 }
 
 async function userIds(rows: Promise<{ user_id: string }[]>): Promise<string[]> {

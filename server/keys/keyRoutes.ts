@@ -1,9 +1,7 @@
 import { Type } from 'typebox';
-import { isUserId, serverNameOf } from '@/protocol/ids';
 import type { JsonObject } from '@/protocol/json';
 import { forbidden, invalidParam, MatrixError } from '@/protocol/MatrixError';
 import { confirmIdentity } from '@/server/accounts/interactiveAuth';
-import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { AnyObject } from '@/server/http/schemas';
 import { parseToken } from '@/server/storage/stream';
@@ -11,26 +9,11 @@ import { IdentityUpload, readIdentity, replacesIdentity, storeIdentity } from '.
 import { uploadKeys } from './deviceKeys';
 import { deviceListChanges } from './keyChanges';
 import { storeSignature } from './keySignatures';
-import { claimKey, countOneTimeKeys } from './oneTimeKeys';
-import { queryKeys } from './queryKeys';
-import { KeyUpload, mapOf } from './schemas';
+import { countOneTimeKeys } from './oneTimeKeys';
+import { claimEverywhere, queryEverywhere } from './remote/acrossServers';
+import { KeyClaim, KeyQuery, KeyUpload, mapOf } from './schemas';
 
 const MAX_SIGNATURES = 500;
-
-/** Splits a request by user into what this server can answer, and the servers that it cannot reach. */
-function splitByServer<Value>(
-  server: Homeserver,
-  byUser: Record<string, Value>,
-): { local: Record<string, Value>; failures: JsonObject } {
-  const local: Record<string, Value> = {};
-  const failures = new Map<string, JsonObject>();
-  for (const [userId, value] of Object.entries(byUser)) {
-    if (!isUserId(userId)) throw invalidParam('Keys are asked for by user ID.');
-    if (serverNameOf(userId) === server.settings.serverName) local[userId] = value;
-    else failures.set(serverNameOf(userId), { status: 503, message: 'Cannot reach this server.' });
-  }
-  return { local, failures: Object.fromEntries(failures) };
-}
 
 export const keyRoutes = [
   route({
@@ -50,11 +33,9 @@ export const keyRoutes = [
     method: 'POST',
     path: '/keys/query',
     auth: 'guest',
-    body: Type.Object({ device_keys: mapOf(Type.Array(Type.String())) }),
-    async handle({ server, session, body }) {
-      const { local, failures } = splitByServer(server, body.device_keys);
-      return { ...(await queryKeys(server.db, session.userId, local)), failures };
-    },
+    body: KeyQuery,
+    handle: ({ server, session, body }) =>
+      queryEverywhere(server, session.userId, body.device_keys, body.timeout),
   }),
 
   route({
@@ -62,20 +43,8 @@ export const keyRoutes = [
     path: '/keys/claim',
     auth: 'guest',
     rate: 'write',
-    body: Type.Object({ one_time_keys: mapOf(mapOf(Type.String())) }),
-    handle({ server, body }) {
-      const { local, failures } = splitByServer(server, body.one_time_keys);
-      return server.db.write(async (tx) => {
-        const claimed: Record<string, JsonObject> = {};
-        for (const [userId, devices] of Object.entries(local)) {
-          for (const [deviceId, algorithm] of Object.entries(devices)) {
-            const key = await claimKey(tx, { userId, deviceId }, algorithm);
-            if (key) (claimed[userId] ??= Object.create(null))[deviceId] = key;
-          }
-        }
-        return { one_time_keys: claimed, failures };
-      });
-    },
+    body: KeyClaim,
+    handle: ({ server, body }) => claimEverywhere(server, body.one_time_keys, body.timeout),
   }),
 
   route({

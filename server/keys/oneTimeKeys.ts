@@ -96,7 +96,7 @@ export async function unusedFallbackAlgorithms(
 }
 
 /** The oldest one-time key, since clients discard old private keys first; else the fallback key. */
-export async function claimKey(
+async function claimKey(
   tx: Transaction,
   { userId, deviceId }: DeviceRef,
   algorithm: string,
@@ -118,4 +118,19 @@ export async function claimKey(
       [userId, deviceId, algorithm],
     ));
   return row && { [row.key_id]: JSON.parse(row.json) };
+}
+
+/** `wanted` holds algorithms by user and device. Devices that have no key are left out. */
+export async function claimKeys(
+  tx: Transaction,
+  wanted: Record<string, Record<string, string>>,
+): Promise<Record<string, JsonObject>> {
+  const claimed: Record<string, JsonObject> = {};
+  for (const [userId, devices] of Object.entries(wanted)) {
+    for (const [deviceId, algorithm] of Object.entries(devices)) {
+      const key = await claimKey(tx, { userId, deviceId }, algorithm);
+      if (key) claimed[userId] = { ...claimed[userId], [deviceId]: key };
+    }
+  }
+  return claimed;
 }

@@ -3,23 +3,19 @@ import { withSignature } from '@/protocol/signing';
 import type { Sql } from '@/server/storage/sql';
 import type { Usage } from './crossSigning';
 
-export type KeyQueryReply = { device_keys: Record<string, JsonObject> } & Record<
-  `${Usage}_keys`,
-  JsonObject
->;
+type Identities = Record<`${Usage}_keys`, JsonObject>;
+export type KeyQueryReply = Identities & { device_keys: Record<string, JsonObject> };
 
-/** `wanted` holds device IDs by user; an empty list means all. */
+/** `wanted` holds device IDs by user; an empty list means all. Another server is no viewer. */
 export async function queryKeys(
   sql: Sql,
-  viewerId: string,
+  viewerId: string | undefined,
   wanted: Record<string, string[]>,
 ): Promise<KeyQueryReply> {
   const userIds = Object.keys(wanted);
   const reply: KeyQueryReply = {
     device_keys: Object.fromEntries(userIds.map((userId) => [userId, Object.create(null)])),
-    master_keys: {},
-    self_signing_keys: {},
-    user_signing_keys: {},
+    ...(await readIdentities(sql, viewerId ?? '', userIds)),
   };
 
   const devices = await sql.all<{
@@ -37,10 +33,19 @@ export async function queryKeys(
     if (!byDevice || (wanted[userId]?.length && !wanted[userId].includes(deviceId))) continue;
     byDevice[deviceId] = {
       ...JSON.parse(json),
-      unsigned: { device_display_name: name ?? undefined },
+      ...(viewerId && { unsigned: { device_display_name: name ?? undefined } }),
     };
   }
+  return reply;
+}
 
+/** Cross-signing keys, with the viewer's own signatures on them. */
+export async function readIdentities(
+  sql: Sql,
+  viewerId: string,
+  userIds: string[],
+): Promise<Identities> {
+  const reply: Identities = { master_keys: {}, self_signing_keys: {}, user_signing_keys: {} };
   const identities = await sql.all<{
     user_id: string;
     usage: Usage;

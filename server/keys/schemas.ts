@@ -1,5 +1,5 @@
 import { Type, type Static, type TSchema } from 'typebox';
-import { UserId } from '@/server/http/schemas';
+import { AnyObject, UserId } from '@/server/http/schemas';
 
 /** An object whose values share one shape. */
 export function mapOf<Value extends TSchema>(
@@ -42,3 +42,12 @@ export const KeyUpload = Type.Object({
   fallback_keys: Type.Optional(ClaimableKeys),
 });
 export type KeyUpload = Static<typeof KeyUpload>;
+
+const timeout = Type.Optional(Type.Integer({ minimum: 0 }));
+
+export const KeyQuery = Type.Object({ device_keys: mapOf(Type.Array(Type.String())), timeout });
+export const KeyClaim = Type.Object({ one_time_keys: mapOf(mapOf(Type.String())), timeout });
+
+/** Contents by user, and by device ID or `*`. */
+export const DeviceMessages = mapOf(mapOf(AnyObject));
+export type DeviceMessages = Static<typeof DeviceMessages>;

@@ -43,6 +43,10 @@ export class DiskMediaStore implements MediaStore {
     }
   }
 
+  remove(key: string): Promise<void> {
+    return rm(this.pathOf(key), { force: true });
+  }
+
   private pathOf(key: string): string {
     return join(this.root, key.slice(0, 2), key);
   }

@@ -15,6 +15,7 @@ export interface MediaStore {
   /** Durable once it resolves. If `chunks` throws, nothing is kept. */
   write(key: string, chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<void>;
   read(key: string, range?: ByteRange): Promise<Readable | undefined>;
+  remove(key: string): Promise<void>;
 }
 
 export const mediaStoreOf = perServer(

@@ -13,6 +13,7 @@ export class Media {
   @Column('text', { name: 'store_key' })
   storeKey!: string;
 
+  /** Null for a copy of another server's file. */
   @Column('text', { nullable: true })
   uploader!: string | null;
 
@@ -41,4 +42,10 @@ export const createMedia = migration('Media1790000000500', ({ clustered }) => [
     created_ts BIGINT NOT NULL,
     PRIMARY KEY (server_name, media_id)
   ) ${clustered}`,
+  'CREATE INDEX media_copies ON media (created_ts, size) WHERE uploader IS NULL',
+  `CREATE TABLE media_reservations (
+    media_id TEXT PRIMARY KEY,
+    user_id TEXT NOT NULL,
+    expires_ts BIGINT NOT NULL
+  )`,
 ]);

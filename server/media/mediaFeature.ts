@@ -2,9 +2,11 @@ import type { Feature } from '@/server/Feature';
 import { createMedia, Media } from './entities';
 import { mediaRoutes } from './mediaRoutes';
 import { mediaStoreOf } from './MediaStore';
+import { servedMediaRoutes } from './remote/servedMedia';
+import { uploadRoutes } from './uploadRoutes';
 
 export const mediaFeature: Feature = {
-  routes: mediaRoutes,
+  routes: [...uploadRoutes, ...mediaRoutes, ...servedMediaRoutes],
   entities: [Media],
   migrations: [createMedia],
   start: (server) => mediaStoreOf(server).prepare(),

@@ -1,46 +1,17 @@
-import { Type } from 'typebox';
-import { MatrixError } from '@/protocol/MatrixError';
 import { route } from '@/server/http/route';
+import { findMedia } from './findMedia';
+import { Patience, ThumbnailQuery } from './queries';
 import { sendMedia, withMediaHeaders } from './sendMedia';
-import { checkUploadSize, findMedia, newMediaId, storeMedia } from './storeMedia';
 import { readThumbnail, THUMBNAIL_TYPE } from './thumbnails';
-
-const upload = route({
-  method: 'POST',
-  under: 'media',
-  path: '/upload',
-  auth: 'user',
-  rate: 'upload',
-  stream: true,
-  query: Type.Object({ filename: Type.Optional(Type.String({ maxLength: 255 })) }),
-  async handle({ server, session, query, request: { headers, raw } }) {
-    checkUploadSize(server, Number(headers['content-length'] ?? 0));
-    const media = {
-      serverName: server.settings.serverName,
-      mediaId: newMediaId(),
-      uploader: session.userId,
-      contentType: headers['content-type'] || 'application/octet-stream',
-      fileName: query.filename ?? null,
-    };
-    try {
-      // Destroying the request at the limit would take the connection, and the refusal with it.
-      await storeMedia(server, media, raw.iterator({ destroyOnReturn: false }));
-    } catch (error) {
-      if (raw.errored) throw new MatrixError(400, 'M_UNKNOWN', 'The upload was cut off.');
-      raw.resume();
-      throw error;
-    }
-    return { content_uri: `mxc://${media.serverName}/${media.mediaId}` };
-  },
-});
 
 const download = route({
   method: 'GET',
   under: 'v1',
   path: '/media/download/:serverName/:mediaId/:fileName?',
   auth: 'guest',
-  handle: async ({ server, params, reply }) =>
-    sendMedia(server, reply, await findMedia(server, params), params.fileName),
+  query: Patience,
+  handle: async ({ server, params, query, reply }) =>
+    sendMedia(server, reply, await findMedia(server, params, query), params.fileName),
 });
 
 const thumbnail = route({
@@ -48,14 +19,9 @@ const thumbnail = route({
   under: 'v1',
   path: '/media/thumbnail/:serverName/:mediaId',
   auth: 'guest',
-  query: Type.Object({
-    width: Type.Integer({ minimum: 1 }),
-    height: Type.Integer({ minimum: 1 }),
-    method: Type.Optional(Type.Enum(['crop', 'scale'])),
-  }),
+  query: ThumbnailQuery,
   async handle({ server, params, query, reply }) {
-    const size = { ...query, method: query.method ?? 'scale' };
-    const image = await readThumbnail(server, await findMedia(server, params), size);
+    const image = await readThumbnail(server, await findMedia(server, params, query), query);
     return withMediaHeaders(reply, THUMBNAIL_TYPE, 'thumbnail.webp').send(image);
   },
 });
@@ -75,4 +41,4 @@ const configs = (
   }),
 );
 
-export const mediaRoutes = [upload, download, thumbnail, ...configs];
+export const mediaRoutes = [download, thumbnail, ...configs];

@@ -2,10 +2,11 @@ import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 import { isSafeInline } from '@/protocol/attachments';
-import { MatrixError, notFound } from '@/protocol/MatrixError';
+import { MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import type { Media } from './entities';
-import { mediaStoreOf, type ByteRange } from './MediaStore';
+import type { ByteRange } from './MediaStore';
+import { readMedia } from './storeMedia';
 
 /** The web app shares this origin, so nothing that was uploaded may ever run in it. */
 export function withMediaHeaders(reply: FastifyReply, type: string, name?: string): FastifyReply {
@@ -39,8 +40,7 @@ export async function sendMedia(
   fileName = media.fileName ?? undefined,
 ): Promise<FastifyReply> {
   const range = requestedRange(reply, media.size);
-  const content = await mediaStoreOf(server).read(media.storeKey, range);
-  if (!content) throw notFound('The file is missing from storage.');
+  const content = await readMedia(server, media, range);
   if (range) {
     reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${media.size}`);
   }

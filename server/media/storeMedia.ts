@@ -1,11 +1,16 @@
 import { randomBytes } from 'node:crypto';
+import type { Readable } from 'node:stream';
 import { MatrixError, notFound } from '@/protocol/MatrixError';
-import type { MxcAddress } from '@/protocol/ids';
 import type { Homeserver } from '@/server/Homeserver';
 import { Media } from './entities';
-import { mediaStoreOf } from './MediaStore';
+import { mediaStoreOf, type ByteRange } from './MediaStore';
 
 type Description = Omit<Media, 'storeKey' | 'size' | 'createdTs'>;
+
+export const UNKNOWN_TYPE = 'application/octet-stream';
+
+export const alreadyUploaded = (): MatrixError =>
+  new MatrixError(409, 'M_CANNOT_OVERWRITE_MEDIA', 'This address already holds a file.');
 
 export const newMediaId = (): string => randomBytes(16).toString('hex');
 
@@ -20,7 +25,7 @@ export async function storeMedia(
   server: Homeserver,
   description: Description,
   chunks: AsyncIterable<Uint8Array>,
-): Promise<void> {
+): Promise<Media> {
   let size = 0;
   async function* withinLimit(): AsyncIterable<Uint8Array> {
     for await (const chunk of chunks) {
@@ -30,14 +35,26 @@ export async function storeMedia(
   }
   const storeKey = newMediaId();
   await mediaStoreOf(server).write(storeKey, withinLimit());
-  await server.db.write((tx) =>
-    tx.repository(Media).insert({ ...description, storeKey, size, createdTs: server.now() }),
-  );
+  const media = { ...description, storeKey, size, createdTs: server.now() };
+  const { serverName, mediaId, uploader } = media;
+  const earlier = await server.db.write(async (tx) => {
+    const found = await tx.repository(Media).findOneBy({ serverName, mediaId });
+    if (!found) await tx.repository(Media).insert(media);
+    if (uploader) await tx.run('DELETE FROM media_reservations WHERE media_id = ?', [mediaId]);
+    return found;
+  });
+  if (!earlier) return media;
+  await mediaStoreOf(server).remove(storeKey);
+  if (uploader) throw alreadyUploaded();
+  return earlier;
 }
 
-export async function findMedia(server: Homeserver, address: MxcAddress): Promise<Media> {
-  const { serverName, mediaId } = address;
-  const media = await server.db.repository(Media).findOneBy({ serverName, mediaId });
-  if (!media) throw notFound('There is no such file.');
-  return media;
+export async function readMedia(
+  server: Homeserver,
+  media: Media,
+  range?: ByteRange,
+): Promise<Readable> {
+  const content = await mediaStoreOf(server).read(media.storeKey, range);
+  if (!content) throw notFound('The file is missing from storage.');
+  return content;
 }

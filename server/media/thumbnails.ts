@@ -1,14 +1,15 @@
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { MatrixError, notFound } from '@/protocol/MatrixError';
+import { MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import type { Media } from './entities';
 import { mediaStoreOf } from './MediaStore';
+import { readMedia } from './storeMedia';
 
 export interface ThumbnailSize {
   width: number;
   height: number;
-  method: 'crop' | 'scale';
+  method?: 'crop' | 'scale';
 }
 
 export const THUMBNAIL_TYPE = 'image/webp';
@@ -30,6 +31,15 @@ function nearestSize(wanted: ThumbnailSize): ThumbnailSize {
     ? { ...square, method: 'crop' }
     : { ...(BOXES.find(covers) ?? LARGEST_BOX), method: 'scale' };
 }
+
+const keyOf = (storeKey: string, { method, width }: ThumbnailSize): string =>
+  `${storeKey}-${method}-${width}`;
+
+/** Where each thumbnail of a file would be stored. */
+export const thumbnailKeys = (storeKey: string): string[] => [
+  ...SQUARES.map((size) => keyOf(storeKey, { ...size, method: 'crop' })),
+  ...[...BOXES, LARGEST_BOX].map((size) => keyOf(storeKey, { ...size, method: 'scale' })),
+];
 
 const tooLarge = (): MatrixError =>
   new MatrixError(413, 'M_TOO_LARGE', 'The image is too large to make a thumbnail of.');
@@ -62,14 +72,12 @@ export async function readThumbnail(
 ): Promise<Readable | Buffer> {
   const store = mediaStoreOf(server);
   const size = nearestSize(wanted);
-  const key = `${media.storeKey}-${size.method}-${size.width}`;
+  const key = keyOf(media.storeKey, size);
   const stored = await store.read(key);
   if (stored) return stored;
 
   if (media.size > MAX_SOURCE_BYTES) throw tooLarge();
-  const source = await store.read(media.storeKey);
-  if (!source) throw notFound('The file is missing from storage.');
-  const thumbnail = await resize(await buffer(source), size);
+  const thumbnail = await resize(await buffer(await readMedia(server, media)), size);
   await store.write(key, [thumbnail]);
   return thumbnail;
 }

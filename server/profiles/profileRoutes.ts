@@ -1,11 +1,16 @@
-import { fitsIdLength, parseMxc } from '@/protocol/ids';
+import type { FastifyRequest } from 'fastify';
+import { Type } from 'typebox';
+import { fitsIdLength, isUserId, parseMxc, serverNameOf } from '@/protocol/ids';
 import type { JsonObject } from '@/protocol/json';
 import { invalidParam, MatrixError, notFound } from '@/protocol/MatrixError';
 import { User } from '@/server/accounts/entities';
 import { profileStored } from '@/server/accounts/hooks';
 import { requireSelf, type Session } from '@/server/accounts/sessions';
 import { findAccount } from '@/server/accounts/users';
+import { federationRequest } from '@/server/federation/transport/federationRequest';
+import { federationRoute } from '@/server/federation/transport/federationRoute';
 import type { Homeserver } from '@/server/Homeserver';
+import { authorise } from '@/server/http/mountRoute';
 import { route } from '@/server/http/route';
 import { AnyObject } from '@/server/http/schemas';
 import { announceProfile } from '@/server/rooms/members/profileUpdates';
@@ -13,6 +18,7 @@ import type { Sql } from '@/server/storage/sql';
 
 const FIELD_PATH = '/profile/:userId/:field';
 const MAX_PROFILE_BYTES = 65_536;
+const LOOK_UP_MS = 10_000;
 const MAX_NAME_LENGTH = 256;
 /** The fields that member events carry. Empty text clears them. */
 const MEMBER_FIELDS = ['displayname', 'avatar_url'];
@@ -21,6 +27,27 @@ async function profileOf(sql: Sql, userId: string): Promise<JsonObject> {
   const account = await findAccount(sql, userId);
   if (!account) throw notFound('There is no such user.');
   return account.profile;
+}
+
+/** Our own profiles are public, but only someone signed in can have another server asked. */
+async function lookUp(
+  server: Homeserver,
+  request: FastifyRequest,
+  userId: string,
+): Promise<JsonObject> {
+  const { federates, serverName } = server.settings;
+  const home = serverNameOf(userId);
+  if (!federates || !isUserId(userId) || home === serverName) return profileOf(server.db, userId);
+  await authorise(server, request, 'guest');
+  const profile = await federationRequest(server, home, {
+    path: '/v1/query/profile',
+    query: { user_id: userId },
+    timeoutMs: LOOK_UP_MS,
+    maxBytes: 2 * MAX_PROFILE_BYTES,
+  });
+  const isFit = ([field, value]: [string, unknown]): boolean =>
+    !MEMBER_FIELDS.includes(field) || typeof value === 'string';
+  return Object.fromEntries(Object.entries(profile).filter(isFit));
 }
 
 function checkField(field: string, value: unknown): void {
@@ -58,18 +85,27 @@ async function setField(
 }
 
 export const profileRoutes = [
+  federationRoute({
+    method: 'GET',
+    path: '/v1/query/profile',
+    query: Type.Object({ user_id: Type.String(), field: Type.Optional(Type.String()) }),
+    async handle({ server, query: { user_id: userId, field } }) {
+      const fields = Object.entries(await profileOf(server.db, userId));
+      return Object.fromEntries(fields.filter(([name]) => name === (field ?? name)));
+    },
+  }),
   route({
     method: 'GET',
     path: '/profile/:userId',
     auth: 'none',
-    handle: ({ server, params }) => profileOf(server.db, params.userId),
+    handle: ({ server, request, params }) => lookUp(server, request, params.userId),
   }),
   route({
     method: 'GET',
     path: FIELD_PATH,
     auth: 'none',
-    async handle({ server, params: { userId, field } }) {
-      const profile = await profileOf(server.db, userId);
+    async handle({ server, request, params: { userId, field } }) {
+      const profile = await lookUp(server, request, userId);
       if (!Object.hasOwn(profile, field)) throw notFound('This profile has no such field.');
       return { [field]: profile[field] };
     },

@@ -3,12 +3,14 @@ import { invalidParam, notFound } from '@/protocol/MatrixError';
 import { setAccountData } from '@/server/accountData/accountData';
 import type { Session } from '@/server/accounts/sessions';
 import type { Feature } from '@/server/Feature';
+import { onEdu } from '@/server/federation/transactions/edus';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { findEvent } from '@/server/rooms/events/storedEvents';
 import { requireJoined } from '@/server/rooms/members/memberships';
 import { viewRoom } from '@/server/rooms/RoomView';
-import { createReceipts, MAIN_THREAD, storeReceipt, UNTHREADED } from './receipts';
+import { createReceipts, MAIN_THREAD, receiptStored, storeReceipt, UNTHREADED } from './receipts';
+import { publishReceipt, receiveReceipts } from './remoteReceipts';
 
 const MARKERS = ['m.fully_read', 'm.read', 'm.read.private'] as const;
 type Markers = Partial<Record<(typeof MARKERS)[number], string>>;
@@ -55,6 +57,11 @@ function mark(
 
 export const receiptsFeature: Feature = {
   migrations: [createReceipts],
+  start(server) {
+    if (!server.settings.federates) return;
+    receiptStored.on(server, (tx, receipt) => publishReceipt(server, tx, receipt));
+    onEdu(server, 'm.receipt', (origin, content) => receiveReceipts(server, origin, content));
+  },
   routes: [
     route({
       method: 'POST',

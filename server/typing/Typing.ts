@@ -7,8 +7,20 @@ interface TypingRoom {
   serial: number;
 }
 
+export interface TypingNotice {
+  roomId: string;
+  userId: string;
+  isTyping: boolean;
+}
+
+interface Events {
+  change: [roomId: string];
+  /** Also when someone says that they are still typing. */
+  notice: [TypingNotice];
+}
+
 /** Who is typing where. It is worth nothing after a restart, so it is never stored. */
-export class Typing extends EventEmitter<{ change: [roomId: string] }> {
+export class Typing extends EventEmitter<Events> {
   /** Rises with each change. It starts from the time, so that it also rises across restarts. */
   serial = Date.now();
   private readonly rooms = new Map<string, TypingRoom>();
@@ -33,12 +45,15 @@ export class Typing extends EventEmitter<{ change: [roomId: string] }> {
     clearTimeout(running);
     room.expiries.set(userId, setTimeout(() => this.stop(roomId, userId), timeoutMs).unref());
     if (!running) this.announce(roomId, room);
+    this.emit('notice', { roomId, userId, isTyping: true });
   }
 
   stop(roomId: string, userId: string): void {
     const room = this.rooms.get(roomId);
     clearTimeout(room?.expiries.get(userId));
-    if (room?.expiries.delete(userId)) this.announce(roomId, room);
+    if (!room?.expiries.delete(userId)) return;
+    this.announce(roomId, room);
+    this.emit('notice', { roomId, userId, isTyping: false });
   }
 
   private announce(roomId: string, room: TypingRoom): void {

@@ -4,6 +4,7 @@ import type { Feature } from '@/server/Feature';
 import { route } from '@/server/http/route';
 import { membershipChanged } from '@/server/rooms/hooks';
 import { requireJoined } from '@/server/rooms/members/memberships';
+import { shareTyping } from './remoteTyping';
 import { typingOf } from './Typing';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
@@ -29,6 +30,7 @@ export const typingFeature: Feature = {
     }),
   ],
   start(server) {
+    if (server.settings.federates) shareTyping(server);
     membershipChanged.on(server, (tx, { roomId, userId, membership }) => {
       if (membership !== 'join') tx.afterCommit(() => typingOf(server).stop(roomId, userId));
     });

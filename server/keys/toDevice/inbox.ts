@@ -28,6 +28,12 @@ export async function deviceIdsOf(sql: Sql, userIds: string[]): Promise<Map<stri
   return byUser;
 }
 
+export function serialiseMessage(sender: string, type: string, content: JsonObject): string {
+  const json = JSON.stringify({ sender, type, content });
+  if (Buffer.byteLength(json) <= MAX_MESSAGE_BYTES) return json;
+  throw new MatrixError(413, 'M_TOO_LARGE', 'A to-device message can be at most 64 KiB.');
+}
+
 /** `messages` holds contents by user and by device ID or `*`. Unknown devices are passed over. */
 export async function deliver(
   server: Homeserver,
@@ -42,10 +48,7 @@ export async function deliver(
     for (const deviceId of deviceIds) {
       const content = contents.get(deviceId) ?? contents.get('*');
       if (!content) continue;
-      const json = JSON.stringify({ sender, type, content });
-      if (Buffer.byteLength(json) > MAX_MESSAGE_BYTES) {
-        throw new MatrixError(413, 'M_TOO_LARGE', 'A to-device message can be at most 64 KiB.');
-      }
+      const json = serialiseMessage(sender, type, content);
       await tx.run(
         'INSERT INTO to_device_messages (user_id, device_id, position, json) VALUES (?, ?, ?, ?)',
         [userId, deviceId, position, json],

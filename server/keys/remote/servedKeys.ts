@@ -1,0 +1,49 @@
+import { notFound } from '@/protocol/MatrixError';
+import { findAccount } from '@/server/accounts/users';
+import { federationRoute } from '@/server/federation/transport/federationRoute';
+import { claimKeys } from '@/server/keys/oneTimeKeys';
+import { queryKeys } from '@/server/keys/queryKeys';
+import { KeyClaim, KeyQuery } from '@/server/keys/schemas';
+import { splitByServer } from './byServer';
+
+/** What other servers ask about our users. They are not told what devices are called. */
+export const servedKeyRoutes = [
+  federationRoute({
+    method: 'POST',
+    path: '/v1/user/keys/query',
+    body: KeyQuery,
+    handle: ({ server, body }) =>
+      queryKeys(server.db, undefined, splitByServer(server, body.device_keys).local),
+  }),
+
+  federationRoute({
+    method: 'POST',
+    path: '/v1/user/keys/claim',
+    body: KeyClaim,
+    async handle({ server, body }) {
+      const { local } = splitByServer(server, body.one_time_keys);
+      return { one_time_keys: await server.db.write((tx) => claimKeys(tx, local)) };
+    },
+  }),
+
+  federationRoute({
+    method: 'GET',
+    path: '/v1/user/devices/:userId',
+    async handle({ server: { db }, params: { userId } }) {
+      if (!(await findAccount(db, userId))) throw notFound('There is no such user.');
+      const change = await db.get<{ position: number }>(
+        'SELECT position FROM key_changes WHERE user_id = ?',
+        [userId],
+      );
+      const published = await queryKeys(db, undefined, { [userId]: [] });
+      const devices = Object.entries(published.device_keys[userId] ?? {});
+      return {
+        user_id: userId,
+        stream_id: change?.position ?? 0,
+        devices: devices.map(([deviceId, keys]) => ({ device_id: deviceId, keys })),
+        master_key: published.master_keys[userId],
+        self_signing_key: published.self_signing_keys[userId],
+      };
+    },
+  }),
+];
