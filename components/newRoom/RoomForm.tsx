@@ -51,7 +51,8 @@ export function RoomForm({ isSpace }: { isSpace: boolean }): ReactNode {
         useRoomListView.setState({
           filter: 'all',
           query: '',
-          spaceId: isSpace ? roomId : parentSpaceId,
+          // A room outside the chosen space would not be listed.
+          ...(!parentSpaceId && { spaceId: isSpace ? roomId : undefined }),
         });
         router.replace(roomHref(roomId));
       } catch (error) {

@@ -32,15 +32,15 @@ export function InviteRow({ room }: { room: RoomSummary }): ReactNode {
       <Touchable onPress={open} className="flex-row items-center gap-3 rounded-2xl">
         <RoomAvatar room={room} size={48} />
         <View className="flex-1">
-          <Text size="label" weight="bold" numberOfLines={1}>
+          <Text className="text-left" size="label" weight="bold" numberOfLines={1}>
             {roomTitle(room)}
           </Text>
-          <Text size="small" numberOfLines={2}>
+          <Text className="text-left" size="small" numberOfLines={2}>
             {t(`invite.${kind}`, { name: inviter?.name ?? t('invite.someone') })}
           </Text>
           {/* Anyone can take any name, so the ID says who it really is. */}
           {inviter && inviter.name !== inviter.userId && (
-            <Text size="caption" tone="muted" numberOfLines={1}>
+            <Text className="text-left" size="caption" tone="muted" numberOfLines={1}>
               {inviter.userId}
             </Text>
           )}

@@ -52,7 +52,7 @@ export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRow
             size="label"
             weight={unreadCount > 0 ? 'bold' : 'medium'}
             numberOfLines={1}
-            className="shrink"
+            className="shrink text-left"
           >
             {roomTitle(room)}
           </Text>
@@ -85,7 +85,7 @@ export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRow
             size="small"
             tone={selected || unreadCount > 0 ? 'ink' : 'muted'}
             numberOfLines={1}
-            className="flex-1"
+            className="flex-1 text-left"
           >
             {draft || describeActivity(room, userId)}
           </Text>

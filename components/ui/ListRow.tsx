@@ -28,11 +28,16 @@ export function ListRow(props: ListRowProps): ReactNode {
       {icon && <Icon icon={icon} size={22} tone={danger ? 'danger-ink' : 'accent-ink'} />}
       {leading}
       <View className="flex-1">
-        <Text size="label" tone={danger ? 'danger-ink' : 'ink'} numberOfLines={2}>
+        <Text
+          className="text-left"
+          size="label"
+          tone={danger ? 'danger-ink' : 'ink'}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {!!subtitle && (
-          <Text size="small" tone="muted">
+          <Text className="text-left" size="small" tone="muted">
             {subtitle}
           </Text>
         )}

@@ -104,6 +104,7 @@ test('a space narrows the list, and a room made in it belongs to it', async () =
   await see(page.getByRole('switch', { name: 'Add to Choir', checked: true }));
   await field(page, 'Name').fill('Altos');
   await button(page, 'Create room').click();
+  await see(page.getByRole('heading', { name: 'Altos' }));
   await expect.poll(() => roomOrder(page)).toEqual(['Altos']);
 
   await button(page, 'Spaces').click();
