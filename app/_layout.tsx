@@ -5,6 +5,11 @@ import type { ReactNode } from 'react';
 import { Frame } from '@/components/frame/Frame';
 import { Gate } from '@/components/frame/Gate';
 import { ThemeRoot } from '@/components/frame/ThemeRoot';
+import { startCrashReports } from '@/context/crashReports';
+import { restoreLanguage } from '@/context/language';
+
+startCrashReports();
+restoreLanguage();
 
 export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';
 

@@ -4,6 +4,7 @@ import type { Session } from '@/services/session/Session';
 import { reportError } from '@/utils/reportError';
 import { accounts } from './accounts';
 import { useConnection } from './connection';
+import { hasPlannedFeatures } from './plannedFeatures';
 import { resetRoomListView } from './roomListView';
 
 export type Obstacle = 'insecure' | 'elsewhere' | 'failed';
@@ -11,6 +12,8 @@ export type Obstacle = 'insecure' | 'elsewhere' | 'failed';
 interface AppState {
   phase: 'opening' | 'open' | Obstacle;
   session?: Session;
+  /** Every account that is open, the one on screen among them. */
+  sessions: Session[];
   /** Counts sessions, so that nothing on screen outlives the one that it was made for. */
   generation: number;
   /** The server ended the last session, rather than the user. */
@@ -19,21 +22,37 @@ interface AppState {
 
 export const useAppState = create<AppState>(() => ({
   phase: 'opening',
+  sessions: [],
   generation: 0,
   expired: false,
 }));
 
 let stopMirroring: (() => void) | undefined;
 
+/** Lists a session among the open ones until it ends. */
+function keepOpen(session: Session): void {
+  if (useAppState.getState().sessions.includes(session) || session.status.get() !== 'active')
+    return;
+  useAppState.setState(({ sessions }) => ({ sessions: [...sessions, session] }));
+  session.status.subscribe(() =>
+    useAppState.setState(({ sessions }) => ({
+      sessions: sessions.filter((each) => each !== session),
+    })),
+  );
+}
+
 /** Puts a session on screen, and keeps the stores in step with it until it ends. */
 export function adoptSession(session: Session): void {
   stopMirroring?.();
+  keepOpen(session);
   const mirrorConnection = (): void =>
     useConnection.setState({ state: session.sync.status.get().connection });
   const dropIfEnded = (): void => {
     const status = session.status.get();
     if (status === 'active') return;
     stopMirroring?.();
+    const [next] = useAppState.getState().sessions;
+    if (next && status !== 'closed') return switchAccount(next);
     useConnection.setState({ state: undefined });
     useAppState.setState({ session: undefined, expired: status === 'expired' });
   };
@@ -49,12 +68,26 @@ export function adoptSession(session: Session): void {
   dropIfEnded();
 }
 
+export function switchAccount(session: Session): void {
+  if (session === useAppState.getState().session) return;
+  adoptSession(session);
+  session.background(accounts.store.markUsed(session.storageId));
+}
+
+async function restoreOtherAccounts(first: Session): Promise<void> {
+  for (const { userId } of await accounts.store.list()) {
+    const session = userId !== first.account.userId && (await accounts.restore(userId));
+    if (session) keepOpen(session);
+  }
+}
+
 let ownsDatabase = false;
 let restoring: Promise<void> | undefined;
 
 async function restoreSession(): Promise<void> {
   const session = await accounts.restore();
   if (session) adoptSession(session);
+  if (session && hasPlannedFeatures()) await restoreOtherAccounts(session).catch(reportError);
   useAppState.setState({ phase: 'open' });
 }
 
@@ -62,7 +95,7 @@ async function releaseDatabase(): Promise<void> {
   await restoring?.catch(() => undefined);
   ownsDatabase = false;
   useAppState.setState({ phase: 'elsewhere' });
-  await useAppState.getState().session?.close();
+  await Promise.all(useAppState.getState().sessions.map((session) => session.close()));
 }
 
 let hasLaunched = false;

@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Language } from '@/locales/languages';
 import type { ColorScheme } from '@/utils/theme';
 
 export type ThemePreference = ColorScheme | 'system';
 
 interface Preferences {
   theme: ThemePreference;
+  /** Absent to follow the device. */
+  language?: Language;
+  plannedFeatures?: boolean;
 }
 
 /** Choices that belong to this device rather than to an account. */

@@ -18,6 +18,7 @@ import { syncFeature } from './sync/syncFeature';
 import { typingFeature } from './typing/typingFeature';
 import { voipFeature } from './voip/voipFeature';
 import { webAppFeature } from './webApp/webAppFeature';
+import { webhooksFeature } from './webhooks/webhooksFeature';
 
 export const FEATURES: readonly Feature[] = [
   accountsFeature,
@@ -33,6 +34,7 @@ export const FEATURES: readonly Feature[] = [
   receiptsFeature,
   typingFeature,
   voipFeature,
+  webhooksFeature,
   mailFeature,
   ssoFeature,
   federationFeature,

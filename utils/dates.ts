@@ -27,5 +27,5 @@ export function formatRecency(timestamp: number, now = Date.now()): string {
   if (days <= 0) return formatTime(timestamp);
   const date = dayjs(timestamp);
   if (days < 7) return date.format('ddd');
-  return date.format(date.isSame(now, 'year') ? 'MMM D' : 'l');
+  return date.format(date.isSame(now, 'year') ? i18n.t('language:shortDate') : 'l');
 }

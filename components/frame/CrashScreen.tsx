@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
@@ -14,6 +15,11 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     <ThemeRoot>
       <EmptyState icon={TriangleAlert} title={t('crash.title')} message={t('crash.message')}>
         <Button label={t('retry')} onPress={() => void retry()} />
+        <Button
+          label={t('crash.restart')}
+          variant="secondary"
+          onPress={() => void reloadAppAsync()}
+        />
       </EmptyState>
     </ThemeRoot>
   );

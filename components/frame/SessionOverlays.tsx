@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { RoomSwitcher } from '@/components/rooms/RoomSwitcher';
 import { VerificationHost } from '@/components/security/VerificationHost';
 import { useWindowTitle } from '@/hooks/useWindowTitle';
@@ -10,6 +11,7 @@ export function SessionOverlays(): ReactNode {
   usePreloadedScreens();
   return (
     <>
+      <NotificationHost />
       <RoomSwitcher />
       <VerificationHost />
     </>

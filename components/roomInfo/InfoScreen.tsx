@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import Blocks from 'lucide-react-native/icons/blocks';
 import Globe from 'lucide-react-native/icons/globe';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RoomLevelChoice } from '@/components/notifications/RoomLevelChoice';
 import { AccessSummary } from '@/components/rooms/AccessSummary';
 import { Group } from '@/components/ui/Group';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,7 +24,7 @@ import { UpgradeRow } from './UpgradeRow';
 import { useAccess } from './useAccess';
 
 function Info(props: RoomProps): ReactNode {
-  const { t } = useTranslation('roomInfo');
+  const { t } = useTranslation(['roomInfo', 'integrations']);
   const { room, details } = props;
   const { access } = useAccess(props);
   const open = (page: Parameters<typeof infoHref>[1]) => () =>
@@ -43,6 +45,7 @@ function Info(props: RoomProps): ReactNode {
       <InfoHeader room={room} />
       {access && <AccessSummary access={access} />}
       <PeopleGroup {...props} />
+      {!room.isSpace && <RoomLevelChoice room={room} />}
       {!room.isSpace && <HistoryGroup roomId={room.roomId} />}
       <Group>
         <ListRow chevron icon={Globe} title={t('access.title')} onPress={open('access')} />
@@ -59,6 +62,14 @@ function Info(props: RoomProps): ReactNode {
           title={t('permissions.title')}
           onPress={open('permissions')}
         />
+        {!room.isSpace && (
+          <ListRow
+            chevron
+            icon={Blocks}
+            title={t('integrations:title')}
+            onPress={open('integrations')}
+          />
+        )}
         {!room.isSpace && <EncryptionRow {...props} />}
         {details.can.upgrade && !room.successorId && <UpgradeRow {...props} />}
       </Group>

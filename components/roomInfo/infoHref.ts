@@ -1,7 +1,15 @@
 import type { Href } from 'expo-router';
 
 type Page =
-  'info' | 'edit' | 'access' | 'addresses' | 'permissions' | 'members' | 'invite' | 'files';
+  | 'info'
+  | 'edit'
+  | 'access'
+  | 'addresses'
+  | 'permissions'
+  | 'members'
+  | 'invite'
+  | 'files'
+  | 'integrations';
 
 export function infoHref(roomId: string, page: Page = 'info'): Href {
   return { pathname: `/room/[roomId]/${page}`, params: { roomId } };

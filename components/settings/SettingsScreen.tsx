@@ -7,6 +7,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountGroup } from '@/components/account/AccountGroup';
+import { AccountSwitcher } from '@/components/accountSwitcher/AccountSwitcher';
+import { NotificationsGroup } from '@/components/notifications/NotificationsGroup';
 import { StorageGroup } from '@/components/search/StorageGroup';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
@@ -15,6 +17,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useOwnProfile } from '@/hooks/useOwnProfile';
 import { useSession } from '@/hooks/useSession';
+import { LanguageChoice } from './LanguageChoice';
 import { SignOutRow } from './SignOutRow';
 import { ThemeChoice } from './ThemeChoice';
 
@@ -42,6 +45,8 @@ export function SettingsScreen(): ReactNode {
           action={{ label: t('auth:createAccount'), onPress: () => router.push('/register') }}
         />
       )}
+      <AccountSwitcher />
+      <NotificationsGroup />
       {!account.isGuest && <AccountGroup />}
       <Group title={t('privacy')}>
         {!account.isGuest && (
@@ -68,6 +73,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Group>
       <ThemeChoice />
+      <LanguageChoice />
       <StorageGroup />
       <Group footer={t('about', about)}>
         <SignOutRow />

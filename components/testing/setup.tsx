@@ -43,3 +43,15 @@ jest.mock('@/platform/cryptoEngine', () => ({
 // These reach for native code as soon as they are imported, and jest-expo does not supply it.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-video', () => ({}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: () => {},
+  getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  setNotificationChannelAsync: async () => {},
+  AndroidImportance: {},
+  scheduleNotificationAsync: jest.fn(async () => ''),
+  dismissNotificationAsync: jest.fn(async () => {}),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: () => {},
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));

@@ -9,6 +9,10 @@ import security from './security.json';
 import search from './search.json';
 import calls from './calls.json';
 import settings from './settings.json';
+import notifications from './notifications.json';
+import integrations from './integrations.json';
+import switcher from './switcher.json';
+import language from './language.json';
 
 /** One i18next namespace per feature. */
 export const en = {
@@ -23,4 +27,8 @@ export const en = {
   search,
   calls,
   settings,
+  notifications,
+  integrations,
+  switcher,
+  language,
 };

@@ -12,6 +12,7 @@ export async function buildServiceWorker(directory: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     swDest: path.join(directory, 'sw.js'),
     navigateFallback: 'index.html',
+    importScripts: ['notificationTaps.js'],
     inlineWorkboxRuntime: true,
     cleanupOutdatedCaches: true,
     clientsClaim: true,

@@ -46,6 +46,11 @@ export class AccountStore {
     return stored;
   }
 
+  async markUsed(storageId: string): Promise<void> {
+    const account = (await this.list()).find((each) => each.storageId === storageId);
+    if (account) await this.edit(account, [account]);
+  }
+
   expire({ storageId }: StoredAccount): Promise<void> {
     return this.env.secrets.remove(`token.${storageId}`);
   }

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { Transaction } from '@/database/Database';
 import { asArray } from '@/protocol/json';
 import type { EventChanges } from '@/services/events/types';
+import { PUSH_RULES, rulesetIn } from '@/services/push/judge';
 import type { Client } from '@/services/session/Client';
 import { LiveQueries } from '@/utils/LiveQueries';
 import { ObservableValue, type Observable } from '@/utils/Observable';
@@ -11,6 +12,7 @@ import { readDetails } from './roomDetails';
 import { newRecord, type RoomRecord } from './roomRecord';
 import { summarise } from './summarise';
 import type { RoomDetails, Rooms, RoomSummary } from './types';
+import type { ViewerWithRules } from './unread';
 import { redactState } from './writeState';
 
 type Staged = Map<string, RoomRecord | undefined>;
@@ -38,11 +40,18 @@ export class RoomStore implements Rooms {
     }
     this.publishAll();
     accountData.watch('m.direct').subscribe(() => this.publishAll());
-    accountData.watch('m.ignored_user_list').subscribe(() => {
-      const digestAll = (tx: Transaction): Promise<unknown> =>
-        Promise.all(this.all().map(({ roomId }) => this.digest(tx, roomId)));
-      this.client.background(db.write(digestAll));
-    });
+    const digestOn = (type: string, isAffected: (record: RoomRecord) => boolean): void =>
+      void accountData.watch(type).subscribe(() => {
+        const digestAll = (tx: Transaction): Promise<unknown> =>
+          Promise.all(
+            this.all()
+              .filter(isAffected)
+              .map(({ roomId }) => this.digest(tx, roomId)),
+          );
+        this.client.background(db.write(digestAll));
+      });
+    digestOn('m.ignored_user_list', () => true);
+    digestOn(PUSH_RULES, ({ encrypted }) => encrypted);
     events.observe({ onEvents: (tx, changes) => this.onEvents(tx, changes) });
   }
 
@@ -96,12 +105,13 @@ export class RoomStore implements Rooms {
   async digest(tx: Transaction, roomId: string): Promise<void> {
     const record = this.record(roomId, tx);
     if (!record) return;
+    this.update(tx, roomId, await digestRoom(tx, record, this.viewer()));
+  }
+
+  viewer(): ViewerWithRules {
     const { account, accountData } = this.client;
-    this.update(
-      tx,
-      roomId,
-      await digestRoom(tx, record, { userId: account.userId, ignored: accountData.ignoredUsers() }),
-    );
+    const rules = rulesetIn(accountData.get(PUSH_RULES));
+    return { userId: account.userId, ignored: accountData.ignoredUsers(), rules };
   }
 
   async erase(tx: Transaction, roomId: string): Promise<void> {

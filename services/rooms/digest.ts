@@ -1,5 +1,5 @@
 import type { Reader } from '@/database/Database';
-import { asArray, asObject, asString } from '@/protocol/json';
+import { asString } from '@/protocol/json';
 import { currentContent } from '@/services/events/edits';
 import { entryKind } from '@/services/events/entryKind';
 import type { RoomEvent } from '@/services/events/types';
@@ -8,17 +8,11 @@ import type { EntryKind } from '@/services/timeline/types';
 import { readProfiles, selectMembers } from './memberRows';
 import type { RoomRecord } from './roomRecord';
 import type { MessagePreview } from './types';
+import { countUnread, TAIL_LENGTH, type ViewerWithRules } from './unread';
 
-const TAIL_LENGTH = 60;
 const PREVIEW_LENGTH = 200;
 const PREVIEW_KINDS: MessagePreview['kind'][] = ['emote', 'image', 'video', 'audio', 'file'];
 const PREVIEWED: (EntryKind | undefined)[] = ['message', 'deleted', 'undecryptable'];
-const COUNTED: (EntryKind | undefined)[] = ['message', 'undecryptable', 'call'];
-
-export interface Viewer {
-  userId: string;
-  ignored: ReadonlySet<string>;
-}
 
 function previewOf(event: RoomEvent, tail: RoomEvent[], senderName: string): MessagePreview {
   const base = { eventId: event.eventId, sender: event.sender, senderName, ts: event.ts };
@@ -29,38 +23,6 @@ function previewOf(event: RoomEvent, tail: RoomEvent[], senderName: string): Mes
     event.type === 'm.sticker' ? 'image' : PREVIEW_KINDS.find((each) => msgtype === `m.${each}`);
   const text = (asString(body) ?? '').slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ').trim();
   return { ...base, kind: kind ?? 'text', text };
-}
-
-/** Whether the user has read everything up to this event. Posting counts as reading. */
-export function isReadMarker(event: RoomEvent, record: RoomRecord, userId: string): boolean {
-  const isOwnPost = event.sender === userId && event.stateKey === undefined && !event.relation;
-  return isOwnPost || event.eventId === record.serverReadId || event.eventId === record.localReadId;
-}
-
-/**
- * A server counts deleted messages and encrypted reactions, and cannot see encrypted mentions.
- * Where the device holds all that is unread, its own count therefore caps the server's.
- */
-function countUnread(
-  tail: RoomEvent[],
-  record: RoomRecord,
-  { userId, ignored }: Viewer,
-): Partial<RoomRecord> {
-  if (record.membership !== 'join') return { unreadCount: 0, highlightCount: 0 };
-  const marker = tail.findIndex(
-    (event) => isReadMarker(event, record, userId) || event.type === 'm.room.create',
-  );
-  const unread = (marker < 0 ? tail : tail.slice(0, marker)).filter((event) =>
-    COUNTED.includes(entryKind(event, ignored)),
-  );
-  const cap = marker < 0 ? Infinity : unread.length;
-  const hiddenMentions = unread.filter(
-    ({ decryption, content }) =>
-      decryption && asArray(asObject(content['m.mentions']).user_ids).includes(userId),
-  );
-  const unreadCount = Math.min(record.serverUnread, cap);
-  const highlightCount = Math.min(cap, Math.max(record.serverHighlights, hiddenMentions.length));
-  return { unreadCount: Math.max(unreadCount, highlightCount), highlightCount };
 }
 
 async function heroIdsOf(reader: Reader, record: RoomRecord, userId: string): Promise<string[]> {
@@ -77,7 +39,7 @@ async function heroIdsOf(reader: Reader, record: RoomRecord, userId: string): Pr
 export async function digestRoom(
   reader: Reader,
   record: RoomRecord,
-  viewer: Viewer,
+  viewer: ViewerWithRules,
 ): Promise<Partial<RoomRecord>> {
   const { roomId, inviterId, preview } = record;
   const [tail, heroIds] = await Promise.all([
@@ -96,7 +58,7 @@ export async function digestRoom(
   );
   const earlierPreview = preview && !viewer.ignored.has(preview.sender) ? preview : undefined;
   return {
-    ...countUnread(tail, record, viewer),
+    ...(await countUnread(reader, tail, record, viewer)),
     heroes: heroIds.flatMap((id) => profiles.get(id) ?? []),
     inviter: inviterId ? profiles.get(inviterId) : undefined,
     preview: latest

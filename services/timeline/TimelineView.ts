@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { Reader } from '@/database/Database';
 import { entryKind } from '@/services/events/entryKind';
 import type { RoomEvent } from '@/services/events/types';
-import { isReadMarker } from '@/services/rooms/digest';
+import { isReadMarker } from '@/services/rooms/unread';
 import type { RoomRecord } from '@/services/rooms/roomRecord';
 import { isLocalId, type Outgoing } from '@/services/sending/outgoing';
 import type { Client } from '@/services/session/Client';

@@ -3,7 +3,7 @@ import { applyEdit, currentContent, latestEdit, repliedToId } from '@/services/e
 import { entryKind } from '@/services/events/entryKind';
 import { toRoomEvent } from '@/services/events/roomEvent';
 import type { RoomEvent } from '@/services/events/types';
-import type { Viewer } from '@/services/rooms/digest';
+import type { Viewer } from '@/services/rooms/unread';
 import type { Profile } from '@/services/rooms/types';
 import { targetOf, type Outgoing } from '@/services/sending/outgoing';
 import { addTo, type Surroundings } from './surroundings';

@@ -1,0 +1,7 @@
+import { useNotifications } from './useNotifications';
+
+/** A component of its own, as it renders again on every change of address. */
+export function NotificationHost(): null {
+  useNotifications();
+  return null;
+}

@@ -1,0 +1,35 @@
+import 'dayjs/locale/es';
+import account from './account.json';
+import auth from './auth.json';
+import calls from './calls.json';
+import common from './common.json';
+import integrations from './integrations.json';
+import language from './language.json';
+import media from './media.json';
+import notifications from './notifications.json';
+import roomInfo from './roomInfo.json';
+import rooms from './rooms.json';
+import search from './search.json';
+import security from './security.json';
+import settings from './settings.json';
+import switcher from './switcher.json';
+import timeline from './timeline.json';
+
+/** Spanish, machine-translated. */
+export const resources = {
+  account,
+  auth,
+  calls,
+  common,
+  integrations,
+  language,
+  media,
+  notifications,
+  roomInfo,
+  rooms,
+  search,
+  security,
+  settings,
+  switcher,
+  timeline,
+};

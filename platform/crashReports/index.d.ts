@@ -1,0 +1,3 @@
+import type { StartReporter } from './types';
+
+export declare const startReporter: StartReporter;

@@ -1,0 +1,3 @@
+import type { SystemNotifications } from './types';
+
+export declare const notifications: SystemNotifications;

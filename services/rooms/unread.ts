@@ -1,0 +1,71 @@
+import type { Reader } from '@/database/Database';
+import { asObject } from '@/protocol/json';
+import type { Ruleset } from '@/protocol/push/pushRules';
+import { entryKind } from '@/services/events/entryKind';
+import type { RoomEvent } from '@/services/events/types';
+import { judgeFor } from '@/services/push/judge';
+import type { EntryKind } from '@/services/timeline/types';
+import type { RoomRecord } from './roomRecord';
+
+/** How many of a room's newest events the device looks at. */
+export const TAIL_LENGTH = 60;
+const COUNTED: (EntryKind | undefined)[] = ['message', 'undecryptable', 'call'];
+
+export interface Viewer {
+  userId: string;
+  ignored: ReadonlySet<string>;
+}
+
+export interface ViewerWithRules extends Viewer {
+  rules: Partial<Ruleset>;
+}
+
+/** Whether the user has read everything up to this event. Posting counts as reading. */
+export function isReadMarker(event: RoomEvent, record: RoomRecord, userId: string): boolean {
+  const isOwnPost = event.sender === userId && event.stateKey === undefined && !event.relation;
+  return isOwnPost || event.eventId === record.serverReadId || event.eventId === record.localReadId;
+}
+
+function isArrival({ type, stateKey, content, wire }: RoomEvent, userId: string): boolean {
+  if (type !== 'm.room.member') return type === 'm.room.create';
+  const wasJoined = asObject(wire.unsigned?.prev_content).membership === 'join';
+  return stateKey === userId && content.membership === 'join' && !wasJoined;
+}
+
+/** The unread among a room's newest events, newest first, and whether that is all of them. */
+export function findUnread(
+  tail: RoomEvent[],
+  record: RoomRecord,
+  { userId, ignored }: Viewer,
+): { unread: RoomEvent[]; isAll: boolean } {
+  if (record.membership !== 'join') return { unread: [], isAll: true };
+  const marker = tail.findIndex(
+    (event) => isReadMarker(event, record, userId) || isArrival(event, userId),
+  );
+  const unread = (marker < 0 ? tail : tail.slice(0, marker)).filter((event) =>
+    COUNTED.includes(entryKind(event, ignored)),
+  );
+  return { unread, isAll: marker >= 0 };
+}
+
+/**
+ * A server counts deleted messages and encrypted reactions, and cannot see encrypted mentions or
+ * keywords. So the device caps its count where it holds all that is unread, and runs the rules
+ * itself on what it has decrypted.
+ */
+export async function countUnread(
+  reader: Reader,
+  tail: RoomEvent[],
+  record: RoomRecord,
+  viewer: ViewerWithRules,
+): Promise<Partial<RoomRecord>> {
+  const { unread, isAll } = findUnread(tail, record, viewer);
+  const cap = isAll ? unread.length : Infinity;
+  const decrypted = unread.filter(({ decryption }) => decryption?.ok);
+  const outcomes = decrypted.length ? decrypted.map(await judgeFor(reader, record, viewer)) : [];
+  const notifying = outcomes.filter(({ notify }) => notify);
+  const highlights = notifying.filter(({ highlight }) => highlight).length;
+  const highlightCount = Math.min(cap, Math.max(record.serverHighlights, highlights));
+  const unreadCount = Math.min(cap, Math.max(record.serverUnread, notifying.length));
+  return { unreadCount: Math.max(unreadCount, highlightCount), highlightCount };
+}
