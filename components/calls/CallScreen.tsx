@@ -41,7 +41,8 @@ export function CallScreen({ call, view, title, speaker }: CallScreenProps): Rea
 
   return (
     <Overlay label={t(`start.${view.kind}`)} onClose={minimise}>
-      <View className="flex-1 bg-bar">
+      {/* Takes the focus itself, or the Enter of someone typing could answer a call. */}
+      <View tabIndex={-1} className="flex-1 bg-bar outline-none">
         <SafeArea>
           <TitleBar
             title={title}

@@ -7,10 +7,12 @@ import { roomTitle } from '@/hooks/roomTitle';
 import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
 import { StreamAudio } from '@/platform/streamView';
-import type { Call } from '@/services/calls/types';
+import type { Call, EndReason } from '@/services/calls/types';
 import { AccessDialog } from './AccessDialog';
 import { CallBar } from './CallBar';
 import { CallScreen } from './CallScreen';
+
+const ORDINARY_ENDS: EndReason[] = ['hungUp', 'declined', 'unanswered', 'elsewhere'];
 
 export function CallWindow({ call }: { call: Call }): ReactNode {
   const { calls, rooms } = useSession();
@@ -21,7 +23,7 @@ export function CallWindow({ call }: { call: Call }): ReactNode {
 
   useEffect(() => {
     if (!view.endReason || view.endReason === 'denied') return;
-    showToast(describeEnding(view), view.error ? 'error' : 'info');
+    showToast(describeEnding(view), ORDINARY_ENDS.includes(view.endReason) ? 'info' : 'error');
     calls.dismiss(call);
   }, [calls, call, view]);
 

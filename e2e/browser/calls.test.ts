@@ -1,5 +1,5 @@
 import { see, seeNo, useApp } from '@/e2e/support/app';
-import { meet, seeVideoOf, tile } from '@/e2e/support/calls';
+import { mediaStats, meet, seeVideoOf, tile } from '@/e2e/support/calls';
 import { button } from '@/e2e/support/controls';
 import { message, say } from '@/e2e/support/conversation';
 import { expect, it } from 'vitest';
@@ -11,10 +11,16 @@ it('9. Room with 2 members. Start a video call, and the other accepts → both s
   const [alice, bob] = pages;
   await button(alice, 'Video call').click();
   await see(bob.getByText('Incoming video call'));
+  for (const key of ['Enter', 'Space']) await bob.keyboard.press(key);
   await button(bob, 'Accept').click();
   for (const page of pages) await see(page.getByText(/^Connected/));
   await seeVideoOf(alice, ['Bob']);
   await seeVideoOf(bob, ['Alice']);
+
+  const framesFromAlice = async () => (await mediaStats(bob))[0].frames;
+  await button(alice, 'Flip').click();
+  const framesAtFlip = await framesFromAlice();
+  await expect.poll(framesFromAlice, { timeout: 40_000 }).toBeGreaterThan(framesAtFlip + 10);
 
   await alice.getByRole('switch', { name: 'Mute' }).click();
   await see(tile(bob, 'Alice').getByLabel('Muted'));

@@ -14,6 +14,9 @@ function watchWebRtc(policy: RTCIceTransportPolicy) {
   const capture = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   navigator.mediaDevices.getUserMedia = (wanted) =>
     capture({ ...wanted, video: wanted?.video && { width: 160, height: 120, frameRate: 5 } });
+  // Chromium fakes one camera. Listed twice, it can be flipped to.
+  const list = navigator.mediaDevices.enumerateDevices.bind(navigator.mediaDevices);
+  navigator.mediaDevices.enumerateDevices = async () => [...(await list()), ...(await list())];
   const Connection = new Proxy(RTCPeerConnection, {
     construct(Real, [configuration]) {
       connections.push(new Real({ ...configuration, iceTransportPolicy: policy }));

@@ -9,7 +9,7 @@ function formatElapsed(ms: number): string {
 }
 
 /** Where a call stands, in a few words. Ticks each second while it is connected. */
-export function useCallStatus({ role, state, kind, others, connectedTs }: CallView): string {
+export function useCallStatus({ role, state, kind, own, others, connectedTs }: CallView): string {
   const { t } = useTranslation('calls');
   const { clock } = useSession().env;
   const [now, setNow] = useState(() => clock.now());
@@ -17,7 +17,8 @@ export function useCallStatus({ role, state, kind, others, connectedTs }: CallVi
     if (connectedTs !== undefined) return clock.after(1000, () => setNow(clock.now()));
   }, [clock, connectedTs, now]);
 
-  if (state === 'ringing') return t(role === 'callee' ? `incoming.${kind}` : 'status.ringing');
+  if (state === 'ringing' && role === 'callee') return t(`incoming.${kind}`);
+  if (state === 'ringing' && own) return t('status.ringing');
   if (connectedTs === undefined) return t('status.connecting');
   if (others.length === 0) return t('status.waiting');
   if (others.some(({ isConnected }) => isConnected))

@@ -109,6 +109,7 @@ export class Leg {
   }
 
   close(): void {
+    if (this.isClosed) return;
     this.isClosed = true;
     this.deadline.clear();
     this.batch.clear();
