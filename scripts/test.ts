@@ -1,17 +1,25 @@
+import { buildWeb } from './build/web';
+import { findChromium } from './chromium';
 import { run, runScript, step } from './steps';
 
-const CHECKS: [title: string, commandLine: string][] = [
-  ['Prettier', 'npx prettier --check --log-level warn .'],
-  ['TypeScript', 'npx tsc --noEmit'],
-  ['ESLint', 'npx eslint --max-warnings 0 .'],
-  [
-    'Unit, server and client tests',
-    'npx vitest run --project unit --project server --project client',
-  ],
-  ['Screen tests', 'npx jest'],
-  ['Browser tests', 'npx vitest run --project browser'],
-];
+const check = (title: string, commandLine: string): Promise<void> =>
+  step(title, () => run(commandLine));
 
 runScript(async () => {
-  for (const [title, commandLine] of CHECKS) await step(title, () => run(commandLine));
+  await findChromium();
+  // These keep about one core busy each, so they run side by side.
+  const outcomes = await Promise.allSettled([
+    check('Prettier', 'npx prettier --check --log-level warn .'),
+    check('TypeScript', 'npx tsc --noEmit'),
+    check('ESLint', 'npx eslint --max-warnings 0 .'),
+    buildWeb(),
+  ]);
+  for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+
+  await check(
+    'Unit, server and client tests',
+    'npx vitest run --project unit --project server --project client',
+  );
+  await check('Screen tests', 'npx jest');
+  await check('Browser tests', 'npx vitest run --project browser');
 });

@@ -62,7 +62,12 @@ export function SpaceRooms({ space }: { space: RoomSummary }): ReactNode {
         {mayChange && (
           <View className="flex-row flex-wrap gap-2">
             <Button compact icon={Plus} label={t('add')} onPress={() => setAdding(true)} />
-            <Button compact variant="secondary" label={t('create')} onPress={() => router.push({ pathname: '/new/room', params: { space: spaceId } })} />
+            <Button
+              compact
+              variant="secondary"
+              label={t('create')}
+              onPress={() => router.push({ pathname: '/new/room', params: { space: spaceId } })}
+            />
           </View>
         )}
       </View>
