@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { RepliedTo } from '@/services/sending/types';
 import type { TimelineEntry } from '@/services/timeline/types';
 
 export type RoomSheet =
@@ -10,6 +11,11 @@ export type RoomSheet =
 export interface ComposeTarget {
   mode: 'reply' | 'edit';
   entry: TimelineEntry;
+}
+
+export function repliedTo(target: ComposeTarget | undefined): RepliedTo | undefined {
+  if (target?.mode !== 'reply') return undefined;
+  return { id: target.entry.id, sender: target.entry.sender.userId };
 }
 
 /** What a row can ask of its room. It keeps its identity, so that rows need not render again. */

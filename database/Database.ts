@@ -63,6 +63,11 @@ export class Database implements Reader {
     return this.queue.run(() => job(this));
   }
 
+  /** A read that the user is waiting to see. It goes ahead of every job that has not begun. */
+  readUrgently<Result>(job: (reader: Reader) => Promise<Result>): Promise<Result> {
+    return this.queue.run(() => job(this), { urgent: true });
+  }
+
   /** One transaction. Nothing inside may wait on the network. */
   write<Result>(job: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
     return this.queue.run(async () => {

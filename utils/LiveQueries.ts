@@ -32,6 +32,10 @@ export class LiveQueries<Value> {
     return observable;
   }
 
+  invalidateAll(): void {
+    for (const key of this.queries.keys()) this.invalidate(key);
+  }
+
   invalidate(key: string): void {
     const query = this.queries.get(key);
     if (!query) return;

@@ -9,8 +9,8 @@ import { lazyComponent } from '@/components/ui/lazyComponent';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
+import type { FileSender } from '@/hooks/room/useSendFiles';
 import { useAction } from '@/hooks/useAction';
-import { useSendPicked } from '@/hooks/useSendFiles';
 import { pickDocuments, pickFromGallery } from '@/platform/pickers';
 import type { PickedFile } from '@/platform/pickers/types';
 
@@ -19,18 +19,17 @@ const Camera = lazyComponent(async () => (await import('./camera/Camera')).Camer
 const pickMedia = (): Promise<PickedFile[]> =>
   pickFromGallery({ mediaTypes: ['images', 'videos'], allowsMultipleSelection: true });
 
-export function AttachButton({ roomId }: { roomId: string }): ReactNode {
+export function AttachButton({ onFiles }: { onFiles: FileSender['sendPicked'] }): ReactNode {
   const { t } = useTranslation('media');
   const [showing, setShowing] = useState<'sheet' | 'camera'>();
   const close = (): void => setShowing(undefined);
-  const sendPicked = useSendPicked(roomId);
   const [preparing, setPreparing] = useState(false);
   // The sheet stays until the files are queued, so that a text typed next cannot overtake them.
   const send = useAction(async (pick: () => Promise<PickedFile[]>) => {
     const picked = await pick();
     setShowing('sheet');
     setPreparing(true);
-    await sendPicked(picked);
+    await onFiles(picked);
     setPreparing(false);
     close();
   });
@@ -43,7 +42,6 @@ export function AttachButton({ roomId }: { roomId: string }): ReactNode {
           <ListRow leading={<Spinner />} title={t('preparing')} />
         ) : (
           <>
-            {' '}
             <ListRow icon={CameraIcon} title={t('camera')} onPress={() => setShowing('camera')} />
             <ListRow icon={Images} title={t('gallery')} onPress={() => send.run(pickMedia)} />
             <ListRow icon={FileIcon} title={t('file')} onPress={() => send.run(pickDocuments)} />

@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { usePreviewUri } from '@/hooks/usePreviewUri';
@@ -18,7 +20,8 @@ interface PreviewImageProps {
 
 /** Fills its parent, which has its size before the picture arrives. */
 export function PreviewImage({ attachment, unsent }: PreviewImageProps): ReactNode {
-  const { uri } = usePreviewUri(attachmentPreview(useSession().media, attachment, unsent));
+  const { t } = useTranslation('media');
+  const { uri, failed } = usePreviewUri(attachmentPreview(useSession().media, attachment, unsent));
   const isVideo = attachment.kind === 'video';
   return (
     <View className={clsx('flex-1 items-center justify-center', !uri && 'bg-raised')}>
@@ -32,7 +35,14 @@ export function PreviewImage({ attachment, unsent }: PreviewImageProps): ReactNo
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        !isVideo && <Icon icon={ImageIcon} tone="muted" size={28} />
+        !isVideo && (
+          <Icon
+            icon={failed ? ImageOff : ImageIcon}
+            label={failed ? t('previewFailed') : undefined}
+            tone="muted"
+            size={28}
+          />
+        )
       )}
       {isVideo && (
         <View className="h-12 w-12 items-center justify-center rounded-full bg-accent">

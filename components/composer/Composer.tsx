@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useRoomActions, type ComposeTarget } from '@/context/roomActions';
 import { useComposer } from '@/hooks/room/useComposer';
 import { useMentionable } from '@/hooks/room/useMentionable';
+import type { FileSender } from '@/hooks/room/useSendFiles';
 import { useTheme } from '@/hooks/useTheme';
 import { desktopInput } from '@/platform/desktopInput';
 import type { Member } from '@/services/rooms/types';
@@ -31,9 +32,11 @@ const SHORTCUTS: Record<string, Format> = { b: 'bold', i: 'italic' };
 interface ComposerProps {
   target?: ComposeTarget;
   onEditLast: () => void;
+  /** Absent for someone who may not send files. */
+  onFiles?: FileSender['sendPicked'];
 }
 
-export function Composer({ target, onEditLast }: ComposerProps): ReactNode {
+export function Composer({ target, onEditLast, onFiles }: ComposerProps): ReactNode {
   const { t } = useTranslation('timeline');
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -100,7 +103,7 @@ export function Composer({ target, onEditLast }: ComposerProps): ReactNode {
       )}
       {target && <TargetStrip target={target} onCancel={() => compose(undefined)} />}
       <View className="flex-row items-end gap-1">
-        <AttachButton roomId={roomId} />
+        {onFiles && <AttachButton onFiles={onFiles} />}
         <TextInput
           ref={input}
           multiline

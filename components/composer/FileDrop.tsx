@@ -6,17 +6,18 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { desktopInput } from '@/platform/desktopInput';
 
 interface FileDropProps {
-  isEnabled: boolean;
-  onFiles: (files: File[]) => void;
+  /** Without it, files are left to the browser. */
+  onFiles?: (files: File[]) => void;
   children: ReactNode;
 }
 
 /** Takes files that are pasted or dropped anywhere inside it. */
-export function FileDrop({ isEnabled, onFiles, children }: FileDropProps): ReactNode {
+export function FileDrop({ onFiles, children }: FileDropProps): ReactNode {
   const { t } = useTranslation('timeline');
   const view = useRef<View>(null);
   const [isOver, setOver] = useState(false);
-  const take = useEffectEvent(onFiles);
+  const take = useEffectEvent((files: File[]) => onFiles?.(files));
+  const isEnabled = onFiles !== undefined;
 
   useEffect(() => {
     if (!view.current || !isEnabled) return;

@@ -24,7 +24,7 @@ export function TargetStrip({ target: { mode, entry }, onCancel }: TargetStripPr
         <Text size="caption" weight="bold" numberOfLines={1}>
           {t(`composer.${mode}`, { name: entry.sender.name })}
         </Text>
-        <Text size="small" tone="muted" numberOfLines={1}>
+        <Text size="small" tone="muted" numberOfLines={1} className="text-left">
           {describeMessage(entry)}
         </Text>
       </View>

@@ -34,11 +34,11 @@ export function DirectoryRow({
       >
         <Avatar id={roomId} name={name} mxc={room.avatarUrl} square={isSpace} size={48} />
         <View className="flex-1 gap-0.5">
-          <Text size="label" weight="medium" numberOfLines={1}>
+          <Text size="label" weight="medium" numberOfLines={1} className="text-left">
             {name}
           </Text>
           {!!topic && (
-            <Text size="small" tone="muted" numberOfLines={2}>
+            <Text size="small" tone="muted" numberOfLines={2} className="text-left">
               {topic}
             </Text>
           )}

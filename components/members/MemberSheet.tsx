@@ -24,7 +24,7 @@ export function MemberSheet({ roomId, userId, onClose }: MemberSheetProps): Reac
   const { t } = useTranslation('roomInfo');
   const { account, members, rooms } = useSession();
   const details = useObservable(rooms.watchDetails(roomId));
-  const member = useObservable(members.watch(roomId))?.find((each) => each.userId === userId);
+  const member = useObservable(members.watchOne(roomId, userId));
   const [step, setStep] = useState<Measure | 'role'>();
   const name = member?.name ?? userId;
 

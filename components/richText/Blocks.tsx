@@ -46,7 +46,12 @@ function BlockView({ block }: { block: Block }): ReactNode {
         <Spans spans={block.spans} size={block.level <= 2 ? 'title' : 'label'} weight="bold" />
       );
     case 'quote':
-      return <Blocks blocks={block.blocks} className={clsx('border-l-[3px] pl-3', border)} />;
+      return (
+        <Blocks
+          blocks={block.blocks}
+          className={clsx('max-w-full self-start border-l-[3px] pl-3', border)}
+        />
+      );
     case 'list':
       return (
         <View role="list">

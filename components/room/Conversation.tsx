@@ -17,9 +17,9 @@ import {
 } from '@/context/roomActions';
 import { useJumps } from '@/hooks/room/useJumps';
 import type { RoomAccess } from '@/hooks/room/useRoomAccess';
+import { useSendFiles } from '@/hooks/room/useSendFiles';
 import { useTimeline } from '@/hooks/room/useTimeline';
 import { useObservable } from '@/hooks/useObservable';
-import { useSendFiles } from '@/hooks/useSendFiles';
 import { useSession } from '@/hooks/useSession';
 import { isEditable } from '@/services/timelineRows/entryActions';
 import { RoomFooter } from './RoomFooter';
@@ -29,13 +29,13 @@ export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: st
   const details = useObservable(useSession().rooms.watchDetails(roomId));
   const timeline = useTimeline(roomId, eventId);
   const { counts, jumps } = useJumps(timeline);
-  const sendFiles = useSendFiles(roomId);
   const [sheet, open] = useState<RoomSheet>();
   const [target, compose] = useState<ComposeTarget>();
   const actions = useMemo<RoomActions>(
     () => ({ roomId, open, compose, ...jumps }),
     [roomId, jumps],
   );
+  const files = useSendFiles(actions, target);
   const canPost = room.isJoined && !room.summary?.successorId && details?.can.post !== false;
 
   const editLast = (): void => {
@@ -45,7 +45,7 @@ export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: st
 
   return (
     <RoomActionsContext value={actions}>
-      <FileDrop isEnabled={canPost} onFiles={sendFiles}>
+      <FileDrop onFiles={canPost ? files?.sendDropped : undefined}>
         <ConferenceBanner roomId={roomId} />
         {details && details.pinnedEventIds.length > 0 && (
           <PinnedBar eventIds={details.pinnedEventIds} />
@@ -56,7 +56,11 @@ export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: st
         </View>
         {details && <ShareHistoryOffers details={details} />}
         {canPost && <IdentityChangeNotice roomId={roomId} />}
-        {canPost ? <Composer target={target} onEditLast={editLast} /> : <RoomFooter room={room} />}
+        {canPost ? (
+          <Composer target={target} onEditLast={editLast} onFiles={files?.sendPicked} />
+        ) : (
+          <RoomFooter room={room} />
+        )}
       </FileDrop>
       {sheet && timeline && (
         <RoomSheets opened={sheet} timeline={timeline} onClose={() => open(undefined)} />

@@ -9,7 +9,7 @@ export function RegisterPrompt({ canRead }: { canRead: boolean }): ReactNode {
   return (
     <Prompt message={t(canRead ? 'guest.reading' : 'guest.shutOut')}>
       <Button
-        label={t(canRead ? 'guest.registerToPost' : 'guest.registerToJoin')}
+        label={t(canRead ? 'guest.registerToPost' : 'guest.register')}
         onPress={() => router.push('/register')}
       />
     </Prompt>

@@ -15,9 +15,11 @@ import { usePaneCount } from '@/hooks/usePaneCount';
 /** The title bar's buttons for a member, left to right. */
 function MemberButtons({ room: { roomId, summary } }: { room: RoomAccess }): ReactNode {
   const { t } = useTranslation('timeline');
+  // On a phone the name needs the space, and room info leads to search too.
+  const hasSpace = usePaneCount() > 1;
   return (
     <>
-      {!summary?.isSpace && (
+      {hasSpace && !summary?.isSpace && (
         <IconButton
           icon={Search}
           label={t('bar.search')}

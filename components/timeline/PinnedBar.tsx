@@ -30,7 +30,7 @@ export function PinnedBar({ eventIds }: { eventIds: string[] }): ReactNode {
         <Text size="caption" weight="medium" tone="accent-ink">
           {t('pinned', { count, position })}
         </Text>
-        <Text size="small" numberOfLines={1}>
+        <Text size="small" numberOfLines={1} className="text-left">
           {summary ?? '…'}
         </Text>
       </View>

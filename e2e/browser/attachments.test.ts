@@ -3,22 +3,19 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { see, seeNo, useApp } from '@/e2e/support/app';
+import { see, useApp } from '@/e2e/support/app';
 import { button } from '@/e2e/support/controls';
-import { createDefaultRoom, message, openRoom, roomPath, say } from '@/e2e/support/conversation';
+import {
+  attach,
+  createDefaultRoom,
+  message,
+  openRoom,
+  roomPath,
+  say,
+} from '@/e2e/support/conversation';
 import { silentWav, recordVideo, onePagePdf } from '@/e2e/support/sampleFiles';
 
 const app = useApp({ MAX_UPLOAD_MB: '3' });
-
-async function attach(page, from, ...files) {
-  await button(page, 'Attach').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, from).click();
-  await (
-    await chooser
-  ).setFiles(files.map(([name, mimeType, buffer]) => ({ name, mimeType, buffer })));
-  await seeNo(page.getByRole('dialog'));
-}
 
 async function open(page, name) {
   await see(button(page, `Open ${name}`));

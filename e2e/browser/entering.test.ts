@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { see, seeNo, useApp } from '@/e2e/support/app';
 import { button, field, roomRow } from '@/e2e/support/controls';
@@ -24,11 +25,25 @@ test('8. Guest mode. Open a guest-accessible public room → messages display. T
     initial_state: [state('m.room.history_visibility', { history_visibility: 'world_readable' })],
   });
   await host.send(roomId, 'Welcome, all');
+  const picture = sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } });
+  const upload = await fetch(`${app.server.url}/media/upload`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${host.accessToken}`, 'content-type': 'image/png' },
+    body: await picture.png().toBuffer(),
+  });
+  await host.ok('PUT', `/rooms/${roomId}/send/m.room.message/picture`, {
+    msgtype: 'm.image',
+    body: 'square.png',
+    url: (await upload.json()).content_uri,
+    info: { mimetype: 'image/png', w: 60, h: 40 },
+  });
   const page = await app.newDevice();
   await page.goto(roomPath(roomId));
   await button(page, 'Continue as guest').click();
 
   await see(message(page, 'Welcome, all'));
+  const shown = button(page, 'Open square.png').locator('img').first();
+  await expect.poll(() => shown.evaluate((img: HTMLImageElement) => img.naturalWidth)).toBe(60);
   await see(button(page, 'Register to post'));
   expect(await field(page, 'Message').count()).toBe(0);
   await host.send(roomId, 'This is live');

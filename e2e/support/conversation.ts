@@ -1,6 +1,6 @@
 import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import type { TestUser } from '@/server/testing/TestUser';
-import { see, type useApp } from './app';
+import { see, seeNo, type useApp } from './app';
 import { button, field } from './controls';
 import { signIn } from './signIn';
 
@@ -39,6 +39,20 @@ export function message(page: Page, text: string): Locator {
 export async function say(page: Page, text: string): Promise<void> {
   await field(page, 'Message').fill(text);
   await button(page, 'Send').click();
+}
+
+export async function attach(
+  page: Page,
+  from: 'Gallery' | 'File',
+  ...files: [name: string, mimeType: string, buffer: Buffer][]
+) {
+  await button(page, 'Attach').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, from).click();
+  await (
+    await chooser
+  ).setFiles(files.map(([name, mimeType, buffer]) => ({ name, mimeType, buffer })));
+  await seeNo(page.getByRole('dialog'));
 }
 
 /** Chooses from a message's menu, once the server has the message. */

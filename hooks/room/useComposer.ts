@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRoomActions, type ComposeTarget } from '@/context/roomActions';
+import { repliedTo, useRoomActions, type ComposeTarget } from '@/context/roomActions';
 import { describeError } from '@/hooks/describeError';
 import { useSession } from '@/hooks/useSession';
 import { asString } from '@/protocol/json';
@@ -59,8 +59,7 @@ export function useComposer(target: ComposeTarget | undefined): Composer {
         outbox.edit(roomId, editing.entry.id, message).catch(putBack);
       return;
     }
-    const replyTo = target && { id: target.entry.id, sender: target.entry.sender.userId };
-    outbox.sendText(roomId, { ...message, replyTo }).catch(putBack);
+    outbox.sendText(roomId, { ...message, replyTo: repliedTo(target) }).catch(putBack);
     setText('');
     jumpToLatest();
   };

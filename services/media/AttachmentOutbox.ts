@@ -4,7 +4,8 @@ import type { Picture } from '@/platform/pictures/types';
 import type { AttachmentKind, MediaSource } from '@/protocol/attachments';
 import type { JsonObject } from '@/protocol/json';
 import { isTransient } from '@/services/http/errors';
-import type { UploadContext, Uploader } from '@/services/sending/types';
+import { addressing } from '@/services/sending/outgoing';
+import type { RepliedTo, UploadContext, Uploader } from '@/services/sending/types';
 import type { SessionCore } from '@/services/session/types';
 import { cacheKeyOf } from './MediaRequest';
 import type { MediaService } from './MediaService';
@@ -42,7 +43,7 @@ export class AttachmentOutbox implements Uploader {
   }
 
   /** Resolves with the transaction ID once queued. Offline, the size is checked at upload. */
-  async send(roomId: string, attachment: OutgoingAttachment): Promise<string> {
+  async send(roomId: string, attachment: OutgoingAttachment, replyTo?: RepliedTo): Promise<string> {
     const { kind, blob, name, mimetype, thumbnail, durationMs } = attachment;
     await this.media.checkSize(blob.size).catch((error: unknown) => {
       if (!isTransient(error)) throw error;
@@ -70,7 +71,13 @@ export class AttachmentOutbox implements Uploader {
         mimetype: thumbnail.mimetype,
       },
     };
-    const content = { msgtype: `m.${kind}`, body: name, filename: name, info };
+    const content = {
+      msgtype: `m.${kind}`,
+      body: name,
+      filename: name,
+      info,
+      ...addressing({ replyTo }),
+    };
     return this.core.outbox.send(roomId, 'm.room.message', content, job);
   }
 

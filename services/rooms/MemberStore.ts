@@ -1,3 +1,5 @@
+import type { Membership } from '@/protocol/events';
+import { asString } from '@/protocol/json';
 import { path } from '@/services/http/path';
 import type { Client } from '@/services/session/Client';
 import { LiveQueries } from '@/utils/LiveQueries';
@@ -13,6 +15,7 @@ interface Fetch {
   sawGap: boolean;
 }
 
+const CHECK_TIMEOUT_MS = 2000;
 const byName = new Intl.Collator().compare;
 
 /** Sync brings only the members needed to show a timeline. The rest are fetched when asked for. */
@@ -27,6 +30,9 @@ export class MemberStore implements Members {
     (work) => this.client.background(work),
   );
 
+  /** By room, then by user. */
+  private readonly people = new Map<string, LiveQueries<Member | undefined>>();
+
   constructor(private readonly client: Client) {}
 
   async load(roomId: string, { fresh = false } = {}): Promise<Member[]> {
@@ -36,6 +42,17 @@ export class MemberStore implements Members {
 
   watch(roomId: string): Observable<Member[] | undefined> {
     return this.live.watch(roomId);
+  }
+
+  watchOne(roomId: string, userId: string): Observable<Member | undefined> {
+    const people =
+      this.people.get(roomId) ??
+      new LiveQueries(
+        (id) => this.readOne(roomId, id),
+        (work) => this.client.background(work),
+      );
+    this.people.set(roomId, people);
+    return people.watch(userId);
   }
 
   profiles(roomId: string, userIds: string[]): Promise<Map<string, Profile>> {
@@ -53,6 +70,7 @@ export class MemberStore implements Members {
 
   invalidate(roomId: string): void {
     this.live.invalidate(roomId);
+    this.people.get(roomId)?.invalidateAll();
   }
 
   private async complete(roomId: string): Promise<void> {
@@ -82,14 +100,37 @@ export class MemberStore implements Members {
       this.fetches.delete(fetch);
     }
     if (fetch.sawGap) return this.fetch(roomId);
-    this.live.invalidate(roomId);
+    this.invalidate(roomId);
   }
 
-  private async read(roomId: string): Promise<Member[]> {
+  /** Someone known only from an old page of history may have left since, so the server is asked. */
+  private async readOne(roomId: string, userId: string): Promise<Member | undefined> {
+    const { http, rooms } = this.client;
+    const [held] = await this.read(roomId, userId);
+    if (!held || rooms.record(roomId)?.hasAllMembers) return held;
+    const present = await http
+      .request('GET', path`/rooms/${roomId}/state/m.room.member/${userId}`, {
+        noRetry: true,
+        timeoutMs: CHECK_TIMEOUT_MS,
+      })
+      .catch(() => undefined);
+    if (!present) return held;
+    return {
+      ...held,
+      membership: present.membership as Membership,
+      reason: asString(present.reason),
+    };
+  }
+
+  private async read(roomId: string, userId?: string): Promise<Member[]> {
     const { db, rooms } = this.client;
     const [{ levelOf }, records] = await Promise.all([
       rooms.details(roomId),
-      db.read((reader) => selectMembers(reader, roomId)),
+      db.read((reader) =>
+        userId
+          ? selectMembers(reader, roomId, 'AND user_id = ?', [userId])
+          : selectMembers(reader, roomId),
+      ),
     ]);
     return records
       .map((record) => ({

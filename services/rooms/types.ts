@@ -128,6 +128,8 @@ export interface Members {
   load(roomId: string, options?: { fresh?: boolean }): Promise<Member[]>;
   /** Shows those held at once, and fetches the rest when first subscribed to. */
   watch(roomId: string): Observable<Member[] | undefined>;
+  /** One person, without fetching the rest. Undefined until the device has met them in the room. */
+  watchOne(roomId: string, userId: string): Observable<Member | undefined>;
   /** From the device alone, with an entry for every ID. */
   profiles(roomId: string, userIds: string[]): Promise<Map<string, Profile>>;
 }

@@ -42,25 +42,30 @@ export function retarget(message: Outgoing, eventId: string): Outgoing {
   };
 }
 
-export function textContent({
-  body,
-  html,
-  msgtype = 'm.text',
+/** The fields that say whom a message mentions, and what it answers. */
+export function addressing({
   mentions,
   replyTo,
-}: TextMessage): JsonObject {
+}: Pick<TextMessage, 'mentions' | 'replyTo'>): JsonObject {
   const userIds = [
     ...new Set([...(mentions?.userIds ?? []), ...(replyTo ? [replyTo.sender] : [])]),
   ];
   return {
-    msgtype,
-    body,
-    ...(html && { format: 'org.matrix.custom.html', formatted_body: html }),
     'm.mentions': {
       ...(userIds.length > 0 && { user_ids: userIds }),
       ...(mentions?.room && { room: true }),
     },
     ...(replyTo && { 'm.relates_to': { 'm.in_reply_to': { event_id: replyTo.id } } }),
+  };
+}
+
+export function textContent(message: TextMessage): JsonObject {
+  const { body, html, msgtype = 'm.text' } = message;
+  return {
+    msgtype,
+    body,
+    ...(html && { format: 'org.matrix.custom.html', formatted_body: html }),
+    ...addressing(message),
   };
 }
 

@@ -7,13 +7,18 @@ export interface SendFailure {
   message: string;
 }
 
+/** The `id` and sender of the entry replied to. */
+export interface RepliedTo {
+  id: string;
+  sender: string;
+}
+
 export interface TextMessage {
   body: string;
   html?: string;
   msgtype?: 'm.text' | 'm.emote' | 'm.notice';
   mentions?: { userIds?: string[]; room?: boolean };
-  /** The `id` and sender of the entry replied to. */
-  replyTo?: { id: string; sender: string };
+  replyTo?: RepliedTo;
 }
 
 export interface UploadContext {

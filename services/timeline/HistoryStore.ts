@@ -1,4 +1,4 @@
-import { asString } from '@/protocol/json';
+import { asArray, asString } from '@/protocol/json';
 import { notFound } from '@/protocol/MatrixError';
 import type { RoomEvent } from '@/services/events/types';
 import { hasStatus } from '@/services/http/errors';
@@ -20,6 +20,7 @@ import type { History, HistoryCoverage } from './types';
 export const PAGE_SIZE = 30;
 export const LAZY_MEMBERS = JSON.stringify({ lazy_load_members: true });
 const LONGEST_LINEAGE = 50;
+const MOST_REACTIONS = 200;
 
 export interface Page {
   chunk?: unknown;
@@ -71,7 +72,7 @@ export class HistoryStore implements History {
   /** Makes sure that the event is in a fragment, from which pages can go both ways. */
   async anchor(roomId: string, eventId: string): Promise<void> {
     const { db, events, http } = this.client;
-    if (await db.read((reader) => locate(reader, roomId, eventId))) return;
+    if (await db.readUrgently((reader) => locate(reader, roomId, eventId))) return;
     const context = await http.request<Page & { event?: unknown }>(
       'GET',
       path`/rooms/${roomId}/context/${eventId}`,
@@ -91,6 +92,27 @@ export class HistoryStore implements History {
         placePage(tx, prepared, fragment, 'older', context.start ?? null),
       );
     });
+  }
+
+  /** For messages with a gap after them, where their reactions may lie. Servers bundle none. */
+  async fetchReactions(roomId: string, eventIds: string[]): Promise<void> {
+    const { db, events, http, rooms } = this.client;
+    const pages = await Promise.allSettled(
+      eventIds.map((eventId) =>
+        http.request<Page>(
+          'GET',
+          path`/_matrix/client/v1/rooms/${roomId}/relations/${eventId}/m.annotation`,
+          { query: { limit: MOST_REACTIONS }, noRetry: true },
+        ),
+      ),
+    );
+    // Those that could not be had still come with their own pages.
+    const found = pages.flatMap((page) =>
+      page.status === 'fulfilled' ? asArray(page.value.chunk) : [],
+    );
+    if (found.length === 0) return;
+    const prepared = await events.prepare(roomId, found);
+    await db.write((tx) => rooms.get(roomId) && events.store(tx, prepared));
   }
 
   /** The first event at or after a time, in this room or one that it replaced. */

@@ -3,7 +3,7 @@ import { readEvents } from '@/services/events/eventRows';
 import type { Client } from '@/services/session/Client';
 import type { Observable } from '@/utils/Observable';
 import { EventWindow } from './EventWindow';
-import type { Direction } from './fragments';
+import { locate, type Direction } from './fragments';
 import { PAGE_SIZE } from './HistoryStore';
 import { TimelineView } from './TimelineView';
 import type { Timeline, TimelineState } from './types';
@@ -92,7 +92,7 @@ export class OpenTimeline implements Timeline {
       await this.entered();
       const target = await find();
       if (target) await client.history.anchor(target.roomId, target.eventId);
-      const shown = await client.db.read(async (reader) => {
+      const shown = await client.db.readUrgently(async (reader) => {
         if (jump !== this.jumps) return undefined;
         const [event] = target ? await readEvents(reader, target.roomId, [target.eventId]) : [];
         view.focusId = event?.eventId;
@@ -112,8 +112,9 @@ export class OpenTimeline implements Timeline {
         });
         return { older, newer };
       });
-      if (shown)
-        await Promise.all([this.fill('older', shown.older), this.fill('newer', shown.newer)]);
+      if (!shown) return;
+      await Promise.all([this.fill('older', shown.older), this.fill('newer', shown.newer)]);
+      if (target && jump === this.jumps) client.background(this.fetchReactions(target));
     } catch (error) {
       if (jump !== this.jumps) return;
       // A link to a message that cannot be had still opens the room.
@@ -121,6 +122,18 @@ export class OpenTimeline implements Timeline {
         await this.jumpToLatest();
       view.set({ error, ...(this.state.get().status === 'loading' && { status: 'failed' }) });
     }
+  }
+
+  private async fetchReactions(target: { roomId: string; eventId: string }): Promise<void> {
+    const { db, history } = this.client;
+    const { roomId, eventId } = target;
+    const place = await db.read((reader) => locate(reader, roomId, eventId));
+    if (!place || place.live) return;
+    const eventIds = this.state
+      .get()
+      .entries.filter((entry) => entry.roomId === roomId && entry.stateKey === undefined)
+      .flatMap((entry) => entry.eventId ?? []);
+    await history.fetchReactions(roomId, eventIds);
   }
 
   private load(direction: Direction, rows = PAGE_SIZE): Promise<void> {
@@ -153,7 +166,7 @@ export class OpenTimeline implements Timeline {
     const { generation } = this.state.get();
     let wanted = rows;
     for (let pages = 0; pages < MOST_PAGES_PER_LOAD; pages++) {
-      const beyond = await client.db.read(async (reader) => {
+      const beyond = await client.db.readUrgently(async (reader) => {
         if (generation !== this.state.get().generation) return undefined;
         wanted -= await window.extend(reader, direction, wanted);
         await view.render(reader, window);

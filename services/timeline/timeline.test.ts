@@ -154,3 +154,21 @@ it('opens the room when a linked message cannot be had, and says why', async () 
     .toMatchObject({ status: 'ready', error: { status: 404 } });
   expect(textsOf(timeline)).toEqual(['hello']);
 });
+
+it('shows the reactions of a message that was jumped to, however much later they came', async () => {
+  const { alice, bob, roomId } = await pair(server().url);
+  let eventId = '';
+  // Else search would fill the gap by itself.
+  alice.env.networkState.set({ connected: true, metered: true });
+  await alice.restart(async () => {
+    [eventId] = await post(bob, roomId, ['old', ...numbered(40)]);
+    const relation = { rel_type: 'm.annotation', event_id: eventId, key: '👍' };
+    await post(bob, roomId, [{ 'm.relates_to': relation }], 'm.reaction');
+    await post(bob, roomId, numbered(60));
+  });
+  await alice.session.sync.catchUp();
+  const { state } = alice.session.timelines.open(roomId, { eventId });
+  await expect
+    .poll(() => state.get().entries.find((entry) => entry.eventId === eventId)?.reactions)
+    .toMatchObject([{ key: '👍', senders: [{ name: 'Bob' }] }]);
+});

@@ -1,12 +1,15 @@
 import { clsx } from 'clsx';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { desktopInput } from '@/platform/desktopInput';
 
-/** Beside a message: shown on hover or focus, and always there for a screen reader. */
+/**
+ * Beside a message: shown on hover or focus, and always there for a screen reader. Every row has
+ * one, so its dots are text, which draws sooner than an icon.
+ */
 export function MenuButton({ isOwn, onPress }: { isOwn: boolean; onPress: () => void }): ReactNode {
   const { t } = useTranslation('timeline');
   return (
@@ -17,14 +20,16 @@ export function MenuButton({ isOwn, onPress }: { isOwn: boolean; onPress: () => 
         isOwn ? '-left-11' : desktopInput.canHover ? '-right-11' : 'right-0',
       )}
     >
-      <IconButton
-        icon={Ellipsis}
-        size={18}
-        tone="muted"
-        label={t('menu.open')}
+      <Touchable
+        aria-label={t('menu.open')}
+        className="h-11 w-11 items-center justify-center rounded-full hover:bg-ink/10"
         onPress={onPress}
         onLongPress={onPress}
-      />
+      >
+        <Text aria-hidden size="caption" tone="muted" className="select-none">
+          •••
+        </Text>
+      </Touchable>
     </View>
   );
 }

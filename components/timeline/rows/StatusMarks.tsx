@@ -12,7 +12,7 @@ export function StatusMarks({ entry }: { entry: TimelineEntry }): ReactNode {
   const { t } = useTranslation('timeline');
   return (
     <View className="min-h-[22px] min-w-4 flex-row items-center gap-1">
-      <MessageShield entry={entry} />
+      {(entry.encryption || entry.unencrypted) && <MessageShield entry={entry} />}
       {entry.edited && entry.kind === 'message' && (
         <Text size="caption" tone="muted">
           {t('edited')}

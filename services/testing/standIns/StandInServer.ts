@@ -40,7 +40,7 @@ export class StandInServer {
   /** Makes every request but the version check fail. */
   failWith?: 401 | 'timeout';
 
-  /** By `METHOD path`, a regular expression without the Matrix prefix. Tests may add their own. */
+  /** By `METHOD path`, a regular expression without the Matrix prefix. Those that tests add come first. */
   readonly routes: Record<string, (call: Call) => unknown> = {
     'GET /login': () => ({ flows: [{ type: 'm.login.password' }] }),
     'POST /login': ({ body }) =>
@@ -101,7 +101,7 @@ export class StandInServer {
     const { user_id: userId } = JSON.stringify(headers ?? {}).includes(GUEST.access_token)
       ? GUEST
       : USER;
-    for (const [pattern, handle] of Object.entries(this.routes)) {
+    for (const [pattern, handle] of Object.entries(this.routes).reverse()) {
       const params = new RegExp(`^${pattern}$`).exec(line)?.slice(1).map(decodeURIComponent);
       if (!params) continue;
       const reply = await handle({
