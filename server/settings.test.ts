@@ -9,6 +9,9 @@ it.each([
   ['REGISTRATION', 'maybe'],
   ['TRUSTED_PROXIES', '10.0.0.0/33'],
   ['MAX_UPLOAD_MB', '-1'],
+  ['SMTP_URL', 'mail.example.org:587'],
+  ['MAIL_FROM', 'Parley'],
+  ['OIDC_ISSUER', 'http://id.example.org'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(`${name} must be`);
 });

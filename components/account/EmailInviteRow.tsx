@@ -25,8 +25,10 @@ export function EmailInviteRow({
   const { t } = useTranslation(['account', 'common', 'roomInfo']);
   const session = useSession();
   const [link, setLink] = useState<string>();
+  const [isInvited, setInvited] = useState(false);
   const invite = useAction(async () => {
     const unsent = await inviteByEmail(session, roomId, address);
+    setInvited(true);
     if (unsent) setLink(unsent);
     else showToast(t('invite.sent', { address }));
   });
@@ -42,7 +44,13 @@ export function EmailInviteRow({
         icon={MailPlus}
         title={address}
         subtitle={t('invite.byEmail')}
-        trailing={<Badge value={t('roomInfo:invite.action')} />}
+        trailing={
+          isInvited ? (
+            <Badge variant="neutral" value={t('roomInfo:members.invite')} />
+          ) : (
+            <Badge value={t('roomInfo:invite.action')} />
+          )
+        }
         disabled={invite.busy}
         onPress={() => invite.run()}
       />

@@ -32,7 +32,7 @@ function Invite({ room, details }: RoomProps): ReactNode {
     if (!address && (query.trim() || pending.length === 0)) return undefined;
     return (
       <>
-        {address && <EmailInviteRow roomId={room.roomId} address={address} />}
+        {address && <EmailInviteRow key={address} roomId={room.roomId} address={address} />}
         <PendingEmailInvites roomId={room.roomId} invites={pending} />
       </>
     );

@@ -1,34 +1,31 @@
 import { Type } from 'typebox';
-import { MatrixError } from '@/protocol/MatrixError';
+import { setMembership } from '@/server/federation/membership/setMembership';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
-import { changeMembership } from '@/server/rooms/members/changeMembership';
-import type { Transaction } from '@/server/storage/sql';
+import { changeMembership, type MembershipDraft } from '@/server/rooms/members/changeMembership';
+import { isCurrent } from '@/server/rooms/members/roomServers';
+import { findRoom } from '@/server/rooms/roomRecords';
+import type { Sql, Transaction } from '@/server/storage/sql';
 import { Device, User } from './entities';
 import { accountDeactivated, profileStored } from './hooks';
 import { confirmIdentity } from './interactiveAuth';
 import { deleteDevices } from './sessions';
 
-async function leaveAllRooms(server: Homeserver, tx: Transaction, userId: string): Promise<void> {
-  const rooms = await tx.all<{ room_id: string }>(
+async function departures(sql: Sql, userId: string): Promise<MembershipDraft[]> {
+  const rooms = await sql.all<{ room_id: string }>(
     `SELECT room_id FROM memberships
      WHERE user_id = ? AND membership IN ('join', 'invite', 'knock')`,
     [userId],
   );
-  for (const { room_id: roomId } of rooms) {
-    const content = { membership: 'leave' };
-    try {
-      await changeMembership(server, tx, { roomId, sender: userId, target: userId, content });
-    } catch (error) {
-      // An invite to a room that only other servers hold cannot be declined from here.
-      if (!(error instanceof MatrixError)) throw error;
-    }
-  }
+  const leave = { sender: userId, target: userId, content: { membership: 'leave' } };
+  return rooms.map(({ room_id: roomId }) => ({ ...leave, roomId }));
 }
 
 /** The row stays, so that nobody else can take the name and with it the old messages. */
 async function deactivate(server: Homeserver, tx: Transaction, userId: string): Promise<void> {
-  await leaveAllRooms(server, tx, userId);
+  for (const draft of await departures(tx, userId)) {
+    if (isCurrent(await findRoom(tx, draft.roomId))) await changeMembership(server, tx, draft);
+  }
   const devices = await tx.repository(Device).findBy({ userId });
   await deleteDevices(
     server,
@@ -54,6 +51,9 @@ export const deactivateRoute = route({
   async handle({ server, session, body }) {
     await confirmIdentity(server, session, body.auth, 'deactivate your account for good');
     await server.db.write((tx) => deactivate(server, tx, session.userId));
+    // What remains are invites and knocks in rooms that only other servers hold.
+    const elsewhere = await departures(server.db, session.userId);
+    await Promise.allSettled(elsewhere.map((draft) => setMembership(server, draft)));
     return { id_server_unbind_result: 'success' };
   },
 });

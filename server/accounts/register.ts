@@ -6,7 +6,7 @@ import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import { limitRate } from '@/server/http/rateLimits';
 import { route } from '@/server/http/route';
-import { claimInvitation } from '@/server/mail/invitations/claim';
+import { spendInvitation } from '@/server/mail/invitations/claim';
 import { offerFor } from '@/server/mail/invitations/invitations';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { User } from './entities';
@@ -109,7 +109,7 @@ async function registerUser(
     else await createAccount(server, tx, userId, passwordHash);
     const { token } = asObject(body.auth);
     if (server.settings.registration === 'token' && !isRegistrationToken(server, token)) {
-      await claimInvitation(server, tx, String(token), userId);
+      await spendInvitation(server, tx, String(token), userId);
     }
     return body.inhibit_login ? { user_id: userId } : openSession(server, tx, userId, body);
   });

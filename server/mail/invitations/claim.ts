@@ -8,7 +8,7 @@ import { changeMembership } from '@/server/rooms/members/changeMembership';
 import { membershipOf } from '@/server/rooms/members/memberships';
 import { signerOf } from '@/server/rooms/signingKey';
 import type { Transaction } from '@/server/storage/sql';
-import { findInvitation, invitationsTo, standingOffer } from './invitations';
+import { findInvitation, invitationsTo, offerFor, standingOffer } from './invitations';
 
 export function invitationGone(): MatrixError {
   return notFound('This invitation has been used or withdrawn. Ask for a new one.');
@@ -26,20 +26,33 @@ async function takeUp(
     membership: 'invite',
     third_party_invite: { display_name: offered.display_name, signed },
   };
-  await changeMembership(server, tx, { roomId, sender, target: userId, content });
+  if ((await membershipOf(tx, roomId, userId)) !== 'join') {
+    await changeMembership(server, tx, { roomId, sender, target: userId, content });
+  }
   const closed = { [CLAIMED_BY]: userId };
   await appendEvent(server, tx, { roomId, sender, type, stateKey: token, content: closed });
-  await tx.run('UPDATE email_invitations SET claimed_by = ? WHERE room_id = ? AND token = ?', [
-    userId,
-    roomId,
-    token,
-  ]);
+  await tx.run(
+    `UPDATE email_invitations SET claimed_by = ?, address = '' WHERE room_id = ? AND token = ?`,
+    [userId, roomId, token],
+  );
 }
 
 /**
- * Resolves to the room. The link does not verify its address: it may have been passed on, and
- * whoever reads that mailbox could then reset the password of the account that used it.
+ * The link does not verify its address: it may have been passed on, and whoever reads that mailbox
+ * could then reset the password of the account that used it.
  */
+export async function spendInvitation(
+  server: Homeserver,
+  tx: Transaction,
+  secret: string,
+  userId: string,
+): Promise<void> {
+  const offer = await offerFor(tx, secret);
+  if (!offer) throw invitationGone();
+  await takeUp(server, tx, offer, userId);
+}
+
+/** Resolves to the room, also when the same user opens the link again. */
 export async function claimInvitation(
   server: Homeserver,
   tx: Transaction,
@@ -51,9 +64,7 @@ export async function claimInvitation(
   const { room_id: roomId, claimed_by: claimedBy } = invitation;
   // A member who tries the link, such as the inviter, does not use it up.
   if (claimedBy === userId || (await membershipOf(tx, roomId, userId)) === 'join') return roomId;
-  const offer = await standingOffer(tx, invitation);
-  if (!offer) throw invitationGone();
-  await takeUp(server, tx, offer, userId);
+  await spendInvitation(server, tx, secret, userId);
   return roomId;
 }
 

@@ -85,9 +85,10 @@ describe('with a mail server', () => {
 describe('with no mail server, rate limits, and registration by token', () => {
   const env = { SMTP_URL: '', RATE_LIMITS: 'on', REGISTRATION: 'token', REGISTRATION_TOKEN: 'own' };
   const post = usePost(env);
-  const register = (token: string | null) =>
+  const register = (token: string | null, guest_access_token?: string) =>
     post.server.request('POST', '/register', {
       password: 'a password',
+      guest_access_token,
       auth: { type: 'm.login.registration_token', token },
     });
   async function owner() {
@@ -111,6 +112,19 @@ describe('with no mail server, rate limits, and registration by token', () => {
       third_party_invite: { signed: { mxid: bobId } },
     });
     expect((await register(tokenOf(link))).status).toBe(401);
+  });
+
+  test('a guest who is already in the room uses the link up by registering', async () => {
+    const { ann } = await owner();
+    const roomId = await ann.createRoom({
+      preset: 'public_chat',
+      initial_state: [{ type: 'm.room.guest_access', content: { guest_access: 'can_join' } }],
+    });
+    const guest = await post.server.guest();
+    await guest.join(roomId);
+    const token = tokenOf((await invite(ann, roomId, 'guest@example.org')).body[INVITE_LINK]);
+    expect((await register(token, guest.accessToken)).status).toBe(200);
+    expect((await register(token)).status).toBe(401);
   });
 
   test('invites to one address, and look-ups, are limited', async () => {
