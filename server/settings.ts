@@ -32,6 +32,8 @@ export interface Settings {
   tls: { port: number; cert: string; key: string } | undefined;
   /** Private and loopback ranges that outgoing requests may reach. */
   outboundAllow: string[];
+  /** Servers that are trusted to tell the keys of those that do not answer. */
+  keyNotaries: string[];
   /** A PEM file of further certificate authorities to trust. */
   extraCaFile: string | undefined;
   /** A relay for calls, and the secret that it shares with this server. */
@@ -54,6 +56,14 @@ const anyText: Format<string> = { expected: 'text', parse: (text) => text };
 const serverName: Format<string> = {
   expected: 'a host name with an optional port, such as example.org',
   parse: (text) => (isServerName(text) ? text.toLowerCase() : undefined),
+};
+
+const serverNames: Format<string[]> = {
+  expected: 'a list of server names, such as example.org, example.com:8448',
+  parse(text) {
+    const names = text.toLowerCase().split(/[\s,]+/);
+    return names.every(isServerName) ? names : undefined;
+  },
 };
 
 const webAddress: Format<string> = {
@@ -187,6 +197,7 @@ export function readSettings(env: Environment): Settings {
     federates: name !== 'localhost',
     tls: readTls(),
     outboundAllow: read('OUTBOUND_ALLOW', addressRanges) ?? [],
+    keyNotaries: read('KEY_NOTARIES', serverNames) ?? [],
     extraCaFile: read('NODE_EXTRA_CA_CERTS', anyText),
     turn: readTurn(),
     smtpUrl: read('SMTP_URL', mailServer),

@@ -1,6 +1,6 @@
 import { serverNameOf } from '@/protocol/ids';
 import { asArray, asObject, asString, type JsonObject } from '@/protocol/json';
-import { ignoreRefusal } from '@/server/federation/events/verifyEvent';
+import { ignoreRefusal } from '@/server/federation/transport/federationRequest';
 import { queueEdu } from '@/server/federation/transactions/outbox';
 import type { Homeserver } from '@/server/Homeserver';
 import { requireMemberFrom } from '@/server/profiles/remoteUsers';

@@ -1,7 +1,10 @@
 import { isRoomAlias, isRoomId, isServerName, serverNameOf } from '@/protocol/ids';
 import { asArray } from '@/protocol/json';
-import { ignoreRefusal } from '@/server/federation/events/verifyEvent';
-import { badReply, federationRequest } from '@/server/federation/transport/federationRequest';
+import {
+  badReply,
+  federationRequest,
+  ignoreRefusal,
+} from '@/server/federation/transport/federationRequest';
 import type { Homeserver } from '@/server/Homeserver';
 import { advertisedAliases, badAlias, requireAlias } from '@/server/rooms/directory/aliases';
 import type { EventDraft } from '@/server/rooms/events/appendEvent';

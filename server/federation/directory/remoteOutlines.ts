@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import { isRoomId } from '@/protocol/ids';
 import { asArray, asObject, asString, type JsonObject } from '@/protocol/json';
-import { ignoreRefusal } from '@/server/federation/events/verifyEvent';
 import {
   askAny,
   encoded,
   federationRequest,
+  ignoreRefusal,
 } from '@/server/federation/transport/federationRequest';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import type { Outline } from '@/server/rooms/directory/roomOutline';

@@ -6,6 +6,7 @@ import {
   badReply,
   encoded,
   federationRequest,
+  ignoreRefusal,
 } from '@/server/federation/transport/federationRequest';
 import type { Homeserver } from '@/server/Homeserver';
 import { saveState } from '@/server/rooms/graph/forks';
@@ -14,7 +15,7 @@ import { requireRoom } from '@/server/rooms/roomRecords';
 import type { Sql } from '@/server/storage/sql';
 import { unknownAmong, type RoomRules } from './judgeEvent';
 import { saveOutliers } from './saveEvent';
-import { ignoreRefusal, parseEvents, verifyEvents } from './verifyEvent';
+import { parseEvents, verifyEvents } from './verifyEvent';
 
 /** For a room's whole state. */
 export const LARGE_REPLY = { maxBytes: 256 * 1024 * 1024, timeoutMs: 5 * 60_000 };

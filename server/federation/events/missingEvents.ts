@@ -1,5 +1,9 @@
 import type { SignedEvent } from '@/protocol/signing';
-import { encoded, federationRequest } from '@/server/federation/transport/federationRequest';
+import {
+  encoded,
+  federationRequest,
+  ignoreRefusal,
+} from '@/server/federation/transport/federationRequest';
 import { loadGraphEvent } from '@/server/rooms/graph/graphEvents';
 import { requireRoom } from '@/server/rooms/roomRecords';
 import type { Sql } from '@/server/storage/sql';
@@ -7,7 +11,7 @@ import type { Source } from './fetchContext';
 import { unplacedAmong } from './judgeEvent';
 import { placeInOrder } from './placeInOrder';
 import { inGraphOrder } from './saveEvent';
-import { ignoreRefusal, parseEvents, verifyEvents } from './verifyEvent';
+import { parseEvents, verifyEvents } from './verifyEvent';
 
 export const MISSING_PER_REQUEST = 100;
 const MAX_MISSING = 10_000;

@@ -151,6 +151,8 @@ test('events that never arrived are fetched from whoever cites them', async () =
     await away.stop();
   });
   try {
+    // A call from Carol's server ends the wait between tries.
+    await carol.ok('GET', `/publicRooms?server=${home.serverName}`);
     await alice.send(room, 'last');
     await expect.poll(() => said(carol, room)).toEqual(await said(alice, room));
     expect(await stateIds(carol, room)).toEqual(await stateIds(alice, room));

@@ -13,6 +13,7 @@ import {
   withSignature,
   type SignedEvent,
 } from '@/protocol/signing';
+import { ignoreRefusal } from '@/server/federation/transport/federationRequest';
 import { isSignedBy } from '@/server/federation/transport/serverKeys';
 import type { Homeserver } from '@/server/Homeserver';
 import { isStorableText } from '@/server/http/parseJson';
@@ -105,12 +106,6 @@ export async function verifyEvent(
     await requireSignature(server, pdu, version, serverNameOf(userId));
   }
   return { eventId, pdu, isIntact };
-}
-
-/** For `catch`: what other servers send or fail to send is expected, and our own faults are not. */
-export function ignoreRefusal(error: unknown): undefined {
-  if (!(error instanceof MatrixError)) throw error;
-  return undefined;
 }
 
 /** Leaves out what is malformed. */

@@ -3,12 +3,12 @@ import { serverNameOf } from '@/protocol/ids';
 import { asArray, asObject, asString, type JsonObject } from '@/protocol/json';
 import { forbidden } from '@/protocol/MatrixError';
 import { findAccount } from '@/server/accounts/users';
-import { ignoreRefusal } from '@/server/federation/events/verifyEvent';
 import { requireAllowedByAcl } from '@/server/federation/serverAcl';
 import {
   encoded,
   federationRequest,
   requireFederation,
+  ignoreRefusal,
 } from '@/server/federation/transport/federationRequest';
 import { federationRoute } from '@/server/federation/transport/federationRoute';
 import type { Homeserver } from '@/server/Homeserver';

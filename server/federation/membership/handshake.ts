@@ -5,7 +5,6 @@ import type { UnsignedPdu } from '@/protocol/pdu';
 import { findRoomVersion, ROOM_VERSIONS } from '@/protocol/roomVersions';
 import { hashAndSignEvent } from '@/protocol/signing';
 import {
-  ignoreRefusal,
   parseEvents,
   type RoomFormat,
   type VerifiedEvent,
@@ -15,6 +14,7 @@ import {
   encoded,
   federationRequest,
   type FederationCall,
+  ignoreRefusal,
 } from '@/server/federation/transport/federationRequest';
 import type { Homeserver } from '@/server/Homeserver';
 import { memberContent, type MembershipDraft } from '@/server/rooms/members/changeMembership';

@@ -39,6 +39,12 @@ export function badReply(destination: string, problem: string): MatrixError {
   return new MatrixError(502, 'M_UNKNOWN', `${destination} ${problem}.`);
 }
 
+/** For `catch`: what other servers send or fail to send is expected, and our own faults are not. */
+export function ignoreRefusal(error: unknown): undefined {
+  if (!(error instanceof MatrixError)) throw error;
+  return undefined;
+}
+
 export function requireFederation({ settings }: Homeserver): void {
   if (!settings.federates) throw forbidden('This server does not talk to other servers.');
 }

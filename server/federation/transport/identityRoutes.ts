@@ -3,6 +3,7 @@ import { version } from '@/package.json';
 import { isServerName } from '@/protocol/ids';
 import { signJson } from '@/protocol/signing';
 import type { Homeserver } from '@/server/Homeserver';
+import { limitRate } from '@/server/http/rateLimits';
 import { route } from '@/server/http/route';
 import { AnyObject } from '@/server/http/schemas';
 import { signerOf } from '@/server/rooms/signingKey';
@@ -78,8 +79,11 @@ export const identityRoutes = [
     body: Type.Object({
       server_keys: Type.Record(Type.String(), AnyObject, { maxProperties: 100 }),
     }),
-    async handle({ server, body }) {
-      const lists = Object.keys(body.server_keys).map((name) => witnessedKeys(server, name));
+    async handle({ server, body, request }) {
+      const names = Object.keys(body.server_keys);
+      // Each name may cost a request to another server.
+      await Promise.all(names.map(() => limitRate(server, 'search', request.ip)));
+      const lists = names.map((name) => witnessedKeys(server, name));
       return { server_keys: (await Promise.all(lists)).flat() };
     },
   }),

@@ -1,10 +1,9 @@
 import { LRUCache } from 'lru-cache';
-import { asObject, asString, type JsonObject } from '@/protocol/json';
-import { MatrixError } from '@/protocol/MatrixError';
+import { asArray, asObject, asString, type JsonObject } from '@/protocol/json';
 import { signableJson } from '@/protocol/signing';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { signerOf, verifySignature } from '@/server/rooms/signingKey';
-import { badReply, federationRequest } from './federationRequest';
+import { badReply, encoded, federationRequest, ignoreRefusal } from './federationRequest';
 
 const MAX_VALIDITY_MS = 7 * 24 * 60 * 60_000;
 const MAX_KEYS = 100;
@@ -35,9 +34,13 @@ function readKeys(name: string, document: JsonObject, latest: number): ServerKey
   return [...current, ...list(document.old_verify_keys, (key) => key.expired_ts)];
 }
 
-async function fetchKeys(server: Homeserver, name: string): Promise<void> {
-  const call = { path: '/_matrix/key/v2/server', timeoutMs: 10_000, maxBytes: 65_536 };
-  const document = await federationRequest(server, name, call);
+/** What a server says itself replaces what is stored. A notary's copy can only outlast it. */
+async function saveKeys(
+  server: Homeserver,
+  name: string,
+  document: JsonObject,
+  { isFirstHand = true } = {},
+): Promise<void> {
   const keys = readKeys(name, document, server.now() + MAX_VALIDITY_MS).slice(0, MAX_KEYS);
   await server.db.write(async (tx) => {
     for (const { keyId, publicKey, validUntil } of keys) {
@@ -45,30 +48,50 @@ async function fetchKeys(server: Homeserver, name: string): Promise<void> {
         `INSERT INTO server_keys (server_name, key_id, public_key, valid_until, document)
         VALUES (?, ?, ?, ?, ?) ON CONFLICT (server_name, key_id) DO UPDATE SET
           public_key = excluded.public_key, valid_until = excluded.valid_until,
-          document = excluded.document`,
+          document = excluded.document
+        ${isFirstHand ? '' : 'WHERE excluded.valid_until > server_keys.valid_until'}`,
         [name, keyId, publicKey, validUntil, JSON.stringify(document)],
       );
     }
   });
 }
 
+async function askServer(server: Homeserver, name: string): Promise<void> {
+  const call = { path: '/_matrix/key/v2/server', timeoutMs: 10_000, maxBytes: 65_536 };
+  await saveKeys(server, name, await federationRequest(server, name, call));
+}
+
+async function askNotary(server: Homeserver, notary: string, name: string): Promise<void> {
+  const call = { path: encoded`/_matrix/key/v2/query/${name}`, maxBytes: 1024 * 1024 };
+  const reply = await federationRequest(server, notary, call);
+  for (const document of asArray(reply.server_keys).map(asObject)) {
+    const signatures = asObject(asObject(document.signatures)[notary]);
+    if (
+      await isSignedBy(server, notary, {
+        text: signableJson(document),
+        signatures,
+        at: server.now(),
+      })
+    ) {
+      await saveKeys(server, name, document, { isFirstHand: false });
+    }
+  }
+}
+
 const fetchesOf = perServer(
-  (server) =>
-    new LRUCache<string, boolean>({
-      max: 20_000,
-      ttl: ASK_AGAIN_MS,
-      async fetchMethod(name) {
-        await fetchKeys(server, name).catch((error: unknown) => {
-          if (!(error instanceof MatrixError)) throw error;
-        });
-        return true;
-      },
-    }),
+  () => new LRUCache<string, Promise<void>>({ max: 20_000, ttl: ASK_AGAIN_MS }),
 );
 
-/** Asks a server itself for its keys. If it does not answer, those known already stand. */
-export async function refreshKeys(server: Homeserver, name: string): Promise<void> {
-  await fetchesOf(server).fetch(name);
+/** Asks a server for its keys, or a notary for them. If no answer comes, those known already stand. */
+export function refreshKeys(server: Homeserver, name: string, notary?: string): Promise<void> {
+  const fetches = fetchesOf(server);
+  const key = `${name} ${notary}`;
+  const recent = fetches.get(key);
+  if (recent) return recent;
+  const asking = notary ? askNotary(server, notary, name) : askServer(server, name);
+  const fetch = asking.catch(ignoreRefusal).finally(() => fetches.set(key, Promise.resolve()));
+  fetches.set(key, fetch, { ttl: 0 });
+  return fetch;
 }
 
 async function knownKeys(server: Homeserver, name: string, at: number): Promise<ServerKey[]> {
@@ -83,7 +106,7 @@ async function knownKeys(server: Homeserver, name: string, at: number): Promise<
 }
 
 /** Those of a server's keys that are among `keyIds` and were valid at the time `at`. */
-export async function findKeys(
+async function findKeys(
   server: Homeserver,
   name: string,
   keyIds: string[],
@@ -91,10 +114,15 @@ export async function findKeys(
 ): Promise<ServerKey[]> {
   const find = async (): Promise<ServerKey[]> =>
     (await knownKeys(server, name, at)).filter(({ keyId }) => keyIds.includes(keyId));
-  const known = await find();
-  if (known.length > 0 || keyIds.length === 0 || name === server.settings.serverName) return known;
-  await refreshKeys(server, name);
-  return find();
+  const { serverName, keyNotaries } = server.settings;
+  let keys = await find();
+  if (keyIds.length === 0 || name === serverName) return keys;
+  for (const notary of [undefined, ...(keyNotaries.includes(name) ? [] : keyNotaries)]) {
+    if (keys.length > 0) break;
+    await refreshKeys(server, name, notary);
+    keys = await find();
+  }
+  return keys;
 }
 
 /** @param signatures By key ID. Those by unknown keys are skipped, and all others must hold. */

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startFederatedServer } from '@/server/federation/testing/federatedServers';
 import { onEdu } from '@/server/federation/transactions/edus';
 import { queueEdu, type OutgoingEdu } from '@/server/federation/transactions/outbox';
@@ -7,6 +7,7 @@ import { startTestServer, type TestServer } from '@/server/testing/startTestServ
 import { federationRequest } from './federationRequest';
 import { authorizationHeader, parseAuthorization } from './requestSignature';
 import { discover } from './resolveServer';
+import { isSignedBy } from './serverKeys';
 
 let one: TestServer, two: TestServer, three: TestServer;
 beforeAll(async () => {
@@ -109,4 +110,17 @@ test('a queue outlives restarts on both sides, keeps its order and holds up no o
   const heardByTwo = heardBy(two);
   await one.restart();
   await expect.poll(() => heardByTwo).toEqual([...numbers, 120]);
+});
+
+test('the keys of a server that is gone come from a notary, and only if one is named', async () => {
+  const gone = await startFederatedServer();
+  const signer = signerOf(gone.homeserver);
+  const signed = { text: '{}', signatures: { [signer.keyId]: signer.sign('{}') }, at: Date.now() };
+  expect(await isSignedBy(one.homeserver, gone.serverName, signed)).toBe(true);
+  await gone.close();
+
+  const trusting = await startFederatedServer({ KEY_NOTARIES: one.serverName });
+  onTestFinished(trusting.close);
+  expect(await isSignedBy(trusting.homeserver, gone.serverName, signed)).toBe(true);
+  expect(await isSignedBy(two.homeserver, gone.serverName, signed)).toBe(false);
 });
