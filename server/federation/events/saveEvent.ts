@@ -7,7 +7,7 @@ import { topologicalSort } from '@/protocol/topologicalSort';
 import type { Homeserver } from '@/server/Homeserver';
 import { describeEvent, insertEvent, type Standing } from '@/server/rooms/events/insertEvent';
 import { findEvents, selectEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
-import { loadGraphEvent } from '@/server/rooms/graph/graphEvents';
+import { loadGraphEvent, type EventStatus } from '@/server/rooms/graph/graphEvents';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { refusalByAuthEvents, unknownAmong, type RoomRules } from './judgeEvent';
 import type { RoomFormat, VerifiedEvent } from './verifyEvent';
@@ -48,8 +48,8 @@ async function findRedaction(
   { eventId, pdu }: SignedEvent,
   roomId: string,
 ): Promise<string | undefined> {
-  const find = (status: string): Promise<StoredEvent[]> =>
-    selectEvents(sql, 'WHERE e.redacts = ? AND e.status = ?', [eventId, status]);
+  const find = (status: EventStatus): Promise<StoredEvent[]> =>
+    selectEvents(sql, `WHERE e.redacts = ? AND e.status = '${status}'`, [eventId]);
   const own = (await find('withheld')).filter(
     ({ sender }) => serverNameOf(sender) === serverNameOf(pdu.sender),
   );

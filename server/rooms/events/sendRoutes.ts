@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { fitsIdLength } from '@/protocol/ids';
-import { invalidParam } from '@/protocol/MatrixError';
+import { invalidParam, MatrixError } from '@/protocol/MatrixError';
 import type { Session } from '@/server/accounts/sessions';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
@@ -40,6 +40,9 @@ export async function sendOnce(
   txnId: string,
   message: Message,
 ): Promise<{ event_id: string }> {
+  if (session.isGuest && message.type.startsWith('m.call.')) {
+    throw new MatrixError(403, 'M_GUEST_ACCESS_FORBIDDEN', 'Guests cannot call.');
+  }
   if (!fitsIdLength(txnId)) throw invalidParam('A transaction ID may take 255 bytes at most.');
   const transaction = { deviceId: session.deviceId, txnId };
   const eventId = await server.db.write(

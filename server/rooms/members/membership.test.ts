@@ -1,6 +1,15 @@
 import { expect, test } from 'vitest';
 import {
-  act, bodies, getState, history, moderate, outcome, publicRoom, putState, useServer, V1,
+  act,
+  bodies,
+  getState,
+  history,
+  moderate,
+  outcome,
+  publicRoom,
+  putState,
+  useServer,
+  V1,
 } from '@/server/rooms/testing/roomActions';
 
 const cast = useServer();
@@ -63,7 +72,9 @@ test("a space's members enter its restricted room, and nobody can vouch for them
   const vouched = { membership: 'join', join_authorised_via_users_server: alice.userId };
   expect(await getState(bob, room, 'm.room.member', bob.userId)).toMatchObject(vouched);
   expect(outcome(await act(carol, room, 'join'))).toBe(FORBIDDEN);
-  expect(outcome(await putState(carol, room, 'm.room.member', vouched, carol.userId))).toBe(FORBIDDEN);
+  expect(outcome(await putState(carol, room, 'm.room.member', vouched, carol.userId))).toBe(
+    FORBIDDEN,
+  );
 });
 
 test('an invitation can be declined after the inviter has left', async () => {
@@ -102,6 +113,8 @@ test('guests post only where they may join, and are removed when that ends', asy
   await putState(alice, room, 'm.room.guest_access', { guest_access: 'can_join' });
   await guest.join(room);
   await guest.send(room, 'hello');
+  const ring = await guest.request('PUT', `/rooms/${room}/send/m.call.invite/ring`, {});
+  expect(outcome(ring)).toBe('403 M_GUEST_ACCESS_FORBIDDEN');
   await putState(alice, room, 'm.room.guest_access', { guest_access: 'forbidden' });
   const { joined } = await alice.ok('GET', `/rooms/${room}/joined_members`);
   expect(Object.keys(joined).sort()).toEqual([alice.userId, bob.userId]);
@@ -115,7 +128,9 @@ test('a guest follows a readable room live without joining it', async () => {
   await alice.send(room, 'private');
   const open = () => guest.request('GET', `/rooms/${room}/initialSync`);
   expect(outcome(await open())).toBe(FORBIDDEN);
-  await putState(alice, room, 'm.room.history_visibility', { history_visibility: 'world_readable' });
+  await putState(alice, room, 'm.room.history_visibility', {
+    history_visibility: 'world_readable',
+  });
   await alice.send(room, 'public');
 
   const { messages } = (await open()).body;
@@ -128,7 +143,9 @@ test('a guest follows a readable room live without joining it', async () => {
 test('a room for this server only takes nobody from another', async () => {
   const { alice } = cast;
   const room = await alice.createRoom({ creation_content: { 'm.federate': false } });
-  const { body } = await alice.request('POST', `/rooms/${room}/invite`, { user_id: '@a:example.org' });
+  const { body } = await alice.request('POST', `/rooms/${room}/invite`, {
+    user_id: '@a:example.org',
+  });
   expect(body.error).toMatch(/only for people on its own server/);
 });
 
