@@ -18,7 +18,7 @@ async function confirmLink(page: Page, address: string) {
   await other.close();
 }
 
-test('check 10: inviting an email with no account delivers an invite email, and an invite record exists', async () => {
+test('10. Invite an email with no account. → An invite email is delivered, and an invite record exists', async () => {
   const ann = await app.server.register('ann');
   const annPage = await app.signedIn(ann);
   const roomId = await createDefaultRoom(annPage, 'Trip');
