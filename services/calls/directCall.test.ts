@@ -1,5 +1,6 @@
 import { expect, it, vi } from 'vitest';
-import { leaveRoom } from '@/services/rooms/actions/membership';
+import { createRoom } from '@/services/rooms/actions/create';
+import { joinRoom, leaveRoom } from '@/services/rooms/actions/membership';
 import { post } from '@/services/testing/rooms';
 import { TestDevice } from '@/services/testing/TestDevice';
 import { useServer } from '@/services/testing/useServer';
@@ -225,6 +226,34 @@ it('sends the other camera after a flip, and ends when the other person leaves t
   await expect.poll(sent).not.toBe(front);
   await leaveRoom(bob.session, roomId);
   await seeCall([alice, bob], { state: 'ended' });
+});
+
+it("answers another client's renegotiation", async () => {
+  const { alice, bob, roomId } = await connected({ encrypted: false });
+  const { content } = (await storedEvents(alice, roomId))[0];
+  const { call_id, party_id, offer: description } = content;
+  await post(alice, roomId, [{ call_id, party_id, description }], 'm.call.negotiate');
+  await expect
+    .poll(() => storedEvents(alice, roomId))
+    .toContainEqual(expect.objectContaining({ type: 'm.call.negotiate', sender: bob.userId }));
+});
+
+it('keeps a second caller from interrupting, and rings for them afterwards', async () => {
+  const { alice, bob, clock } = await connected();
+  const carol = await TestDevice.register(server().url, 'Carol', { clock });
+  const other = await createRoom(carol.session, {
+    name: 'Other',
+    access: 'private',
+    invite: [bob.userId],
+  });
+  await joinRoom(bob.session, other);
+  await catchUp(carol);
+  await carol.session.calls.place(other, 'voice');
+  await expectRows(bob, other, [{ type: 'm.call.invite' }]);
+  expect(viewOf(bob)?.state).toBe('connected');
+  await expect(bob.session.calls.place(other, 'voice')).rejects.toMatchObject({ reason: 'busy' });
+  callOf(alice).hangUp();
+  await seeCall(bob, { roomId: other, state: 'ringing' });
 });
 
 it('rings nobody without access to the microphone, or for a guest', async () => {

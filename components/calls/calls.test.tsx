@@ -1,0 +1,58 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import InCallManager from 'react-native-incall-manager';
+import { permissions } from 'react-native-webrtc';
+import { press, renderSignedIn, withStandInServer } from '@/components/testing/renderApp';
+import { webRtc } from '@/services/calls/testing/standInWebRtc';
+import { TEST_USER } from '@/services/testing/standIns/StandInServer';
+
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+}));
+jest.mock('react-native-webrtc', () => {
+  const standIn = jest.requireActual('@/services/calls/testing/standInWebRtc').webRtc;
+  return {
+    RTCPeerConnection: jest.fn(standIn.connect),
+    permissions: { request: jest.fn() },
+    mediaDevices: {
+      getUserMedia: async () => Object.assign(await standIn.capture(), { release() {} }),
+    },
+  };
+});
+
+const BOB = '@bob:stand.in';
+const server = withStandInServer();
+
+async function ring() {
+  const roomId = server().rooms.create('Trip', [TEST_USER.userId, BOB]);
+  await renderSignedIn();
+  const offer = await webRtc.connect([]).createOffer();
+  server().rooms.append(roomId, BOB, 'm.call.invite', { call_id: 'c', lifetime: 60_000, offer });
+  expect(await screen.findByText('Incoming voice call')).toBeOnTheScreen();
+}
+
+test('a phone rings, answers, switches to its loudspeaker, and gives the audio back', async () => {
+  jest.mocked(permissions.request).mockResolvedValue(true);
+  await ring();
+  await waitFor(() => expect(InCallManager.startRingtone).toHaveBeenCalled());
+  await press('Accept');
+  await waitFor(() => expect(InCallManager.start).toHaveBeenCalledWith({ media: 'audio' }));
+  expect(InCallManager.stopRingtone).toHaveBeenCalled();
+  await waitFor(() => expect(server().socket.sent[0]?.[0]).toBe('call.answer'));
+
+  await press('Speaker', 'switch');
+  await waitFor(() => expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenCalledWith(true));
+  await press('Hang up');
+  await waitFor(() => expect(InCallManager.stop).toHaveBeenCalled());
+});
+
+test('a refused microphone leads to Settings', async () => {
+  jest.mocked(permissions.request).mockResolvedValue(false);
+  await ring();
+  await press('Accept');
+  expect(await screen.findByText('Enable access in Settings')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
