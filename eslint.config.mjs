@@ -18,7 +18,7 @@ const APP_LAYERS = [
   'utils',
   'protocol',
 ];
-const TOOLING = ['e2e', 'bench', 'scripts'];
+const TOOLING = ['e2e', 'bench', 'scripts', 'examples'];
 
 const noReact = {
   regex: '^(react|expo|@expo|nativewind)',

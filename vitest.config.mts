@@ -1,8 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
 const suites = {
-  unit: { include: ['{protocol,utils,database,platform}/**/*.test.ts'], testTimeout: 30_000 },
-  server: { include: ['server/**/*.test.ts'], testTimeout: 30_000 },
+  unit: {
+    include: ['{protocol,utils,database,platform,locales}/**/*.test.ts'],
+    testTimeout: 30_000,
+  },
+  server: { include: ['{server,examples}/**/*.test.ts'], testTimeout: 30_000 },
   client: { include: ['services/**/*.test.ts'], testTimeout: 60_000 },
   browser: {
     include: ['e2e/browser/**/*.test.ts'],

@@ -1,5 +1,6 @@
 import { accountDataFeature } from './accountData/accountDataFeature';
 import { accountsFeature } from './accounts/accountsFeature';
+import { appservicesFeature } from './appservices/appservicesFeature';
 import { discoveryFeature } from './discovery/discoveryFeature';
 import type { Feature } from './Feature';
 import { federationFeature } from './federation/federationFeature';
@@ -7,8 +8,11 @@ import { keysFeature } from './keys/keysFeature';
 import { withEmailInvites } from './mail/invitations/withEmailInvites';
 import { mailFeature } from './mail/mailFeature';
 import { mediaFeature } from './media/mediaFeature';
+import { openIdFeature } from './openid/openIdFeature';
+import { presenceFeature } from './presence/presenceFeature';
 import { profilesFeature } from './profiles/profilesFeature';
 import { pushFeature } from './push/pushFeature';
+import { pushersFeature } from './pushers/pushersFeature';
 import { realtimeFeature } from './realtime/realtimeFeature';
 import { receiptsFeature } from './receipts/receiptsFeature';
 import { roomsFeature } from './rooms/roomsFeature';
@@ -33,6 +37,10 @@ export const FEATURES: readonly Feature[] = [
   profilesFeature,
   receiptsFeature,
   typingFeature,
+  presenceFeature,
+  pushersFeature,
+  openIdFeature,
+  appservicesFeature,
   voipFeature,
   webhooksFeature,
   mailFeature,

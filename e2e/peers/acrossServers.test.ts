@@ -8,6 +8,7 @@ import { callOf, seeCall } from '@/services/calls/testing/callers';
 import { ready } from '@/services/crypto/testing/steps';
 import { createRoom } from '@/services/rooms/actions/create';
 import { joinRoom } from '@/services/rooms/actions/membership';
+import { keysOf } from '@/services/security/testing/devices';
 import { TestDevice, textsOf, until } from '@/services/testing/TestDevice';
 
 vi.mock('@/platform/webrtc', () => import('@/services/calls/testing/standInWebRtc'));
@@ -76,6 +77,12 @@ describe.each([
     await passFile(bob, ann, roomId);
 
     const tablet = await ready(bob.signInElsewhere());
+    // This asks the server only once a sync has said that the list changed.
+    const known = () =>
+      ann.session.crypto.devices.refresh([bob.userId]).then(() => keysOf(ann, bob.userId));
+    await expect
+      .poll(async () => (await known()).devices.map(({ deviceId }) => deviceId))
+      .toContain(tablet.session.account.deviceId);
     await tablet.say(roomId, 'from the tablet');
     await reads(ann, roomId, 'from the tablet');
     await ann.say(roomId, 'to both');

@@ -31,7 +31,8 @@ async function signOut(
   deviceIds: string[],
   proof: unknown,
 ): Promise<void> {
-  await confirmIdentity(server, session, proof, 'sign out some of your devices');
+  if (!session.service)
+    await confirmIdentity(server, session, proof, 'sign out some of your devices');
   await server.db.write((tx) => deleteDevices(server, tx, session.userId, deviceIds));
 }
 
@@ -57,13 +58,17 @@ export const deviceRoutes = [
     path: '/devices/:deviceId',
     auth: 'guest',
     body: Type.Object({ display_name: Type.Optional(DeviceName) }),
-    handle: ({ server, session: { userId }, params: { deviceId }, body }) =>
+    handle: ({ server, session: { userId, service }, params: { deviceId }, body, reply }) =>
       server.db.write(async (tx) => {
+        const devices = tx.repository(Device);
+        // A bridge's device needs no token of its own.
+        if (service && !(await devices.existsBy({ userId, deviceId }))) {
+          await devices.insert({ userId, deviceId, lastSeenTs: server.now() });
+          reply.code(201);
+        }
         await requireDevice(tx, userId, deviceId);
         if (body.display_name === undefined) return;
-        await tx
-          .repository(Device)
-          .update({ userId, deviceId }, { displayName: body.display_name });
+        await devices.update({ userId, deviceId }, { displayName: body.display_name });
         await deviceRenamed.run(server, tx, { userId, deviceId });
       }),
   }),

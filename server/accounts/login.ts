@@ -1,5 +1,12 @@
 import { Type } from 'typebox';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import { appservicesOf, requireNamespace } from '@/server/appservices/registrations';
+import {
+  requireService,
+  requireServiceUser,
+  SERVICE_LOGIN,
+} from '@/server/appservices/serviceSessions';
+import { accessTokenOf } from '@/server/http/accessToken';
 import { route } from '@/server/http/route';
 import { claimedUserId, isCorrectPassword, PasswordClaim } from './passwords';
 import { deleteDevices, NewDevice, openSession, signOutEverywhere } from './sessions';
@@ -16,7 +23,10 @@ export const loginRoutes = [
     auth: 'none',
     handle({ server }) {
       const viaProvider = server.settings.oidc ? ['m.login.sso', 'm.login.token'] : [];
-      return { flows: ['m.login.password', ...viaProvider].map((type) => ({ type })) };
+      const forServices = appservicesOf(server).length > 0 ? [SERVICE_LOGIN] : [];
+      return {
+        flows: ['m.login.password', ...viaProvider, ...forServices].map((type) => ({ type })),
+      };
     },
   }),
   route({
@@ -37,6 +47,13 @@ export const loginRoutes = [
           if (!ticket) throw forbidden('This sign-in has expired. Start again.');
           return openSession(server, tx, ticket.userId, body);
         });
+      }
+      if (body.type === SERVICE_LOGIN) {
+        const service = requireService(server, accessTokenOf(request));
+        const userId = claimedUserId(server, body);
+        requireNamespace(server, service, 'users', userId);
+        await requireServiceUser(server, service, userId);
+        return server.db.write((tx) => openSession(server, tx, userId, body));
       }
       if (body.type !== 'm.login.password') {
         throw new MatrixError(400, 'M_UNKNOWN', 'This server does not offer that kind of login.');
@@ -69,7 +86,7 @@ export const loginRoutes = [
     auth: 'guest',
     handle: ({ session }) => ({
       user_id: session.userId,
-      device_id: session.deviceId,
+      device_id: session.deviceId || undefined,
       is_guest: session.isGuest,
     }),
   }),

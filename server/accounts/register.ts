@@ -3,7 +3,10 @@ import { Type, type Static } from 'typebox';
 import { isNewLocalpart, isUserId, localpartOf, serverNameOf } from '@/protocol/ids';
 import { asObject } from '@/protocol/json';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import { requireNamespace, type Appservice } from '@/server/appservices/registrations';
+import { requireService, SERVICE_LOGIN } from '@/server/appservices/serviceSessions';
 import type { Homeserver } from '@/server/Homeserver';
+import { accessTokenOf } from '@/server/http/accessToken';
 import { limitRate } from '@/server/http/rateLimits';
 import { route } from '@/server/http/route';
 import { spendInvitation } from '@/server/mail/invitations/claim';
@@ -19,6 +22,7 @@ import { findAccount } from './users';
 
 const Registration = Type.Object({
   ...NewDevice.properties,
+  type: Type.Optional(Type.String()),
   username: Type.Optional(Type.String()),
   password: Type.Optional(Password),
   inhibit_login: Type.Optional(Type.Boolean()),
@@ -26,12 +30,18 @@ const Registration = Type.Object({
   auth: Type.Optional(Type.Unknown()),
 });
 
-async function checkAvailable(server: Homeserver, sql: Sql, userId: string): Promise<void> {
+async function checkAvailable(
+  server: Homeserver,
+  sql: Sql,
+  userId: string,
+  service?: Appservice,
+): Promise<void> {
   const isLocal = serverNameOf(userId) === server.settings.serverName;
   if (!isLocal || !isUserId(userId) || !isNewLocalpart(localpartOf(userId))) {
     const rule = 'A username holds only a–z, digits and . _ = - / +, in an ID of up to 255 bytes.';
     throw new MatrixError(400, 'M_INVALID_USERNAME', rule);
   }
+  requireNamespace(server, service, 'users', userId);
   if (await findAccount(sql, userId)) {
     throw new MatrixError(400, 'M_USER_IN_USE', 'This username is taken.');
   }
@@ -43,9 +53,13 @@ export async function createAccount(
   tx: Transaction,
   userId: string,
   passwordHash: string | null,
-  { isGuest = !passwordHash, displayName }: { isGuest?: boolean; displayName?: string } = {},
+  {
+    isGuest = !passwordHash,
+    displayName,
+    service,
+  }: { isGuest?: boolean; displayName?: string; service?: Appservice } = {},
 ): Promise<void> {
-  await checkAvailable(server, tx, userId);
+  await checkAvailable(server, tx, userId, service);
   await tx.repository(User).insert({
     userId,
     passwordHash,
@@ -115,6 +129,19 @@ async function registerUser(
   });
 }
 
+function registerForService(
+  server: Homeserver,
+  service: Appservice,
+  body: Static<typeof Registration>,
+): Promise<object> {
+  if (!body.username) throw new MatrixError(400, 'M_MISSING_PARAM', 'A username is required.');
+  const userId = `@${body.username}:${server.settings.serverName}`;
+  return server.db.write(async (tx) => {
+    await createAccount(server, tx, userId, null, { isGuest: false, service });
+    return body.inhibit_login ? { user_id: userId } : openSession(server, tx, userId, body);
+  });
+}
+
 function refuseIfClosed(server: Homeserver): void {
   if (server.settings.registration === 'closed') {
     throw forbidden('This server does not take new accounts.');
@@ -129,6 +156,9 @@ export const registerRoutes = [
     query: Type.Object({ kind: Type.Optional(Type.Enum(['user', 'guest'])) }),
     body: Registration,
     async handle({ server, query, body, request }) {
+      if (body.type === SERVICE_LOGIN) {
+        return registerForService(server, requireService(server, accessTokenOf(request)), body);
+      }
       refuseIfClosed(server);
       await limitRate(server, query.kind === 'guest' ? 'guest' : 'register', request.ip);
       if (query.kind !== 'guest') return registerUser(server, body);

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { Type, type Static } from 'typebox';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import type { Appservice } from '@/server/appservices/registrations';
 import type { Homeserver } from '@/server/Homeserver';
 import type { Transaction } from '@/server/storage/sql';
 import { Device } from './entities';
@@ -13,6 +14,8 @@ const LAST_SEEN_PRECISION_MS = 60_000;
 /** Who is making a request. */
 export interface Session extends DeviceRef {
   isGuest: boolean;
+  /** The bot or bridge that acts as this user. Unless it names a device, `deviceId` is empty. */
+  service?: Appservice;
 }
 
 export interface Credentials {

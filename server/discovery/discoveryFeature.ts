@@ -4,8 +4,11 @@ import { hasPassword } from '@/server/accounts/passwords';
 import type { Feature } from '@/server/Feature';
 import { route } from '@/server/http/route';
 
-/** Clients look for exact names, so every release up to the newest supported is listed. */
-const VERSIONS = ['r0.6.1', ...Array.from({ length: 19 }, (_, index) => `v1.${index + 1}`)];
+/**
+ * Clients look for exact names, so every release up to the newest supported is listed. From v1.18
+ * they would count on invite blocking and policy servers, which are not built.
+ */
+const VERSIONS = ['r0.6.1', ...Array.from({ length: 17 }, (_, index) => `v1.${index + 1}`)];
 
 export const discoveryFeature: Feature = {
   unstableFeatures: [SHORT_ROUTES_FEATURE],

@@ -1,9 +1,11 @@
 import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastify';
-import { asObject, asString } from '@/protocol/json';
+import { asObject } from '@/protocol/json';
 import { invalidParam, MatrixError } from '@/protocol/MatrixError';
 import { ROUTES, type RouteName, type RoutePair } from '@/protocol/routes';
 import { authenticate, type Session } from '@/server/accounts/sessions';
+import { isRateLimited, serviceSession } from '@/server/appservices/serviceSessions';
 import type { Homeserver } from '@/server/Homeserver';
+import { accessTokenOf } from './accessToken';
 import { isStorableText, parseJson } from './parseJson';
 import { limitRate } from './rateLimits';
 import { PREFIXES, type AuthLevel, type Route } from './route';
@@ -16,11 +18,11 @@ export async function authorise(
   level: AuthLevel,
 ): Promise<Session | undefined> {
   if (level === 'none') return undefined;
-  const token =
-    /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ??
-    asString(asObject(request.query).access_token);
+  const token = accessTokenOf(request);
   if (!token && level === 'optional') return undefined;
-  const session = await authenticate(server, token, request.ip);
+  const session =
+    (await serviceSession(server, token, request.query)) ??
+    (await authenticate(server, token, request.ip));
   if (session.isGuest && level === 'user') {
     throw new MatrixError(
       403,
@@ -45,7 +47,8 @@ function handlerFor(server: Homeserver, route: Route, short?: Translation): Rout
   return async (request, reply) => {
     const session = await authorise(server, request, route.auth);
     const rate = route.rate ?? (route.method === 'GET' ? undefined : 'write');
-    if (rate) await limitRate(server, rate, session?.userId ?? request.ip);
+    if (rate && isRateLimited(session))
+      await limitRate(server, rate, session?.userId ?? request.ip);
     const input = readInput(request);
     const { params, query, body } = short?.request
       ? { ...input, ...short.request(input, server) }

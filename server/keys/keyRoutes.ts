@@ -70,7 +70,7 @@ export const keyRoutes = [
     body: IdentityUpload,
     async handle({ server, session, body }) {
       const replaces = replacesIdentity(await readIdentity(server.db, session.userId), body);
-      if (replaces)
+      if (replaces && !session.service)
         await confirmIdentity(server, session, body.auth, 'replace your encryption identity');
       await server.db.write(async (tx) => {
         if (!replaces && replacesIdentity(await readIdentity(tx, session.userId), body)) {

@@ -5,6 +5,8 @@ import type { Feature } from '@/server/Feature';
 import { authorise } from '@/server/http/mountRoute';
 import { route } from '@/server/http/route';
 import { topics } from '@/server/Notifier';
+import { notePoll } from '@/server/presence/ownPresence';
+import { PresenceState } from '@/server/presence/presence';
 import { migration } from '@/server/storage/migration';
 import { parseToken } from '@/server/storage/stream';
 import { createFilters, filterRoutes, resolveFilter } from './filters';
@@ -27,6 +29,7 @@ const syncRoute = route({
       filter: Type.String(),
       full_state: Type.Boolean(),
       use_state_after: Type.Boolean(),
+      set_presence: PresenceState,
     }),
   ),
   async handle({ server, session, query, request, reply }) {
@@ -39,6 +42,7 @@ const syncRoute = route({
         'This token is ahead of the server. Sync afresh.',
       );
     }
+    await notePoll(server, session.userId, query.set_presence);
     reply.header('cache-control', 'no-store');
     return longPoll(
       {

@@ -1,5 +1,6 @@
 import { isRoomAlias, isRoomId, isServerName, serverNameOf } from '@/protocol/ids';
 import { asArray } from '@/protocol/json';
+import { askForAlias } from '@/server/appservices/queries';
 import {
   badReply,
   federationRequest,
@@ -20,10 +21,9 @@ export interface RoomAddress {
   servers: string[];
 }
 
-export async function resolveLocalAlias(
-  { db, settings }: Homeserver,
-  alias: string,
-): Promise<RoomAddress> {
+export async function resolveLocalAlias(server: Homeserver, alias: string): Promise<RoomAddress> {
+  const { db, settings } = server;
+  await askForAlias(server, alias);
   const { roomId } = await requireAlias(db, alias);
   return {
     roomId,

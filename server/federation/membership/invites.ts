@@ -5,6 +5,7 @@ import type { Pdu } from '@/protocol/pdu';
 import { findRoomVersion } from '@/protocol/roomVersions';
 import { hashAndSignEvent } from '@/protocol/signing';
 import { findAccount } from '@/server/accounts/users';
+import { askForUser } from '@/server/appservices/queries';
 import { rulesOf } from '@/server/federation/events/judgeEvent';
 import { placeEvent } from '@/server/federation/events/placeEvent';
 import {
@@ -107,6 +108,7 @@ export const inviteRoute = federationRoute({
     if (!isRoomId(roomId) || !isInvitation || !event.isIntact || serverNameOf(sender) !== origin) {
       throw invalidParam('This is not an invitation from that server.');
     }
+    await askForUser(server, target);
     if (!(await findAccount(server.db, target))) throw notFound(`There is no account ${target}.`);
 
     const pdu = countersign(server, event.pdu, version);

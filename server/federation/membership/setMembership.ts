@@ -2,6 +2,7 @@ import { NOT_A_MEMBER } from '@/protocol/auth/membershipRules';
 import { isUserId, serverNameOf } from '@/protocol/ids';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import { findAccount } from '@/server/accounts/users';
+import { askForUser } from '@/server/appservices/queries';
 import { askAny, ignoreRefusal } from '@/server/federation/transport/federationRequest';
 import type { Homeserver } from '@/server/Homeserver';
 import { loadGraphEvent } from '@/server/rooms/graph/graphEvents';
@@ -95,6 +96,7 @@ export async function setMembership(
     return inviteRemoteUser(server, draft);
   }
 
+  if (membership === 'invite') await askForUser(server, target);
   await joinsUnderWay(server).get(roomId);
   const room = await findRoom(db, roomId);
   if (isCurrent(room) || sender !== target) {

@@ -2,7 +2,7 @@ import { canonicalJson } from '@/protocol/canonicalJson';
 import { isServerName } from '@/protocol/ids';
 import type { Homeserver } from '@/server/Homeserver';
 import type { Transaction } from '@/server/storage/sql';
-import { senderOf } from './Sender';
+import { senderOf } from './sender';
 
 export interface OutgoingEdu {
   type: string;

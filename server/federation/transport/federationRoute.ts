@@ -5,7 +5,7 @@ import { canonicalJson } from '@/protocol/canonicalJson';
 import { isServerName } from '@/protocol/ids';
 import { MatrixError } from '@/protocol/MatrixError';
 import type { HttpMethod } from '@/protocol/routes';
-import { senderOf } from '@/server/federation/transactions/Sender';
+import { senderOf } from '@/server/federation/transactions/sender';
 import type { Homeserver } from '@/server/Homeserver';
 import { checkJson } from '@/server/http/parseJson';
 import type { Call, PathParams, Route } from '@/server/http/route';
@@ -94,7 +94,8 @@ export function federationRoute<Path extends string, Query extends TSchema, Body
     async handle(call) {
       requireFederation(call.server);
       const { origin, body = {} } = await authenticate(call.server, call.request, maxBodyBytes);
-      senderOf(call.server).heardFrom(origin);
+      // A server that calls us is up again.
+      senderOf(call.server).retryNow(origin);
       if (!definition.checksParts) checkJson(body);
       const checked = definition.body && validate(definition.body, body);
       return definition.handle({ ...call, origin, body: checked } as never);

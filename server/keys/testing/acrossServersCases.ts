@@ -79,7 +79,7 @@ export function acrossServersCases(peers: () => [Reachable, Reachable]) {
 
   test('a one-time key is handed out once', async () => {
     const { ann, bob } = await pair();
-    const keys = { 'signed_curve25519:1': { key: 'one' } };
+    const keys = { 'signed_curve25519:1': { key: 'one', signatures: {} } };
     await ann.ok('POST', '/keys/upload', { one_time_keys: keys });
     const wanted = { one_time_keys: { [ann.userId]: { [ann.deviceId]: 'signed_curve25519' } } };
     const claim = async () =>

@@ -2,6 +2,8 @@ import { serverNameOf } from '@/protocol/ids';
 import type { JsonObject } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
 import { DEFAULT_ROOM_VERSION, type RoomVersion } from '@/protocol/roomVersions';
+import { askForUser } from '@/server/appservices/queries';
+import { requireNamespace } from '@/server/appservices/registrations';
 import { inviteRemoteUser, proposeInvitation } from '@/server/federation/membership/invites';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
@@ -56,8 +58,7 @@ async function createRoom(
   const content = creationContent(options, version);
   const roomId = await foundRoom(server, tx, { creator, version, content });
 
-  const aliasName = options.room_alias_name;
-  const alias = aliasName ? `#${aliasName}:${server.settings.serverName}` : undefined;
+  const alias = aliasFor(server, options);
   if (alias && !(await addAlias(server, tx, { alias, roomId, creator }))) {
     throw new MatrixError(400, 'M_ROOM_IN_USE', `The address ${alias} is taken.`);
   }
@@ -78,13 +79,23 @@ async function createRoom(
   return roomId;
 }
 
+function aliasFor(
+  { settings }: Homeserver,
+  { room_alias_name: name }: RoomOptions,
+): string | undefined {
+  return name ? `#${name}:${settings.serverName}` : undefined;
+}
+
 export const createRoomRoute = route({
   method: 'POST',
   path: '/createRoom',
   auth: 'user',
   rate: 'createRoom',
   body: CreateRoomBody,
-  async handle({ server, session: { userId }, body }) {
+  async handle({ server, session: { userId, service }, body }) {
+    const alias = aliasFor(server, body);
+    if (alias) requireNamespace(server, service, 'aliases', alias);
+    for (const invitee of body.invite ?? []) await askForUser(server, invitee);
     const roomId = await server.db.write((tx) => createRoom(server, tx, userId, body));
     const remote = invitations(userId, roomId, body).filter((draft) => !isLocal(server, draft));
     const sent = await Promise.allSettled(remote.map((draft) => inviteRemoteUser(server, draft)));

@@ -2,6 +2,7 @@ import { Type } from 'typebox';
 import { NOT_A_MEMBER } from '@/protocol/auth/membershipRules';
 import { isRoomId } from '@/protocol/ids';
 import { forbidden, invalidParam, MatrixError } from '@/protocol/MatrixError';
+import { requireNamespace } from '@/server/appservices/registrations';
 import { resolveAlias } from '@/server/federation/directory/remoteAliases';
 import { route } from '@/server/http/route';
 import { appendEvent } from '@/server/rooms/events/appendEvent';
@@ -29,9 +30,15 @@ export const aliasRoutes = [
     auth: 'user',
     rate: 'createRoom',
     body: Type.Object({ room_id: Type.String() }),
-    handle: ({ server, session: { userId }, params: { alias }, body: { room_id: roomId } }) =>
+    handle: ({
+      server,
+      session: { userId, service },
+      params: { alias },
+      body: { room_id: roomId },
+    }) =>
       server.db.write(async (tx) => {
         if (!isRoomId(roomId)) throw invalidParam('room_id is not a room ID.');
+        requireNamespace(server, service, 'aliases', alias);
         await requireJoined(tx, roomId, userId);
         if (!(await addAlias(server, tx, { alias, roomId, creator: userId }))) {
           throw new MatrixError(409, 'M_UNKNOWN', `The address ${alias} is taken.`);
@@ -42,11 +49,12 @@ export const aliasRoutes = [
     method: 'DELETE',
     path: '/directory/room/:alias',
     auth: 'user',
-    handle: ({ server, session: { userId: sender }, params }) =>
+    handle: ({ server, session: { userId: sender, service }, params }) =>
       server.db.write(async (tx) => {
         const { alias, roomId, creator } = await requireAlias(tx, params.alias);
+        requireNamespace(server, service, 'aliases', alias);
         const managesAddresses = await maySetState(tx, roomId, sender, type);
-        if (!managesAddresses && creator !== sender) {
+        if (!managesAddresses && creator !== sender && !service) {
           throw forbidden("Only an address's maker or the room's admins may remove it.");
         }
         await tx.run('DELETE FROM room_aliases WHERE alias = ?', [alias]);

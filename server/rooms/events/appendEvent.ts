@@ -28,6 +28,8 @@ export interface EventDraft {
   stateKey?: string;
   content: JsonObject;
   transaction?: ClientTransaction;
+  /** Defaults to now. */
+  timestamp?: number;
 }
 
 function repeats(draft: EventDraft, existing: StoredEvent): boolean {
@@ -53,7 +55,7 @@ export async function proposeEvent(
     sender,
     type,
     content,
-    origin_server_ts: server.now(),
+    origin_server_ts: draft.timestamp ?? server.now(),
     depth: Math.min(room.depth + 1, Number.MAX_SAFE_INTEGER),
     prev_events: room.extremities.slice(-MAX_PREV_EVENTS),
     auth_events: [],

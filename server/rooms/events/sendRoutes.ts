@@ -2,6 +2,7 @@ import { Type } from 'typebox';
 import { fitsIdLength } from '@/protocol/ids';
 import { invalidParam, MatrixError } from '@/protocol/MatrixError';
 import type { Session } from '@/server/accounts/sessions';
+import { backdated, Backdating } from '@/server/appservices/backdating';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { AnyObject } from '@/server/http/schemas';
@@ -10,7 +11,7 @@ import type { Sql } from '@/server/storage/sql';
 import { appendEvent, type EventDraft } from './appendEvent';
 import { findEvent } from './storedEvents';
 
-type Message = Pick<EventDraft, 'roomId' | 'type' | 'content'>;
+type Message = Pick<EventDraft, 'roomId' | 'type' | 'content' | 'timestamp'>;
 
 /** The ID of the event that already does what is asked, if there is one. */
 async function findEarlier(
@@ -59,9 +60,15 @@ export const sendRoutes = [
     path: '/rooms/:roomId/send/:eventType/:txnId',
     auth: 'guest',
     rate: 'send',
+    query: Backdating,
     body: AnyObject,
-    handle: ({ server, session, params: { roomId, eventType, txnId }, body }) =>
-      sendOnce(server, session, txnId, { roomId, type: eventType, content: body }),
+    handle: ({ server, session, params: { roomId, eventType, txnId }, query, body }) =>
+      sendOnce(server, session, txnId, {
+        roomId,
+        type: eventType,
+        content: body,
+        timestamp: backdated(session, query),
+      }),
   }),
   route({
     method: 'PUT',

@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
 import { notFound } from '@/protocol/MatrixError';
+import { backdated, Backdating } from '@/server/appservices/backdating';
 import { checkRemoteAliases } from '@/server/federation/directory/remoteAliases';
 import { setMembership } from '@/server/federation/membership/setMembership';
 import { route } from '@/server/http/route';
@@ -39,15 +40,22 @@ export const stateRoutes = [
     path: '/rooms/:roomId/state/:eventType/:stateKey?',
     auth: 'guest',
     rate: 'send',
+    query: Backdating,
     body: AnyObject,
-    async handle({ server, session, params: { roomId, eventType: type, stateKey = '' }, body }) {
+    async handle({
+      server,
+      session,
+      params: { roomId, eventType: type, stateKey = '' },
+      query,
+      body,
+    }) {
       const draft = { roomId, sender: session.userId, content: body };
       if (type === 'm.room.member') {
         return { event_id: await setMembership(server, { ...draft, target: stateKey }) };
       }
       if (type === 'm.room.canonical_alias') await checkRemoteAliases(server, draft);
       const event = await server.db.write((tx) =>
-        appendEvent(server, tx, { ...draft, type, stateKey }),
+        appendEvent(server, tx, { ...draft, type, stateKey, timestamp: backdated(session, query) }),
       );
       return { event_id: event.eventId };
     },

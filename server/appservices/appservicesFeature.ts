@@ -1,0 +1,46 @@
+import { Type } from 'typebox';
+import { forbidden } from '@/protocol/MatrixError';
+import { createAccount } from '@/server/accounts/register';
+import { findAccount } from '@/server/accounts/users';
+import type { Feature } from '@/server/Feature';
+import { route } from '@/server/http/route';
+import { callService } from './callService';
+import { followEphemeral, followEvents, listMembers } from './interest';
+import { createAppservices, serviceLanesOf } from './queue';
+import { appservicesOf } from './registrations';
+import { thirdPartyRoutes } from './thirdPartyRoutes';
+
+const pingRoute = route({
+  method: 'POST',
+  under: 'v1',
+  path: '/appservice/:serviceId/ping',
+  auth: 'user',
+  body: Type.Object({ transaction_id: Type.Optional(Type.String()) }),
+  async handle({ server, session: { service }, params, body: { transaction_id } }) {
+    if (service?.id !== params.serviceId) throw forbidden('A service can ping only itself.');
+    const start = performance.now();
+    await callService(server, service, 'POST', '/ping', { transaction_id });
+    serviceLanesOf(server).retryNow(service.id);
+    return { duration_ms: Math.round(performance.now() - start) };
+  },
+});
+
+export const appservicesFeature: Feature = {
+  migrations: [createAppservices],
+  routes: [pingRoute, ...thirdPartyRoutes],
+  async start(server) {
+    for (const service of appservicesOf(server)) {
+      await server.db.write(async (tx) => {
+        if (!(await findAccount(tx, service.senderId))) {
+          await createAccount(server, tx, service.senderId, null, { isGuest: false, service });
+        }
+        await listMembers(tx, service);
+      });
+      if (!service.registration.url) continue;
+      followEvents(server, service);
+      if (service.registration.receive_ephemeral) followEphemeral(server, service);
+      serviceLanesOf(server).wake(service.id);
+    }
+  },
+  stop: (server) => serviceLanesOf(server).stop(),
+};

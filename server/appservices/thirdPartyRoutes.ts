@@ -1,0 +1,80 @@
+import { asArray, asObject, isJsonObject, type JsonObject } from '@/protocol/json';
+import { notFound } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+import { route } from '@/server/http/route';
+import { callService } from './callService';
+import { appservicesOf } from './registrations';
+
+const protocolsOf = (server: Homeserver): string[] => [
+  ...new Set(appservicesOf(server).flatMap(({ registration }) => registration.protocols ?? [])),
+];
+
+/** The answers of the bridges that offer a protocol, or any protocol. One that is down says nothing. */
+function askBridges(
+  server: Homeserver,
+  protocol: string | undefined,
+  path: string,
+): Promise<unknown[]> {
+  const bridges = appservicesOf(server).filter(({ registration }) =>
+    registration.protocols?.some((offered) => offered === (protocol ?? offered)),
+  );
+  return Promise.all(
+    bridges.map((bridge) =>
+      callService(server, bridge, 'GET', `/thirdparty/${path}`).catch(() => undefined),
+    ),
+  );
+}
+
+async function describeProtocol(server: Homeserver, name: string): Promise<JsonObject | undefined> {
+  const answers = (await askBridges(server, name, `protocol/${encodeURIComponent(name)}`)).filter(
+    isJsonObject,
+  );
+  return (
+    answers[0] && {
+      ...answers[0],
+      instances: answers.flatMap(({ instances }) => asArray(instances)),
+    }
+  );
+}
+
+const lookUps = (['location', 'user'] as const).map((kind) =>
+  route({
+    method: 'GET',
+    path: `/thirdparty/${kind}/:protocol?`,
+    auth: 'guest',
+    rate: 'search',
+    async handle({ server, params: { protocol }, request }) {
+      const fields = new URLSearchParams(asObject(request.query) as Record<string, string>);
+      fields.delete('access_token');
+      const path = protocol ? `${kind}/${encodeURIComponent(protocol)}` : kind;
+      return (await askBridges(server, protocol, `${path}?${fields.toString()}`)).flatMap(asArray);
+    },
+  }),
+);
+
+export const thirdPartyRoutes = [
+  ...lookUps,
+  route({
+    method: 'GET',
+    path: '/thirdparty/protocols',
+    auth: 'guest',
+    rate: 'search',
+    async handle({ server }) {
+      const described = protocolsOf(server).map(
+        async (name) => [name, await describeProtocol(server, name)] as const,
+      );
+      return Object.fromEntries(await Promise.all(described));
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/thirdparty/protocol/:protocol',
+    auth: 'guest',
+    rate: 'search',
+    async handle({ server, params }) {
+      const protocol = await describeProtocol(server, params.protocol);
+      if (!protocol) throw notFound('No bridge here offers that protocol.');
+      return protocol;
+    },
+  }),
+];

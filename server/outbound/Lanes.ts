@@ -1,0 +1,79 @@
+import { MatrixError } from '@/protocol/MatrixError';
+import type { Homeserver } from '@/server/Homeserver';
+
+const FIRST_RETRY_MS = 1000;
+
+interface Lane {
+  /** It was woken since its last step began. */
+  hasNews: boolean;
+  /** Ends the present wait between tries, if there is one. */
+  retryNow?: () => void;
+  done?: Promise<void>;
+}
+
+interface Work {
+  /** For the log. */
+  name: string;
+  longestWaitMs: number;
+  /** Resolves to whether more may be waiting. If it throws, it runs again after a growing wait. */
+  step(key: string): Promise<boolean>;
+}
+
+/** Works off queues, one step at a time in each, so that a stuck one delays no other. */
+export class Lanes {
+  private readonly lanes = new Map<string, Lane>();
+
+  constructor(
+    private readonly server: Homeserver,
+    private readonly work: Work,
+  ) {}
+
+  wake(key: string): void {
+    if (this.server.stopping.aborted) return;
+    const lane = this.lanes.get(key) ?? { hasNews: true };
+    this.lanes.set(key, lane);
+    lane.hasNews = true;
+    lane.done ??= this.drain(key, lane);
+  }
+
+  /** For when there is a sign that the other end is up again. */
+  retryNow(key: string): void {
+    this.lanes.get(key)?.retryNow?.();
+  }
+
+  async stop(): Promise<void> {
+    const lanes = [...this.lanes.values()];
+    for (const lane of lanes) lane.retryNow?.();
+    await Promise.all(lanes.flatMap((lane) => lane.done ?? []));
+  }
+
+  private async drain(key: string, lane: Lane): Promise<void> {
+    const { stopping, log } = this.server;
+    let delay = FIRST_RETRY_MS;
+    while (lane.hasNews && !stopping.aborted) {
+      lane.hasNews = false;
+      try {
+        if (await this.work.step(key)) lane.hasNews = true;
+        delay = FIRST_RETRY_MS;
+      } catch (error) {
+        const level = error instanceof MatrixError ? 'info' : 'error';
+        log[level]({ key, reason: (error as Error).message }, `${this.work.name} failed`);
+        lane.hasNews = true;
+        if (!stopping.aborted) await pause(lane, delay);
+        delay = Math.min(delay * 2, this.work.longestWaitMs);
+      }
+    }
+    this.lanes.delete(key);
+  }
+}
+
+function pause(lane: Lane, delay: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => lane.retryNow?.(), delay);
+    lane.retryNow = () => {
+      clearTimeout(timer);
+      lane.retryNow = undefined;
+      resolve();
+    };
+  });
+}
