@@ -33,7 +33,9 @@ let stopMirroring: (() => void) | undefined;
 function keepOpen(session: Session): void {
   if (useAppState.getState().sessions.includes(session) || session.status.get() !== 'active')
     return;
-  useAppState.setState(({ sessions }) => ({ sessions: [...sessions, session] }));
+  useAppState.setState(({ sessions }) => ({
+    sessions: [...sessions.filter(({ storageId }) => storageId !== session.storageId), session],
+  }));
   session.status.subscribe(() =>
     useAppState.setState(({ sessions }) => ({
       sessions: sessions.filter((each) => each !== session),

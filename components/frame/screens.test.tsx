@@ -14,12 +14,14 @@ test.each([
   ['/settings', 'Settings'],
   ['/settings/profile', 'Profile'],
   ['/settings/ignored', 'Ignored users'],
+  ['/settings/notifications', 'Notifications'],
   ['/settings/security', 'Security'],
   ['/settings/devices', 'Devices'],
   ['/room/ROOM', 'Trip'],
   ['/room/ROOM/info', 'Room info'],
   ['/room/ROOM/members', 'Members'],
   ['/room/ROOM/files', 'Media and files'],
+  ['/room/ROOM/integrations', 'Integrations'],
   ['/nowhere', 'This link leads nowhere'],
 ])('%s renders on a phone', async (path, title) => {
   const roomId = server().rooms.create('Trip', [TEST_USER.userId]);

@@ -90,3 +90,28 @@ it('shows a denied permission in Settings, and stores rules on the server', asyn
   const { global } = await user.ok('GET', '/pushrules/');
   expect(global.content).toMatchObject([{ pattern: 'cake' }]);
 });
+
+it('notifies through the service worker, which passes a tap back', async () => {
+  const [ann, bob] = await Promise.all([app.server.register(), app.server.register()]);
+  const roomId = await ann.createRoom({ name: 'Trip', invite: [bob.userId] });
+  await bob.join(roomId);
+  const page = await app.signedIn(bob, { serviceWorkers: 'allow', permissions: ['notifications'] });
+  await see(roomRow(page, 'Trip'));
+  await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+  const [worker] = page.context().serviceWorkers();
+  const showing = () =>
+    worker!.evaluate(
+      'registration.getNotifications().then((all) => all.map(({ title }) => title))',
+    );
+
+  await ann.send(roomId, 'Packed?');
+  await expect.poll(showing, { timeout: 40_000 }).toEqual(['Trip']);
+  // Only a real tap may wait or take the focus.
+  await worker!.evaluate(`registration.getNotifications().then(([notification]) => {
+    const tap = new NotificationEvent('notificationclick', { notification });
+    tap.waitUntil = (work) => work.catch(() => {});
+    dispatchEvent(tap);
+  })`);
+  await see(message(page, 'Packed?'));
+  await expect.poll(showing).toEqual([]);
+});

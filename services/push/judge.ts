@@ -32,6 +32,11 @@ export function evaluatorOf(ruleset: Partial<Ruleset>): PushEvaluator {
   return evaluate;
 }
 
+/** Whether the server's verdict on this event may differ from the device's. */
+export function needsDeviceToJudge({ type, decryption }: RoomEvent): boolean {
+  return decryption?.ok ?? JUDGED_AS.has(type);
+}
+
 export type Judge = (
   event: Pick<RoomEvent, 'type' | 'content' | 'sender' | 'stateKey'>,
 ) => PushOutcome;

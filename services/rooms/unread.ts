@@ -3,7 +3,7 @@ import { asObject } from '@/protocol/json';
 import type { Ruleset } from '@/protocol/push/pushRules';
 import { entryKind } from '@/services/events/entryKind';
 import type { RoomEvent } from '@/services/events/types';
-import { judgeFor } from '@/services/push/judge';
+import { judgeFor, needsDeviceToJudge } from '@/services/push/judge';
 import type { EntryKind } from '@/services/timeline/types';
 import type { RoomRecord } from './roomRecord';
 
@@ -61,8 +61,8 @@ export async function countUnread(
 ): Promise<Partial<RoomRecord>> {
   const { unread, isAll } = findUnread(tail, record, viewer);
   const cap = isAll ? unread.length : Infinity;
-  const decrypted = unread.filter(({ decryption }) => decryption?.ok);
-  const outcomes = decrypted.length ? decrypted.map(await judgeFor(reader, record, viewer)) : [];
+  const judged = unread.filter(needsDeviceToJudge);
+  const outcomes = judged.length ? judged.map(await judgeFor(reader, record, viewer)) : [];
   const notifying = outcomes.filter(({ notify }) => notify);
   const highlights = notifying.filter(({ highlight }) => highlight).length;
   const highlightCount = Math.min(cap, Math.max(record.serverHighlights, highlights));
