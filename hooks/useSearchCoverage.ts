@@ -1,4 +1,5 @@
 import { coverageOf, type Coverage, type CrawlPause } from '@/services/search/coverage';
+import { isCutOff } from '@/services/search/scope';
 import type { SearchResults } from '@/services/search/types';
 import { useObservable } from './useObservable';
 import { useSession } from './useSession';
@@ -8,11 +9,13 @@ export interface SearchCoverage extends Coverage {
   indexing: boolean;
   /** Messages whose keys the device lacks. */
   locked: number;
+  /** Whether an upgraded room's earlier history is out of reach. */
+  cutOff: boolean;
   /** Whether anything in scope was left unsearched, for whatever reason. */
   partial: boolean;
 }
 
-export function useSearchCoverage({ scope, server }: SearchResults): SearchCoverage {
+export function useSearchCoverage({ scope, server, status }: SearchResults): SearchCoverage {
   const session = useSession();
   const { crawler, index } = session.search;
   const crawl = useObservable(crawler.state);
@@ -21,9 +24,17 @@ export function useSearchCoverage({ scope, server }: SearchResults): SearchCover
   const coverage = coverageOf(scope, crawl);
   const locked = scope.reduce((sum, { roomId }) => sum + (lockedByRoom.get(roomId) ?? 0), 0);
   const partial =
+    status === 'failed' ||
     indexing ||
     locked > 0 ||
     coverage.completeRooms < coverage.encryptedRooms ||
     !['asked', 'notNeeded'].includes(server);
-  return { ...coverage, paused: crawl.paused, indexing, locked, partial };
+  return {
+    ...coverage,
+    paused: crawl.paused,
+    indexing,
+    locked,
+    partial,
+    cutOff: isCutOff(session, scope),
+  };
 }

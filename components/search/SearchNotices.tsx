@@ -32,11 +32,12 @@ function ScopeNotice({ search: { server, retry }, coverage }: SearchNoticesProps
   }
   const hasEncrypted = coverage.encryptedRooms > 0;
   const scope = t(`scope.${server === 'asked' && hasEncrypted ? 'both' : server}`);
+  const reach = coverage.cutOff ? 'cutOff' : hasEncrypted && !coverage.partial && 'complete';
   return (
     <View className="flex-row items-center gap-2">
       <Icon icon={server === 'asked' ? Server : ShieldCheck} size={16} tone="muted" />
       <Text size="caption" tone="muted" className="flex-1">
-        {hasEncrypted && !coverage.partial ? `${scope} ${t('coverage.complete')}` : scope}
+        {reach ? `${scope} ${t(`coverage.${reach}`)}` : scope}
       </Text>
     </View>
   );
@@ -73,7 +74,7 @@ function CrawlProgress({ coverage }: { coverage: SearchCoverage }): ReactNode {
 
 /** Who answers this search, and whatever it could not reach. */
 export function SearchNotices({ search, coverage }: SearchNoticesProps): ReactNode {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'common']);
   return (
     <View className="gap-2 px-4 py-1">
       {search.scope.length > 0 && <ScopeNotice search={search} coverage={coverage} />}
@@ -85,6 +86,13 @@ export function SearchNotices({ search, coverage }: SearchNoticesProps): ReactNo
           icon={KeyRound}
           message={t('coverage.locked', { count: coverage.locked })}
           action={{ label: t('coverage.unlock'), onPress: () => router.push('/settings/security') }}
+        />
+      )}
+      {search.status === 'failed' && search.hits.length > 0 && (
+        <Banner
+          variant="warning"
+          message={t('failed.message')}
+          action={{ label: t('common:retry'), onPress: search.retry }}
         />
       )}
       {search.truncated && <Banner variant="warning" message={t('truncated')} />}

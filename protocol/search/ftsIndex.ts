@@ -141,11 +141,18 @@ function ftsMatch({ required, excluded }: Match): string {
   return excluded.length > 0 ? `(${wanted}) NOT ${anyOf(excluded)}` : wanted;
 }
 
+interface FindOptions {
+  limit: number;
+  below?: number;
+  /** The query's rooms hold nearly all of the index, so merging their tokens would narrow nothing. */
+  everywhere?: boolean;
+}
+
 /** Newest first. The query's rooms and senders are IDs, and only its rooms are searched. */
 export function findDocuments(
   sql: IndexReader,
   query: SearchQuery,
-  { limit, below = Number.MAX_SAFE_INTEGER }: { limit: number; below?: number },
+  { limit, below = Number.MAX_SAFE_INTEGER, everywhere }: FindOptions,
 ): Promise<IndexHit[]> {
   const bySender = query.senders.length > 0;
   return sql.all<IndexHit>(
@@ -156,7 +163,7 @@ export function findDocuments(
        AND d.room_id ${IN_LIST} ${bySender ? `AND d.sender ${IN_LIST}` : ''}
      ORDER BY w.rowid DESC LIMIT ?`,
     [
-      ftsMatch(matchOf(query)),
+      ftsMatch(matchOf(everywhere ? { ...query, rooms: [] } : query)),
       firstIdAt(query.after ?? 0),
       query.before === undefined ? below : Math.min(below, firstIdAt(query.before)),
       JSON.stringify(query.rooms),

@@ -102,7 +102,8 @@ class Indexer {
       this.timer = undefined;
       this.background = this.background
         .then(() => this.tidy())
-        .catch((error: unknown) => this.server.log.error({ err: error }, 'Indexing failed'));
+        // The whole error would carry the statement's parameters, which are users' words.
+        .catch(({ stack }: Error) => this.server.log.error({ stack }, 'Indexing failed'));
     }, GATHER_MS);
   }
 

@@ -12,6 +12,7 @@ import type { CryptoContext } from './context';
 import { CryptoSettings } from './CryptoSettings';
 import { DeviceDirectory } from './devices/DeviceDirectory';
 import { asKey } from './devices/parseKeys';
+import { IdentityChangedError } from './IdentityChangedError';
 import { Inbox, type Write } from './Inbox';
 import { Decryptor } from './megolm/Decryptor';
 import { directOffer } from './megolm/keyOffers';
@@ -66,7 +67,7 @@ export class CryptoService implements CryptoContext {
     this.repair = new SessionRepair(this, toDevice);
     this.audiences = new Audiences(this, this.settings);
     this.delivery = new KeyDelivery(this, toDevice, this.audiences);
-    this.encryptor = new Encryptor(this, roomKeys, this.audiences, this.delivery);
+    this.encryptor = new Encryptor(this, toDevice, roomKeys, this.audiences, this.delivery);
     this.requests = new KeyRequests(this, toDevice, roomKeys);
     this.forwarder = new KeyForwarder(this, toDevice, roomKeys);
     this.history = new HistorySharing(this, toDevice, roomKeys, this.audiences, media);
@@ -84,6 +85,22 @@ export class CryptoService implements CryptoContext {
   /** Returns the content of an `m.room.encrypted` event. */
   encrypt(roomId: string, type: string, content: JsonObject): Promise<JsonObject> {
     return this.encryptor.encrypt(roomId, type, content);
+  }
+
+  /**
+   * Comparing emoji is how a changed identity is checked, so it must work before the change is
+   * acknowledged. Such a step gets a key of its own, and the room's key stays withheld.
+   */
+  encryptVerificationStep(
+    roomId: string,
+    userId: string,
+    type: string,
+    content: JsonObject,
+  ): Promise<JsonObject> {
+    return this.encrypt(roomId, type, content).catch((error: unknown) => {
+      if (!(error instanceof IdentityChangedError)) throw error;
+      return this.encryptor.encryptAlone(roomId, userId, type, content);
+    });
   }
 
   /** Shares the room's key ahead of a message, as when typing begins. Sending reports any failure. */

@@ -82,8 +82,13 @@ describe('a message stays readable', () => {
     const { alice, bob, roomId } = await scenes.pair();
     const target = await keysOf(bob);
     await bob.session.close();
-    for (let sent = 0; sent < 1_500; sent++)
-      await alice.session.crypto.toDevice.sendEncrypted([target], 'org.example.noise', {});
+    const { toDevice } = alice.session.crypto;
+    const plain = () => toDevice.sendPlain('org.example.noise', { [bob.userId]: { '*': {} } });
+    // Every tenth goes over Olm, so each batch of sync advances the ratchet.
+    for (let sent = 0; sent < 1_500; sent += 10) {
+      const sealed = toDevice.sendEncrypted([target], 'org.example.noise', {});
+      await Promise.all([sealed, ...Array.from({ length: 9 }, plain)]);
+    }
     const eventId = await alice.say(roomId, 'last');
 
     // It dies with a batch's ratchet stored and its sync token not.

@@ -118,6 +118,18 @@ describe('an edit of an encrypted message', () => {
     await expect.poll(() => textsOf(timeline)).toEqual(['edited', 'marker']);
   });
 
+  it('is judged by its own key, and not by that of the original', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const timeline = await bob.open(roomId);
+    const eventId = await alice.say(roomId, 'original');
+    const session = await looseSession(alice, roomId);
+    await bob.session.crypto.roomKeys.import([await session.exported()], { source: 'backup' });
+    await session.say('', { content: editOf(eventId, 'edited') });
+    await expect.poll(() => textsOf(timeline)).toEqual(['edited']);
+    const shown = timeline.state.get().entries.find((entry) => entry.eventId === eventId);
+    expect(shown?.encryption?.info).toMatchObject({ source: 'backup' });
+  });
+
   it('cannot be pointed at another message by the server', async () => {
     const { alice, bob, roomId } = await scenes.pair();
     const timeline = await bob.open(roomId);

@@ -221,6 +221,16 @@ describe('a stored session', () => {
     await expectToRead(bob, roomId, await session.say("still Alice's"), "still Alice's");
   });
 
+  it('from a backup cannot be claimed by another member, which would lock its messages', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const carol = await scenes.person('Carol');
+    const session = await looseSession(alice, roomId);
+    await bob.session.crypto.roomKeys.import([await session.exported()], { source: 'backup' });
+    await sendOlm(carol, bob, 'm.room_key', await session.roomKey());
+    await catchUp(bob);
+    await expectToRead(bob, roomId, await session.say("still Alice's"), "still Alice's");
+  });
+
   it('from a backup proves no author, until the author sends it too', async () => {
     const { alice, bob, roomId } = await scenes.pair();
     await TestIdentity.publish(alice);

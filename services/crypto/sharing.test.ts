@@ -45,6 +45,15 @@ describe('a session rotates', () => {
     expect(await nextSession(alice, roomId)).not.toBe(first);
   });
 
+  it('when a device signed out while the sender was closed', async () => {
+    const { alice, bob, roomId } = await scenes.pair();
+    const laptop = await ready(bob.signInElsewhere());
+    await catchUp(alice);
+    const first = await nextSession(alice, roomId);
+    await alice.restart(() => laptop.session.signOut());
+    expect(await nextSession(alice, roomId)).not.toBe(first);
+  });
+
   it('by count and by age', async () => {
     const clock = new TestClock();
     const alice = await scenes.person('Alice', { clock });
@@ -113,6 +122,17 @@ describe('who gets keys', () => {
     await TestIdentity.publish(bob);
     await catchUp(alice);
     await expectToRead(bob, roomId, await alice.say(roomId, 'now you'), 'now you');
+  });
+
+  it('leaves out, with that setting, a device of ours that only a replaced identity signed', async () => {
+    const alice = await scenes.person('Alice');
+    const roomId = await encryptedRoom(alice);
+    await TestIdentity.publish(alice);
+    await alice.session.crypto.settings.setVerifiedOnly(true);
+    const planted = await ready(alice.signInElsewhere());
+    await TestIdentity.publish(planted);
+    await catchUp(alice);
+    await expectToRead(planted, roomId, await alice.say(roomId, 'mine'), '(withheldUnverified)');
   });
 
   it('leaves out the invited when history starts at joining', async () => {

@@ -100,3 +100,27 @@ it('stops when cancelled', async () => {
     'cancelled',
   );
 });
+
+it('loses nothing to a gap in sync that opens while it writes', async () => {
+  const { session, env, faults } = device;
+  const gappedId = await newRoom(device, false);
+  await post(device, gappedId, 'first');
+  await session.sync.catchUp();
+  env.networkState.set({ connected: true, metered: true });
+  const pieces = exportRoom(session, gappedId, jsonFormat());
+  let file = (await pieces.next()).value;
+
+  const mend = faults.rewrite(/GET .*\/sync\?/, (body) => {
+    const timeline = body.rooms?.join?.[gappedId]?.timeline;
+    if (timeline) timeline.limited = true;
+  });
+  await session.sync.catchUp();
+  await post(device, gappedId, 'last');
+  await session.sync.catchUp();
+  mend();
+  expect(await session.history.coverage(gappedId)).toMatchObject({ complete: false });
+
+  for await (const piece of pieces) file += piece;
+  const bodies = JSON.parse(file).events.flatMap(({ content }) => content.body ?? []);
+  expect(bodies).toEqual(['first', 'last']);
+});

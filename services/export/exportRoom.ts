@@ -32,8 +32,28 @@ async function fetchAll(
   }
 }
 
-async function* storedPages(core: SessionCore, roomId: string): AsyncGenerator<RoomEvent[]> {
-  let page = await core.history.readForward(roomId, undefined, PAGE);
+/** A gap in sync since the fetch has cut the live end off from the start, and is filled again. */
+async function firstPage(
+  core: SessionCore,
+  roomId: string,
+  options: ExportOptions,
+): Promise<RoomEvent[]> {
+  for (;;) {
+    const [page, { complete }] = await Promise.all([
+      core.history.readForward(roomId, undefined, PAGE),
+      core.history.coverage(roomId),
+    ]);
+    if (complete) return page;
+    await fetchAll(core, [roomId], options);
+  }
+}
+
+async function* storedPages(
+  core: SessionCore,
+  roomId: string,
+  options: ExportOptions,
+): AsyncGenerator<RoomEvent[]> {
+  let page = await firstPage(core, roomId, options);
   while (page.length > 0) {
     yield page;
     page = await core.history.readForward(roomId, page.at(-1)?.eventId, PAGE);
@@ -66,7 +86,7 @@ export async function* exportRoom(
   });
   let events = 0;
   for (const id of [...lineage].reverse()) {
-    for await (const page of storedPages(core, id)) {
+    for await (const page of storedPages(core, id, options)) {
       stopIfCancelled(options.signal);
       const relations = await readRelations(
         core.db,

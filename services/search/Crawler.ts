@@ -103,6 +103,7 @@ export class Crawler {
         // Even a wait of nothing lets input and drawing go first.
         await sleep(env.clock, Math.max(0, this.quietUntil - env.clock.now()), signal);
         if (signal.aborted) return;
+        if (this.quietUntil > env.clock.now()) continue;
         this.woken = false;
         const roomId = await this.nextRoom();
         this.publish();

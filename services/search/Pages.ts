@@ -29,7 +29,7 @@ export class Pages {
     this.server = serverPart(core, plain.size > 0, deviceOnly);
     // Parley's server knows plain rooms better: the device's copy may have changed in a sync gap.
     this.device = new Stream(
-      deviceSource(core, query),
+      deviceSource(core, query, everywhere),
       ({ roomId }) => !(this.serverIsExact && plain.has(roomId)),
     );
     const remote = serverSource(core, { ...query, rooms: [...plain] }, everywhere, signal);

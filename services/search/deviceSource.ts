@@ -43,11 +43,15 @@ async function withContext(
   });
 }
 
-export function deviceSource({ db, accountData }: SessionCore, query: SearchQuery): Source {
+export function deviceSource(
+  { db, accountData }: SessionCore,
+  query: SearchQuery,
+  everywhere: boolean,
+): Source {
   const ignored = asObject(accountData.get('m.ignored_user_list')?.ignored_users);
   let below: number | undefined;
   return async () => {
-    const hits = await findDocuments(db, query, { limit: PAGE_SIZE + 1, below });
+    const hits = await findDocuments(db, query, { limit: PAGE_SIZE + 1, below, everywhere });
     const page = hits.slice(0, PAGE_SIZE);
     below = page.at(-1)?.id;
     return { found: await withContext(db, page, ignored), more: hits.length > PAGE_SIZE };

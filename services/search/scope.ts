@@ -21,3 +21,12 @@ export function scopeOf(core: SessionCore, roomIds?: string[]): ScopedRoom[] {
     }),
   );
 }
+
+/** Whether a room in scope replaced one that the device does not hold, and so cannot search. */
+export function isCutOff(core: SessionCore, scope: ScopedRoom[]): boolean {
+  const held = new Set(scope.map((room) => room.roomId));
+  return scope.some(({ roomId }) => {
+    const predecessorId = core.rooms.get(roomId)?.predecessorId;
+    return predecessorId !== undefined && !held.has(predecessorId);
+  });
+}

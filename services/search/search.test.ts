@@ -5,6 +5,7 @@ import { writeValue } from '@/database/keyValues';
 import { editOf, indexContract } from '@/protocol/search/testing/contract';
 import { startTestServer } from '@/server/testing/startTestServer';
 import { TestDevice, until } from '@/services/testing/TestDevice';
+import { isCutOff, scopeOf } from './scope';
 import {
   coverage,
   crawled,
@@ -111,6 +112,9 @@ describe.each([
       body: { new_version: '12' },
     });
     expect(await synced(ann, 'mammoth', { rooms: [reply.replacement_room] })).toEqual([sent]);
+    const { session } = await joinAs('Bob', ann, reply.replacement_room);
+    expect(isCutOff(ann.session, scopeOf(ann.session))).toBe(false);
+    expect(isCutOff(session, scopeOf(session))).toBe(true);
   });
 
   // A plain room's old messages are the server's to find.

@@ -25,20 +25,21 @@ export async function listOwnDevices({ account, crypto, http }: Session): Promis
     http.request<{ devices: ListedDevice[] }>('GET', '/devices'),
     crypto.devices.refresh([account.userId]),
   ]);
-  const keys = new Map(
-    (await crypto.devices.user(account.userId)).devices.map((device) => [device.deviceId, device]),
-  );
+  const { devices, identity } = await crypto.devices.user(account.userId);
+  const keys = new Map(devices.map((device) => [device.deviceId, device]));
   return listed
     .filter((device) => !keys.get(device.device_id)?.dehydrated)
     .map((device): OwnDevice => {
       const known = keys.get(device.device_id);
+      // An identity that replaced ours vouches for nothing until this device has accepted it.
+      const isSigned = known?.crossSigned && !identity?.changed;
       return {
         deviceId: device.device_id,
         name: device.display_name || device.device_id,
         lastSeenTs: device.last_seen_ts ?? undefined,
         lastSeenIp: device.last_seen_ip ?? undefined,
         isCurrent: device.device_id === account.deviceId,
-        trust: known ? (known.crossSigned ? 'verified' : 'unverified') : 'noEncryption',
+        trust: known ? (isSigned ? 'verified' : 'unverified') : 'noEncryption',
       };
     })
     .sort(

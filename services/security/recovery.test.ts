@@ -158,7 +158,11 @@ describe('resetting', () => {
     neverAsksDevices(phone);
 
     expect((await inPhase(ann, 'locked')).recoveryKey).toBeUndefined();
+    const trustInPhone = async () =>
+      (await listOwnDevices(ann.session)).find(({ isCurrent }) => !isCurrent)?.trust;
+    expect(await trustInPhone()).toBe('unverified');
     await ann.session.security.unlock(recoveryKeyOf(phone));
+    expect(await trustInPhone()).toBe('verified');
     await ann.session.security.backup.upload();
     await phone.session.security.refresh();
     await reads(phone, roomId, 'old');

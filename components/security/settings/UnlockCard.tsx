@@ -18,6 +18,7 @@ import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
 import { useUserKeys } from '@/hooks/useUserKeys';
 import { StartOverDialog } from './StartOverDialog';
+import { useKeyImport } from './useKeyImport';
 
 export function UnlockCard(): ReactNode {
   const { t } = useTranslation('security');
@@ -26,6 +27,7 @@ export function UnlockCard(): ReactNode {
   const hasOtherDevice = useUserKeys(account.userId)?.devices.some(
     (device) => device.crossSigned && !device.dehydrated && device.deviceId !== account.deviceId,
   );
+  const keyImport = useKeyImport();
   const [startingOver, setStartingOver] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: yupResolver(object({ key: string().required(t('required')) })),
@@ -67,7 +69,9 @@ export function UnlockCard(): ReactNode {
           onPress={() => compare.run()}
         />
       )}
+      <Button variant="ghost" label={t('files.import')} onPress={keyImport.pick} />
       <Button variant="ghost" label={t('unlock.lost')} onPress={() => setStartingOver(true)} />
+      {keyImport.dialog}
       {startingOver && <StartOverDialog onClose={() => setStartingOver(false)} />}
     </AuthCard>
   );

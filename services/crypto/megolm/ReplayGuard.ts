@@ -43,12 +43,10 @@ export class ReplayGuard {
   }
 
   store(tx: Transaction, uses: IndexUse[]): void {
-    for (const { sessionId, messageIndex, eventId } of uses) {
-      tx.run('INSERT OR IGNORE INTO message_indexes VALUES (?, ?, ?)', [
-        sessionId,
-        messageIndex,
-        eventId,
-      ]);
-    }
+    if (uses.length === 0) return;
+    tx.run(
+      'INSERT OR IGNORE INTO message_indexes SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
+      [JSON.stringify(uses.map((use) => [use.sessionId, use.messageIndex, use.eventId]))],
+    );
   }
 }

@@ -21,12 +21,14 @@ export async function mergeKey(
   offered: StoredKey,
 ): Promise<StoredKey | undefined> {
   const isEarlier = offered.firstKnownIndex < held.firstKnownIndex;
-  const provesOwner = offered.source === 'direct' && held.source !== 'direct';
-  if (!isEarlier && !provesOwner) {
+  const claimsOwner = offered.source === 'direct' && held.source !== 'direct';
+  if (!isEarlier && !claimsOwner) {
     const isInBackup = offered.backupVersion !== '' && offered.pickle === held.pickle;
     return isInBackup ? { ...held, backupVersion: offered.backupVersion } : undefined;
   }
-  if (!(await isSameRatchet(engine, held, offered))) return provesOwner ? offered : undefined;
+  if (!(await isSameRatchet(engine, held, offered))) return claimsOwner ? offered : undefined;
+  // Any member can pass on the key that they were sent, so only the device that it names may claim it.
+  const provesOwner = claimsOwner && [offered.senderKey, ''].includes(held.senderKey);
   const { pickle, firstKnownIndex, backupVersion } = isEarlier ? offered : held;
   return { ...(provesOwner ? offered : held), pickle, firstKnownIndex, backupVersion };
 }

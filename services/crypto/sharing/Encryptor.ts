@@ -1,7 +1,10 @@
+import type { Pickle } from '@/platform/cryptoEngine/types';
 import type { JsonObject } from '@/protocol/json';
 import type { CryptoContext } from '@/services/crypto/context';
 import { directOffer } from '@/services/crypto/megolm/keyOffers';
+import type { StoredKey } from '@/services/crypto/megolm/keyRows';
 import type { RoomKeys } from '@/services/crypto/megolm/RoomKeys';
+import type { ToDevice } from '@/services/crypto/olm/ToDevice';
 import { MEGOLM } from '@/services/crypto/types';
 import { SerialQueue } from '@/utils/SerialQueue';
 import type { Audiences } from './Audiences';
@@ -24,6 +27,7 @@ export class Encryptor {
 
   constructor(
     private readonly context: CryptoContext,
+    private readonly toDevice: ToDevice,
     private readonly roomKeys: RoomKeys,
     private readonly audiences: Audiences,
     private readonly delivery: KeyDelivery,
@@ -41,29 +45,56 @@ export class Encryptor {
   }
 
   encrypt(roomId: string, type: string, content: JsonObject): Promise<JsonObject> {
-    const { core, engine, account } = this.context;
+    const { core } = this.context;
     return this.inTurn(roomId, async () => {
       // After a start or a spell offline, members and devices may have come and gone unseen.
       if (core.sync.status.get().connection !== 'online') await core.sync.catchUp();
-      const { sessionId, pickle } = await this.sharedSession(roomId);
-      const plaintext = JSON.stringify({ type, content, room_id: roomId });
-      const { session, ciphertext } = await engine.encryptGroup(pickle, plaintext);
+      const session = await this.sharedSession(roomId);
+      const { pickle, encrypted } = await this.seal(session, type, content);
       await core.db.write((tx) =>
         tx.run(
           'UPDATE outbound_sessions SET pickle = ?, messages = messages + 1 WHERE room_id = ? AND session_id = ?',
-          [session, roomId, sessionId],
+          [pickle, roomId, session.sessionId],
         ),
       );
-      const relation = content['m.relates_to'];
-      return {
-        algorithm: MEGOLM,
-        sender_key: (await account.state()).identityKeys.curve25519,
-        device_id: core.account.deviceId,
-        session_id: sessionId,
-        ciphertext,
-        ...(relation !== undefined && { 'm.relates_to': relation }),
-      };
+      return encrypted;
     });
+  }
+
+  /** Encrypts for one person's devices and ours, trusted or not, with a key that opens nothing else. */
+  async encryptAlone(
+    roomId: string,
+    userId: string,
+    type: string,
+    content: JsonObject,
+  ): Promise<JsonObject> {
+    const { core } = this.context;
+    const { session, roomKey, ownCopy } = await this.newSession(roomId, false);
+    await core.db.write((tx) => this.roomKeys.store(tx, ownCopy));
+    const { allowed, refused } = await this.audiences.ofUsers([userId, core.account.userId]);
+    await this.toDevice.sendEncrypted([...allowed, ...refused], 'm.room_key', roomKey);
+    return (await this.seal(session, type, content)).encrypted;
+  }
+
+  /** Gives the event's content, and the session as it stands afterwards. */
+  private async seal(
+    { roomId, sessionId, pickle }: OutboundSession,
+    type: string,
+    content: JsonObject,
+  ): Promise<{ pickle: Pickle; encrypted: JsonObject }> {
+    const { core, engine, account } = this.context;
+    const plaintext = JSON.stringify({ type, content, room_id: roomId });
+    const { session, ciphertext } = await engine.encryptGroup(pickle, plaintext);
+    const relation = content['m.relates_to'];
+    const encrypted = {
+      algorithm: MEGOLM,
+      sender_key: (await account.state()).identityKeys.curve25519,
+      device_id: core.account.deviceId,
+      session_id: sessionId,
+      ciphertext,
+      ...(relation !== undefined && { 'm.relates_to': relation }),
+    };
+    return { pickle: session, encrypted };
   }
 
   private async sharedSession(roomId: string): Promise<OutboundSession> {
@@ -102,40 +133,45 @@ export class Encryptor {
     return age < policy.maxAgeMs && session.messages < policy.maxMessages ? session : undefined;
   }
 
-  private async createSession(
+  private async createSession(roomId: string, policy: RoomPolicy): Promise<OutboundSession> {
+    const { session, ownCopy } = await this.newSession(roomId, policy.sharedHistory);
+    await this.context.core.db.write((tx) => {
+      writeOutbound(tx, session);
+      return this.roomKeys.store(tx, ownCopy);
+    });
+    return session;
+  }
+
+  private async newSession(
     roomId: string,
-    { sharedHistory }: RoomPolicy,
-  ): Promise<OutboundSession> {
+    sharedHistory: boolean,
+  ): Promise<{ session: OutboundSession; roomKey: JsonObject; ownCopy: StoredKey[] }> {
     const { core, engine, account } = this.context;
     const { sessionId, pickle, sessionKey } = await engine.createGroupSession();
     const { identityKeys } = await account.state();
+    const roomKey = {
+      algorithm: MEGOLM,
+      room_id: roomId,
+      session_id: sessionId,
+      session_key: sessionKey,
+      shared_history: sharedHistory,
+    };
     const ownCopy = await this.roomKeys.read(
       directOffer({
         sender: core.account.userId,
         senderKey: identityKeys.curve25519,
         signingKey: identityKeys.ed25519,
-        content: {
-          algorithm: MEGOLM,
-          room_id: roomId,
-          session_id: sessionId,
-          session_key: sessionKey,
-          shared_history: sharedHistory,
-        },
+        content: roomKey,
       }),
     );
-    const createdAt = core.env.clock.now();
     const session = {
       roomId,
       sessionId,
       pickle,
-      createdAt,
+      createdAt: core.env.clock.now(),
       messages: 0,
       sharedHistory: Number(sharedHistory),
     };
-    await core.db.write((tx) => {
-      writeOutbound(tx, session);
-      return this.roomKeys.store(tx, ownCopy);
-    });
-    return session;
+    return { session, roomKey, ownCopy };
   }
 }

@@ -44,7 +44,8 @@ export function mayHaveKeys(
   identity: Identity | undefined,
   { ownUserId, verifiedOnly }: { ownUserId: string; verifiedOnly: boolean },
 ): boolean {
+  // A server can replace any identity, ours included, and sign a device of its own with the new one.
+  const isSigned = device.crossSigned && !(identity?.wasVerified && identity.changed);
   const isVerifiedPerson = !!identity?.wasVerified && device.userId !== ownUserId;
-  if (isVerifiedPerson) return device.verified || (device.crossSigned && !identity?.changed);
-  return device.verified || device.crossSigned || !(verifiedOnly || device.dehydrated);
+  return device.verified || isSigned || !(isVerifiedPerson || verifiedOnly || device.dehydrated);
 }

@@ -40,6 +40,7 @@ export async function looseSession(author: TestDevice, roomId: string) {
         algorithm: MEGOLM,
         session_id: sessionId,
         ciphertext,
+        'm.relates_to': (event.content as any)?.['m.relates_to'],
       });
     },
   };

@@ -4,7 +4,7 @@ import { SecurityError } from '@/services/security/SecurityError';
 import type { SecurityContext } from '@/services/security/types';
 import { ObservableValue } from '@/utils/Observable';
 import { SerialQueue } from '@/utils/SerialQueue';
-import { acknowledgeChange, freezeKeys, keysOf, ownKeys, trustKeys } from './frozenKeys';
+import { freezeKeys, keysOf, ownKeys, trustKeys } from './frozenKeys';
 import { SAS_OFFER, SasExchange } from './SasExchange';
 import {
   Cancellation,
@@ -69,7 +69,6 @@ export class Verification {
       this.stopTimer();
       this.stopTimer = this.expireIn(LIFETIME_MS);
       this.frozen = await freezeKeys(this.context, this.userId);
-      if (!this.isOwn) await acknowledgeChange(this.context, this.frozen);
       this.expected = ['start'];
       await this.send('ready', { from_device: this.context.core.account.deviceId, methods: [SAS] });
     });

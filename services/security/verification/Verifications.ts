@@ -7,7 +7,7 @@ import type { SecurityContext } from '@/services/security/types';
 import { ObservableValue } from '@/utils/Observable';
 import { SerialQueue } from '@/utils/SerialQueue';
 import { deviceChannel, roomChannel, sendToOwnDevices, sendToRoom } from './channels';
-import { acknowledgeChange, freezeKeys } from './frozenKeys';
+import { freezeKeys } from './frozenKeys';
 import { PREFIX, SAS, type Channel } from './types';
 import { LIFETIME_MS, Verification, type Opening } from './Verification';
 
@@ -76,16 +76,15 @@ export class Verifications {
     if (!vault.contents.standing?.isAdmitted) throw new SecurityError('locked');
     const keys = await freezeKeys(this.context, userId);
     if (!keys.identity) throw new SecurityError('noIdentity');
-    await acknowledgeChange(this.context, keys);
     return this.inOrder.run(async () => {
-      const requestId = await sendToRoom(this.context, roomId, 'm.room.message', {
+      const requestId = await sendToRoom(this.context, roomId, userId, 'm.room.message', {
         msgtype: REQUEST,
         body: `${core.account.userId} asked to verify ${userId} by comparing emoji.`,
         to: userId,
         from_device: core.account.deviceId,
         methods: [SAS],
       });
-      return this.add(roomChannel(this.context, roomId, requestId), userId, { keys });
+      return this.add(roomChannel(this.context, roomId, userId, requestId), userId, { keys });
     });
   }
 
@@ -144,7 +143,7 @@ export class Verifications {
       // Else anyone in a public room could put a sheet in front of any of its members.
       const room = this.context.core.rooms.get(roomId);
       if (!room || (!room.isDirect && room.joinedCount > 2)) return;
-      this.add(roomChannel(this.context, roomId, eventId), sender, { deviceId });
+      this.add(roomChannel(this.context, roomId, sender, eventId), sender, { deviceId });
       return;
     }
     // The relation travels outside the ciphertext, but the commitment covers it.

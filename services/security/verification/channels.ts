@@ -40,11 +40,12 @@ export function deviceChannel(
 export async function sendToRoom(
   { core, crypto }: SecurityContext,
   roomId: string,
+  userId: string,
   type: string,
   content: JsonObject,
 ): Promise<string> {
   const [wireType, body] = core.rooms.get(roomId)?.encrypted
-    ? ['m.room.encrypted', await crypto.encrypt(roomId, type, content)]
+    ? ['m.room.encrypted', await crypto.encryptVerificationStep(roomId, userId, type, content)]
     : [type, content];
   const reply = await core.http.request<{ event_id: string }>(
     'PUT',
@@ -54,12 +55,17 @@ export async function sendToRoom(
   return reply.event_id;
 }
 
-export function roomChannel(context: SecurityContext, roomId: string, requestId: string): Channel {
+export function roomChannel(
+  context: SecurityContext,
+  roomId: string,
+  userId: string,
+  requestId: string,
+): Channel {
   const reference = { 'm.relates_to': { rel_type: 'm.reference', event_id: requestId } };
   return {
     id: requestId,
     reference,
     send: async (step, content) =>
-      void (await sendToRoom(context, roomId, PREFIX + step, { ...content, ...reference })),
+      void (await sendToRoom(context, roomId, userId, PREFIX + step, { ...content, ...reference })),
   };
 }

@@ -78,11 +78,3 @@ export async function trustKeys(
   if (seed && !isOwn && identity)
     await publishSignature(context, seed, userId, identity.masterKey, identity.signed);
 }
-
-/** Nothing can be sent to a changed identity until it is acknowledged, a verification included. */
-export async function acknowledgeChange(
-  { crypto }: SecurityContext,
-  { identity }: UserKeys,
-): Promise<void> {
-  if (identity?.changed) await crypto.devices.acknowledgeIdentity(identity.userId);
-}

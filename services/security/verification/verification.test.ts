@@ -117,6 +117,15 @@ describe('two people', () => {
     await expect
       .poll(async () => (await keysOf(ann, bob.userId)).identity)
       .toMatchObject({ verified: false, changed: true, wasVerified: true });
+
+    // Whoever holds the new identity can ask to compare. Trying it acknowledges nothing.
+    const roomId = await encryptedRoom(bob, ann);
+    const asked = await bob.session.security.verifications.requestUser(ann.userId, roomId);
+    const [, answered] = await compare(asked, ann);
+    await answered.cancel('m.mismatched_sas');
+    await reaches(asked, 'cancelled');
+    await expect(ann.say(roomId, 'private')).rejects.toThrow('IdentityChangedError');
+
     await verify(await requestUser(ann, bob), bob);
     expect((await keysOf(ann, bob.userId)).identity).toMatchObject({
       verified: true,
