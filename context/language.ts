@@ -4,7 +4,6 @@ import { LANGUAGES, pickLanguage, type Language } from '@/locales/languages';
 import { declareLanguage, deviceLanguages } from '@/platform/locale';
 import { reportError } from '@/utils/reportError';
 import { SerialQueue } from '@/utils/SerialQueue';
-import { useAppState } from './appState';
 import { usePreferences } from './preferences';
 
 const changes = new SerialQueue();
@@ -20,8 +19,6 @@ function speak(choice: Language | undefined): Promise<void> {
     dayjs.locale(language);
     declareLanguage(language);
     await i18n.changeLanguage(language);
-    // Rows remember text and dates that were put into words outside React.
-    useAppState.setState(({ generation }) => ({ generation: generation + 1 }));
   });
 }
 
