@@ -45,3 +45,10 @@ it('runs the other hooks when one throws', async () => {
   });
   expect([later.mock.calls.length, onHookError.mock.calls.length]).toEqual([1, 1]);
 });
+
+it('lets an urgent read pass the writes that wait, but not the one under way', async () => {
+  const writes = ['a', 'b'].map((key) => db.write((tx) => writeValue(tx, key, 1)));
+  const seen = await db.readUrgently((reader) => reader.all('SELECT key FROM key_values'));
+  expect(seen).toEqual([{ key: 'a' }]);
+  await Promise.all(writes);
+});

@@ -23,7 +23,7 @@ function typedTextOf({ content }: TimelineEntry): string {
 /** The text being written. An edit has its own, so that the draft is there again afterwards. */
 export function useComposer(target: ComposeTarget | undefined): Composer {
   const { t } = useTranslation('timeline');
-  const { crypto, outbox, rooms, typing } = useSession();
+  const { crypto, outbox, rooms, search, typing } = useSession();
   const { roomId, compose, jumpToLatest } = useRoomActions();
   const [draft, setDraft] = useDraft(roomId);
   const [edit, setEdit] = useState<{ target: ComposeTarget; text: string }>();
@@ -35,6 +35,7 @@ export function useComposer(target: ComposeTarget | undefined): Composer {
   useEffect(() => () => typing.set(roomId, false), [typing, roomId]);
 
   const setText = (next: string): void => {
+    search.crawler.giveWay();
     setError(undefined);
     if (editing) return setEdit({ target: editing, text: next });
     if (draft === '') crypto.prepareToSend(roomId);

@@ -32,11 +32,12 @@ export class OutboxStore {
   }
 
   /** Shows the message at once, and resolves when it is on disk. */
-  async add(draft: Outgoing): Promise<void> {
+  async add(draft: Outgoing, alongside: (tx: Transaction) => void): Promise<void> {
     const { txnId, roomId } = draft;
     this.publish(draft);
     try {
       await this.db.write((tx) => {
+        alongside(tx);
         const eventId = this.confirmedIds.get(refersTo(draft) ?? '');
         const message = eventId ? retarget(draft, eventId) : draft;
         tx.run('INSERT INTO outbox (txn_id, room_id, message) VALUES (?, ?, ?)', [

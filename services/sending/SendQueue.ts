@@ -68,11 +68,10 @@ export class SendQueue implements Outbox {
     const { env } = this.client;
     const txnId = hex.encode(env.randomBytes(16));
     // Messages that failed for want of a link go first, so that the new one does not overtake them.
-    const stalled = this.store.list(roomId).filter(({ failure }) => failure?.transient);
-    await Promise.all([
-      this.revive(stalled),
-      this.store.add({ txnId, roomId, type, content, upload, ts: env.clock.now() }),
-    ]);
+    // They are chosen in the transaction, as their failure may still be on its way to the disk.
+    await this.store.add({ txnId, roomId, type, content, upload, ts: env.clock.now() }, (tx) =>
+      this.revive(tx, roomId, ({ transient }) => transient),
+    );
     this.senderOf(roomId).run();
     return txnId;
   }
@@ -104,7 +103,7 @@ export class SendQueue implements Outbox {
   }
 
   async resend(roomId: string): Promise<void> {
-    await this.revive(this.store.list(roomId).filter(({ failure }) => failure));
+    await this.client.db.write((tx) => this.revive(tx, roomId, () => true));
     this.senderOf(roomId).run();
     this.client.sync.retryNow();
   }
@@ -126,11 +125,14 @@ export class SendQueue implements Outbox {
     });
   }
 
-  private async revive(failed: Outgoing[]): Promise<void> {
-    if (failed.length === 0) return;
-    await this.client.db.write((tx) =>
-      failed.forEach(({ txnId }) => this.store.update(tx, txnId, { failure: undefined })),
-    );
+  private revive(
+    tx: Transaction,
+    roomId: string,
+    isWanted: (failure: NonNullable<Outgoing['failure']>) => boolean,
+  ): void {
+    for (const { txnId, failure } of this.store.list(roomId)) {
+      if (failure && isWanted(failure)) this.store.update(tx, txnId, { failure: undefined });
+    }
   }
 
   private senderOf(roomId: string): RoomSender {

@@ -68,6 +68,31 @@ it('retries at 2, 4, 8, 16 and 32 s, fails, and resends once under the same tran
   expect(new Set(alice.faults.matching(SEND).map(({ url }) => url)).size).toBe(2);
 });
 
+it('keeps the order when a message is written just as the one before it fails', async () => {
+  const { clock, alice, roomId, theirs } = await setUp();
+  const { db, outbox } = alice.session;
+  let release = () => {};
+  let isHeld = false;
+  alice.faults.add({ match: SEND, action: 'drop', times: 5 });
+  alice.faults.add({
+    match: SEND,
+    times: 1,
+    action() {
+      // The failure queues behind this job, and the next message behind the failure.
+      void db.write(() => new Promise<void>((resolve) => (release = resolve)));
+      setTimeout(() => (isHeld = true));
+      throw new TypeError('fetch failed');
+    },
+  });
+  await outbox.sendText(roomId, { body: 'one' });
+  await useUpRetries(clock, alice);
+  await expect.poll(() => isHeld).toBe(true);
+  const sending = outbox.sendText(roomId, { body: 'two' });
+  release();
+  await sending;
+  await expect.poll(() => textsOf(theirs)).toEqual(['one', 'two']);
+});
+
 it('delivers a photo and two texts once and in order on a bad link, with retry tapped repeatedly', async () => {
   const { clock, alice, roomId, ours, theirs } = await setUp();
   const { outbox } = alice.session;
