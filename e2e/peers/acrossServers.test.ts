@@ -17,7 +17,7 @@ const servers: Record<string, any> = {};
 beforeAll(async () => {
   servers.Parley = await startFederatedServer();
   servers['another Parley'] = await startFederatedServer();
-  servers.Synapse = await startFederatedSynapse();
+  servers.Synapse = await startFederatedSynapse({ presence: { enabled: true } });
 });
 afterEach(async () => expect(await TestDevice.closeAll()).toEqual([]));
 afterAll(() => Promise.all(Object.values(servers).map((server) => server.close())));

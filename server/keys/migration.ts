@@ -44,7 +44,8 @@ export const createKeys = migration('Keys1790000000300', ({ clustered }) => [
     PRIMARY KEY (signer_id, user_id)
   ) ${clustered}`,
   'CREATE INDEX user_signatures_by_user ON user_signatures (user_id)',
-  'CREATE TABLE key_changes (user_id TEXT PRIMARY KEY, position BIGINT NOT NULL)',
+  // `stream_id` is that of the last update about one of the user's devices that went to other servers.
+  'CREATE TABLE key_changes (user_id TEXT PRIMARY KEY, position BIGINT NOT NULL, stream_id BIGINT)',
   'CREATE INDEX key_changes_by_position ON key_changes (position)',
   `CREATE TABLE to_device_messages (
     user_id TEXT NOT NULL,

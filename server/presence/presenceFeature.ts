@@ -9,7 +9,7 @@ import { ignoreRefusal } from '@/server/federation/transport/federationRequest';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { validate } from '@/server/http/validate';
-import { Routine } from '@/server/mail/Routine';
+import { Routine } from '@/server/Routine';
 import { isInAnyRoom, requireUserOf } from '@/server/profiles/remoteUsers';
 import type { SyncSection } from '@/server/sync/SyncSection';
 import { setPresence } from './ownPresence';

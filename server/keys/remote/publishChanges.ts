@@ -17,13 +17,19 @@ async function audienceOf(sql: Sql, userId: string): Promise<string[]> {
   return [...(await serversAround(sql, userId)), ...invites.map((row) => serverNameOf(row.sender))];
 }
 
-/** An update that names no earlier one has its receiver fetch the whole list, and so heals any gap. */
+export async function lastStreamId(sql: Sql, userId: string): Promise<number> {
+  const select = 'SELECT stream_id FROM key_changes WHERE user_id = ?';
+  return (await sql.get<{ stream_id: number | null }>(select, [userId]))?.stream_id ?? 0;
+}
+
+/** A receiver that has not seen `previous`, or is given none, fetches the whole list. */
 async function publishDevice(
   server: Homeserver,
   tx: Transaction,
   destinations: string[],
   { userId, deviceId }: DeviceRef,
-  position: number,
+  streamId: number,
+  previous?: number,
 ): Promise<void> {
   const { device_keys } = await queryKeys(tx, undefined, { [userId]: [deviceId] });
   const keys = device_keys[userId]?.[deviceId];
@@ -33,8 +39,8 @@ async function publishDevice(
     content: {
       user_id: userId,
       device_id: deviceId,
-      stream_id: position,
-      prev_id: [],
+      stream_id: streamId,
+      prev_id: previous === undefined ? [] : [previous],
       ...(keys ? { keys } : { deleted: true }),
     },
   });
@@ -50,7 +56,9 @@ export async function publishKeyChange(
   if (!server.settings.federates) return;
   const destinations = await audienceOf(tx, userId);
   if (deviceId !== undefined) {
-    return publishDevice(server, tx, destinations, { userId, deviceId }, position);
+    const previous = await lastStreamId(tx, userId);
+    await tx.run('UPDATE key_changes SET stream_id = ? WHERE user_id = ?', [position, userId]);
+    return publishDevice(server, tx, destinations, { userId, deviceId }, position, previous);
   }
   const { master_keys, self_signing_keys } = await queryKeys(tx, undefined, { [userId]: [] });
   await queueEdu(server, tx, destinations, {
@@ -74,8 +82,8 @@ export async function publishOnJoin(
   const present = await serversIn(tx, roomId);
   if (present.length === 0) return;
   const informed = new Set(await serversAround(tx, userId, roomId));
-  const device = await tx.get<{ device_id: string; position: number }>(
-    'SELECT device_id, position FROM device_keys JOIN key_changes USING (user_id) WHERE user_id = ? LIMIT 1',
+  const device = await tx.get<{ device_id: string }>(
+    'SELECT device_id FROM device_keys WHERE user_id = ? LIMIT 1',
     [userId],
   );
   if (!device) return;
@@ -85,6 +93,6 @@ export async function publishOnJoin(
     tx,
     strangers,
     { userId, deviceId: device.device_id },
-    device.position,
+    await lastStreamId(tx, userId),
   );
 }

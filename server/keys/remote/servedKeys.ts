@@ -5,6 +5,7 @@ import { claimKeys } from '@/server/keys/oneTimeKeys';
 import { queryKeys } from '@/server/keys/queryKeys';
 import { KeyClaim, KeyQuery } from '@/server/keys/schemas';
 import { splitByServer } from './byServer';
+import { lastStreamId } from './publishChanges';
 
 /** What other servers ask about our users. They are not told what devices are called. */
 export const servedKeyRoutes = [
@@ -31,15 +32,13 @@ export const servedKeyRoutes = [
     path: '/v1/user/devices/:userId',
     async handle({ server: { db }, params: { userId } }) {
       if (!(await findAccount(db, userId))) throw notFound('There is no such user.');
-      const change = await db.get<{ position: number }>(
-        'SELECT position FROM key_changes WHERE user_id = ?',
-        [userId],
-      );
+      // Read first: a list that is newer than its number is corrected by the next update.
+      const streamId = await lastStreamId(db, userId);
       const published = await queryKeys(db, undefined, { [userId]: [] });
       const devices = Object.entries(published.device_keys[userId] ?? {});
       return {
         user_id: userId,
-        stream_id: change?.position ?? 0,
+        stream_id: streamId,
         devices: devices.map(([deviceId, keys]) => ({ device_id: deviceId, keys })),
         master_key: published.master_keys[userId],
         self_signing_key: published.self_signing_keys[userId],

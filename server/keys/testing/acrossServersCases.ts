@@ -67,8 +67,10 @@ export function acrossServersCases(peers: () => [Reachable, Reachable]) {
     await bob.sync();
     await ann.ok('POST', '/keys/device_signing/upload', hers.upload);
     await gathering(bob, (reply) => reply.device_lists?.changed).toContain(ann.userId);
+    await expect
+      .poll(async () => (await queryKeys(bob, ann)).self_signing_keys?.[ann.userId])
+      .toEqual(hers.upload.self_signing_key);
     const seen = await queryKeys(bob, ann);
-    expect(seen.self_signing_keys[ann.userId]).toEqual(hers.upload.self_signing_key);
     expect(seen.user_signing_keys?.[ann.userId]).toBeUndefined();
 
     const signed = signJson(seen.master_keys[ann.userId], his.userSigning);
@@ -111,6 +113,13 @@ export function acrossServersCases(peers: () => [Reachable, Reachable]) {
     await ephemeral(bob, room).toContainEqual({
       [eventId]: { 'm.read': { [ann.userId]: { ts: expect.any(Number) } } },
     });
+  });
+
+  test('a status crosses', async () => {
+    const { ann, bob } = await pair({});
+    const status = { presence: 'online', status_msg: 'At my desk' };
+    await ann.ok('PUT', `/presence/${ann.userId}/status`, status);
+    await expect.poll(() => bob.ok('GET', `/presence/${ann.userId}/status`)).toMatchObject(status);
   });
 
   test('a profile is read from its server', async () => {

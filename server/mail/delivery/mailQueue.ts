@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { perServer, type Homeserver } from '@/server/Homeserver';
-import { Routine } from '@/server/mail/Routine';
+import { Routine } from '@/server/Routine';
 import type { Transaction } from '@/server/storage/sql';
 import type { Letter } from './letter';
 import { deliver } from './transport';

@@ -3,7 +3,7 @@ import { getAccountData } from '@/server/accountData/accountData';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { addressesOf } from '@/server/mail/addresses/addresses';
 import { queueMail } from '@/server/mail/delivery/mailQueue';
-import { Routine } from '@/server/mail/Routine';
+import { Routine } from '@/server/Routine';
 import { requireRoom } from '@/server/rooms/roomRecords';
 import type { Sql } from '@/server/storage/sql';
 import { describeInvited, describeMissed, type Notice } from './describeNotices';

@@ -15,6 +15,7 @@ import { trimCache } from './trimCache';
 import { readFilePart, type FilePart } from './multipart';
 
 const TIMEOUT_MS = 5 * 60_000;
+const MAX_AT_ONCE = 256;
 const FRAMING_BYTES = 256 * 1024;
 
 const fetchesOf = perServer(() => new Map<string, Promise<Media>>());
@@ -85,6 +86,11 @@ async function download(server: Homeserver, { serverName, mediaId }: MxcAddress)
 export function fetchMedia(server: Homeserver, address: MxcAddress): Promise<Media> {
   const fetches = fetchesOf(server);
   const key = `${address.serverName}/${address.mediaId}`;
+  if (fetches.size >= MAX_AT_ONCE && !fetches.has(key)) {
+    throw new MatrixError(429, 'M_LIMIT_EXCEEDED', 'Too many files are being fetched.', {
+      retry_after_ms: 1000,
+    });
+  }
   const fetching = fetches.get(key) ?? download(server, address).finally(() => fetches.delete(key));
   fetches.set(key, fetching);
   return fetching;

@@ -2,6 +2,8 @@ import { Readable } from 'node:stream';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { federationRoute } from '@/server/federation/transport/federationRoute';
+import type { Homeserver } from '@/server/Homeserver';
+import type { Media } from '@/server/media/entities';
 import { findMedia } from '@/server/media/findMedia';
 import { Patience, ThumbnailQuery } from '@/server/media/queries';
 import { readMedia } from '@/server/media/storeMedia';
@@ -26,18 +28,18 @@ function sendAsPart(
   return reply.type(type).send(Readable.from(body));
 }
 
-/** Only our own users' files: the copies of other servers' are not passed on. */
+/** The copies of other servers' files are not passed on. */
+function findOwn(server: Homeserver, mediaId: string, patience: Patience): Promise<Media> {
+  return findMedia(server, { serverName: server.settings.serverName, mediaId }, patience);
+}
+
 export const servedMediaRoutes = [
   federationRoute({
     method: 'GET',
     path: '/v1/media/download/:mediaId',
     query: Patience,
     async handle({ server, params: { mediaId }, query, reply }) {
-      const media = await findMedia(
-        server,
-        { serverName: server.settings.serverName, mediaId },
-        query,
-      );
+      const media = await findOwn(server, mediaId, query);
       return sendAsPart(reply, media.contentType, media.fileName, await readMedia(server, media));
     },
   }),
@@ -46,11 +48,7 @@ export const servedMediaRoutes = [
     path: '/v1/media/thumbnail/:mediaId',
     query: ThumbnailQuery,
     async handle({ server, params: { mediaId }, query, reply }) {
-      const media = await findMedia(
-        server,
-        { serverName: server.settings.serverName, mediaId },
-        query,
-      );
+      const media = await findOwn(server, mediaId, query);
       return sendAsPart(reply, THUMBNAIL_TYPE, null, await readThumbnail(server, media, query));
     },
   }),

@@ -1,4 +1,4 @@
-import type { Homeserver } from '@/server/Homeserver';
+import type { Homeserver } from './Homeserver';
 
 /** Background work that runs at intervals and when prompted, never twice at once. */
 export class Routine {
@@ -25,7 +25,9 @@ export class Routine {
         this.isWaiting = false;
         return this.server.stopping.aborted ? undefined : this.work();
       })
-      .catch((error: Error) => this.server.log.error({ stack: error.stack }, 'Mail work failed'));
+      .catch((error: Error) =>
+        this.server.log.error({ stack: error.stack }, 'Background work failed'),
+      );
     return this.latest;
   }
 
