@@ -1,5 +1,5 @@
 import { Stack, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BesideFocusContext } from '@/hooks/useIsOnScreen';
 import { usePaneCount } from '@/hooks/usePaneCount';
@@ -14,18 +14,23 @@ const TIMELINE = '[roomId]/index';
 export function RoomPanes(): ReactNode {
   const panes = usePaneCount();
   const focused = useIsFocused();
+  const chosen = useRef<{ topKey?: string; isStacked: boolean }>(undefined);
   return (
     <Stack
       screenOptions={{ headerShown: false }}
       layout={({ state, descriptors, children }) => {
-        if (panes === 1) return <View className="flex-1">{children}</View>;
         const top = state.routes[state.index];
+        // Changing between the two mounts every screen anew, so it waits for the next screen.
+        // Else turning the phone would empty a form.
+        if (!chosen.current || chosen.current.topKey !== top?.key)
+          chosen.current = { topKey: top?.key, isStacked: panes === 1 };
+        if (chosen.current.isStacked) return <View className="flex-1">{children}</View>;
         if (!focused || !top) return <View className="flex-1" />;
         const timeline = state.routes.findLast(
           ({ name, params }) =>
             name === TIMELINE && asObject(params).roomId === asObject(top.params).roomId,
         );
-        const covered = top !== timeline && panes === 2;
+        const covered = top !== timeline && panes < 3;
         return (
           <View className="flex-1 flex-row">
             {timeline && (

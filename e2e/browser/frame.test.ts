@@ -1,4 +1,4 @@
-import { DESKTOP, see, seeNo, useApp } from '@/e2e/support/app';
+import { DESKTOP, PHONE, PHONE_LANDSCAPE, see, seeNo, useApp } from '@/e2e/support/app';
 import { button, field, roomRow, tab } from '@/e2e/support/controls';
 import { expect, test } from 'vitest';
 
@@ -79,6 +79,22 @@ test('a second tab offers "Use here", and the first gives way', async () => {
   await button(first, 'Use here').click();
   await see(first.getByText('You: Meanwhile'));
   await see(button(second, 'Use here'));
+});
+
+test('turning the phone either way keeps what is typed in a form', async () => {
+  const { user } = await userWithRooms('Garden');
+  const page = await app.signedIn(user);
+  await roomRow(page, 'Garden').click();
+  await button(page, 'Room info').click();
+  for (const size of [PHONE_LANDSCAPE, PHONE]) {
+    await button(page, 'Name, topic and picture').click();
+    await field(page, 'Topic').fill('Roses');
+    await page.setViewportSize(size);
+    await (size === PHONE ? seeNo : see)(page.getByRole('complementary'));
+    expect(await field(page, 'Topic').inputValue()).toBe('Roses');
+    await field(page, 'Topic').fill('');
+    await button(page, 'Back').click();
+  }
 });
 
 test('on a desktop, the sidebar and Ctrl+K switch rooms, and Back retraces them', async () => {

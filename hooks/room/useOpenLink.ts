@@ -18,9 +18,10 @@ export function useOpenLink(): (href: string, text: string) => void {
     if (target) {
       const { eventId: event, via } = target;
       if (event && room && target.room === room.roomId) return room.jumpTo(event);
+      const call = /[?&]call=(voice|video)\b/.exec(href)?.[1];
       return router.push({
         pathname: '/room/[roomId]',
-        params: { roomId: target.room, event, via },
+        params: { roomId: target.room, event, via, call },
       });
     }
     const question = {
