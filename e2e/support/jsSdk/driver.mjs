@@ -71,6 +71,8 @@ const commands = {
   /** Resolves to how many keys were imported. */
   async recover(recoveryKey) {
     storageKey = decodeRecoveryKey(recoveryKey);
+    // The private keys are refused until the public ones have been fetched.
+    await crypto.userHasCrossSigningKeys(client.getUserId(), true);
     await crypto.bootstrapCrossSigning({});
     await crypto.loadSessionBackupPrivateKeyFromSecretStorage();
     return (await crypto.restoreKeyBackup()).imported;
