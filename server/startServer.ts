@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { Feature } from './Feature';
 import { FEATURES } from './features';
 import type { Homeserver } from './Homeserver';
-import { createHttpApp, mountFeatures } from './http/httpApp';
+import { createHttpApp, mountFeatures, type LogStream } from './http/httpApp';
 import { Notifier } from './Notifier';
 import type { Settings } from './settings';
 import { StartupError } from './StartupError';
@@ -24,6 +24,8 @@ export interface RunningServer {
 
 export interface StartOptions {
   now?: () => number;
+  /** In place of standard output. */
+  logStream?: LogStream;
 }
 
 async function checkServerName({ db, settings }: Homeserver): Promise<void> {
@@ -35,10 +37,10 @@ async function checkServerName({ db, settings }: Homeserver): Promise<void> {
 
 export async function startServer(
   settings: Settings,
-  { now = Date.now }: StartOptions = {},
+  { now = Date.now, logStream }: StartOptions = {},
 ): Promise<RunningServer> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const app = createHttpApp(settings);
+  const app = createHttpApp(settings, logStream);
   const db = await Database.open(
     join(settings.dataDir, 'parley.db'),
     {

@@ -15,7 +15,11 @@ import {
 } from '@/e2e/support/conversation';
 import { silentWav, recordVideo, onePagePdf } from '@/e2e/support/sampleFiles';
 
-const app = useApp({ MAX_UPLOAD_MB: '3' });
+const logged: string[] = [];
+const app = useApp(
+  { MAX_UPLOAD_MB: '3', LOG_LEVEL: 'debug' },
+  { logStream: { write: (line) => logged.push(line) } },
+);
 
 async function open(page, name) {
   await see(button(page, `Open ${name}`));
@@ -42,7 +46,7 @@ async function allStoredBytes() {
   );
 }
 
-test('Encrypted room: members see an image, and the stored server copy is encrypted', async () => {
+test('6. Encrypted room. Send an image → other members see it. The stored server copy is encrypted', async () => {
   const [ann, ben] = [await app.server.register(), await app.server.register()];
   const [annPage, benPage] = await Promise.all([app.signedIn(ann), app.signedIn(ben)]);
   const roomId = await createDefaultRoom(annPage, 'Trip');
@@ -70,7 +74,8 @@ test('Encrypted room: members see an image, and the stored server copy is encryp
   const { width, height, exif } = await sharp(photo).metadata();
   expect({ width, height, exif }).toEqual({ width: 600, height: 1200, exif: undefined });
 
-  const stored = await allStoredBytes();
+  expect(logged).not.toEqual([]);
+  const stored = Buffer.concat([await allStoredBytes(), Buffer.from(logged.join())]);
   for (const secret of ['lighthouse', 'from the quay', 'mxc://', photo.subarray(0, 200)]) {
     expect(stored.includes(secret), String(secret).slice(0, 20)).toBe(false);
   }

@@ -5,9 +5,13 @@ import type { Settings } from '@/server/settings';
 import { refuseUnknownRoute, sendError } from './errors';
 import { mountRoute } from './mountRoute';
 
-export function createHttpApp(settings: Settings): FastifyInstance {
+export interface LogStream {
+  write(line: string): void;
+}
+
+export function createHttpApp(settings: Settings, logStream?: LogStream): FastifyInstance {
   const app = fastify({
-    logger: { level: settings.logLevel },
+    logger: { level: settings.logLevel, stream: logStream },
     // Addresses can hold access tokens and search terms.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
