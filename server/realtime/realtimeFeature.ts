@@ -2,7 +2,7 @@ import type { Duplex } from 'node:stream';
 import { Server, type Socket } from 'socket.io';
 import { asString } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
-import { authenticate } from '@/server/accounts/sessions';
+import { authenticate, type Session } from '@/server/accounts/sessions';
 import type { Feature } from '@/server/Feature';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { toMatrixError } from '@/server/http/errors';
@@ -28,8 +28,11 @@ const ioOf = perServer(
 
 const connectionsOf = perServer((server) => new Connections(server, ioOf(server).sockets));
 
+const authenticateSocket = (server: Homeserver, socket: Socket): Promise<Session> =>
+  authenticate(server, asString(socket.handshake.auth.token));
+
 async function admit(server: Homeserver, socket: Socket): Promise<void> {
-  const session = await authenticate(server, asString(socket.handshake.auth.token));
+  const session = await authenticateSocket(server, socket);
   if (connectionsOf(server).socketsIn(topics.user(session.userId)).length >= MAX_SOCKETS_PER_USER) {
     throw new MatrixError(429, 'M_LIMIT_EXCEEDED', 'This account has too many open sockets.');
   }
@@ -40,6 +43,9 @@ function welcome(server: Homeserver, socket: Socket): void {
   const { userId, deviceId } = sessionOf(socket);
   void socket.join([topics.user(userId), topics.device(userId, deviceId)]);
   connectionsOf(server).enqueue(async () => {
+    // A sign-out during the handshake found no socket to close.
+    const isSignedIn = await authenticateSocket(server, socket).catch(() => undefined);
+    if (!isSignedIn) return void socket.disconnect(true);
     await socket.join((await joinedRoomIds(server.db, userId)).map(topics.room));
   });
   acceptCallSignals(server, connectionsOf(server), socket);
