@@ -19,26 +19,21 @@ const Camera = lazyComponent(async () => (await import('./camera/Camera')).Camer
 const pickMedia = (): Promise<PickedFile[]> =>
   pickFromGallery({ mediaTypes: ['images', 'videos'], allowsMultipleSelection: true });
 
-export function AttachButton({ onFiles }: { onFiles: FileSender['sendPicked'] }): ReactNode {
+export function AttachButton({ files }: { files: FileSender }): ReactNode {
   const { t } = useTranslation('media');
   const [showing, setShowing] = useState<'sheet' | 'camera'>();
   const close = (): void => setShowing(undefined);
-  const [preparing, setPreparing] = useState(false);
-  // The sheet stays until the files are queued, so that a text typed next cannot overtake them.
   const send = useAction(async (pick: () => Promise<PickedFile[]>) => {
     const picked = await pick();
-    setShowing('sheet');
-    setPreparing(true);
-    await onFiles(picked);
-    setPreparing(false);
     close();
+    await files.sendPicked(picked);
   });
 
   return (
     <>
       <IconButton icon={Paperclip} label={t('attach')} onPress={() => setShowing('sheet')} />
-      <Sheet visible={showing === 'sheet'} title={t('attach')} onClose={close}>
-        {preparing ? (
+      <Sheet visible={showing === 'sheet' || files.preparing} title={t('attach')} onClose={close}>
+        {files.preparing ? (
           <ListRow leading={<Spinner />} title={t('preparing')} />
         ) : (
           <>

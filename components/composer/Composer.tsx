@@ -33,10 +33,10 @@ interface ComposerProps {
   target?: ComposeTarget;
   onEditLast: () => void;
   /** Absent for someone who may not send files. */
-  onFiles?: FileSender['sendPicked'];
+  files?: FileSender;
 }
 
-export function Composer({ target, onEditLast, onFiles }: ComposerProps): ReactNode {
+export function Composer({ target, onEditLast, files }: ComposerProps): ReactNode {
   const { t } = useTranslation('timeline');
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -103,7 +103,7 @@ export function Composer({ target, onEditLast, onFiles }: ComposerProps): ReactN
       )}
       {target && <TargetStrip target={target} onCancel={() => compose(undefined)} />}
       <View className="flex-row items-end gap-1">
-        {onFiles && <AttachButton onFiles={onFiles} />}
+        {files && <AttachButton files={files} />}
         <TextInput
           ref={input}
           multiline

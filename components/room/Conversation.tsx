@@ -57,7 +57,7 @@ export function Conversation({ room, eventId }: { room: RoomAccess; eventId?: st
         {details && <ShareHistoryOffers details={details} />}
         {canPost && <IdentityChangeNotice roomId={roomId} />}
         {canPost ? (
-          <Composer target={target} onEditLast={editLast} onFiles={files?.sendPicked} />
+          <Composer target={target} onEditLast={editLast} files={files} />
         ) : (
           <RoomFooter room={room} />
         )}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, showToast } from '@/context/feedback';
 import { repliedTo, type ComposeTarget, type RoomActions } from '@/context/roomActions';
@@ -7,6 +8,8 @@ import type { PickedFile } from '@/platform/pickers/types';
 import { prepareAttachment } from '@/services/media/prepareAttachment';
 
 export interface FileSender {
+  /** Files are on their way into the queue. A text sent now would overtake them. */
+  preparing: boolean;
   /** Queues files in order. One that is refused gets a toast, and does not hold up the rest. */
   sendPicked: (picked: PickedFile[]) => Promise<void>;
   /** For pasted and dropped files. It asks first, since either can happen by accident. */
@@ -20,9 +23,11 @@ export function useSendFiles(
 ): FileSender | undefined {
   const { t } = useTranslation('media');
   const { account, media } = useSession();
+  const [preparing, setPreparing] = useState(false);
 
   const sendPicked = async (picked: PickedFile[]): Promise<void> => {
     let replyTo = repliedTo(target);
+    setPreparing(true);
     for (const file of picked) {
       try {
         await media.attachments.send(roomId, await prepareAttachment(file), replyTo);
@@ -33,6 +38,7 @@ export function useSendFiles(
         showToast(describeError(error), 'error');
       }
     }
+    setPreparing(false);
   };
   const sendDropped = (dropped: File[]): void => {
     const picked = dropped.map((blob) => ({ blob, name: blob.name, mimetype: blob.type }));
@@ -42,5 +48,5 @@ export function useSendFiles(
       action: t('send'),
     }).then((agreed) => (agreed ? sendPicked(picked) : undefined));
   };
-  return account.isGuest ? undefined : { sendPicked, sendDropped };
+  return account.isGuest ? undefined : { preparing, sendPicked, sendDropped };
 }
