@@ -31,16 +31,14 @@ test('pushes what the rules choose, with as much as the pusher asked for', async
   await bob.send(room, 'my own');
   await ann.send(room, { msgtype: 'm.notice', body: 'a bot' });
   await ann.send(room, 'hello');
-  await expect
-    .poll(pushed)
-    .toMatchObject([
-      {
-        room_name: 'Trip',
-        sender_display_name: 'ann',
-        content: { body: 'hello' },
-        devices: [{ pushkey: 'phone', data: {} }],
-      },
-    ]);
+  await expect.poll(pushed).toMatchObject([
+    {
+      room_name: 'Trip',
+      sender_display_name: 'ann',
+      content: { body: 'hello' },
+      devices: [{ pushkey: 'phone', data: {} }],
+    },
+  ]);
 
   await bob.ok('POST', '/pushers/set', {
     ...pusher,

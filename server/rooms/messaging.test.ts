@@ -5,7 +5,17 @@ import { DEFAULT_ROOM_VERSION } from '@/protocol/roomVersions';
 import { contentHash, eventIdOf, eventReferenceJson } from '@/protocol/signing';
 import { sha256, signerOf } from './signingKey';
 import {
-  act, bodies, getState, history, moderate, outcome, publicRoom, putState, related, useServer, V1,
+  act,
+  bodies,
+  getState,
+  history,
+  moderate,
+  outcome,
+  publicRoom,
+  putState,
+  related,
+  useServer,
+  V1,
 } from './testing/roomActions';
 
 const cast = useServer();
@@ -78,7 +88,9 @@ test('the short routes send, page and delete', async () => {
   const base = `${server.url}/rooms/${await alice.createRoom()}`;
   const message = { type: 'm.room.message', content: text('short') };
   const { event_id } = await alice.ok('PUT', `${base}/send/t1`, message);
-  expect(bodies((await alice.ok('GET', `${base}/messages?from=&limit=30`)).chunk)).toEqual(['short']);
+  expect(bodies((await alice.ok('GET', `${base}/messages?from=&limit=30`)).chunk)).toEqual([
+    'short',
+  ]);
   const redact = () => alice.ok('PUT', `${base}/redact/${event_id}`);
   expect(await redact()).toEqual(await redact());
 });
@@ -112,7 +124,7 @@ test('pages neither skip nor repeat, both ways and through a filter', async () =
   }
   for (const dir of ['b', 'f']) {
     const seen = [];
-    for (let from = ''; from !== undefined; ) {
+    for (let from = ''; from !== undefined;) {
       const query = `dir=${dir}&limit=3&from=${from}&filter={"types":["m.*.message"]}`;
       const page = await alice.ok('GET', `/rooms/${room}/messages?${query}`);
       seen.push(...bodies(page.chunk));
@@ -162,7 +174,9 @@ test('only the author edits, and threads are summed up and listed by activity', 
   expect(bodies((await list(`threads?from=${page.next_batch}`)).chunk)).toEqual(['second']);
   expect(bodies((await list('threads?include=participated')).chunk)).toEqual(['first']);
   expect(bodies((await list(`relations/${first}/m.thread`)).chunk)).toEqual(['c', 'a']);
-  expect(bodies((await list(`relations/${first}?recurse=true&limit=1`)).chunk)).toEqual(['c, edited']);
+  expect(bodies((await list(`relations/${first}?recurse=true&limit=1`)).chunk)).toEqual([
+    'c, edited',
+  ]);
 });
 
 test("an ignored person's messages and replies are hidden, but not their state", async () => {
@@ -210,7 +224,8 @@ test('the same reaction counts once, until it is taken back', async () => {
   const room = await alice.createRoom();
   const event_id = await alice.send(room, 'nice');
   const like = { 'm.relates_to': { rel_type: 'm.annotation', event_id, key: '👍' } };
-  const react = (txn: string) => alice.request('PUT', `/rooms/${room}/send/m.reaction/${txn}`, like);
+  const react = (txn: string) =>
+    alice.request('PUT', `/rooms/${room}/send/m.reaction/${txn}`, like);
   const { body } = await react('a');
   expect(outcome(await react('b'))).toBe('400 M_DUPLICATE_ANNOTATION');
   await alice.ok('PUT', `/rooms/${room}/redact/${body.event_id}/r`, {});

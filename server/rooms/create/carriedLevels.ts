@@ -15,7 +15,9 @@ export function explicitLevels(levels: PowerLevels): JsonObject {
     ...Object.fromEntries(THRESHOLDS.map((name) => [name, levels.threshold(name)])),
     users: asIntegers(content.users),
     events: asIntegers(content.events),
-    ...(content.notifications !== undefined && { notifications: asIntegers(content.notifications) }),
+    ...(content.notifications !== undefined && {
+      notifications: asIntegers(content.notifications),
+    }),
   };
 }
 

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import {
-  act, getState, moderate, outcome, publicRoom, putState, useServer,
+  act,
+  getState,
+  moderate,
+  outcome,
+  publicRoom,
+  putState,
+  useServer,
 } from '@/server/rooms/testing/roomActions';
 import type { TestUser } from '@/server/testing/TestUser';
 

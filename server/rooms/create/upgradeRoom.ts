@@ -69,7 +69,12 @@ async function foundReplacement(upgrade: Upgrade): Promise<string> {
     'm.federate': oldCreate['m.federate'],
     additional_creators: others.length > 0 ? others : undefined,
   };
-  const roomId = await foundRoom(server, tx, { creator: sender, version, content, roomId: chosenId });
+  const roomId = await foundRoom(server, tx, {
+    creator: sender,
+    version,
+    content,
+    roomId: chosenId,
+  });
   if (!tombstone) await entomb(roomId);
   return roomId;
 }
@@ -104,7 +109,8 @@ async function moveAddresses(upgrade: Upgrade, roomId: string): Promise<void> {
   const moved: unknown[] = await aliasesOf(tx, roomId);
   const content = keepAliases(advertised.content, (alias) => moved.includes(alias));
   await setState(upgrade, roomId, { type, content });
-  if (oldLevels.maySetState(sender, type)) await setState(upgrade, old.roomId, { type, content: {} });
+  if (oldLevels.maySetState(sender, type))
+    await setState(upgrade, old.roomId, { type, content: {} });
 }
 
 /** In the spaces that the sender may edit, the new room takes the old one's place. */

@@ -20,7 +20,12 @@ export async function readContext(
   { position }: StoredEvent,
   { before, after, filter }: { before: number; after: number; filter?: EventFilter },
 ): Promise<EventContext> {
-  const older = await readTimeline(sql, view, { dir: 'b', from: position - 1, limit: before, filter });
+  const older = await readTimeline(sql, view, {
+    dir: 'b',
+    from: position - 1,
+    limit: before,
+    filter,
+  });
   const newer = await readTimeline(sql, view, { dir: 'f', from: position, limit: after, filter });
   return {
     before: older.events,

@@ -2,7 +2,11 @@ import { Type } from 'typebox';
 import { route, type Route } from '@/server/http/route';
 import { visibleChildren } from '@/server/rooms/events/relations';
 import { toClientEvents } from '@/server/rooms/events/clientEvents';
-import { findEvent, requireVisibleEvent, type StoredEvent } from '@/server/rooms/events/storedEvents';
+import {
+  findEvent,
+  requireVisibleEvent,
+  type StoredEvent,
+} from '@/server/rooms/events/storedEvents';
 import { requireView, viewRoom, type RoomView } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
 import { formatToken } from '@/server/storage/stream';
