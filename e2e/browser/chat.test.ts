@@ -80,7 +80,10 @@ test('5. Airplane mode. Send a message → it shows pending, then failed after t
     .toBe(1);
   expect((await page.evaluate(() => Date.now())) - start).toBeGreaterThan(60_000);
 
+  await see(button(page, 'Retry'));
   await page.context().setOffline(false);
+  // The list moves as the offline banner goes, and a click at that moment would miss.
+  await seeNo(button(page, 'Retry'));
   await button(page, 'Tap to resend').click();
   await seeNo(page.getByText('Tap to resend'));
   await seeNo(page.getByLabel('Pending'));
