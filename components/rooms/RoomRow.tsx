@@ -26,18 +26,25 @@ interface RoomRowProps {
 
 export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRowProps): ReactNode {
   const { t } = useTranslation('rooms');
-  const { userId } = useSession().account;
+  const {
+    account: { userId },
+    timelines,
+  } = useSession();
   const { unreadCount, highlightCount } = room;
   const isLowPriority = room.tags.includes('m.lowpriority');
   // The open room's draft is in plain sight, in its composer.
   const draft = selected ? undefined : room.draft?.trim();
+  const open = async (): Promise<void> => {
+    if (room.membership === 'join') await timelines.prepare(room.roomId);
+    router.navigate(roomHref(room.roomId));
+  };
 
   return (
     <Touchable
       testID="room-row"
       aria-current={selected ? 'page' : undefined}
       accessibilityHint={t('list.rowHint')}
-      onPress={() => router.navigate(roomHref(room.roomId))}
+      onPress={open}
       onMenu={() => onMenu(room)}
       className={clsx(
         'min-h-[68px] flex-row items-center gap-3 border-l-4 py-2 pl-2 pr-3',

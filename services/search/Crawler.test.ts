@@ -3,6 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { TestClock } from '@/services/testing/TestClock';
 import { ObservableValue } from '@/utils/Observable';
 import { Crawler } from './Crawler';
+import { QuietTime } from './QuietTime';
 
 it('fetches no page for as long as the user keeps typing', async () => {
   const clock = new TestClock();
@@ -17,7 +18,8 @@ it('fetches no page for as long as the user keeps typing', async () => {
     rooms: { list: new ObservableValue([room]), get: () => room },
     history: { lineage: (id) => [id], coverage: async () => ({ complete: false }), fillOlder },
   };
-  const crawler = new Crawler(core as any, { drain: async () => undefined } as any);
+  const index = { quiet: new QuietTime(clock, core.signal), drain: async () => undefined };
+  const crawler = new Crawler(core as any, index as any);
   const pass = (ms: number) => setImmediate(clock.advance(ms));
 
   crawler.giveWay();

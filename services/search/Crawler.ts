@@ -13,7 +13,6 @@ const PAGE = 250;
 /** The network, the decrypting worker and the database can each be busy with another page. */
 const AT_ONCE = 3;
 const RETRY_MS = 30_000;
-const GIVE_WAY_MS = 600;
 
 /**
  * Fills the device's timelines backwards: encrypted rooms to their start, since nobody else can
@@ -31,7 +30,6 @@ export class Crawler {
   /** Counts sync gaps, so that coverage read before one is not believed after it. */
   private epoch = 0;
   private meteredAllowed = false;
-  private quietUntil = 0;
   private running = false;
   private woken = false;
 
@@ -55,9 +53,9 @@ export class Crawler {
     this.wake();
   }
 
-  /** Holds back the next page for a moment, as the user is busy. */
+  /** Holds back the next page and the next batch for a moment, as the user is busy. */
   giveWay(): void {
-    this.quietUntil = this.core.env.clock.now() + GIVE_WAY_MS;
+    this.index.quiet.begin();
   }
 
   /** Lasts until the app closes. */
@@ -101,9 +99,9 @@ export class Crawler {
     try {
       while (this.woken) {
         // Even a wait of nothing lets input and drawing go first.
-        await sleep(env.clock, Math.max(0, this.quietUntil - env.clock.now()), signal);
+        await sleep(env.clock, 0, signal);
+        await this.index.quiet.ended();
         if (signal.aborted) return;
-        if (this.quietUntil > env.clock.now()) continue;
         this.woken = false;
         const roomId = await this.nextRoom();
         this.publish();

@@ -9,6 +9,7 @@ import { sleep } from '@/utils/clock';
 import { Emitter } from '@/utils/Emitter';
 import { ObservableValue } from '@/utils/Observable';
 import { readMessages, type EventKey, type Message } from './readMessages';
+import { QuietTime } from './QuietTime';
 
 const VERSION_KEY = 'search.tokeniser';
 const BATCH = 250;
@@ -29,10 +30,12 @@ export class DeviceIndex {
   readonly indexed = new Emitter<IndexedBatch>();
   /** Whether more is queued than one batch. */
   readonly behind = new ObservableValue(false);
+  readonly quiet: QuietTime;
   private hasQueued = true;
   private draining = false;
 
   constructor(private readonly core: SessionCore) {
+    this.quiet = new QuietTime(core.env.clock, core.signal);
     core.events.observe({
       onEvents: (tx, changes) => this.note(tx, changes),
       onRoomErased: (tx, roomId) => {
@@ -90,9 +93,17 @@ export class DeviceIndex {
   private drainSoon(): void {
     if (this.draining) return;
     this.draining = true;
+    this.core.background(this.drainWhenQuiet().finally(() => (this.draining = false)));
+  }
+
+  private async drainWhenQuiet(): Promise<void> {
     const { env, signal } = this.core;
-    const drained = sleep(env.clock, GATHER_MS, signal).then(() => this.drain());
-    this.core.background(drained.finally(() => (this.draining = false)));
+    await sleep(env.clock, GATHER_MS, signal);
+    while (this.hasQueued) {
+      await this.quiet.ended();
+      if (signal.aborted) return;
+      await this.indexBatch();
+    }
   }
 
   private async note(tx: Transaction, changes: EventChanges): Promise<void> {

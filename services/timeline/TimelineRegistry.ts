@@ -1,13 +1,18 @@
 import type { Transaction } from '@/database/Database';
 import type { Client } from '@/services/session/Client';
+import { sleep } from '@/utils/clock';
 import { OpenTimeline } from './OpenTimeline';
 import { RoomPreview } from './RoomPreview';
 import type { Timeline, Timelines } from './types';
+
+const PREPARE_WAIT_MS = 60;
+const PREPARED_KEPT_MS = 1000;
 
 /** The open timelines, and the previews that feed those of rooms not joined. */
 export class TimelineRegistry implements Timelines {
   private readonly timelines = new Set<OpenTimeline>();
   private readonly previews = new Map<string, RoomPreview>();
+  private readonly prepared = new Map<string, Timeline>();
 
   constructor(private readonly client: Client) {}
 
@@ -36,7 +41,27 @@ export class TimelineRegistry implements Timelines {
     this.previews.forEach((preview) => preview.stop());
   }
 
+  async prepare(roomId: string): Promise<void> {
+    const { clock } = this.client.env;
+    if (this.prepared.has(roomId) || this.showing(roomId).length > 0) return;
+    const timeline = this.create(roomId);
+    this.prepared.set(roomId, timeline);
+    clock.after(PREPARED_KEPT_MS, () => {
+      if (this.prepared.get(roomId) === timeline && this.prepared.delete(roomId)) timeline.close();
+    });
+    const read = new AbortController();
+    const unsubscribe = timeline.state.subscribe(() => read.abort());
+    await sleep(clock, PREPARE_WAIT_MS, read.signal);
+    unsubscribe();
+  }
+
   open(roomId: string, { eventId }: { eventId?: string } = {}): Timeline {
+    const prepared = eventId ? undefined : this.prepared.get(roomId);
+    if (prepared) this.prepared.delete(roomId);
+    return prepared ?? this.create(roomId, eventId);
+  }
+
+  private create(roomId: string, eventId?: string): Timeline {
     const { rooms } = this.client;
     const timeline = new OpenTimeline(
       this.client,

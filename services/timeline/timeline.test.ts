@@ -1,6 +1,7 @@
 import { afterEach, expect, it } from 'vitest';
 import { kick } from '@/services/rooms/actions/moderation';
 import { lastEntry, pair, post, scrollToEnd } from '@/services/testing/rooms';
+import { TestClock } from '@/services/testing/TestClock';
 import { TestDevice, textsOf } from '@/services/testing/TestDevice';
 import { useServer } from '@/services/testing/useServer';
 
@@ -24,6 +25,20 @@ it('changes one row for one incoming message', async () => {
   await post(bob, roomId, ['new']);
   await expect.poll(() => lastEntry(timeline).content.body).toBe('new');
   expect(timeline.state.get().entries.filter((entry) => !before.has(entry))).toHaveLength(1);
+});
+
+it('opens a prepared room with its page already read, and keeps it live', async () => {
+  const { alice, bob, roomId } = await pair(server().url);
+  await post(bob, roomId, numbered(3));
+  await alice.session.sync.catchUp();
+  // A clock that stands still, so that only the read can end the wait.
+  const { timelines } = (await alice.signInElsewhere({ clock: new TestClock() })).session;
+  await timelines.prepare(roomId);
+  const timeline = timelines.open(roomId);
+  expect(textsOf(timeline)).toEqual(numbered(3));
+  expect(timelines.open(roomId)).not.toBe(timeline);
+  await post(bob, roomId, ['new']);
+  await expect.poll(() => lastEntry(timeline).content.body).toBe('new');
 });
 
 it('shows malformed events as unreadable, and goes on', async () => {

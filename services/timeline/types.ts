@@ -95,6 +95,11 @@ export interface Timeline {
 }
 
 export interface Timelines {
+  /**
+   * Reads a room's newest page for the `open` that follows, so that its screen is drawn once and
+   * whole. Resolves when the page is read, or after a moment if that takes longer.
+   */
+  prepare(roomId: string): Promise<void>;
   /** A room that the user is not in is followed live while open, if its history is world-readable. */
   open(roomId: string, options?: { eventId?: string }): Timeline;
 }
