@@ -10,6 +10,8 @@ it.each([
   ['TRUSTED_PROXIES', '10.0.0.0/33'],
   ['MAX_UPLOAD_MB', '-1'],
   ['SMTP_URL', 'mail.example.org:587'],
+  ['DATABASE_URL', 'mysql://db.example.org/parley'],
+  ['S3_URL', 'https://s3.example.org/bucket'],
   ['MAIL_FROM', 'Parley'],
   ['OIDC_ISSUER', 'http://id.example.org'],
 ])('names %s when it is %j', (name, value) => {

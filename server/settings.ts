@@ -1,7 +1,21 @@
-import { isIP } from 'node:net';
 import { resolve } from 'node:path';
-import { normaliseEmail } from '@/protocol/email';
-import { isServerName } from '@/protocol/ids';
+import {
+  addressRanges,
+  anyText,
+  bucketAddress,
+  integer,
+  isLoopback,
+  issuerAddress,
+  mailbox,
+  mailServer,
+  oneOf,
+  postgresAddress,
+  relayAddresses,
+  serverName,
+  serverNames,
+  webAddress,
+  type Format,
+} from './settingFormats';
 import { StartupError } from './StartupError';
 
 export type Environment = Record<string, string | undefined>;
@@ -10,6 +24,10 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** PostgreSQL, in place of SQLite in `dataDir`. */
+  databaseUrl: string | undefined;
+  /** A bucket for uploaded files, in place of `dataDir`. */
+  s3Url: string | undefined;
   /** The built web app. */
   webDir: string;
   serverName: string;
@@ -42,98 +60,9 @@ export interface Settings {
   mailFrom: string;
   /** The OpenID Connect provider for single sign-on. */
   oidc: { issuer: string; clientId: string; clientSecret: string | undefined } | undefined;
+  /** Metrics are served only to those who send it. */
+  metricsToken: string | undefined;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
-}
-
-/** Turns a setting's text into its value, or into undefined if it is not `expected`. */
-interface Format<Value> {
-  expected: string;
-  parse(text: string): Value | undefined;
-}
-
-const anyText: Format<string> = { expected: 'text', parse: (text) => text };
-
-const serverName: Format<string> = {
-  expected: 'a host name with an optional port, such as example.org',
-  parse: (text) => (isServerName(text) ? text.toLowerCase() : undefined),
-};
-
-const serverNames: Format<string[]> = {
-  expected: 'a list of server names, such as example.org, example.com:8448',
-  parse(text) {
-    const names = text.toLowerCase().split(/[\s,]+/);
-    return names.every(isServerName) ? names : undefined;
-  },
-};
-
-const webAddress: Format<string> = {
-  expected: 'an http or https address, such as https://chat.example.org',
-  parse: (text) =>
-    /^https?:\/\/[^?#]+$/i.test(text) && URL.canParse(text)
-      ? new URL(text).href.replace(/\/+$/, '')
-      : undefined,
-};
-
-function isAddressRange(text: string): boolean {
-  const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
-  return isIP(address) > 0 && +bits >= 1 && +bits <= (isIP(address) === 4 ? 32 : 128);
-}
-
-const addressRanges: Format<string[]> = {
-  expected: 'a list of IP addresses or ranges, such as 10.0.0.0/8, ::1',
-  parse(text) {
-    const ranges = text.split(/[\s,]+/);
-    return ranges.every(isAddressRange) ? ranges : undefined;
-  },
-};
-
-const relayAddresses: Format<string[]> = {
-  expected: 'a list of turn:, turns: or stun: addresses, such as turn:turn.example.org:3478',
-  parse(text) {
-    const uris = text
-      .toLowerCase()
-      .split(/[\s,]+/)
-      .filter(Boolean);
-    const shape = /^(turns?|stuns?):([\w.-]+|\[[\da-f:]+\])(:\d+)?(\?transport=(udp|tcp))?$/;
-    return uris.every((uri) => shape.test(uri)) ? uris : undefined;
-  },
-};
-
-const mailServer: Format<string> = {
-  expected: 'an smtp or smtps address, such as smtps://user:password@mail.example.org',
-  parse: (text) => (/^smtps?:\/\/[^/]/.test(text) && URL.canParse(text) ? text : undefined),
-};
-
-const mailbox: Format<string> = {
-  expected: 'an email address, such as Parley <chat@example.org>',
-  parse: (text) => normaliseEmail(text) && text,
-};
-
-const issuerAddress: Format<string> = {
-  expected: 'an https address, or an http one on loopback',
-  parse(text) {
-    if (!webAddress.parse(text)) return undefined;
-    const { protocol, host } = new URL(text);
-    return protocol === 'https:' || isLoopback(host) ? text : undefined;
-  },
-};
-
-function integer(min: number, max: number): Format<number> {
-  return {
-    expected: `a whole number from ${min} to ${max}`,
-    parse: (text) => (/^\d+$/.test(text) && +text >= min && +text <= max ? +text : undefined),
-  };
-}
-
-function oneOf<const Choice extends string>(...choices: Choice[]): Format<Choice> {
-  return {
-    expected: `one of ${choices.join(', ')}`,
-    parse: (text) => choices.find((choice) => choice === text.toLowerCase()),
-  };
-}
-
-function isLoopback(host: string): boolean {
-  return /^(::1|(localhost|127(\.\d+){3}|\[::1\])(:\d+)?)$/i.test(host);
 }
 
 export function readSettings(env: Environment): Settings {
@@ -179,6 +108,8 @@ export function readSettings(env: Environment): Settings {
     port: read('PORT', integer(0, 65_535)) ?? 8008,
     host,
     dataDir: resolve(read('DATA_DIR', anyText) ?? 'data'),
+    databaseUrl: read('DATABASE_URL', postgresAddress),
+    s3Url: read('S3_URL', bucketAddress),
     webDir: resolve(read('WEB_DIR', anyText) ?? 'dist/web'),
     serverName: name,
     publicUrl,
@@ -203,6 +134,7 @@ export function readSettings(env: Environment): Settings {
     smtpUrl: read('SMTP_URL', mailServer),
     mailFrom: read('MAIL_FROM', mailbox) ?? `Parley <noreply@${name.replace(/:\d+$/, '')}>`,
     oidc: readOidc(),
+    metricsToken: read('METRICS_TOKEN', anyText),
     logLevel: read('LOG_LEVEL', oneOf('debug', 'info', 'warn', 'error', 'silent')) ?? 'warn',
   };
 }
