@@ -4,15 +4,15 @@ import path from 'node:path';
 import { run } from './steps';
 
 const SDK_VERSION = '45.4.0';
-const HOME = path.join(
+export const PEERS_HOME = path.join(
   process.env.XDG_CACHE_HOME ?? path.join(homedir(), '.cache'),
   'parley-peers',
 );
-const OWN_NODE = path.join(HOME, 'node');
+const OWN_NODE = path.join(PEERS_HOME, 'node');
 
 /** matrix-js-sdk needs a newer Node than Parley does, so it lives outside the project. */
 export const jsSdk = {
-  directory: path.join(HOME, `js-sdk-${SDK_VERSION}`),
+  directory: path.join(PEERS_HOME, `js-sdk-${SDK_VERSION}`),
   node: parseInt(process.versions.node) >= 22 ? process.execPath : path.join(OWN_NODE, 'bin/node'),
 };
 

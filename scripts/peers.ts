@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { installDebianPackages } from './debianPackages';
+import { installHydrogen } from './hydrogen';
 import { installJsSdk } from './jsSdk';
 import { run, step } from './steps';
 
@@ -22,4 +23,5 @@ export async function installPeers(): Promise<void> {
   if (missing.length > 0) await installDebianPackages(missing);
   await step('Installing Synapse', () => run('bash e2e/support/synapse.sh install'));
   await step('Installing matrix-js-sdk', installJsSdk);
+  await step('Installing Hydrogen', installHydrogen);
 }

@@ -3,6 +3,7 @@ import { SHORT_ROUTES_FEATURE } from '@/protocol/routes';
 import type { Environment } from '@/services/session/types';
 import { sleep } from '@/utils/clock';
 import { ConnectionError, hasStatus, retryAfterMs } from './errors';
+import { Holds } from './Holds';
 import { readReply } from './readReply';
 import { shorten, type Call } from './shortRoutes';
 import type { Http, Method, Query, RequestOptions, ServerInfo } from './types';
@@ -31,12 +32,14 @@ function queryString(query: Query = {}): string {
 export class HttpClient implements Http {
   private info?: Promise<ServerInfo>;
   private readonly inFlight = new Set<AbortController>();
+  private readonly holds: Holds;
 
   constructor(
     private readonly env: Pick<Environment, 'fetch' | 'clock'>,
     readonly baseUrl: string,
     private readonly authority?: Authority,
   ) {
+    this.holds = new Holds(env.clock);
     authority?.signal.addEventListener('abort', () =>
       this.inFlight.forEach((call) => call.abort()),
     );
@@ -78,8 +81,9 @@ export class HttpClient implements Http {
       try {
         return (await this.send(call, options)) as Reply;
       } catch (error) {
-        const wait = retryAfterMs(error) ?? 1000;
-        if (!hasStatus(error, 429) || retries === 0 || wait > LONGEST_RATE_LIMIT_WAIT_MS)
+        // A 503 that names no time may come from a proxy, after the server has acted.
+        const wait = retryAfterMs(error) ?? (hasStatus(error, 429) ? 1000 : Infinity);
+        if (!hasStatus(error, 429, 503) || retries === 0 || wait > LONGEST_RATE_LIMIT_WAIT_MS)
           throw error;
         await sleep(this.env.clock, wait, options.signal ?? this.authority?.signal);
       }
@@ -87,10 +91,13 @@ export class HttpClient implements Http {
   }
 
   private async send(call: Call, options: RequestOptions): Promise<unknown> {
+    const name = `${call.method} ${call.path}`;
+    this.holds.check(name);
     const [response, text] = await this.exchange(call, options);
     try {
       return readReply(response, text);
     } catch (error) {
+      this.holds.note(name, error);
       // These two refuse a step of some other proof, and say nothing of the token.
       if (hasStatus(error, 401) && !['M_FORBIDDEN', 'M_UNAUTHORIZED'].includes(error.errcode)) {
         // Only the server's own word costs the device its keys, never the bare 401 of a proxy.

@@ -114,13 +114,11 @@ export class SyncLoop implements Sync {
         wasInterrupted = mayWait && error instanceof ConnectionError;
         if (wasInterrupted) continue;
         this.backoff = new AbortController();
-        const wait = sleep(
-          env.clock,
-          retryAfterMs(error) ?? Math.min(1000 * 2 ** failures++, LONGEST_BACKOFF_MS),
-          this.backoff.signal,
-        );
+        const asked = retryAfterMs(error);
+        const pause = asked || Math.min(1000 * 2 ** failures++, LONGEST_BACKOFF_MS);
+        const wait = sleep(env.clock, pause, this.backoff.signal);
         if (this.waiters.length > 0) this.retryNow();
-        this.setConnection('offline');
+        this.setConnection(asked ? 'connecting' : 'offline');
         await wait;
       }
     }
