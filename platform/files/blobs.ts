@@ -4,13 +4,17 @@ import type { Files } from './types';
 
 export const CHUNK_BYTES = 1024 * 1024;
 
+const read: Files['read'] = async (file, start, end) =>
+  new Uint8Array(await file.slice(start, end).arrayBuffer());
+
 /** What the browser and Node do alike, with the standard `Blob`. */
 export const blobFiles = {
   async *chunks(file): AsyncIterable<Bytes> {
     for (let start = 0; start < file.size; start += CHUNK_BYTES) {
-      yield new Uint8Array(await file.slice(start, start + CHUNK_BYTES).arrayBuffer());
+      yield await read(file, start, start + CHUNK_BYTES);
     }
   },
+  read,
   async fromChunks(_name, chunks) {
     const parts: Blob[] = [];
     for await (const chunk of chunks) parts.push(new Blob([chunk]));

@@ -28,6 +28,16 @@ async function* chunks(file: Blob): AsyncIterable<Bytes> {
   }
 }
 
+async function read(file: Blob, start: number, end: number): Promise<Bytes> {
+  const handle = (file as File).open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  } finally {
+    handle.close();
+  }
+}
+
 async function share(file: Blob, name: string, mimeType: string): Promise<void> {
   const named = await files.fromChunks(name, chunks(file));
   await shareAsync((named as File).uri, { mimeType });
@@ -44,6 +54,7 @@ export const files: Files = {
   folder: (name, kind) =>
     new PhoneFolder(new Directory(kind === 'kept' ? Paths.document : Paths.cache, name)),
   chunks,
+  read,
   fromChunks: (name, content) => emptied.then(() => temporary.write(safeName(name), content)),
   fromUri: async (uri) => new File(uri),
   uriOf: (file) => (file as File).uri,

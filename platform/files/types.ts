@@ -27,6 +27,7 @@ export interface Files {
   /** The system may empty a `cache` folder when it is short of space. */
   folder(name: string, kind: 'kept' | 'cache'): Folder;
   chunks(file: Blob): AsyncIterable<Bytes>;
+  read(file: Blob, start: number, end: number): Promise<Bytes>;
   /** A temporary file. */
   fromChunks(name: string, chunks: Chunks): Promise<Blob>;
   /** What a picker or the camera returned. */

@@ -9,6 +9,7 @@ import type { RepliedTo, UploadContext, Uploader } from '@/services/sending/type
 import type { SessionCore } from '@/services/session/types';
 import { cacheKeyOf } from './MediaRequest';
 import type { MediaService } from './MediaService';
+import { blanked, type Blank } from './movie/blanks';
 import { randomName } from './randomName';
 
 export interface OutgoingAttachment {
@@ -20,6 +21,8 @@ export interface OutgoingAttachment {
   height?: number;
   durationMs?: number;
   thumbnail?: Picture;
+  /** Parts of the file that must not leave the device. */
+  blanks?: Blank[];
 }
 
 /** Stored with the queued message. The files themselves wait in the outbox's folder. */
@@ -62,7 +65,7 @@ export class AttachmentOutbox implements Uploader {
       },
     };
     const job: AttachmentJob = {
-      file: await this.keep(blob),
+      file: await this.keep(blob, attachment.blanks),
       name,
       mimetype,
       info,
@@ -106,9 +109,9 @@ export class AttachmentOutbox implements Uploader {
     return this.folder.clear();
   }
 
-  private async keep(blob: Blob): Promise<string> {
+  private async keep(blob: Blob, blanks: Blank[] = []): Promise<string> {
     const name = randomName();
-    await this.folder.write(name, files.chunks(blob));
+    await this.folder.write(name, blanked(files.chunks(blob), blanks));
     return name;
   }
 

@@ -18,6 +18,11 @@ export class LocationNotRemovable extends Error {
   override readonly name = 'LocationNotRemovable';
 }
 
+/** The video is built so that its tags, which may hold a location, cannot be told from the film. */
+export class VideoTagsNotRemovable extends Error {
+  override readonly name = 'VideoTagsNotRemovable';
+}
+
 export class UnreadablePicture extends Error {
   override readonly name = 'UnreadablePicture';
 }

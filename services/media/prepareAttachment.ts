@@ -4,7 +4,7 @@ import { pictures } from '@/platform/pictures';
 import type { Bitmap, Picture, PictureType } from '@/platform/pictures/types';
 import { UNKNOWN_TYPE } from '@/protocol/attachments';
 import type { OutgoingAttachment } from './AttachmentOutbox';
-import { LocationNotRemovable } from './errors';
+import { LocationNotRemovable, VideoTagsNotRemovable } from './errors';
 
 const THUMBNAIL_SIDE = 800;
 /** Safari on phones cannot draw more. */
@@ -56,7 +56,12 @@ async function preparePhoto(file: OutgoingAttachment): Promise<OutgoingAttachmen
   }
 }
 
-async function prepareVideo(file: OutgoingAttachment): Promise<OutgoingAttachment> {
+async function prepareVideo(picked: OutgoingAttachment): Promise<OutgoingAttachment> {
+  const { findMovieTags } = await import('./movie/movieTags');
+  const blanks = await findMovieTags(picked.blob).catch((error: unknown) => {
+    throw error instanceof RangeError ? new VideoTagsNotRemovable() : error;
+  });
+  const file = { ...picked, blanks };
   const video = await pictures.decodeVideo(file.blob).catch(() => undefined);
   if (!video) return { ...file, kind: 'video' };
   const { firstFrame, durationMs } = video;
