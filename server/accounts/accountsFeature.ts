@@ -5,7 +5,7 @@ import { deviceRoutes } from './devices';
 import { createAccounts, Device, User } from './entities';
 import { loginRoutes } from './login';
 import { registerRoutes } from './register';
-import { prepareRegistrationToken } from './registrationToken';
+import { createRegistrationTokens, prepareRegistrationToken } from './registrationToken';
 import { sharedSecretRoutes } from './sharedSecret';
 
 export const accountsFeature: Feature = {
@@ -18,6 +18,6 @@ export const accountsFeature: Feature = {
     deactivateRoute,
   ],
   entities: [User, Device],
-  migrations: [createAccounts],
+  migrations: [createAccounts, createRegistrationTokens],
   start: prepareRegistrationToken,
 };

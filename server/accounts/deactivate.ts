@@ -43,6 +43,13 @@ async function deactivate(server: Homeserver, tx: Transaction, userId: string): 
   await accountDeactivated.run(server, tx, { userId });
 }
 
+export async function deactivateAccount(server: Homeserver, userId: string): Promise<void> {
+  await server.db.write((tx) => deactivate(server, tx, userId));
+  // What remains are invites and knocks in rooms that only other servers hold.
+  const elsewhere = await departures(server.db, userId);
+  await Promise.allSettled(elsewhere.map((draft) => setMembership(server, draft)));
+}
+
 export const deactivateRoute = route({
   method: 'POST',
   path: '/account/deactivate',
@@ -50,10 +57,7 @@ export const deactivateRoute = route({
   body: Type.Object({ auth: Type.Optional(Type.Unknown()) }),
   async handle({ server, session, body }) {
     await confirmIdentity(server, session, body.auth, 'deactivate your account for good');
-    await server.db.write((tx) => deactivate(server, tx, session.userId));
-    // What remains are invites and knocks in rooms that only other servers hold.
-    const elsewhere = await departures(server.db, session.userId);
-    await Promise.allSettled(elsewhere.map((draft) => setMembership(server, draft)));
+    await deactivateAccount(server, session.userId);
     return { id_server_unbind_result: 'success' };
   },
 });

@@ -16,7 +16,7 @@ import { User } from './entities';
 import { profileStored } from './hooks';
 import { requireStage, type Stage } from './interactiveAuth';
 import { hashPassword, Password, toUserId } from './passwords';
-import { isRegistrationToken } from './registrationToken';
+import { isRegistrationToken, spendRegistrationToken } from './registrationToken';
 import { authenticate, NewDevice, openSession } from './sessions';
 import { findAccount } from './users';
 
@@ -77,8 +77,10 @@ function randomUserId(server: Homeserver, kind: string): string {
 
 /** The link in an invitation serves as a registration token, for one account. */
 async function admits(server: Homeserver, token: unknown): Promise<boolean> {
-  if (isRegistrationToken(server, token)) return true;
-  return typeof token === 'string' && (await offerFor(server.db, token)) !== undefined;
+  if (typeof token !== 'string') return false;
+  return (
+    (await isRegistrationToken(server, token)) || (await offerFor(server.db, token)) !== undefined
+  );
 }
 
 function registrationStage(server: Homeserver): Stage {
@@ -121,9 +123,10 @@ async function registerUser(
   return server.db.write(async (tx) => {
     if (guestId) await tx.repository(User).update({ userId }, { passwordHash, isGuest: 0 });
     else await createAccount(server, tx, userId, passwordHash);
-    const { token } = asObject(body.auth);
-    if (server.settings.registration === 'token' && !isRegistrationToken(server, token)) {
-      await spendInvitation(server, tx, String(token), userId);
+    const token = String(asObject(body.auth).token);
+    const needsToken = server.settings.registration === 'token';
+    if (needsToken && !(await spendRegistrationToken(server, tx, token))) {
+      await spendInvitation(server, tx, token, userId);
     }
     return body.inhibit_login ? { user_id: userId } : openSession(server, tx, userId, body);
   });

@@ -1,0 +1,42 @@
+import { createRegistrationToken, revokeTokens } from '@/server/accounts/registrationToken';
+import type { Homeserver } from '@/server/Homeserver';
+import { listReports } from './listReports';
+import { removeRoom } from './removeRoom';
+import { findRoom, listRooms } from './rooms';
+import { addUser, deactivateUser, findUser, listUsers, resetPassword } from './users';
+
+/** What an operator can have a server do. Inputs and results travel as JSON. */
+const OPERATIONS = {
+  listUsers,
+  findUser,
+  addUser,
+  resetPassword,
+  deactivateUser,
+  createToken: async (server: Homeserver, limits: { uses: number; days: number }) => ({
+    token: await createRegistrationToken(server, limits),
+    publicUrl: server.publicUrl(),
+  }),
+  revokeTokens,
+  listReports,
+  listRooms,
+  findRoom,
+  removeRoom,
+};
+
+export type OperationName = keyof typeof OPERATIONS;
+export type ResultOf<Name extends OperationName> = Awaited<ReturnType<(typeof OPERATIONS)[Name]>>;
+export type InputOf<Name extends OperationName> = (typeof OPERATIONS)[Name] extends (
+  server: Homeserver,
+  input: infer Input,
+) => unknown
+  ? Input
+  : never;
+
+export interface OperationCall {
+  name: OperationName;
+  input: unknown;
+}
+
+export function runOperation(server: Homeserver, { name, input }: OperationCall): Promise<unknown> {
+  return OPERATIONS[name](server, input as never);
+}

@@ -1,0 +1,85 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { createServer, request, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { hashToken } from '@/server/accounts/sessions';
+import { runOperation, type OperationCall } from '@/server/admin/operations';
+import type { Homeserver } from '@/server/Homeserver';
+import { explain } from './explain';
+
+/**
+ * Commands run inside the server that holds DATA_DIR, so that its caches, sockets and waiting syncs
+ * follow them. They reach it on a loopback port of its own, with a secret from a file that only the
+ * server's user can read. (A Unix socket's path would be too long for many a DATA_DIR.)
+ */
+const ADDRESS_FILE = 'control.json';
+
+interface Address {
+  port: number;
+  secret: string;
+}
+
+export interface Outcome {
+  result?: unknown;
+  failure?: string;
+}
+
+/** For whoever takes the lock: a crashed server's port may be another program's by now. */
+export function forgetControlChannel(dataDir: string): Promise<void> {
+  return rm(join(dataDir, ADDRESS_FILE), { force: true });
+}
+
+/** Resolves to the function that closes it, once the commands under way have ended. */
+export async function openControlChannel(server: Homeserver): Promise<() => Promise<void>> {
+  const { dataDir } = server.settings;
+  const secret = randomBytes(32).toString('hex');
+  async function answer(incoming: IncomingMessage): Promise<Outcome> {
+    if (hashToken(incoming.headers.authorization ?? '') !== hashToken(secret)) {
+      return { failure: 'The secret is wrong.' };
+    }
+    return { result: await runOperation(server, (await json(incoming)) as OperationCall) };
+  }
+  const working = new Set<Promise<unknown>>();
+  const listener = createServer((incoming, response) => {
+    const work = answer(incoming)
+      .catch((error: Error): Outcome => ({ failure: explain(error) }))
+      .then((outcome) => response.end(JSON.stringify(outcome)))
+      .finally(() => working.delete(work));
+    working.add(work);
+  });
+  await once(listener.listen(0, '127.0.0.1').unref(), 'listening');
+  const address: Address = { port: (listener.address() as AddressInfo).port, secret };
+  await writeFile(join(dataDir, ADDRESS_FILE), JSON.stringify(address), { mode: 0o600 });
+
+  return async () => {
+    await forgetControlChannel(dataDir);
+    listener.close();
+    await Promise.all(working);
+    listener.closeAllConnections();
+  };
+}
+
+/** Gives nothing if the server has yet to open its channel, or has closed it. */
+export async function callServer(
+  dataDir: string,
+  call: OperationCall,
+): Promise<Outcome | undefined> {
+  const text = await readFile(join(dataDir, ADDRESS_FILE), 'utf8').catch(
+    (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? '' : Promise.reject(error)),
+  );
+  if (!text) return undefined;
+  const { port, secret } = JSON.parse(text) as Address;
+  // Not fetch, which gives up on an answer after five minutes.
+  const outgoing = request({
+    host: '127.0.0.1',
+    port,
+    method: 'POST',
+    headers: { authorization: secret },
+    agent: false,
+  });
+  const [response] = await once(outgoing.end(JSON.stringify(call)), 'response');
+  return (await json(response)) as Outcome;
+}

@@ -1,0 +1,44 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import type { Settings } from '@/server/settings';
+import { StartupError } from '@/server/StartupError';
+
+export const LOCK_FILE = 'parley.lock';
+
+export interface Lock {
+  release(): void;
+}
+
+/**
+ * Gives nothing while another process holds the folder. SQLite's own file lock serves, because the
+ * system drops it when its process dies, however that happens.
+ */
+export function lockDataDir(dataDir: string): Lock | undefined {
+  let file: Sqlite.Database | undefined;
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    const opened = (file = new Sqlite(join(dataDir, LOCK_FILE), { timeout: 0 }));
+    opened.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
+    return { release: () => void opened.close() };
+  } catch (error) {
+    file?.close();
+    const { code, message } = error as NodeJS.ErrnoException;
+    if (code === 'SQLITE_BUSY') return undefined;
+    throw new StartupError(`DATA_DIR (${dataDir}) cannot be written to: ${message}`);
+  }
+}
+
+/** For work that no server may run beside. */
+export async function whileStopped<Result>(
+  { dataDir }: Settings,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const lock = lockDataDir(dataDir);
+  if (!lock) throw new StartupError(`A server is running on ${dataDir}. Stop it first.`);
+  try {
+    return await work();
+  } finally {
+    lock.release();
+  }
+}
