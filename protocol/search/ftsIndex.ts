@@ -45,7 +45,7 @@ export const FTS_SCHEMA = [
   `INSERT INTO search_words (search_words, rank) VALUES ('secure-delete', 1)`,
 ];
 
-const IDS_PER_MS = 1024;
+export const IDS_PER_MS = 1024;
 const LATEST_TS = Date.UTC(2200, 0);
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
@@ -53,8 +53,22 @@ function firstIdAt(ts: number): number {
   return Math.min(Math.max(Math.floor(ts), 0), LATEST_TS) * IDS_PER_MS;
 }
 
-/** The first free IDs at or after each document's time, in the documents' own order. */
-async function allocateIds(sql: IndexReader, documents: IndexDocument[]): Promise<number[]> {
+/** The IDs that a query's dates allow: from the first on, and up to but without the second. */
+export function idRange(
+  { after = 0, before }: SearchQuery,
+  below = Number.MAX_SAFE_INTEGER,
+): [number, number] {
+  return [firstIdAt(after), before === undefined ? below : Math.min(below, firstIdAt(before))];
+}
+
+/**
+ * The first free IDs at or after each document's time, in the documents' own order.
+ * `findTaken` reads the IDs in use in the milliseconds that begin at the given IDs.
+ */
+export async function allocateIds(
+  documents: IndexDocument[],
+  findTaken: (starts: number[]) => Promise<{ id: number }[]>,
+): Promise<number[]> {
   const ids = documents.map(({ ts }) => firstIdAt(ts));
   const taken = new Set<number>();
   const examined = new Set<number>();
@@ -69,11 +83,7 @@ async function allocateIds(sql: IndexReader, documents: IndexDocument[]): Promis
       ids.map((id) => id - (id % IDS_PER_MS)).filter((ms) => !examined.has(ms)),
     );
     if (unseen.size === 0) return ids;
-    const rows = await sql.all<{ id: number }>(
-      `SELECT d.id FROM json_each(?) ms CROSS JOIN search_documents d
-       ON d.id >= ms.value AND d.id < ms.value + ${IDS_PER_MS}`,
-      [JSON.stringify([...unseen])],
-    );
+    const rows = await findTaken([...unseen]);
     for (const ms of unseen) examined.add(ms);
     for (const { id } of rows) taken.add(id);
   }
@@ -84,7 +94,13 @@ export async function addDocuments(sql: IndexWriter, documents: IndexDocument[])
   if (documents.length === 0) return;
   // FTS5 starts a new segment whenever a row ID is lower than the one before.
   const sorted = [...documents].sort((a, b) => a.ts - b.ts);
-  const ids = await allocateIds(sql, sorted);
+  const ids = await allocateIds(sorted, (starts) =>
+    sql.all(
+      `SELECT d.id FROM json_each(?) ms CROSS JOIN search_documents d
+       ON d.id >= ms.value AND d.id < ms.value + ${IDS_PER_MS}`,
+      [JSON.stringify(starts)],
+    ),
+  );
   const rows = sorted.map(({ roomId, eventId, sender, type, position, editPosition }, at) => [
     ids[at],
     roomId,
@@ -141,7 +157,7 @@ function ftsMatch({ required, excluded }: Match): string {
   return excluded.length > 0 ? `(${wanted}) NOT ${anyOf(excluded)}` : wanted;
 }
 
-interface FindOptions {
+export interface FindOptions {
   limit: number;
   below?: number;
   /** The query's rooms hold nearly all of the index, so merging their tokens would narrow nothing. */
@@ -152,7 +168,7 @@ interface FindOptions {
 export function findDocuments(
   sql: IndexReader,
   query: SearchQuery,
-  { limit, below = Number.MAX_SAFE_INTEGER, everywhere }: FindOptions,
+  { limit, below, everywhere }: FindOptions,
 ): Promise<IndexHit[]> {
   const bySender = query.senders.length > 0;
   return sql.all<IndexHit>(
@@ -164,8 +180,7 @@ export function findDocuments(
      ORDER BY w.rowid DESC LIMIT ?`,
     [
       ftsMatch(matchOf(everywhere ? { ...query, rooms: [] } : query)),
-      firstIdAt(query.after ?? 0),
-      query.before === undefined ? below : Math.min(below, firstIdAt(query.before)),
+      ...idRange(query, below),
       JSON.stringify(query.rooms),
       ...(bySender ? [JSON.stringify(query.senders)] : []),
       limit,

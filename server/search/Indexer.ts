@@ -1,11 +1,11 @@
 import { SEARCH_KEYS } from '@/protocol/search/document';
-import { clearIndex } from '@/protocol/search/ftsIndex';
 import { TOKENISER_VERSION } from '@/protocol/search/tokenise';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { findEvents, selectEvents } from '@/server/rooms/events/storedEvents';
 import { eventStored } from '@/server/rooms/hooks';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { indexEvents } from './indexEvents';
+import { searchIndexOf } from './searchIndex';
 
 const BATCH = 500;
 const GATHER_MS = 1000;
@@ -65,7 +65,7 @@ class Indexer {
         'UPDATE search_progress SET tokeniser = ?, lowest = 1, highest = 0 WHERE tokeniser <> ?',
         [TOKENISER_VERSION, TOKENISER_VERSION],
       );
-      if (outdated) await clearIndex(tx);
+      if (outdated) await searchIndexOf(tx).clearIndex(tx);
     });
     eventStored.on(this.server, async (tx, { erased }) => {
       if (erased.length > 0) {

@@ -1,8 +1,9 @@
 import { searchableOf } from '@/protocol/search/document';
-import { addDocuments, removeDocuments, type IndexDocument } from '@/protocol/search/ftsIndex';
+import type { IndexDocument } from '@/protocol/search/ftsIndex';
 import { isValidEdit } from '@/server/rooms/events/bundles';
 import { selectEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import type { Transaction } from '@/server/storage/sql';
+import { searchIndexOf } from './searchIndex';
 
 /** Makes the index agree with these events as they are now; for an edit, with its original. */
 export async function indexEvents(tx: Transaction, events: StoredEvent[]): Promise<void> {
@@ -31,6 +32,7 @@ export async function indexEvents(tx: Transaction, events: StoredEvent[]): Promi
       ? [{ ...event, ...searchable, ts: event.originServerTs, editPosition: edit?.position }]
       : [];
   });
-  await removeDocuments(tx, [...originals.values()]);
-  await addDocuments(tx, documents);
+  const index = searchIndexOf(tx);
+  await index.removeDocuments(tx, [...originals.values()]);
+  await index.addDocuments(tx, documents);
 }

@@ -1,8 +1,11 @@
 import type { EntityTarget, ObjectLiteral, Repository } from 'typeorm';
-import { migrate, migration, type Schema } from './migration';
-import type { Sql, SqlParam, Transaction } from './sql';
-import { SqliteConnection } from './SqliteConnection';
-import { readPosition } from './stream';
+import type { Dialect } from './dialect';
+import type { Engine } from './Engine';
+import type { Hints } from './hints';
+import { migration, type Schema } from './migration';
+import { openPostgres } from './postgres/openPostgres';
+import type { DialectSql, SqlParam, Transaction } from './sql';
+import { openSqlite } from './sqlite/openSqlite';
 import { Writer } from './Writer';
 
 const createStorage = migration('Storage1790000000000', () => [
@@ -11,64 +14,73 @@ const createStorage = migration('Storage1790000000000', () => [
   'CREATE TABLE server_values (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
 ]);
 
-/** Reads see only what has been committed. Every write goes through `write`. */
-export class Database implements Sql {
-  private constructor(
-    private readonly reading: SqliteConnection,
-    private readonly writing: SqliteConnection,
-    private readonly writer: Writer,
-  ) {}
+/** SQLite's file, or PostgreSQL's address. */
+export type Location = string | { url: string };
 
+/**
+ * Reads see only what has been committed, and may see more with each statement: those that must
+ * agree are bounded by a stream position. Every write goes through `write`.
+ */
+export class Database implements DialectSql {
+  readonly dialect: Dialect;
+  /** Whether other nodes may be using the database. */
+  readonly isShared: boolean;
+  readonly hints: Hints;
+
+  private constructor(
+    private readonly engine: Engine,
+    private readonly writer: Writer,
+  ) {
+    this.dialect = engine.reader.dialect;
+    this.isShared = this.dialect.name === 'postgres';
+    this.hints = engine.hints;
+  }
+
+  /** `onError` hears of failures that no caller could be told about. */
   static async open(
-    file: string,
+    location: Location,
     { entities, migrations }: Schema,
-    onHookError: (error: unknown) => void,
+    onError: (error: unknown) => void,
   ): Promise<Database> {
     const schema = { entities, migrations: [createStorage, ...migrations] };
-    const writing = await SqliteConnection.open(file, schema, 'write');
-    try {
-      await migrate(writing.dataSource);
-    } catch (error) {
-      await writing.dataSource.destroy();
-      throw error;
-    }
-    const reading = await SqliteConnection.open(file, schema, 'read');
-    return new Database(reading, writing, new Writer(writing, reading, onHookError));
+    const engine = await (typeof location === 'string'
+      ? openSqlite(location, schema)
+      : openPostgres(location.url, schema, onError));
+    return new Database(engine, new Writer(engine.writer, onError));
   }
 
   all<Row>(sql: string, params?: readonly SqlParam[]): Promise<Row[]> {
-    return this.reading.holdSnapshot().all(sql, params);
+    return this.engine.reader.all(sql, params);
   }
 
   get<Row>(sql: string, params?: readonly SqlParam[]): Promise<Row | undefined> {
-    return this.reading.holdSnapshot().get(sql, params);
+    return this.engine.reader.get(sql, params);
   }
 
   repository<Entity extends ObjectLiteral>(entity: EntityTarget<Entity>): Repository<Entity> {
-    return this.reading.repository(entity);
+    return this.engine.reader.repository(entity);
   }
 
-  /** The newest committed stream position. */
+  /** The newest committed stream position. Later reads see every row at or below it. */
   position(): Promise<number> {
-    return readPosition(this);
+    return this.engine.position();
   }
 
   /**
-   * Resolves once the job is durable. Every other writer waits while it runs, so it must await
-   * nothing but `tx`: no network, no password hashing, and never another `write`.
+   * Resolves once the job is durable. Every other writer, on every node, waits while it runs, so it
+   * must await nothing but `tx`: no network, no password hashing, and never another `write`.
    */
   write<Result>(job: (tx: Transaction) => Promise<Result>): Promise<Result> {
     return this.writer.write(job);
   }
 
-  /** Empties the write-ahead log, which still holds the text of rows that were deleted. */
+  /** Empties SQLite's write-ahead log, which still holds the text of rows that were deleted. */
   async scrub(): Promise<void> {
-    await this.writer.betweenGroups(() => this.writing.get('PRAGMA wal_checkpoint(TRUNCATE)'));
+    await this.writer.betweenGroups(() => this.engine.scrub());
   }
 
   async close(): Promise<void> {
     await this.writer.idle();
-    await this.reading.dataSource.destroy();
-    await this.writing.dataSource.destroy();
+    await this.engine.close();
   }
 }

@@ -1,16 +1,22 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { WriteConnection } from './Engine';
+import type { Hint } from './hints';
 import type { Transaction } from './sql';
 import { readPosition } from './stream';
-import type { SqliteConnection } from './SqliteConnection';
 import { MatrixError } from '@/protocol/MatrixError';
 
-const MAX_GROUP = 256;
 const MAX_WAITING = 20_000;
 
 interface Job {
   work(tx: Transaction): Promise<unknown>;
   resolve(result: unknown): void;
   reject(error: unknown): void;
+}
+
+interface Effects {
+  hooks: (() => void)[];
+  hints: Hint[];
+  isOver: boolean;
 }
 
 /**
@@ -23,8 +29,7 @@ export class Writer {
   private draining: Promise<void> | undefined;
 
   constructor(
-    private readonly connection: SqliteConnection,
-    private readonly reader: SqliteConnection,
+    private readonly connection: WriteConnection,
     private readonly onHookError: (error: unknown) => void,
   ) {}
 
@@ -40,13 +45,10 @@ export class Writer {
     });
   }
 
-  /** Runs `work` with no transaction open on either connection. */
+  /** Runs `work` with no transaction open. */
   betweenGroups(work: () => Promise<unknown>): Promise<unknown> {
     return new Promise((resolve, reject) => {
-      this.chores.push(() => {
-        this.reader.releaseSnapshot();
-        return work().then(resolve, reject);
-      });
+      this.chores.push(() => work().then(resolve, reject));
       this.draining ??= this.drain();
     });
   }
@@ -59,42 +61,48 @@ export class Writer {
     do {
       // Requests that have already arrived get the chance to join the group.
       await nextTurn();
-      await this.commitGroup(this.waiting.splice(0, MAX_GROUP));
+      if (this.waiting.length > 0) await this.commitGroup();
       for (const chore of this.chores.splice(0)) await chore();
     } while (this.waiting.length + this.chores.length > 0);
     this.draining = undefined;
   }
 
-  private async commitGroup(group: Job[]): Promise<void> {
+  private async commitGroup(): Promise<void> {
+    const { connection } = this;
     const outcomes: (() => void)[] = [];
+    const hints: Hint[] = [];
+    let group: Job[] | undefined;
     try {
-      await this.connection.run('BEGIN IMMEDIATE');
-      for (const job of group) outcomes.push(await this.attempt(job));
-      this.reader.releaseSnapshot();
-      await this.connection.run('COMMIT');
+      await connection.begin();
+      // Those that came while another node was writing join too.
+      group = this.waiting.splice(0, connection.maxGroup);
+      for (const job of group) outcomes.push(await this.attempt(job, hints));
+      await connection.commit(hints);
     } catch (error) {
-      if (this.connection.inTransaction) await this.connection.run('ROLLBACK');
-      for (const job of group) job.reject(error);
+      await connection.rollBack();
+      // A database that cannot begin is not worth trying again for each of those who wait.
+      for (const job of group ?? this.waiting.splice(0)) job.reject(error);
       return;
     }
     for (const announce of outcomes) announce();
   }
 
   /** Resolves to the function that tells the job's outcome, once the group has committed. */
-  private async attempt(job: Job): Promise<() => void> {
-    const hooks: (() => void)[] = [];
-    await this.connection.run('SAVEPOINT job');
+  private async attempt(job: Job, groupHints: Hint[]): Promise<() => void> {
+    const effects: Effects = { hooks: [], hints: [], isOver: false };
+    await this.connection.beginJob();
     try {
-      const result = await job.work(this.transaction(hooks));
-      await this.connection.run('RELEASE job');
+      const result = await job.work(this.transaction(effects));
+      effects.isOver = true;
+      await this.connection.keepJob();
+      for (const hint of effects.hints) groupHints.push(hint);
       return () => {
-        for (const hook of hooks) this.runHook(hook);
+        for (const hook of effects.hooks) this.runHook(hook);
         job.resolve(result);
       };
     } catch (error) {
-      if (!this.connection.inTransaction) throw error;
-      await this.connection.run('ROLLBACK TO job');
-      await this.connection.run('RELEASE job');
+      effects.isOver = true;
+      if (!(await this.connection.undoJob())) throw error;
       return () => job.reject(error);
     }
   }
@@ -107,17 +115,23 @@ export class Writer {
     }
   }
 
-  private transaction(hooks: (() => void)[]): Transaction {
-    const { connection } = this;
+  private transaction(effects: Effects): Transaction {
+    // When one branch of a `Promise.all` fails, the others must not write into the next job.
+    const connection = (): WriteConnection => {
+      if (effects.isOver) throw new Error('A write job used its transaction after it had ended.');
+      return this.connection;
+    };
     return {
-      all: (sql, params) => connection.all(sql, params),
-      get: (sql, params) => connection.get(sql, params),
-      run: (sql, params) => connection.run(sql, params),
-      repository: (entity) => connection.repository(entity),
-      afterCommit: (hook) => hooks.push(hook),
+      dialect: this.connection.dialect,
+      all: (sql, params) => connection().all(sql, params),
+      get: (sql, params) => connection().get(sql, params),
+      run: (sql, params) => connection().run(sql, params),
+      repository: (entity) => connection().repository(entity),
+      afterCommit: (hook) => effects.hooks.push(hook),
+      hint: (channel, message) => effects.hints.push([channel, message]),
       async nextPosition(count = 1) {
-        await connection.run('UPDATE stream SET position = position + ?', [count]);
-        return readPosition(connection);
+        await connection().run('UPDATE stream SET position = position + ?', [count]);
+        return readPosition(connection());
       },
     };
   }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readSettings, type Environment } from '@/server/settings';
 import { startServer, type StartOptions } from '@/server/startServer';
+import { createTestDatabase, isOnPostgres } from './postgres';
 import { sendRequest, TestUser } from './TestUser';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -10,7 +11,15 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** The real server, on a free loopback port and a temporary directory, with rate limits off. */
 export async function startTestServer(env: Environment = {}, options: StartOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'parley-'));
-  const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', ...env });
+  const DATABASE_URL =
+    isOnPostgres() && !('DATABASE_URL' in env) ? await createTestDatabase() : undefined;
+  const settings = readSettings({
+    PORT: '0',
+    DATA_DIR: dataDir,
+    DATABASE_URL,
+    RATE_LIMITS: 'off',
+    ...env,
+  });
   let running = await startServer(settings, options);
   let isRunning = true;
   let users = 0;
@@ -30,6 +39,7 @@ export async function startTestServer(env: Environment = {}, options: StartOptio
   return {
     url,
     dataDir: settings.dataDir,
+    databaseUrl: settings.databaseUrl,
     serverName: settings.serverName,
     get homeserver() {
       return running.homeserver;

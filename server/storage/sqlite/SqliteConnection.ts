@@ -2,8 +2,9 @@ import 'reflect-metadata';
 import type Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { DataSource, type EntityTarget, type ObjectLiteral, type Repository } from 'typeorm';
-import type { Schema } from './migration';
-import type { SqlParam, WritableSql } from './sql';
+import { SQLITE } from '@/server/storage/dialect';
+import type { Schema } from '@/server/storage/migration';
+import type { SqlParam, WritableSql } from '@/server/storage/sql';
 
 function bind(param: SqlParam): string | number | null {
   return typeof param === 'object' && param !== null ? JSON.stringify(param) : (param ?? null);
@@ -41,6 +42,7 @@ function prepare(handle: Sqlite.Database, sql: string): Prepared {
 
 /** One SQLite connection, shared by TypeORM and by prepared statements. */
 export class SqliteConnection implements WritableSql {
+  readonly dialect = SQLITE;
   private readonly statements = new LRUCache<string, Prepared>({ max: 500 });
 
   private constructor(

@@ -1,0 +1,15 @@
+import { PostgresCluster } from './PostgresCluster';
+import type { TestProject } from 'vitest/node';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    postgresUrl?: string;
+  }
+}
+
+/** The global setup of the `postgres` project: one cluster, in which each test takes a schema. */
+export async function setup(project: TestProject): Promise<() => Promise<void>> {
+  const cluster = await PostgresCluster.create();
+  project.provide('postgresUrl', cluster.url);
+  return () => cluster.remove();
+}
