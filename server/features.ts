@@ -8,6 +8,7 @@ import { keysFeature } from './keys/keysFeature';
 import { withEmailInvites } from './mail/invitations/withEmailInvites';
 import { mailFeature } from './mail/mailFeature';
 import { mediaFeature } from './media/mediaFeature';
+import { monitoringFeature } from './monitoring/monitoringFeature';
 import { openIdFeature } from './openid/openIdFeature';
 import { presenceFeature } from './presence/presenceFeature';
 import { profilesFeature } from './profiles/profilesFeature';
@@ -31,6 +32,7 @@ export const FEATURES: readonly Feature[] = [
   searchFeature,
   mediaFeature,
   discoveryFeature,
+  monitoringFeature,
   accountDataFeature,
   pushFeature,
   webAppFeature,

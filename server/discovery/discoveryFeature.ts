@@ -54,16 +54,5 @@ export const discoveryFeature: Feature = {
         },
       }),
     }),
-    route({
-      method: 'GET',
-      path: '/health',
-      under: 'root',
-      auth: 'none',
-      async handle({ server, reply }) {
-        await server.db.position();
-        if (!server.stopping.aborted) return { status: 'ok' };
-        return reply.code(503).send({ status: 'stopping' });
-      },
-    }),
   ],
 };
