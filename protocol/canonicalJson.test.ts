@@ -40,3 +40,22 @@ test.each(
 )('value %# has no canonical form', (value) =>
   expect(() => canonicalJson({ value })).toThrow(/whole|nested/),
 );
+
+test('a canonical form reads back as the value, whatever the order of its keys', () => {
+  const { value } = fc.letrec((tie) => ({
+    value: fc.oneof(
+      { maxDepth: 3 },
+      fc.oneof(fc.constant(null), fc.boolean(), fc.maxSafeInteger(), fc.string({ unit: 'binary' })),
+      fc.array(tie('value'), { maxLength: 3 }),
+      fc.dictionary(fc.string({ unit: 'binary', maxLength: 2 }), tie('value'), { maxKeys: 4 }),
+    ),
+  }));
+  const reverseKeys = (_key, child) =>
+    child?.constructor === Object ? Object.fromEntries(Object.entries(child).reverse()) : child;
+  const readsBack = fc.property(value, (child) => {
+    const text = canonicalJson({ child });
+    expect(JSON.parse(text)).toEqual({ child });
+    expect(canonicalJson(JSON.parse(text, reverseKeys))).toBe(text);
+  });
+  fc.assert(readsBack, { seed: 1, numRuns: 500 });
+});

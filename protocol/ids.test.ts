@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   isRoomAlias,
@@ -42,4 +43,21 @@ test('a media address is taken only if it cannot lead elsewhere', () => {
     'http://a/b',
   ];
   expect(unsafe.filter(parseMxc)).toEqual([]);
+});
+
+test('whatever passes for an ID or an mxc address is safe to split and to put in a URL', () => {
+  const piece = fc.constantFrom(...'@!#:./\\?%[] \n\0é😀a1', '..', '::1', 'a'.repeat(130));
+  const text = fc.array(piece, { maxLength: 4 }).map((pieces) => pieces.join(''));
+  const staysSafe = fc.property(text, text, (first, second) => {
+    for (const id of [`@${first}:${second}`, `#${first}:${second}`]) {
+      if (!isUserId(id) && !isRoomAlias(id)) continue;
+      expect(`${id[0]}${localpartOf(id)}:${serverNameOf(id)}`).toBe(id);
+      expect(Buffer.byteLength(id)).toBeLessThanOrEqual(255);
+      expect(serverNameOf(id)).not.toMatch(/[\s/\\?#@%]/);
+    }
+    const mxc = parseMxc(`mxc://${first}/${second}`);
+    const path = mxc && `/download/${mxc.serverName}/${mxc.mediaId}`;
+    if (path) expect(new URL(path, 'https://example.org').pathname).toBe(path);
+  });
+  fc.assert(staysSafe, { seed: 1, numRuns: 5000 });
 });
