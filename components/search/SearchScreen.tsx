@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useSearch } from '@/hooks/useSearch';
 import { useSearchCoverage } from '@/hooks/useSearchCoverage';
-import { MAX_QUERY_LENGTH } from '@/protocol/search/query';
+import { MAX_QUERY_LENGTH } from '@/protocol/search/queryLimits';
 import { FilterChips } from './FilterChips';
 import { isFiltered, toRequest, type Filters } from './filters';
 import { HitList } from './HitList';

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { excerpt, highlightRanges } from './highlight';
-import { formatQuery, MAX_QUERY_TOKENS, parseQuery } from './query';
+import { formatQuery, parseQuery } from './query';
+import { cutToLimits, hasTooManyTokens } from './queryLimits';
 
 const marked = (text, typed) =>
   highlightRanges(text, parseQuery(typed).include).map(({ start, end }) => text.slice(start, end));
@@ -33,10 +34,18 @@ it('reads back what it wrote', () => {
   expect(parseQuery(formatQuery(query))).toEqual(query);
 });
 
-it('cuts an overlong query and says so', () => {
-  const query = parseQuery('word '.repeat(100_000));
-  expect(query.truncated).toBe(true);
-  expect(query.include).toHaveLength(MAX_QUERY_TOKENS);
+it('cuts an overlong query, and leaves others as they are', () => {
+  expect(cutToLimits('word '.repeat(100_000))).toBe('word '.repeat(64));
+  expect(cutToLimits('a'.repeat(1001))).toHaveLength(1000);
+  expect(cutToLimits('晚上一起吃饭 -x')).toBe('晚上一起吃饭 -x');
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', minLength: 50, maxLength: 200 }), (typed) => {
+      const cut = cutToLimits(typed);
+      expect(typed.startsWith(cut) && cut.isWellFormed()).toBe(true);
+      expect(hasTooManyTokens(parseQuery(cut))).toBe(false);
+    }),
+    { seed: 1, numRuns: 50 },
+  );
 });
 
 it('marks matches in the text as it was written', () => {

@@ -1,9 +1,6 @@
 import { CONTENT_KINDS, type ContentKind } from './document';
 import { tokenise } from './tokenise';
 
-export const MAX_QUERY_LENGTH = 1000;
-export const MAX_QUERY_TOKENS = 64;
-
 /** Tokens that must follow one another. With `prefix`, the last need only begin a token. */
 export interface Term {
   tokens: string[];
@@ -27,8 +24,6 @@ export interface SearchQuery extends SearchFilters {
   text: string;
   /** Only the wanted words and phrases as typed, for a server with another syntax. */
   words: string;
-  /** Whether the input went past a limit, so that its end was left out. */
-  truncated: boolean;
 }
 
 /** An optional minus, an optional filter name, then a quoted phrase (closed or not) or a word. */
@@ -82,22 +77,15 @@ export function parseQuery(input: string): SearchQuery {
     kinds: [],
     text: '',
     words: '',
-    truncated: input.length > MAX_QUERY_LENGTH,
   };
-  const clauses = [...input.slice(0, MAX_QUERY_LENGTH).matchAll(CLAUSE)].filter(
+  const clauses = [...input.matchAll(CLAUSE)].filter(
     ([, minus, name, phrase, , word]) =>
       !name || minus || !applyFilter(query, name.toLowerCase(), (phrase ?? word ?? '').trim()),
   );
   const wanted = clauses.filter(([, minus]) => !minus);
-  let room = MAX_QUERY_TOKENS;
   for (const clause of clauses) {
     const [text, minus, , , closingQuote] = clause;
     const term = toTerm(text, clause === wanted.at(-1) && !closingQuote);
-    if (term.tokens.length > room) {
-      query.truncated = true;
-      term.tokens.length = room;
-    }
-    room -= term.tokens.length;
     if (term.tokens.length > 0) (minus ? query.exclude : query.include).push(term);
   }
   query.text = clauses.map(([text]) => text).join(' ');

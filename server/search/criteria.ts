@@ -1,9 +1,10 @@
 import { Type, type Static } from 'typebox';
 import { SEARCH_KEYS } from '@/protocol/search/document';
-import { MAX_QUERY_LENGTH } from '@/protocol/search/query';
+import { MAX_QUERY_LENGTH } from '@/protocol/search/queryLimits';
 import { EventFilter } from '@/server/rooms/timeline/eventFilter';
 
 export const Criteria = Type.Object({
+  // With room for the IDs that a client writes in place of the names that were typed.
   search_term: Type.String({ maxLength: 4 * MAX_QUERY_LENGTH }),
   keys: Type.Optional(Type.Array(Type.Enum(Object.values(SEARCH_KEYS)), { maxItems: 10 })),
   filter: Type.Optional(EventFilter),

@@ -73,11 +73,11 @@ export class SearchRun {
 
   private async begin(request: SearchRequest): Promise<void> {
     const resolved = await resolveRequest(this.core, request);
-    const { query, scope, unknownName } = resolved;
+    const { query, scope, unknownName, truncated } = resolved;
     const open = (): Pages =>
       new Pages(this.core, resolved, !!request.deviceOnly, this.closed.signal);
     const pages = open();
-    const about = { terms: query.include, truncated: query.truncated, scope, server: pages.server };
+    const about = { terms: query.include, truncated, scope, server: pages.server };
     if (unknownName !== undefined) return this.update({ ...about, unknownName, status: 'ready' });
     if (!asksForSomething(query)) {
       return this.update({ ...about, status: query.text.trim() ? 'ready' : 'idle' });

@@ -1,6 +1,7 @@
 import { isUserId, localpartOf } from '@/protocol/ids';
 import { matchesWords } from '@/protocol/search/highlight';
 import { parseQuery, type SearchQuery } from '@/protocol/search/query';
+import { cutToLimits } from '@/protocol/search/queryLimits';
 import type { SessionCore } from '@/services/session/types';
 import { knownPeople } from './people';
 import { scopeOf, type ScopedRoom } from './scope';
@@ -13,6 +14,8 @@ export interface ResolvedRequest {
   query: SearchQuery;
   scope: ScopedRoom[];
   everywhere: boolean;
+  /** Whether what was typed went past a limit, so that its end was left out. */
+  truncated: boolean;
   unknownName?: string;
 }
 
@@ -49,7 +52,8 @@ export async function resolveRequest(
   core: SessionCore,
   request: SearchRequest,
 ): Promise<ResolvedRequest> {
-  const typed = parseQuery(request.typed);
+  const kept = cutToLimits(request.typed);
+  const typed = parseQuery(kept);
   const rooms = typed.rooms.map((name) => roomsNamed(core, name));
   const senders = await Promise.all(typed.senders.map((name) => peopleNamed(core, name)));
   const unknownAt = [...rooms, ...senders].findIndex((ids) => ids.length === 0);
@@ -64,5 +68,6 @@ export async function resolveRequest(
     after: typed.after ?? request.after,
     before: typed.before ?? request.before,
   };
-  return { query, scope, everywhere, unknownName: [...typed.rooms, ...typed.senders][unknownAt] };
+  const unknownName = [...typed.rooms, ...typed.senders][unknownAt];
+  return { query, scope, everywhere, unknownName, truncated: kept !== request.typed };
 }
