@@ -7,6 +7,11 @@ const suites = {
   },
   server: { include: ['{server,examples}/**/*.test.ts'], testTimeout: 30_000 },
   client: { include: ['services/**/*.test.ts'], testTimeout: 60_000 },
+  faults: {
+    include: ['e2e/faults/**/*.test.ts'],
+    globalSetup: 'e2e/support/prepareServer.ts',
+    testTimeout: 120_000,
+  },
   browser: {
     include: ['e2e/browser/**/*.test.ts'],
     globalSetup: 'e2e/support/prepareBrowser.ts',

@@ -17,8 +17,8 @@ runScript(async () => {
   for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
 
   await check(
-    'Unit, server and client tests',
-    'npx vitest run --project unit --project server --project client',
+    'Unit, server, client and fault tests',
+    'npx vitest run --project unit --project server --project client --project faults',
   );
   await check('Screen tests', 'npx jest');
   await check('Browser tests', 'npx vitest run --project browser');

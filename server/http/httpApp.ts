@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
 import type { Homeserver } from '@/server/Homeserver';
 import type { Settings } from '@/server/settings';
-import { refuseUnknownRoute, sendError } from './errors';
+import { refuseUnknownRoute, refuseUnreadable, sendError } from './errors';
 import { mountRoute } from './mountRoute';
 
 export interface LogStream {
@@ -19,6 +19,9 @@ export function createHttpApp(settings: Settings, logStream?: LogStream): Fastif
     bodyLimit: 1024 * 1024,
     routerOptions: { maxParamLength: 2048 },
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
+    // Ends a connection that neither sends nor reads. It must outlast the longest poll.
+    connectionTimeout: 6 * 60_000,
     return503OnClosing: false,
   });
   app.setErrorHandler(sendError);

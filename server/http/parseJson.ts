@@ -1,6 +1,5 @@
+import { MAX_JSON_DEPTH } from '@/protocol/canonicalJson';
 import { badJson, MatrixError } from '@/protocol/MatrixError';
-
-const MAX_JSON_DEPTH = 100;
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
