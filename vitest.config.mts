@@ -5,7 +5,17 @@ const suites = {
     include: ['{protocol,utils,database,platform,locales}/**/*.test.ts'],
     testTimeout: 30_000,
   },
-  server: { include: ['{server,examples}/**/*.test.ts'], testTimeout: 30_000 },
+  server: {
+    include: ['{server,examples}/**/*.test.ts'],
+    exclude: ['**/*.postgres.test.ts'],
+    testTimeout: 30_000,
+  },
+  postgres: {
+    include: ['server/**/*.test.ts'],
+    globalSetup: 'server/testing/preparePostgres.ts',
+    setupFiles: 'server/testing/usePostgres.ts',
+    testTimeout: 30_000,
+  },
   client: { include: ['services/**/*.test.ts'], testTimeout: 60_000 },
   faults: {
     include: ['e2e/faults/**/*.test.ts'],

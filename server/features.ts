@@ -1,5 +1,6 @@
 import { accountDataFeature } from './accountData/accountDataFeature';
 import { accountsFeature } from './accounts/accountsFeature';
+import { adminFeature } from './admin/adminFeature';
 import { appservicesFeature } from './appservices/appservicesFeature';
 import { discoveryFeature } from './discovery/discoveryFeature';
 import type { Feature } from './Feature';
@@ -47,6 +48,7 @@ export const FEATURES: readonly Feature[] = [
   webhooksFeature,
   mailFeature,
   ssoFeature,
+  adminFeature,
   federationFeature,
   syncFeature,
   realtimeFeature,
