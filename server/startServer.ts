@@ -1,15 +1,14 @@
 import { setMaxListeners } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import type { Feature } from './Feature';
 import { FEATURES } from './features';
 import type { Homeserver } from './Homeserver';
 import { createHttpApp, mountFeatures, type LogStream } from './http/httpApp';
 import { Notifier } from './Notifier';
+import { openDatabase } from './openDatabase';
 import type { Settings } from './settings';
 import { StartupError } from './StartupError';
-import { Database } from './storage/Database';
 import { keepValue } from './storage/serverValues';
 
 const DRAIN_MS = 5000;
@@ -26,6 +25,8 @@ export interface StartOptions {
   now?: () => number;
   /** In place of standard output. */
   logStream?: LogStream;
+  /** For an operator's command: it can read and write, but serves nothing and works no queue. */
+  idle?: boolean;
 }
 
 async function checkServerName({ db, settings }: Homeserver): Promise<void> {
@@ -35,22 +36,23 @@ async function checkServerName({ db, settings }: Homeserver): Promise<void> {
   }
 }
 
+function addressOf(listensOn: string, port: number): string {
+  const host = /^(0\.0\.0\.0|::)$/.test(listensOn) ? 'localhost' : listensOn;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
 export async function startServer(
   settings: Settings,
-  { now = Date.now, logStream }: StartOptions = {},
+  { now = Date.now, logStream, idle }: StartOptions = {},
 ): Promise<RunningServer> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const app = createHttpApp(settings, logStream);
-  const db = await Database.open(
-    join(settings.dataDir, 'parley.db'),
-    {
-      entities: FEATURES.flatMap((feature) => feature.entities ?? []),
-      migrations: FEATURES.flatMap((feature) => feature.migrations ?? []),
-    },
-    (error) => app.log.error({ stack: (error as Error).stack }, 'An after-commit hook failed'),
+  const db = await openDatabase(settings, (error) =>
+    app.log.error({ stack: (error as Error).stack }, 'Work around the database failed'),
   );
   const stop = new AbortController();
   setMaxListeners(0, stop.signal);
+  if (idle) stop.abort();
   let url = '';
   const server: Homeserver = {
     settings,
@@ -84,6 +86,10 @@ export async function startServer(
       await feature.start?.(server);
       started.push(feature);
     }
+    if (idle) {
+      url = addressOf(settings.host, settings.port);
+      return { url, homeserver: server, close };
+    }
     await mountFeatures(app, server);
     // After a restart every client reconnects at once, which overflows the default backlog.
     await app.listen({ port: settings.port, host: settings.host, backlog: 4096 });
@@ -91,8 +97,6 @@ export async function startServer(
     await close();
     throw error;
   }
-  const host = /^(0\.0\.0\.0|::)$/.test(settings.host) ? 'localhost' : settings.host;
-  const { port } = app.server.address() as AddressInfo;
-  url = `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+  url = addressOf(settings.host, (app.server.address() as AddressInfo).port);
   return { url, homeserver: server, close };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
-import type { ByteRange, MediaStore } from './MediaStore';
+import type { ByteRange, Chunks, MediaStore } from './MediaStore';
 
 export class DiskMediaStore implements MediaStore {
   private readonly incoming: string;
@@ -11,15 +11,13 @@ export class DiskMediaStore implements MediaStore {
     this.incoming = join(root, 'incoming');
   }
 
+  /** Clears away what a crash left half written. */
   async prepare(): Promise<void> {
     await rm(this.incoming, { recursive: true, force: true });
     await mkdir(this.incoming, { recursive: true });
   }
 
-  async write(
-    key: string,
-    chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
-  ): Promise<void> {
+  async write(key: string, chunks: Chunks): Promise<void> {
     const partial = join(this.incoming, randomUUID());
     const path = this.pathOf(key);
     try {

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { perServer } from '@/server/Homeserver';
+import { perServer, type Homeserver } from '@/server/Homeserver';
+import type { Settings } from '@/server/settings';
 import { DiskMediaStore } from './DiskMediaStore';
 
 /** Both ends are included, as in HTTP. */
@@ -9,15 +10,34 @@ export interface ByteRange {
   end: number;
 }
 
+export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
 export interface MediaStore {
-  /** Clears away what a crash left half written. */
+  /** Runs once, before the first write. */
   prepare(): Promise<void>;
   /** Durable once it resolves. If `chunks` throws, nothing is kept. */
-  write(key: string, chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<void>;
+  write(key: string, chunks: Chunks): Promise<void>;
   read(key: string, range?: ByteRange): Promise<Readable | undefined>;
   remove(key: string): Promise<void>;
 }
 
-export const mediaStoreOf = perServer(
-  ({ settings }): MediaStore => new DiskMediaStore(join(settings.dataDir, 'media')),
-);
+export async function createMediaStore(settings: Settings): Promise<MediaStore> {
+  if (!settings.s3Url) return new DiskMediaStore(join(settings.dataDir, 'media'));
+  const { S3MediaStore } = await import('./S3MediaStore');
+  return new S3MediaStore(settings.s3Url, settings.maxUploadBytes);
+}
+
+const slotOf = perServer((): { store?: MediaStore } => ({}));
+
+export async function openMediaStore(server: Homeserver): Promise<void> {
+  const store = await createMediaStore(server.settings);
+  // A server that only runs a command takes no uploads, and must leave another's alone.
+  if (!server.stopping.aborted) await store.prepare();
+  slotOf(server).store = store;
+}
+
+export function mediaStoreOf(server: Homeserver): MediaStore {
+  const { store } = slotOf(server);
+  if (!store) throw new Error('The media store is used before it was opened.');
+  return store;
+}

@@ -1,7 +1,7 @@
 import type { Feature } from '@/server/Feature';
 import { createMedia, Media } from './entities';
 import { mediaRoutes } from './mediaRoutes';
-import { mediaStoreOf } from './MediaStore';
+import { openMediaStore } from './MediaStore';
 import { servedMediaRoutes } from './remote/servedMedia';
 import { uploadRoutes } from './uploadRoutes';
 
@@ -9,5 +9,5 @@ export const mediaFeature: Feature = {
   routes: [...uploadRoutes, ...mediaRoutes, ...servedMediaRoutes],
   entities: [Media],
   migrations: [createMedia],
-  start: (server) => mediaStoreOf(server).prepare(),
+  start: openMediaStore,
 };

@@ -11,6 +11,7 @@ import { joinedRoomIds } from '@/server/rooms/members/memberships';
 import { acceptCallSignals } from './callSignals';
 import { Connections, sessionOf } from './Connections';
 import { startDeliveries } from './deliveries';
+import { dropIfStalled } from './dropIfStalled';
 
 const MAX_SOCKETS_PER_USER = 100;
 
@@ -27,6 +28,8 @@ const ioOf = perServer(
 );
 
 const connectionsOf = perServer((server) => new Connections(server, ioOf(server).sockets));
+
+export const socketCount = (server: Homeserver): number => ioOf(server).sockets.sockets.size;
 
 const authenticateSocket = (server: Homeserver, socket: Socket): Promise<Session> =>
   authenticate(server, asString(socket.handshake.auth.token));
@@ -49,6 +52,7 @@ function welcome(server: Homeserver, socket: Socket): void {
     await socket.join((await joinedRoomIds(server.db, userId)).map(topics.room));
   });
   acceptCallSignals(server, connectionsOf(server), socket);
+  dropIfStalled(socket);
 }
 
 /** The HTTP server waits for upgraded connections when it closes, yet cannot end them itself. */
