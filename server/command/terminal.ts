@@ -12,9 +12,12 @@ export function printable(written: string): string {
   );
 }
 
-export function parseCount(typed: string): number {
-  if (/^[1-9]\d{0,5}$/.test(typed.trim())) return Number(typed);
-  throw new InvalidArgumentError('It must be a whole number from 1 to 999999.');
+/** Reads an option's value. */
+export function wholeNumber(min: number, max: number): (typed: string) => number {
+  return (typed) => {
+    if (/^\d+$/.test(typed.trim()) && +typed >= min && +typed <= max) return +typed;
+    throw new InvalidArgumentError(`It must be a whole number from ${min} to ${max}.`);
+  };
 }
 
 /** Asks twice at a terminal, and otherwise reads one line from standard input. */

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import type { Report } from '@/server/admin/listReports';
 import { operate } from '@/server/command/operate';
-import { parseCount, printable } from '@/server/command/terminal';
+import { printable, wholeNumber } from '@/server/command/terminal';
 
 function describe(report: Report): string {
   const fields = {
@@ -21,7 +21,7 @@ function describe(report: Report): string {
 export function reportsCommand(): Command {
   return new Command('reports')
     .description('list what users have reported, newest first')
-    .option('--limit <count>', 'how many to show', parseCount, 50)
+    .option('--limit <count>', 'how many to show', wholeNumber(1, 100_000), 50)
     .action(async (options: { limit: number }) => {
       const reports = await operate('listReports', options);
       console.log(reports.map(describe).join('\n\n') || 'There are no reports.');

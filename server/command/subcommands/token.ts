@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { operate } from '@/server/command/operate';
 import { registrationLink } from '@/server/command/registrationLink';
-import { parseCount } from '@/server/command/terminal';
+import { wholeNumber } from '@/server/command/terminal';
 
 export function tokenCommand(): Command {
   const command = new Command('token').description('make and revoke registration tokens');
@@ -9,8 +9,8 @@ export function tokenCommand(): Command {
   command
     .command('create')
     .description('print a token that lets someone make an account, and a link that holds it')
-    .option('--uses <count>', 'how many accounts it can make', parseCount, 1)
-    .option('--days <count>', 'how long it lasts', parseCount, 7)
+    .option('--uses <count>', 'how many accounts it can make', wholeNumber(1, 100_000), 1)
+    .option('--days <count>', 'how long it lasts', wholeNumber(1, 3650), 7)
     .action(async (limits: { uses: number; days: number }) => {
       const { token, publicUrl } = await operate('createToken', limits);
       console.log(token);
