@@ -11,7 +11,6 @@ export async function bundleForNode(entry: string, outfile: string): Promise<voi
     target: 'node20',
     packages: 'external',
     resolveExtensions: ['.node.ts', '.ts', '.tsx', '.js', '.json'],
-    keepNames: true,
     sourcemap: true,
     logLevel: 'warning',
   });

@@ -1,4 +1,5 @@
 import type { ToDeviceEvent } from '@/protocol/events';
+import { ANYONE } from '@/server/sync/RecentChanges';
 import type { SyncSection, SyncWindow } from '@/server/sync/SyncSection';
 import { deviceListChanges } from './keyChanges';
 import { countOneTimeKeys, unusedFallbackAlgorithms } from './oneTimeKeys';
@@ -11,7 +12,11 @@ async function toDeviceEvents({
   since,
   upTo,
   nextCursors,
+  changes,
 }: SyncWindow): Promise<ToDeviceEvent[]> {
+  // The cursor marks a token that follows messages, which are now to be deleted.
+  const isCaughtUp = since && since.cursors.d === undefined;
+  if (isCaughtUp && !changes.since(since.position, 'inbox', session.userId)) return [];
   const oldest = await oldestInInbox(server.db, session);
   if (oldest === undefined) return [];
   const received = since?.cursors.d ?? since?.position ?? 0;
@@ -21,25 +26,35 @@ async function toDeviceEvents({
       .catch(() => server.log.warn('Could not delete delivered to-device messages'));
   }
   const page = await readInbox(server.db, session, received, upTo);
-  if (page.isFull) nextCursors.d = page.end;
+  if (page.events.length > 0) nextCursors.d = page.isFull ? page.end : upTo;
   return page.events;
 }
 
 export const keysSync: SyncSection = async (window, response) => {
-  const { server, session, since, upTo, changedRoomIds } = window;
+  const {
+    server: { db },
+    session,
+    since,
+    upTo,
+    changes,
+    changedRoomIds,
+  } = window;
   const events = await toDeviceEvents(window);
   if (events.length > 0) response.to_device = { events };
-  response.device_one_time_keys_count = await countOneTimeKeys(server.db, session);
-  response.device_unused_fallback_key_types = await unusedFallbackAlgorithms(server.db, session);
-  if (since && since.position < upTo) {
-    const lists = await deviceListChanges(
-      server.db,
-      session.userId,
-      since.position,
-      upTo,
-      changedRoomIds,
-    );
+  if (
+    since &&
+    since.position < upTo &&
+    (changedRoomIds.length > 0 ||
+      changes.since(since.position, 'deviceKeys', ANYONE) ||
+      changes.since(since.position, 'signatures', session.userId))
+  ) {
+    const lists = await deviceListChanges(db, session.userId, since.position, upTo, changedRoomIds);
     if (lists.changed.length + lists.left.length > 0) response.device_lists = lists;
   }
-  return Boolean(response.to_device ?? response.device_lists);
+  const isNews = Boolean(response.to_device ?? response.device_lists);
+  if (isNews || window.willReply) {
+    response.device_one_time_keys_count = await countOneTimeKeys(db, session);
+    response.device_unused_fallback_key_types = await unusedFallbackAlgorithms(db, session);
+  }
+  return isNews;
 };

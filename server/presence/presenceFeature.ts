@@ -11,6 +11,7 @@ import { route } from '@/server/http/route';
 import { validate } from '@/server/http/validate';
 import { Routine } from '@/server/Routine';
 import { isInAnyRoom, requireUserOf } from '@/server/profiles/remoteUsers';
+import { ANYONE } from '@/server/sync/RecentChanges';
 import type { SyncSection } from '@/server/sync/SyncSection';
 import { setPresence } from './ownPresence';
 import {
@@ -50,16 +51,16 @@ async function receiveStatus(server: Homeserver, origin: string, update: unknown
 }
 
 const presenceSync: SyncSection = async (
-  { server, session: { userId }, since, upTo },
+  { server, session: { userId }, since, changes, willReply },
   response,
 ) => {
-  if (since && since.position >= upTo) return false;
-  const changes = await server.db.all<Presence>(
+  if (!willReply || (since && !changes.since(since.position, 'presence', ANYONE))) return false;
+  const changed = await server.db.all<Presence>(
     `SELECT * FROM presence AS p WHERE position > ? AND ${isVisible('p.user_id')}
      ${since ? '' : 'AND expires_ts IS NOT NULL'} ORDER BY position DESC LIMIT ${MAX_PER_SYNC}`,
     [since?.position ?? 0, userId, userId],
   );
-  const events = changes.map((change) => ({
+  const events = changed.map((change) => ({
     type: 'm.presence',
     sender: change.user_id,
     content: describePresence(server, change),

@@ -1,5 +1,7 @@
 import { Type } from 'typebox';
+import { invalidParam } from '@/protocol/MatrixError';
 import { asksForSomething, parseQuery } from '@/protocol/search/query';
+import { hasTooManyTokens, MAX_QUERY_TOKENS } from '@/protocol/search/queryLimits';
 import type { RoomEventResults, SearchReply, SearchResult } from '@/protocol/search/reply';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
@@ -52,6 +54,7 @@ async function search(
   const { db } = server;
   const { rooms, limit: wanted = DEFAULT_LIMIT, ...filter } = criteria.filter ?? {};
   const typed = parseQuery(criteria.search_term);
+  if (hasTooManyTokens(typed)) throw invalidParam(`A search may hold ${MAX_QUERY_TOKENS} words.`);
   if (!asksForSomething(typed)) return { count: 0, results: [], highlights: [] };
 
   await indexerOf(server).catchUp();

@@ -1,11 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import { SEARCH_KEYS } from '@/protocol/search/document';
-import { findDocuments, type IndexHit } from '@/protocol/search/ftsIndex';
+import type { IndexHit } from '@/protocol/search/ftsIndex';
 import type { SearchQuery } from '@/protocol/search/query';
 import { findEvents } from '@/server/rooms/events/storedEvents';
 import { viewRooms, type RoomView, type Viewer } from '@/server/rooms/RoomView';
 import { matchesFilter, type EventFilter } from '@/server/rooms/timeline/eventFilter';
-import type { Sql } from '@/server/storage/sql';
+import type { DialectSql } from '@/server/storage/sql';
+import { searchIndexOf } from './searchIndex';
 
 const RESCAN_BATCH = 1000;
 
@@ -33,7 +34,7 @@ function isVisible(view: RoomView, { position, editPosition, sender }: IndexHit)
  * a page that ended early would tell that they exist.
  */
 export async function visibleMatches(
-  sql: Sql,
+  sql: DialectSql,
   viewer: Viewer,
   { query, filter, keys }: MatchCriteria,
   { limit, below }: { limit: number; below?: number },
@@ -41,7 +42,7 @@ export async function visibleMatches(
   const views = new Map<string, RoomView>();
   const matches: VisibleMatch[] = [];
   for (let size = limit; ; size = RESCAN_BATCH) {
-    const hits = await findDocuments(sql, query, { limit: size, below });
+    const hits = await searchIndexOf(sql).findDocuments(sql, query, { limit: size, below });
     const newRooms = new Set(hits.map((hit) => hit.roomId).filter((roomId) => !views.has(roomId)));
     for (const view of await viewRooms(sql, viewer, [...newRooms])) views.set(...view);
     const loaded = filter?.contains_url === undefined ? [] : hits.map((hit) => hit.eventId);

@@ -10,7 +10,7 @@ export interface SyncOptions {
 }
 
 /** A window, with what building its rooms needs. */
-export interface RoomsLook extends Omit<SyncWindow, 'changedRoomIds'>, SyncOptions {
+export interface RoomsLook extends Omit<SyncWindow, 'changedRoomIds' | 'willReply'>, SyncOptions {
   /** Present when other long polls are likely to be asking the same. */
   shared: SharedReads | undefined;
   sql: Sql;

@@ -2,6 +2,7 @@ import type { SyncResponse } from '@/protocol/syncResponse';
 import type { Session } from '@/server/accounts/sessions';
 import type { Homeserver } from '@/server/Homeserver';
 import type { Cursors, StreamToken } from '@/server/storage/stream';
+import type { RecentChanges } from './RecentChanges';
 
 /** One look at the stream for one device: what lies after `since`, up to and including `upTo`. */
 export interface SyncWindow {
@@ -12,8 +13,12 @@ export interface SyncWindow {
   upTo: number;
   /** What a section sets here comes back in the next request's `since.cursors`. */
   nextCursors: Cursors;
-  /** The user's rooms, joined now or left within the window, that have new events in it. */
+  /** Says at no cost whether there is anything to read. */
+  changes: RecentChanges;
+  /** The user's rooms, joined now or left within the window, whose state may have changed in it. */
   changedRoomIds: readonly string[];
+  /** Whether this look is already sure to end the poll. If not, its reply may never be sent. */
+  willReply: boolean;
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { Membership } from '@/protocol/events';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
+import type { RecentChanges } from './RecentChanges';
 
 const LINGER_MS = 60_000;
 
@@ -8,13 +9,14 @@ const watchesOf = perServer(() => new Map<string, UserWatch>());
 
 /**
  * Stays subscribed to a user's joined rooms from one long poll to the next, so that a poll costs
- * the same with a thousand quiet rooms as with one. Each `refresh` checks it against the database.
+ * the same with a thousand quiet rooms as with one. Each `refresh` brings it up to date.
  */
 export class UserWatch {
   /** Each with the function that unsubscribes from it. */
   readonly joinedRooms = new Map<string, () => void>();
   /** Of the user's newest change of membership. */
   position = Number.MIN_SAFE_INTEGER;
+  private checkedAt = -Infinity;
   private readonly listeners = new Set<() => void>();
   private readonly unsubscribe: () => void;
   private readonly expiry: NodeJS.Timeout;
@@ -42,13 +44,16 @@ export class UserWatch {
   }
 
   /** Resolves to whether anything had changed. */
-  async refresh(): Promise<boolean> {
+  async refresh(recent: RecentChanges, upTo: number): Promise<boolean> {
     const { db, notifier } = this.server;
-    const changes = await db.all<{ room_id: string; membership: Membership; position: number }>(
-      `SELECT room_id, membership, position FROM memberships
+    const isStale = recent.since(this.checkedAt, 'memberships', this.userId);
+    const changes = !isStale
+      ? []
+      : await db.all<{ room_id: string; membership: Membership; position: number }>(
+          `SELECT room_id, membership, position FROM memberships
        WHERE user_id = ? AND position > ? ORDER BY position`,
-      [this.userId, this.position],
-    );
+          [this.userId, this.position],
+        );
     for (const { room_id: roomId, membership, position } of changes) {
       // Another device's refresh has been here already.
       if (position <= this.position) continue;
@@ -57,6 +62,7 @@ export class UserWatch {
       if (membership !== 'join') this.joinedRooms.delete(roomId);
       else this.joinedRooms.set(roomId, notifier.subscribe([topics.room(roomId)], this.wake));
     }
+    this.checkedAt = Math.max(this.checkedAt, upTo);
     return changes.length > 0;
   }
 

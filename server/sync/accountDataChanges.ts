@@ -26,10 +26,10 @@ export async function accountDataChanges({
   server: { db },
   session: { userId },
   since,
-  upTo,
+  changes,
 }: RoomsLook): Promise<Map<string, BasicEvent[]>> {
   const byRoom = new Map<string, BasicEvent[]>();
-  if (since && since.position >= upTo) return byRoom;
+  if (since && !changes.since(since.position, 'accountData', userId)) return byRoom;
   const rows = await db.all<Row>(`${SELECT} AND position > ?`, [userId, since?.position ?? 0]);
   if (!since && !rows.some((row) => row.type === PUSH_RULES)) {
     rows.push({ room_id: GLOBAL, type: PUSH_RULES, content: '{}' });

@@ -3,9 +3,6 @@ import type { SqlParam } from '@/server/storage/sql';
 import type { RoomsLook } from './RoomsLook';
 import type { UserWatch } from './UserWatch';
 
-/** Up to this many positions, reading the stream is cheaper than asking each of a user's rooms. */
-const SHORT_WINDOW = 200;
-
 /** A room's stored summary, with the user's place in it. */
 export interface UserRoom {
   roomId: string;
@@ -25,34 +22,28 @@ const SELECT_USER_ROOMS = `SELECT m.room_id AS "roomId", m.membership, m.positio
   r.last_position AS "lastPosition"
   FROM memberships AS m JOIN rooms AS r ON r.room_id = m.room_id WHERE m.user_id = ?`;
 
-/** The joined rooms that have new events or receipts. */
-async function activeRoomIds(
-  { sql, upTo }: RoomsLook,
+/** The joined rooms that have events or receipts after a position. */
+export async function activeRoomIds(
+  { sql, changes }: RoomsLook,
   { joinedRooms }: UserWatch,
   after: number,
 ): Promise<string[]> {
-  if (after >= upTo || joinedRooms.size === 0) return [];
-  const rows = await (upTo - after <= SHORT_WINDOW
-    ? sql.all<{ room_id: string }>(
-        `SELECT room_id FROM events WHERE position > ?
-         UNION ALL SELECT room_id FROM receipts WHERE position > ?`,
-        [after, after],
-      )
-    : sql.all<{ room_id: string }>(
-        `SELECT room_id FROM rooms AS r WHERE room_id IN (?) AND (last_position > ? OR EXISTS (
-           SELECT 1 FROM receipts WHERE room_id = r.room_id AND position > ?))`,
-        [[...joinedRooms.keys()], after, after],
-      ));
-  return rows.map((row) => row.room_id).filter((roomId) => joinedRooms.has(roomId));
+  const recent = changes.activeRooms(after, joinedRooms);
+  if (recent) return recent;
+  const rows = await sql.all<{ room_id: string }>(
+    `SELECT room_id FROM rooms AS r WHERE room_id IN (?) AND (last_position > ? OR EXISTS (
+       SELECT 1 FROM receipts WHERE room_id = r.room_id AND position > ?))`,
+    [[...joinedRooms.keys()], after, after],
+  );
+  return rows.map((row) => row.room_id);
 }
 
-/** The rooms that may have news, `prompted` among them. No other is touched. */
-export async function candidateRooms(
-  look: RoomsLook,
+/** The rooms named, and those that the device lacks or in which the user's membership changed. */
+export async function readUserRooms(
+  { server, session, since, filter, fullState }: RoomsLook,
   watch: UserWatch,
-  prompted: string[],
+  roomIds: string[],
 ): Promise<UserRoom[]> {
-  const { server, session, since, filter } = look;
   const rooms = new Map<string, UserRoom>();
   async function add(condition: string, ...params: SqlParam[]): Promise<void> {
     const select = `${SELECT_USER_ROOMS} AND ${condition}`;
@@ -61,14 +52,11 @@ export async function candidateRooms(
     }
   }
 
-  if (!since || look.fullState) {
+  if (!since || fullState) {
     if (filter.room?.include_leave) await add('m.forgotten = 0');
     else await add(`m.membership NOT IN ('leave', 'ban')`);
   }
-  if (since) {
-    const roomIds = new Set([...prompted, ...(await activeRoomIds(look, watch, since.position))]);
-    if (roomIds.size > 0) await add('m.room_id IN (?)', [...roomIds]);
-    if (watch.position > since.position) await add('m.position > ?', since.position);
-  }
+  if (roomIds.length > 0) await add('m.room_id IN (?)', roomIds);
+  if (since && watch.position > since.position) await add('m.position > ?', since.position);
   return [...rooms.values()];
 }

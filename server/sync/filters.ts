@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import { Type, type Static } from 'typebox';
 import { invalidParam, notFound } from '@/protocol/MatrixError';
 import { requireSelf } from '@/server/accounts/sessions';
+import { perServer, type Homeserver } from '@/server/Homeserver';
 import { parseJson } from '@/server/http/parseJson';
 import { route } from '@/server/http/route';
 import { validate } from '@/server/http/validate';
@@ -48,17 +50,31 @@ async function findFilter(sql: Sql, userId: string, id: string): Promise<SyncFil
   return row && (JSON.parse(row.definition) as SyncFilter);
 }
 
+/** A device sends the same filter with every poll, and a stored one never changes. */
+const resolvedOf = perServer(
+  () =>
+    new LRUCache<string, SyncFilter>({
+      maxSize: 2_000_000,
+      sizeCalculation: (filter, key) => key.length + JSON.stringify(filter).length,
+    }),
+);
+
 /** `filter` is a stored filter's ID, or a definition. */
 export async function resolveFilter(
-  sql: Sql,
+  server: Homeserver,
   userId: string,
-  filter?: string,
+  filter = '{}',
 ): Promise<SyncFilter> {
-  if (filter === undefined) return {};
-  if (filter.trimStart().startsWith('{')) return validate(SyncFilter, parseJson(filter));
-  const stored = await findFilter(sql, userId, filter);
-  if (!stored) throw invalidParam('There is no such filter.');
-  return stored;
+  const isInline = filter.trimStart().startsWith('{');
+  const key = isInline ? filter : `${userId} ${filter}`;
+  const known = resolvedOf(server).get(key);
+  if (known) return known;
+  const resolved = isInline
+    ? validate(SyncFilter, parseJson(filter))
+    : await findFilter(server.db, userId, filter);
+  if (!resolved) throw invalidParam('There is no such filter.');
+  resolvedOf(server).set(key, resolved);
+  return resolved;
 }
 
 export const filterRoutes = [

@@ -57,7 +57,8 @@ async function ephemeralEvents(look: RoomsLook, update: RoomUpdate): Promise<Bas
   if (after === undefined ? typists.length > 0 : update.typingChanged) {
     events.push({ type: 'm.typing', content: { user_ids: typists } });
   }
-  const receipts = await receiptsInRoom(look.sql, roomId, after, upTo);
+  const hasReceipts = after === undefined || look.changes.since(after, 'receipts', roomId);
+  const receipts = hasReceipts ? await receiptsInRoom(look.sql, roomId, after, upTo) : [];
   if (after === undefined) receipts.push(...update.ownReceipts);
   const receiptEvent = toReceiptEvent(receipts, look.session.userId);
   if (receiptEvent) events.push(receiptEvent);

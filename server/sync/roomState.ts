@@ -31,7 +31,7 @@ async function currentStateIds(sql: Sql, roomId: string, members?: string[]): Pr
  * so that the client still ends with the right state.
  */
 export async function readSyncState(
-  { sql, filter, fullState, useStateAfter }: RoomsLook,
+  { sql, changes, filter, fullState, useStateAfter }: RoomsLook,
   { view, after, upTo, room }: RoomSpan,
   timeline: Timeline,
   heroes: string[],
@@ -52,7 +52,8 @@ export async function readSyncState(
   let atEnd: StoredEvent[];
   if (known !== undefined) {
     const lazy = members ? await memberEventsAt(sql, roomId, end, members) : [];
-    atEnd = [...lazy, ...(await stateChangesBetween(sql, roomId, known, end))];
+    const hasChanged = changes.since(known, 'state', roomId);
+    atEnd = hasChanged ? [...lazy, ...(await stateChangesBetween(sql, roomId, known, end))] : lazy;
   } else if (statePosition === LAST_POSITION && room.lastPosition <= end) {
     const ids = await currentStateIds(sql, roomId, members);
     atEnd = await findEvents(

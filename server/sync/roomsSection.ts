@@ -1,14 +1,13 @@
 import type { BasicEvent, Membership } from '@/protocol/events';
 import { GLOBAL } from '@/server/accountData/accountData';
-import { UNREAD_SETTINGS, UnreadCounter } from '@/server/push/UnreadCounter';
-import { receiptsOfUser, type Receipt } from '@/server/receipts/receipts';
-import { viewRooms } from '@/server/rooms/RoomView';
+import { UNREAD_SETTINGS } from '@/server/push/UnreadCounter';
 import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
 import { typingOf } from '@/server/typing/Typing';
 import { roomAccountData } from './accountDataChanges';
-import { candidateRooms, type UserRoom } from './changedRooms';
+import { activeRoomIds, type UserRoom } from './changedRooms';
 import { joinedRoomEntry, leftRoomEntry, pendingRoomEntry, type RoomUpdate } from './roomEntries';
 import type { RoomsLook } from './RoomsLook';
+import { ownReceiptsIn, standingsIn, unreadCounterFor, type Standing } from './standings';
 import type { UserWatch } from './UserWatch';
 
 type SectionName = Exclude<Membership, 'ban'>;
@@ -24,27 +23,28 @@ function isWanted({ filter }: RoomsLook, { roomId }: UserRoom): boolean {
   return (rooms?.includes(roomId) ?? true) && !not_rooms?.includes(roomId);
 }
 
+function hasNewState({ since, changes }: RoomsLook, { roomId, membership }: UserRoom): boolean {
+  const isInside = membership !== 'invite' && membership !== 'knock';
+  return isInside && changes.since(since?.position ?? 0, 'state', roomId);
+}
+
 async function prepareUpdates(
   look: RoomsLook,
-  rooms: UserRoom[],
+  standings: Standing[],
   accountData: Map<string, BasicEvent[]>,
   typed: Set<string>,
 ): Promise<RoomUpdate[]> {
-  const { server, session, since, upTo, filter } = look;
-  const roomIds = rooms.map(({ roomId }) => roomId);
-  const views = await viewRooms(server.db, session, roomIds);
-  const ownReceipts = new Map(roomIds.map((roomId): [string, Receipt[]] => [roomId, []]));
-  for (const receipt of await receiptsOfUser(server.db, session.userId, roomIds)) {
-    ownReceipts.get(receipt.room_id)?.push(receipt);
-  }
-
+  const { since, upTo, filter } = look;
+  const ownReceipts = await ownReceiptsIn(
+    look,
+    standings.map(({ room }) => room.roomId),
+  );
   const updates: RoomUpdate[] = [];
-  for (const room of rooms) {
+  for (const { room, view } of standings) {
     const { roomId } = room;
-    const view = views.get(roomId);
-    const isJoined = view?.membershipAt(upTo) === 'join';
+    const isJoined = view.membershipAt(upTo) === 'join';
     // A change that was committed during this look belongs to the next.
-    if (!view || (!isJoined && room.position > upTo)) continue;
+    if (!isJoined && room.position > upTo) continue;
     const known =
       since && view.membershipAt(since.position) === 'join' ? since.position : undefined;
     const isNew = since && known === undefined;
@@ -69,7 +69,7 @@ async function serialiseUpdates(
   look: RoomsLook,
   updates: RoomUpdate[],
 ): Promise<string | undefined> {
-  const counter = await UnreadCounter.for(look.server, look.sql, look.session.userId);
+  const counter = await unreadCounterFor(look);
   const sections: Record<SectionName, string[]> = { join: [], invite: [], knock: [], leave: [] };
   for (const update of updates) {
     const membership = update.view.membershipAt(look.upTo);
@@ -98,20 +98,21 @@ export async function roomsSection(
     : [];
   const recount = accountData.get(GLOBAL)?.some(({ type }) => UNREAD_SETTINGS.includes(type));
   const prompted = recount ? [...joinedRooms.keys()] : [...typed, ...accountData.keys()];
-  const rooms = await candidateRooms(
-    look,
-    watch,
-    prompted.filter((id) => joinedRooms.has(id)),
+  const roomIds = new Set(
+    since && [
+      ...prompted.filter((id) => joinedRooms.has(id)),
+      ...(await activeRoomIds(look, watch, since.position)),
+    ],
   );
-  if (rooms.length === 0) return { changedRoomIds: [] };
+  const standings = await standingsIn(look, watch, roomIds);
+  if (standings.length === 0) return { changedRoomIds: [] };
 
-  const wanted = rooms.filter((room) => isWanted(look, room));
+  const wanted = standings.filter(({ room }) => isWanted(look, room));
   const updates = await prepareUpdates(look, wanted, accountData, new Set(typed));
   return {
     json: await serialiseUpdates(look, updates),
-    changedRoomIds: rooms
-      .filter(({ membership }) => membership !== 'invite' && membership !== 'knock')
-      .filter(({ lastPosition }) => lastPosition > (since?.position ?? 0))
-      .map(({ roomId }) => roomId),
+    changedRoomIds: standings
+      .filter(({ room }) => hasNewState(look, room))
+      .map(({ room }) => room.roomId),
   };
 }

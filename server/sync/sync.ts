@@ -8,6 +8,7 @@ import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
 import { formatToken, type StreamToken } from '@/server/storage/stream';
 import { typingOf } from '@/server/typing/Typing';
 import { accountDataChanges } from './accountDataChanges';
+import { recentChangesOf } from './RecentChanges';
 import type { SyncOptions } from './RoomsLook';
 import { roomsSection } from './roomsSection';
 import { SharedReads } from './SharedReads';
@@ -19,15 +20,18 @@ export interface SyncRequest extends SyncOptions {
   since: StreamToken | undefined;
 }
 
+/** Resolves to the reply, unless there is no news and the poll may go on. */
 async function lookOnce(
   request: SyncRequest,
   watch: UserWatch,
-): Promise<{ json: string; isNews: boolean }> {
+  isLast: boolean,
+): Promise<string | undefined> {
   const { server, session, since, filter, fullState, useStateAfter } = request;
+  const changes = recentChangesOf(server);
   let upTo: number;
   // The watch must know every room joined by `upTo`, and have subscribed before it was read.
-  do upTo = await server.db.position();
-  while (await watch.refresh());
+  do upTo = await changes.catchUp();
+  while (await watch.refresh(changes, upTo));
   const shared = since && SharedReads.at(server, upTo);
   const nextCursors = { t: typingOf(server).serial };
   const sql = shared ?? server.db;
@@ -37,6 +41,7 @@ async function lookOnce(
     since,
     upTo,
     nextCursors,
+    changes,
     filter,
     fullState,
     useStateAfter,
@@ -45,25 +50,21 @@ async function lookOnce(
   };
 
   const accountData = await accountDataChanges(look);
-  const rooms = await roomsSection(look, watch, accountData);
+  const { json: rooms, changedRoomIds } = await roomsSection(look, watch, accountData);
   const events = (accountData.get(GLOBAL) ?? []).filter((event) =>
     matchesFilter(filter.account_data, event),
   );
   const response: Partial<SyncResponse> = events.length > 0 ? { account_data: { events } } : {};
-  let isNews = rooms.json !== undefined || events.length > 0;
-  const window = {
-    server,
-    session,
-    since,
-    upTo,
-    nextCursors,
-    changedRoomIds: rooms.changedRoomIds,
-  };
-  for (const { sync } of server.features) if (sync && (await sync(window, response))) isNews = true;
+  const willReply = isLast || rooms !== undefined || events.length > 0;
+  const window = { server, session, since, upTo, nextCursors, changes, changedRoomIds, willReply };
+  for (const { sync } of server.features) {
+    if (sync && (await sync(window, response))) window.willReply = true;
+  }
+  if (!window.willReply) return undefined;
 
   response.next_batch = formatToken(upTo, nextCursors);
   const json = JSON.stringify(response);
-  return { json: rooms.json ? `{"rooms":${rooms.json},${json.slice(1)}` : json, isNews };
+  return rooms ? `{"rooms":${rooms},${json.slice(1)}` : json;
 }
 
 /** Subscribes, then reads, then waits, so that no change can fall between a look and the wait. */
@@ -72,7 +73,7 @@ export async function longPoll(
   timeoutMs: number,
   connection: ServerResponse,
   checkSession: () => Promise<unknown>,
-): Promise<string> {
+): Promise<string | undefined> {
   const { server, session } = request;
   const watch = UserWatch.of(server, session.userId);
   let isOver = timeoutMs === 0 || !request.since || request.fullState || server.stopping.aborted;
@@ -98,12 +99,12 @@ export async function longPoll(
   try {
     for (;;) {
       const woken = new Promise<void>((resolve) => (wake = resolve));
-      const { json, isNews } = await lookOnce(request, watch);
+      const reply = await lookOnce(request, watch, isOver);
       if (deviceChanged) await checkSession();
       deviceChanged = false;
-      if (isNews || isOver) return json;
+      if (reply) return reply;
       await woken;
-      if (connection.destroyed) return json;
+      if (connection.destroyed) return undefined;
     }
   } finally {
     clearTimeout(timer);

@@ -7,16 +7,12 @@ import { route } from '@/server/http/route';
 import { topics } from '@/server/Notifier';
 import { notePoll } from '@/server/presence/ownPresence';
 import { PresenceState } from '@/server/presence/presence';
-import { migration } from '@/server/storage/migration';
 import { parseToken } from '@/server/storage/stream';
 import { createFilters, filterRoutes, resolveFilter } from './filters';
+import { indexChanges, recentChangesOf } from './RecentChanges';
 import { longPoll } from './sync';
 
 const MAX_TIMEOUT_MS = 300_000;
-
-const indexMemberships = migration('Sync1790000000620', () => [
-  'CREATE INDEX memberships_changes ON memberships (user_id, position)',
-]);
 
 const syncRoute = route({
   method: 'GET',
@@ -35,7 +31,7 @@ const syncRoute = route({
   async handle({ server, session, query, request, reply }) {
     const since = query.since === undefined ? undefined : parseToken(query.since);
     // As after a restore from a backup. Waiting for the stream to catch up would skip events.
-    if (since && since.position > (await server.db.position())) {
+    if (since && !(await recentChangesOf(server).reaches(since.position))) {
       throw new MatrixError(
         400,
         'M_UNKNOWN_POS',
@@ -49,7 +45,7 @@ const syncRoute = route({
         server,
         session,
         since,
-        filter: await resolveFilter(server.db, session.userId, query.filter),
+        filter: await resolveFilter(server, session.userId, query.filter),
         fullState: query.full_state ?? false,
         useStateAfter: query.use_state_after ?? false,
       },
@@ -62,7 +58,7 @@ const syncRoute = route({
 
 export const syncFeature: Feature = {
   routes: [syncRoute, ...filterRoutes],
-  migrations: [createFilters, indexMemberships],
+  migrations: [createFilters, indexChanges],
   start(server) {
     const { notifier } = server;
     tokenRevoked.on(server, (tx, { userId, deviceId }) =>
