@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Homeserver } from '@/server/Homeserver';
+import { socketCount } from '@/server/realtime/realtimeFeature';
 
 /** The last bucket tells a long poll that timed out from one that was answered. */
 const DURATION_BUCKETS = [0.001, 0.005, 0.025, 0.1, 0.5, 2.5, 25];
@@ -35,6 +36,7 @@ export function collectMetrics(app: FastifyInstance, server: Homeserver): Regist
       },
     });
   }
+  gauge('parley_sockets', 'Signed-in sockets on this node.', () => socketCount(server));
   gauge('parley_stream_position', 'Rises with every stored change.', () => server.db.position());
   return registry;
 }
