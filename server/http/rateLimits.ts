@@ -1,6 +1,7 @@
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
 import { MatrixError } from '@/protocol/MatrixError';
 import { perServer, type Homeserver } from '@/server/Homeserver';
+import { Routine } from '@/server/Routine';
 
 /** `points` requests in each `duration` seconds. */
 const RATES = {
@@ -25,17 +26,54 @@ const RATES = {
 
 export type RateClass = keyof typeof RATES;
 
-const limitersOf = perServer((): Partial<Record<RateClass, RateLimiterMemory>> => ({}));
+export type Rate = (typeof RATES)[RateClass];
 
-function limiter(server: Homeserver, rate: RateClass): RateLimiterMemory {
-  return (limitersOf(server)[rate] ??= new RateLimiterMemory(RATES[rate]));
+/** Where the counts are kept. */
+export interface RateCounters {
+  limiter(name: string, rate: Rate): RateLimiterAbstract;
+  keyOf(key: string): string;
+  sweep?(): Promise<void>;
+  close?(): Promise<void>;
+}
+
+const IN_MEMORY: RateCounters = {
+  limiter: (_name, rate) => new RateLimiterMemory(rate),
+  keyOf: (key) => key,
+};
+const SWEEP_MS = 5 * 60_000;
+
+const stateOf = perServer(() => ({
+  counters: IN_MEMORY,
+  limiters: {} as Partial<Record<RateClass, RateLimiterAbstract>>,
+}));
+
+const sweeperOf = perServer(
+  (server) => new Routine(server, SWEEP_MS, async () => stateOf(server).counters.sweep?.()),
+);
+
+export async function startRateLimits(server: Homeserver): Promise<void> {
+  const { databaseUrl, rateLimits } = server.settings;
+  if (!databaseUrl || !rateLimits) return;
+  const { sharedRates } = await import('@/server/cluster/sharedRates');
+  stateOf(server).counters = sharedRates(databaseUrl);
+  sweeperOf(server).start();
+}
+
+export async function stopRateLimits(server: Homeserver): Promise<void> {
+  await sweeperOf(server).stop();
+  await stateOf(server).counters.close?.();
+}
+
+function limiter(server: Homeserver, rate: RateClass): RateLimiterAbstract {
+  const { counters, limiters } = stateOf(server);
+  return (limiters[rate] ??= counters.limiter(rate, RATES[rate]));
 }
 
 /** Counts one request against `key`, and refuses it if that is one too many. */
 export async function limitRate(server: Homeserver, rate: RateClass, key: string): Promise<void> {
   if (!server.settings.rateLimits) return;
   try {
-    await limiter(server, rate).consume(key);
+    await limiter(server, rate).consume(stateOf(server).counters.keyOf(key));
   } catch (refusal) {
     if (!(refusal instanceof RateLimiterRes)) throw refusal;
     throw new MatrixError(429, 'M_LIMIT_EXCEEDED', 'Too many requests. Try again shortly.', {
@@ -45,5 +83,5 @@ export async function limitRate(server: Homeserver, rate: RateClass, key: string
 }
 
 export async function resetRate(server: Homeserver, rate: RateClass, key: string): Promise<void> {
-  await limiter(server, rate).delete(key);
+  await limiter(server, rate).delete(stateOf(server).counters.keyOf(key));
 }
