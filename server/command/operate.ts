@@ -21,7 +21,7 @@ const RETRY_MS = 100;
 async function runHere(settings: Settings, call: OperationCall): Promise<unknown> {
   requireStoredServer(settings);
   await forgetControlChannel(settings.dataDir);
-  const running = await startServer({ ...settings, port: 0, host: '127.0.0.1', tls: undefined });
+  const running = await startServer(settings, { idle: true });
   try {
     return await runOperation(running.homeserver, call);
   } finally {

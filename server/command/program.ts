@@ -2,7 +2,9 @@ import { Command } from 'commander';
 import { version } from '@/package.json';
 import { explain } from './explain';
 import { loadSettingsFile } from './settingsFile';
+import { backupCommand } from './subcommands/backup';
 import { reportsCommand } from './subcommands/reports';
+import { restoreCommand } from './subcommands/restore';
 import { roomCommand } from './subcommands/room';
 import { startCommand } from './subcommands/start';
 import { tokenCommand } from './subcommands/token';
@@ -27,7 +29,9 @@ function createProgram(): Command {
     .addCommand(userCommand())
     .addCommand(tokenCommand())
     .addCommand(reportsCommand())
-    .addCommand(roomCommand());
+    .addCommand(roomCommand())
+    .addCommand(backupCommand())
+    .addCommand(restoreCommand());
 }
 
 export async function runCommand(args: string[]): Promise<void> {

@@ -1,13 +1,11 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { sqliteFile } from '@/server/openDatabase';
 import type { Settings } from '@/server/settings';
 import { StartupError } from '@/server/StartupError';
 
-export const sqliteFileIn = (folder: string): string => join(folder, 'parley.db');
-
 /** A command that is run in the wrong folder must not found a second server there. */
 export function requireStoredServer({ dataDir, databaseUrl }: Settings): void {
-  if (databaseUrl || existsSync(sqliteFileIn(dataDir))) return;
+  if (databaseUrl || existsSync(sqliteFile({ dataDir }))) return;
   throw new StartupError(
     `No server's data was found in ${dataDir}. Give DATA_DIR or --settings as for the server, and run this as its user. A new server must be started once first.`,
   );

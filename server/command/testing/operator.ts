@@ -2,13 +2,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
-import { onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { runCommand } from '@/server/command/program';
 import { serve } from '@/server/command/serve';
 import { readSettings, type Environment } from '@/server/settings';
 import { sendRequest, TestUser } from '@/server/testing/TestUser';
 
 export const PASSWORD = 'correct horse battery';
+
+export const refusal = (text: string) => ({ failed: true, output: expect.stringContaining(text) });
 
 export function temporaryFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'parley-'));

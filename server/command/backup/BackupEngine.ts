@@ -1,0 +1,20 @@
+import type { Database } from '@/server/storage/Database';
+
+export interface StoredFile {
+  store_key: string;
+  /** Null for a copy of another server's file. */
+  uploader: string | null;
+}
+
+export const SELECT_FILES = 'SELECT store_key, uploader FROM media';
+
+/** How one kind of database is saved and brought back. */
+export interface BackupEngine {
+  /**
+   * Saves one moment of a database that may be in use, and resolves to the files that it names.
+   * It runs no migration: a backup made before an upgrade must suit the release before.
+   */
+  save(file: string): Promise<StoredFile[]>;
+  requireEmpty(): Promise<void>;
+  load(file: string, adjust: (db: Database) => Promise<void>): Promise<void>;
+}

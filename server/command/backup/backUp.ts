@@ -1,0 +1,55 @@
+import { chmod, mkdir, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { version } from '@/package.json';
+import { requireStoredServer } from '@/server/command/storedServer';
+import { DiskMediaStore } from '@/server/media/DiskMediaStore';
+import { createMediaStore } from '@/server/media/MediaStore';
+import type { Settings } from '@/server/settings';
+import { StartupError } from '@/server/StartupError';
+import { backupEngineFor } from './backupEngineFor';
+import { DATABASE_FILES, hashOf, writeManifest, type Manifest } from './manifest';
+
+export interface BackupCounts {
+  files: number;
+  /** Uploads that the database names and the store does not have. */
+  missing: number;
+}
+
+/** The database first: a file is stored before its row, so every upload that it names exists. */
+export async function backUp(settings: Settings, folder: string): Promise<BackupCounts> {
+  requireStoredServer(settings);
+  await mkdir(folder, { recursive: true });
+  if ((await readdir(folder)).length > 0) {
+    throw new StartupError(`${folder} is not empty. Name a new folder.`);
+  }
+  await chmod(folder, 0o700);
+
+  const createdTs = Date.now();
+  const database = settings.databaseUrl ? 'postgres' : 'sqlite';
+  const databaseFile = join(folder, DATABASE_FILES[database]);
+  const files = await backupEngineFor(settings).save(databaseFile);
+  const manifest: Manifest = {
+    release: version,
+    createdTs,
+    database,
+    databaseHash: await hashOf(databaseFile),
+    mediaHashes: {},
+    evicted: [],
+  };
+
+  const [from, to] = [await createMediaStore(settings), new DiskMediaStore(join(folder, 'media'))];
+  await to.prepare();
+  const counts = { files: 0, missing: 0 };
+  for (const { store_key: key, uploader } of files) {
+    const content = await from.read(key);
+    if (content) {
+      await to.write(key, content);
+      manifest.mediaHashes[key] = await hashOf((await to.read(key)) as Readable);
+      counts.files++;
+    } else if (uploader) counts.missing++;
+    else manifest.evicted.push(key);
+  }
+  await writeManifest(folder, manifest);
+  return counts;
+}
