@@ -2,6 +2,7 @@ import { accountDataFeature } from './accountData/accountDataFeature';
 import { accountsFeature } from './accounts/accountsFeature';
 import { adminFeature } from './admin/adminFeature';
 import { appservicesFeature } from './appservices/appservicesFeature';
+import { clusterFeature } from './cluster/clusterFeature';
 import { discoveryFeature } from './discovery/discoveryFeature';
 import type { Feature } from './Feature';
 import { federationFeature } from './federation/federationFeature';
@@ -27,6 +28,7 @@ import { webAppFeature } from './webApp/webAppFeature';
 import { webhooksFeature } from './webhooks/webhooksFeature';
 
 export const FEATURES: readonly Feature[] = [
+  clusterFeature,
   accountsFeature,
   withEmailInvites(roomsFeature),
   keysFeature,
