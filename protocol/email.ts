@@ -7,6 +7,9 @@ export const EMAIL_NOTICES = 'chat.parley.email_notices';
 /** In a reply, where the server has no mail server and so has sent nothing. */
 export const NOT_MAILED = 'chat.parley.not_mailed';
 
+/** In the reply to a request for a reset: the new password is chosen at the mailed link. */
+export const RESETS_AT_LINK = 'chat.parley.resets_at_link';
+
 /** In the reply to an invite that was not mailed: the link for the inviter to pass on. */
 export const INVITE_LINK = 'chat.parley.invite_link';
 

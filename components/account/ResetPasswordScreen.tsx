@@ -48,13 +48,22 @@ export function ResetPasswordScreen(): ReactNode {
     }),
   );
   const submit = (): void => next.run();
-  const sent = reset?.wasMailed ? 'reset.check' : 'email.notMailed';
 
+  if (reset?.endsAtLink) {
+    const sent = t(reset.wasMailed ? 'reset.atLink' : 'reset.notMailed', {
+      address: reset.address,
+    });
+    return (
+      <AuthCard icon={LockKeyhole} title={t('reset.title')} message={sent}>
+        <Button label={t('reset.signIn')} onPress={() => goBack('/')} />
+      </AuthCard>
+    );
+  }
   return (
     <AuthCard
       icon={LockKeyhole}
       title={t('reset.title')}
-      message={reset ? t(sent, { address: reset.address }) : t('reset.message')}
+      message={reset ? t('reset.check', { address: reset.address }) : t('reset.message')}
     >
       {reset ? (
         <FormField

@@ -10,11 +10,12 @@ const mailbox = await Mailbox.open();
 const app = useApp({ SMTP_URL: mailbox.url });
 afterAll(() => mailbox.close());
 
-async function confirmLink(page: Page, address: string) {
+async function answerLink(page: Page, address: string, label: string, value: string) {
   const other = await page.context().newPage();
   await other.goto((await mailbox.next(address)).link);
-  await button(other, 'Confirm').click();
-  await see(other.getByText('Go back to the app'));
+  await other.getByLabel(label).fill(value);
+  await other.getByRole('button').click();
+  await see(other.getByRole('heading', { name: /Confirmed|Password changed/ }));
   await other.close();
 }
 
@@ -66,7 +67,7 @@ test('an address is added, resets a forgotten password, and the new one is chang
   await button(page, 'Add an address').click();
   await field(page, 'Email address').fill('Cat@example.org ');
   await button(page, 'Send link').click();
-  await confirmLink(page, 'cat@example.org');
+  await answerLink(page, 'cat@example.org', 'Your username', 'Cat');
   await field(page, 'Password').fill(cat.password);
   await button(page, 'Add address').click();
   await see(button(page, 'Remove cat@example.org'));
@@ -75,11 +76,8 @@ test('an address is added, resets a forgotten password, and the new one is chang
   await button(page, 'Forgot password?').click();
   await field(page, 'Email address').fill('cat@example.org');
   await button(page, 'Send link').click();
-  await field(page, 'New password').fill('the second one');
-  await button(page, 'Set password').click();
-  await see(page.getByText('Open the link in the email first.'));
-  await confirmLink(page, 'cat@example.org');
-  await button(page, 'Set password').click();
+  await answerLink(page, 'cat@example.org', 'New password', 'the second one');
+  await button(page, 'Back to sign-in').click();
   await signIn(page, { userId: 'cat', password: 'the second one' });
 
   await button(page, 'Back').click();

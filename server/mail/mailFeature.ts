@@ -2,8 +2,8 @@ import { accountDeactivated } from '@/server/accounts/hooks';
 import type { Feature } from '@/server/Feature';
 import { membershipChanged } from '@/server/rooms/hooks';
 import { addressRoutes } from './addresses/addressRoutes';
-import { requestResetRoute } from './addresses/passwordReset';
-import { validationPages } from './addresses/validation';
+import { confirmAddressRoutes } from './addresses/confirmAddress';
+import { passwordResetRoutes } from './addresses/passwordReset';
 import { senderOf } from './delivery/mailQueue';
 import { invitationRoutes } from './invitations/invitationRoutes';
 import { advanceHorizon, markInvited } from './notices/schedule';
@@ -16,10 +16,10 @@ const ROUTINES = [inviteNoticesOf, missedNoticesOf, senderOf];
 export const mailFeature: Feature = {
   routes: [
     ...addressRoutes,
-    requestResetRoute,
-    ...validationPages,
+    ...confirmAddressRoutes,
+    ...passwordResetRoutes,
     ...invitationRoutes,
-    ...unsubscribePages,
+    ...unsubscribePages.routes,
   ],
   migrations: [createMailTables],
   async start(server) {

@@ -1,5 +1,5 @@
 import { hex } from '@scure/base';
-import { NOT_MAILED } from '@/protocol/email';
+import { NOT_MAILED, RESETS_AT_LINK } from '@/protocol/email';
 import { forbidden } from '@/protocol/MatrixError';
 import { AuthChallenge } from '@/services/http/errors';
 import type { Http } from '@/services/http/types';
@@ -13,6 +13,8 @@ export interface EmailCheck {
   claim: { sid: string; client_secret: string };
   /** False where the server has no mail server, and only its operator can see the link. */
   wasMailed: boolean;
+  /** Whether the link does the whole job, and leaves the app nothing to finish. */
+  endsAtLink: boolean;
 }
 
 export interface PasswordReset extends EmailCheck {
@@ -30,7 +32,7 @@ async function requestLink(
     noRetry: true,
   });
   const claim = { sid: String(reply.sid), client_secret: secret };
-  return { address, claim, wasMailed: !reply[NOT_MAILED] };
+  return { address, claim, wasMailed: !reply[NOT_MAILED], endsAtLink: !!reply[RESETS_AT_LINK] };
 }
 
 export async function listAddresses({ http }: SessionCore): Promise<string[]> {

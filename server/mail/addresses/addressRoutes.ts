@@ -1,19 +1,10 @@
 import { Type } from 'typebox';
 import { EMAIL_ROUTES } from '@/protocol/email';
-import { confirmIdentity } from '@/server/accounts/interactiveAuth';
 import { memberProfile } from '@/server/accounts/users';
 import { route } from '@/server/http/route';
-import { addAddress } from './addAddress';
 import { addressesOf, ownerOfAddress, requireEmail } from './addresses';
-import { requestTokenRoute, spendValidation, ValidationClaim } from './validation';
 
 export const addressRoutes = [
-  requestTokenRoute(
-    '/account/3pid/email/requestToken',
-    'add',
-    async ({ settings }) =>
-      `Someone has asked to add this address to their account on ${settings.serverName}.`,
-  ),
   route({
     method: 'GET',
     path: '/account/3pid',
@@ -28,19 +19,6 @@ export const addressRoutes = [
         }),
       ),
     }),
-  }),
-  route({
-    method: 'POST',
-    path: '/account/3pid/add',
-    auth: 'user',
-    body: Type.Object({ ...ValidationClaim.properties, auth: Type.Optional(Type.Unknown()) }),
-    async handle({ server, session, body }) {
-      // An address can reset the password, so a borrowed device must not be enough to add one.
-      await confirmIdentity(server, session, body.auth, 'add an email address to your account');
-      await server.db.write(async (tx) =>
-        addAddress(server, tx, session.userId, await spendValidation(server, tx, 'add', body)),
-      );
-    },
   }),
   route({
     method: 'POST',

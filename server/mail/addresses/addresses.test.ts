@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { EMAIL_ROUTES } from '@/protocol/email';
-import { passwordOf, usePost } from '@/server/mail/testing/usePost';
+import { passwordOf, submit, usePost } from '@/server/mail/testing/usePost';
 import type { TestUser } from '@/server/testing/TestUser';
 
-const post = usePost();
+const post = usePost({ RATE_LIMITS: 'on' });
 
 const add = (user: TestUser, claim: object) =>
   user.request('POST', '/account/3pid/add', { ...claim, auth: passwordOf(user) });
@@ -23,7 +23,8 @@ test('an address is verified, found whatever its case, and removed', async () =>
   expect((await add(ann, claim)).body.errcode).toBe('M_THREEPID_AUTH_FAILED');
   expect(await lookUp()).toEqual({});
 
-  await fetch(link, { method: 'POST', body: new URLSearchParams() });
+  expect((await submit(link, 'nobody')).status).toBe(400);
+  await submit(link, ` ${ann.userId.split(':')[0]!.slice(1).toUpperCase()} `);
   expect((await ann.request('POST', '/account/3pid/add', claim)).status).toBe(401);
   expect((await add(ann, { ...claim, client_secret: 'another' })).status).toBe(400);
   expect((await add(ann, claim)).status).toBe(200);
@@ -51,26 +52,69 @@ test('a link expires after an hour', async () => {
   expect([reply.status, await reply.text()]).toEqual([404, expect.stringContaining('expired')]);
 });
 
-test('a confirmed link resets the password once, and signs every device out', async () => {
+test('a link gives an address only to the account that is named at it', async () => {
+  const [ann, eve] = [await post.server.register(), await post.server.register()];
+  const email = 'owner@example.org';
+  const unsigned = await post.request('3pid', email);
+  await post.confirm(email, ann.userId);
+  expect((await add(eve, unsigned)).body.error).toContain('another account');
+
+  const client_secret = 'secret';
+  const { sid } = await eve.ok('POST', '/account/3pid/email/requestToken', {
+    client_secret,
+    email,
+  });
+  const { text, link } = await post.mailbox.next(email);
+  expect(text).toContain(eve.userId);
+  expect(await (await fetch(link)).text()).toContain(eve.userId);
+  expect((await submit(link, '')).status).toBe(400);
+  expect(await (await submit(link, ann.userId)).text()).toContain('Another account asked');
+  expect((await add(eve, { sid, client_secret })).status).toBe(400);
+});
+
+test('a stranger who asks for many links does not hold up the owner', async () => {
+  const [ann, eve] = [await post.server.register(), await post.server.register()];
+  const body = { client_secret: 'secret', email: 'wanted@example.org' };
+  const ask = async (user: TestUser) =>
+    (await user.request('POST', '/account/3pid/email/requestToken', body)).status;
+  for (let count = 0; count < 10; count++) await ask(eve);
+  expect([await ask(eve), await ask(ann)]).toEqual([429, 200]);
+});
+
+test('the password is chosen at the link, once, and whoever asked cannot set another', async () => {
   const ann = await post.server.register();
   const address = await post.verify(ann);
   const claim = await post.request('password', address);
   expect((await reset(claim)).status).toBe(401);
-  await post.confirm(address);
-  expect((await reset(claim)).status).toBe(200);
-  expect((await reset(claim, 'yet another')).status).toBe(401);
+  const { link } = await post.mailbox.next(address);
+  expect((await submit(link, '')).status).toBe(400);
+  expect((await submit(link, 'a new password')).status).toBe(200);
+  expect((await submit(link, 'yet another')).status).toBe(404);
 
   expect((await ann.request('GET', '/account/whoami')).status).toBe(401);
   await expect(post.server.login(ann)).rejects.toThrow('M_FORBIDDEN');
+  expect((await reset(claim, 'a stranger’s choice')).status).toBe(400);
   const again = await post.server.login(ann, { password: 'a new password' });
   expect(again.userId).toBe(ann.userId);
+
+  expect((await reset(claim)).status).toBe(200);
+  expect((await reset(claim)).status).toBe(401);
+});
+
+test('a change of password ends the links that were sent before it', async () => {
+  const ann = await post.server.register();
+  const address = await post.verify(ann);
+  await post.request('password', address);
+  await ann.ok('POST', '/account/password', { new_password: 'changed', auth: passwordOf(ann) });
+  expect((await post.confirm(address, 'too late')).status).toBe(404);
 });
 
 test('a link for adding an address does not reset a password', async () => {
-  const address = await post.verify(await post.server.register());
+  const ann = await post.server.register();
+  const address = await post.verify(ann);
   const claim = await post.request('3pid', address);
-  await post.confirm(address);
-  expect((await reset(claim)).status).toBe(401);
+  await post.confirm(address, ann.userId);
+  expect((await reset(claim, ann.password)).status).toBe(401);
 });
 
 test('a reset for an unknown address looks the same, and mails nobody', async () => {

@@ -1,55 +1,117 @@
+import { Value } from 'typebox/value';
+import { RESETS_AT_LINK } from '@/protocol/email';
 import { asObject } from '@/protocol/json';
-import { MatrixError } from '@/protocol/MatrixError';
+import { invalidParam } from '@/protocol/MatrixError';
+import { User } from '@/server/accounts/entities';
 import { requireStage } from '@/server/accounts/interactiveAuth';
-import { hasPassword } from '@/server/accounts/passwords';
+import { hashPassword, isCorrectPassword, Password } from '@/server/accounts/passwords';
+import { hashToken, signOutEverywhere } from '@/server/accounts/sessions';
 import type { Homeserver } from '@/server/Homeserver';
+import { route } from '@/server/http/route';
 import { validate } from '@/server/http/validate';
-import type { Sql, Transaction } from '@/server/storage/sql';
-import { ownerOfAddress } from './addresses';
-import {
-  confirmedAddress,
-  requestTokenRoute,
-  spendValidation,
-  ValidationClaim,
-} from './validation';
+import { linkPages } from '@/server/mail/linkPages';
+import type { Sql } from '@/server/storage/sql';
+import { ownerOfAddress, requireEmail } from './addresses';
+import { deadLink, TokenRequest, UNCONFIRMED, ValidationClaim, Validations, type Claim } from './Validations';
+
+const TITLE = 'Reset your password';
+
+interface Reset {
+  address: string;
+  /** Stands for the password at the time, so that any change of it ends the reset. */
+  stamp?: string;
+}
+
+const resets = new Validations<Reset>('reset password');
 
 /** An account that signs in through an identity provider gets no way around that provider. */
-async function resettableAccount(sql: Sql, address: string): Promise<string | undefined> {
+async function resettableAccount(
+  sql: Sql,
+  address: string,
+): Promise<{ userId: string; stamp: string } | undefined> {
   const userId = await ownerOfAddress(sql, address);
-  return userId && (await hasPassword(sql, userId)) ? userId : undefined;
+  if (!userId) return undefined;
+  const user = await sql.repository(User).findOneBy({ userId });
+  return user?.passwordHash ? { userId, stamp: hashToken(user.passwordHash) } : undefined;
 }
 
-export const requestResetRoute = requestTokenRoute(
-  '/account/password/email/requestToken',
-  'reset',
-  async (_server, sql, address) => {
-    const userId = await resettableAccount(sql, address);
-    return userId && `Someone has asked to choose a new password for your account, ${userId}.`;
-  },
-);
+async function accountOf(sql: Sql, { address, stamp }: Reset): Promise<string | undefined> {
+  const account = await resettableAccount(sql, address);
+  return account?.stamp === stamp ? account?.userId : undefined;
+}
 
-export function provePasswordReset(server: Homeserver, auth: unknown): Promise<void> {
-  return requireStage(
-    {
-      type: 'm.login.email.identity',
-      async objection({ threepid_creds: offered }) {
-        const claim = validate(ValidationClaim, offered);
-        const address = await confirmedAddress(server, server.db, 'reset', claim);
-        return address ? undefined : 'Open the link in the email first.';
-      },
+/** The password is chosen at the link, so whoever asked for it gains nothing when it is used. */
+const pages = linkPages('reset', async (server, token) => {
+  const reset = await resets.behindLink(server, server.db, token);
+  const userId = await accountOf(server.db, reset);
+  if (!userId) throw deadLink();
+  return {
+    title: TITLE,
+    message: `Choose a new password for ${userId}. This signs out all its devices, and you will need your recovery key to read encrypted history.`,
+    field: { label: 'New password', kind: 'new-password' },
+    button: 'Set password',
+    async act(password) {
+      if (!Value.Check(Password, password)) {
+        throw invalidParam('A password has from 1 to 1024 characters.');
+      }
+      const passwordHash = await hashPassword(password);
+      await server.db.write(async (tx) => {
+        if ((await accountOf(tx, reset)) !== userId) throw deadLink();
+        await resets.confirm(server, tx, token, { ...reset, stamp: hashToken(passwordHash) });
+        await tx.repository(User).update({ userId }, { passwordHash });
+        await signOutEverywhere(server, tx, userId);
+      });
+      return {
+        title: 'Password changed',
+        message: 'Sign in with it. If your app still asks for a new password, give it this one.',
+      };
     },
-    auth,
-  );
-}
+  };
+});
 
-/** Resolves to the account whose password may now be set. */
-export async function spendPasswordReset(
+export const passwordResetRoutes = [
+  route({
+    method: 'POST',
+    path: '/account/password/email/requestToken',
+    auth: 'none',
+    rate: 'mail',
+    body: TokenRequest,
+    async handle({ server, body, request }) {
+      const address = requireEmail(body.email);
+      const account = await resettableAccount(server.db, address);
+      const reply = await resets.begin(server, {
+        requester: request.ip,
+        clientSecret: body.client_secret,
+        data: { address, stamp: account?.stamp },
+        mail: account && {
+          subject: TITLE,
+          introduction: `Someone has asked for a link to reset the password of your account, ${account.userId}.`,
+          pages,
+        },
+      });
+      return { ...reply, [RESETS_AT_LINK]: true };
+    },
+  }),
+  ...pages.routes,
+];
+
+/**
+ * Other clients end a reset by sending the new password. That changes nothing, and succeeds once
+ * the same password has been set at the link.
+ */
+export async function acknowledgeReset(
   server: Homeserver,
-  tx: Transaction,
-  auth: unknown,
-): Promise<string> {
-  const claim = validate(ValidationClaim, asObject(auth).threepid_creds);
-  const userId = await resettableAccount(tx, await spendValidation(server, tx, 'reset', claim));
-  if (!userId) throw new MatrixError(400, 'M_THREEPID_NOT_FOUND', 'No account has this address.');
-  return userId;
+  { auth, password, ip }: { auth: unknown; password: string; ip: string },
+): Promise<void> {
+  const readClaim = (): Claim => validate(ValidationClaim, asObject(auth).threepid_creds);
+  async function objection(): Promise<string | undefined> {
+    const reset = await resets.confirmed(server, server.db, readClaim());
+    const userId = reset && (await accountOf(server.db, reset));
+    if (!userId) return UNCONFIRMED;
+    if (await isCorrectPassword(server, userId, password, ip)) return undefined;
+    // Not a challenge, which clients answer by asking again until the link is used.
+    throw invalidParam('Give the password that was chosen at the link in the email.');
+  }
+  await requireStage({ type: 'm.login.email.identity', objection }, auth);
+  await server.db.write((tx) => resets.spend(server, tx, readClaim()));
 }

@@ -124,3 +124,20 @@ test('an invite is mailed at once, even to someone active, unless their rules sa
   await alice.createRoom({ invite: [bob.userId] });
   expect(await after(20)).toEqual([]);
 });
+
+test('invites are mailed once a day for a room, and ten an hour in all', async () => {
+  const { alice, bob, after } = await scene();
+  const roomId = await alice.createRoom({ invite: [bob.userId] });
+  async function inviteAgain() {
+    await alice.ok('POST', `/rooms/${roomId}/kick`, { user_id: bob.userId });
+    await alice.ok('POST', `/rooms/${roomId}/invite`, { user_id: bob.userId });
+  }
+  expect(await after(0)).toHaveLength(1);
+  await inviteAgain();
+  expect(await after(24 * 60)).toEqual([]);
+  await inviteAgain();
+  expect(await after(0)).toHaveLength(1);
+
+  for (let count = 0; count < 10; count++) await alice.createRoom({ invite: [bob.userId] });
+  expect(await after(0)).toHaveLength(9);
+});

@@ -3,6 +3,8 @@ import type { Sql, Transaction } from '@/server/storage/sql';
 
 const UNREAD_FOR_MS = 10 * 60_000;
 const BETWEEN_NOTICES_MS = 60 * 60_000;
+const DAY_MS = 24 * 60 * 60_000;
+const INVITES_AN_HOUR = 10;
 /** A running app asks every 30 s, and its last request is recorded to within a minute. */
 const ACTIVE_WITHIN_MS = 2 * 60_000;
 
@@ -65,6 +67,18 @@ export async function advanceHorizon(server: Homeserver): Promise<number> {
 
 export function dueInvites(sql: Sql): Promise<DueNotice[]> {
   return sql.all(`SELECT * FROM email_notices WHERE kind = 'invite' AND is_due = 1`);
+}
+
+/** Once a day for a room, and a few an hour in all. The app shows every invite regardless. */
+export async function mayMailInvite(server: Homeserver, due: DueNotice): Promise<boolean> {
+  const now = server.now();
+  const sent = await server.db.all<{ room_id: string; sent_ts: number }>(
+    `SELECT room_id, sent_ts FROM email_notices
+     WHERE user_id = ? AND kind = 'invite' AND sent_ts > ?`,
+    [due.user_id, now - DAY_MS],
+  );
+  const thisHour = sent.filter(({ sent_ts }) => sent_ts > now - BETWEEN_NOTICES_MS);
+  return thisHour.length < INVITES_AN_HOUR && !sent.some(({ room_id }) => room_id === due.room_id);
 }
 
 /** A notice that is held back, by an active session or by the last notice, stays due. */

@@ -8,8 +8,15 @@ import { requireRoom } from '@/server/rooms/roomRecords';
 import type { Sql } from '@/server/storage/sql';
 import { describeInvited, describeMissed, type Notice } from './describeNotices';
 import { missedMessages } from './missedMessages';
-import { advanceHorizon, dueInvites, dueMissed, settleNotice, type DueNotice } from './schedule';
-import { unsubscribeUrl } from './unsubscribe';
+import {
+  advanceHorizon,
+  dueInvites,
+  dueMissed,
+  mayMailInvite,
+  settleNotice,
+  type DueNotice,
+} from './schedule';
+import { unsubscribePages } from './unsubscribe';
 
 const SWEEP_MS = 30_000;
 
@@ -37,7 +44,7 @@ function conclude(
         ...notice,
         action: { label: 'Open in Parley', url },
         footer: `This notice is for ${userId}.`,
-        unsubscribeUrl: unsubscribeUrl(server, address),
+        unsubscribeUrl: unsubscribePages.url(server, address.unsubscribe_token),
       });
     }
   });
@@ -45,7 +52,8 @@ function conclude(
 
 async function mailInvites(server: Homeserver): Promise<void> {
   for (const due of await dueInvites(server.db)) {
-    const notice = await describeInvited(server.db, due.user_id, due.room_id);
+    const invite = await describeInvited(server.db, due.user_id, due.room_id);
+    const notice = invite && (await mayMailInvite(server, due)) ? invite : undefined;
     await conclude(server, due, due.position + 1, notice);
   }
 }

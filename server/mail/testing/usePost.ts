@@ -12,6 +12,9 @@ export const passwordOf = ({ userId, password }: TestUser) => ({
   password,
 });
 
+export const submit = (link: string, value: string) =>
+  fetch(link, { method: 'POST', body: new URLSearchParams({ value }) });
+
 /** The real server on a clock of the test's own, mailing to a real SMTP server. */
 export function usePost(env: Environment = {}) {
   let now = Date.UTC(2030, 0, 1);
@@ -42,13 +45,14 @@ export function usePost(env: Environment = {}) {
       const { body } = await post.server.request('POST', path, { client_secret, email });
       return { client_secret, sid: body.sid };
     },
-    async confirm(address: string) {
-      await fetch((await post.mailbox.next(address)).link, { method: 'POST' });
+    /** Submits the page of the newest link, with `value` in its field. */
+    async confirm(address: string, value: string) {
+      return submit((await post.mailbox.next(address)).link, value);
     },
     /** Gives the user a verified address. */
     async verify(user: TestUser, address = `${user.userId.slice(1).replace(':', '@')}.example`) {
       const claim = await post.request('3pid', address);
-      await post.confirm(address);
+      await post.confirm(address, user.userId);
       await user.ok('POST', '/account/3pid/add', { ...claim, auth: passwordOf(user) });
       return address;
     },
