@@ -11,13 +11,17 @@ import { useRoomPages } from '@/hooks/useRoomPages';
 import { useSession } from '@/hooks/useSession';
 import { publicRooms } from '@/services/rooms/actions/directory';
 import { DirectoryList } from './DirectoryList';
+import { ServerChips } from './ServerChips';
 
 export function ExploreScreen(): ReactNode {
   const { t } = useTranslation('roomInfo', { keyPrefix: 'explore' });
   const session = useSession();
   const [query, setQuery] = useState('');
+  const [server, setServer] = useState<string>();
   const term = query.trim();
-  const pages = useRoomPages(['directory', term], (since) => publicRooms(session, { term, since }));
+  const pages = useRoomPages(['directory', server ?? '', term], (since) =>
+    publicRooms(session, { term, since, server }),
+  );
 
   // A tab stays mounted, so its list would otherwise be as old as the first visit.
   const latest = useRef(pages);
@@ -37,6 +41,7 @@ export function ExploreScreen(): ReactNode {
     <Screen title={t('title')}>
       <View className="w-full max-w-2xl self-center p-3">
         <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        {!session.account.isGuest && <ServerChips server={server} onChange={setServer} />}
       </View>
       <DirectoryList pages={pages} empty={empty} />
     </Screen>

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { infoHref } from '@/components/roomInfo/infoHref';
 import { roomScreen, type RoomProps } from '@/components/roomInfo/roomScreen';
-import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,21 +12,32 @@ import { Screen } from '@/components/ui/Screen';
 import { confirm } from '@/context/feedback';
 import { hasPlannedFeatures } from '@/context/plannedFeatures';
 import { useAction } from '@/hooks/useAction';
+import { useBotKinds, useOfferedServices } from '@/hooks/useBots';
 import { useFetched } from '@/hooks/useFetched';
+import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
-import { findBots, webhooksOf, widgetsOf } from '@/services/integrations/integrations';
+import { botsAmong, noticePosters } from '@/services/integrations/bots';
+import { webhooksOf, widgetsOf } from '@/services/integrations/integrations';
+import { BotsGroup, OffersGroup } from './BotGroups';
 import { WebhooksGroup } from './WebhooksGroup';
 
 function Integrations({ room, details }: RoomProps): ReactNode {
   const { t } = useTranslation('integrations');
   const session = useSession();
-  const { data: bots = [], isLoading } = useFetched(['bots', room.roomId], () =>
-    findBots(session, details),
+  const members = useObservable(session.members.watch(room.roomId));
+  const { data: posters } = useFetched(['notices', room.roomId], () =>
+    noticePosters(session, room.roomId),
+  );
+  const bots = botsAmong(members ?? [], useBotKinds(room.roomId), posters ?? []);
+  const isAdmin = details.levels.isAdmin(session.account.userId);
+  const offers = useOfferedServices().filter(
+    ({ user_id }) => isAdmin && members && !bots.some(({ userId }) => userId === user_id),
   );
   const widgets = widgetsOf(details);
-  const mayAdd = hasPlannedFeatures() && details.levels.isAdmin(session.account.userId);
+  const mayAdd = hasPlannedFeatures() && isAdmin;
   const showsWebhooks = mayAdd || webhooksOf(details).length > 0;
-  const isEmpty = !isLoading && !showsWebhooks && bots.length + widgets.length === 0;
+  const isEmpty =
+    !!members && !!posters && !showsWebhooks && bots.length + offers.length + widgets.length === 0;
   const open = useAction(async (url: string) => {
     const question = {
       title: t('openWidget'),
@@ -40,18 +50,8 @@ function Integrations({ room, details }: RoomProps): ReactNode {
   return (
     <Screen scroll={!isEmpty} title={t('title')} back={infoHref(room.roomId)}>
       {isEmpty && <EmptyState icon={Blocks} title={t('empty')} message={t('emptyMessage')} />}
-      {bots.length > 0 && (
-        <Group title={t('bots')} footer={t('botsFooter')}>
-          {bots.map(({ userId, name, avatarUrl }) => (
-            <ListRow
-              key={userId}
-              leading={<Avatar id={userId} name={name} mxc={avatarUrl} size={36} />}
-              title={name}
-              subtitle={userId}
-            />
-          ))}
-        </Group>
-      )}
+      {bots.length > 0 && <BotsGroup room={room} details={details} bots={bots} />}
+      {offers.length > 0 && <OffersGroup room={room} services={offers} />}
       {widgets.length > 0 && (
         <Group title={t('widgets')}>
           {widgets.map(({ id, name, url }) => (

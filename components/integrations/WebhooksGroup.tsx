@@ -50,13 +50,15 @@ export function WebhooksGroup({
   });
 
   return (
-    <Group title={t('webhooks')} footer={t(room.encrypted ? 'encrypted' : 'webhooksFooter')}>
+    <Group title={t('webhooks')} footer={t('webhooksFooter')}>
       {webhooksOf(details).map((webhook) => (
         <ListRow
           key={webhook.id}
           icon={WebhookIcon}
           title={webhook.name}
-          subtitle={webhook.userId}
+          subtitle={
+            room.encrypted ? t(webhook.unencrypted ? 'unencrypted' : 'stopped') : webhook.userId
+          }
           trailing={
             isAdmin && (
               <IconButton
@@ -70,20 +72,16 @@ export function WebhooksGroup({
           }
         />
       ))}
-      {mayAdd && (
-        <ListRow
-          icon={Plus}
-          title={t('add')}
-          disabled={room.encrypted}
-          onPress={() => setIsAdding(true)}
-        />
-      )}
+      {mayAdd && <ListRow icon={Plus} title={t('add')} onPress={() => setIsAdding(true)} />}
       {isAdding && (
         <FormDialog
           title={t('add')}
+          message={room.encrypted ? t('encrypted') : undefined}
           field={{ label: t('name'), maxLength: 80, rule: string().trim() }}
           action={t('create')}
-          onSubmit={(name) => addWebhook(session, room.roomId, name).then(setAddress)}
+          onSubmit={(name) =>
+            addWebhook(session, room.roomId, { name, unencrypted: room.encrypted }).then(setAddress)
+          }
           onClose={() => setIsAdding(false)}
         />
       )}

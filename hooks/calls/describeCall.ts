@@ -8,15 +8,22 @@ import type { CallView, EndReason } from '@/services/calls/types';
 import { IdentityChangedError } from '@/services/crypto/IdentityChangedError';
 import type { TimelineEntry } from '@/services/timeline/types';
 
+export function describeMissed({ sender, isOwn }: TimelineEntry): string {
+  return i18n.t(isOwn ? 'calls:notices.unanswered' : 'calls:notices.missed', {
+    sender: sender.name,
+  });
+}
+
 /** A call's row in the timeline. */
-export function describeCall({ type, content, sender, isOwn }: TimelineEntry): string {
+export function describeCall(entry: TimelineEntry): string {
+  const { type, content, sender } = entry;
   const t = i18n.getFixedT(null, 'calls', 'notices');
   const values = { sender: sender.name };
   if (type === CONFERENCE.start) return t('conference', values);
   if (type === CALL.invite) return t(inviteKind(content), values);
   if (type === CALL.reject) return t('declined', values);
   if (content.reason === 'invite_timeout' || content[OUTCOME] === 'missed')
-    return isOwn ? t('unanswered') : t('missed', values);
+    return describeMissed(entry);
   return t(
     content.reason === 'ice_failed' || content.reason === 'ice_timeout' ? 'failed' : 'ended',
   );

@@ -9,15 +9,15 @@ export interface Speaker {
 }
 
 /** Rings, and routes the sound, for as long as a call lasts. */
-export function useCallAudio({ role, state, kind, own }: CallView): Speaker {
+export function useCallAudio({ role, state, kind, own, ringsSilently }: CallView): Speaker {
   const [choice, choose] = useState<boolean>();
   const isOn = choice ?? (kind === 'video' || !callAudio.hasEarpiece);
   const isCapturing = own !== undefined;
   const isRinging = state === 'ringing';
 
   useEffect(() => {
-    if (isRinging && role === 'callee') return callAudio.ring();
-  }, [isRinging, role]);
+    if (isRinging && role === 'callee' && !ringsSilently) return callAudio.ring();
+  }, [isRinging, role, ringsSilently]);
   useEffect(() => {
     if (isCapturing) return callAudio.hold(kind === 'video' ? 'video' : 'audio');
   }, [isCapturing, kind]);

@@ -11,6 +11,7 @@ import calls from './calls.json';
 import settings from './settings.json';
 import notifications from './notifications.json';
 import integrations from './integrations.json';
+import directories from './directories.json';
 import switcher from './switcher.json';
 import language from './language.json';
 
@@ -29,6 +30,7 @@ export const en = {
   settings,
   notifications,
   integrations,
+  directories,
   switcher,
   language,
 };

@@ -12,6 +12,7 @@ import rooms from './rooms.json';
 import search from './search.json';
 import security from './security.json';
 import settings from './settings.json';
+import directories from './directories.json';
 import switcher from './switcher.json';
 import timeline from './timeline.json';
 
@@ -30,6 +31,7 @@ export const resources = {
   search,
   security,
   settings,
+  directories,
   switcher,
   timeline,
 };

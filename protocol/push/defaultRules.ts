@@ -1,3 +1,4 @@
+import { CALL_MARK } from '@/protocol/callSignals';
 import type { PushAction, PushCondition, PushRule, Ruleset } from './pushRules';
 
 const HIGHLIGHT = { set_tweak: 'highlight' };
@@ -16,7 +17,7 @@ function rule(name: string, conditions: PushCondition[], ...actions: PushAction[
   return { rule_id: `.m.rule.${name}`, default: true, enabled: true, conditions, actions };
 }
 
-/** The standard's predefined rules. */
+/** The standard's predefined rules, and one that keeps a call's ciphertext from counting. */
 export function defaultRules(userId: string): Ruleset {
   const isMember = match('type', 'm.room.member');
   const isMessage = match('type', 'm.room.message');
@@ -42,6 +43,10 @@ export function defaultRules(userId: string): Ruleset {
       rule('reaction', [match('type', 'm.reaction')]),
       rule('room.server_acl', [match('type', 'm.room.server_acl'), isRoomState]),
       rule('suppress_edits', [equals('content.m\\.relates_to.rel_type', 'm.replace')]),
+      {
+        ...rule('', [equals(`content.${CALL_MARK.replaceAll('.', '\\.')}`, 'signal')]),
+        rule_id: '.chat.parley.rule.call_signal',
+      },
     ],
     content: [],
     room: [],

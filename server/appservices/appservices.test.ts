@@ -187,3 +187,22 @@ test.each([
     reason,
   );
 });
+
+test('a bridge is offered, and whoever may kick removes it with all its users', async () => {
+  const { server, bot, id, register, ann } = await scene();
+  const routes = '/_matrix/client/unstable/chat.parley.services';
+  expect((await ann.ok('GET', routes)).services).toMatchObject([
+    { user_id: bot.userId, kind: 'bridge' },
+  ]);
+  const bob = await server.register();
+  const room = await ann.createRoom({ preset: 'public_chat' });
+  await register('irc_zed');
+  await bot.ok('POST', `/join/${room}?user_id=${id('@irc_zed')}`, {});
+  await Promise.all([bot.join(room), bob.join(room)]);
+
+  const removal = `${routes}/rooms/${room}/${bot.userId}`;
+  expect((await bob.request('DELETE', removal)).status).toBe(403);
+  await ann.ok('DELETE', removal);
+  const { joined } = await ann.ok('GET', `/rooms/${room}/joined_members`);
+  expect(Object.keys(joined).sort()).toEqual([ann.userId, bob.userId].sort());
+});

@@ -1,4 +1,5 @@
 import { Type } from 'typebox';
+import { SERVICES_FEATURE } from '@/protocol/integrations';
 import { forbidden } from '@/protocol/MatrixError';
 import { createAccount } from '@/server/accounts/register';
 import { findAccount } from '@/server/accounts/users';
@@ -6,6 +7,7 @@ import type { Feature } from '@/server/Feature';
 import { route } from '@/server/http/route';
 import { callService } from './callService';
 import { followEphemeral, followEvents, listMembers } from './interest';
+import { offerRoutes } from './offerRoutes';
 import { createAppservices, serviceLanesOf } from './queue';
 import { appservicesOf } from './registrations';
 import { thirdPartyRoutes } from './thirdPartyRoutes';
@@ -27,7 +29,8 @@ const pingRoute = route({
 
 export const appservicesFeature: Feature = {
   migrations: [createAppservices],
-  routes: [pingRoute, ...thirdPartyRoutes],
+  unstableFeatures: [SERVICES_FEATURE],
+  routes: [pingRoute, ...offerRoutes, ...thirdPartyRoutes],
   async start(server) {
     for (const service of appservicesOf(server)) {
       await server.db.write(async (tx) => {

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { forbidden, notFound } from '@/protocol/MatrixError';
-import { WEBHOOK_STATE } from '@/protocol/webhooks';
+import { WEBHOOK_STATE } from '@/protocol/integrations';
 import { hashPassword, toUserId } from '@/server/accounts/passwords';
 import { createAccount } from '@/server/accounts/register';
 import type { Homeserver } from '@/server/Homeserver';
@@ -29,17 +29,19 @@ async function requireAdmin(sql: Sql, { roomId, sender }: Admin): Promise<void> 
   }
 }
 
-/** The server holds no keys, and an encrypted room takes no plaintext. */
-async function refuseIfEncrypted(sql: Sql, roomId: string): Promise<void> {
-  if ((await findRoom(sql, roomId))?.encryption)
-    throw forbidden('A webhook cannot post in an encrypted room.');
+/** The server holds no keys, so in an encrypted room an admin must have agreed to plain text. */
+async function requireConsent(sql: Sql, roomId: string, isGiven: boolean): Promise<void> {
+  if (isGiven || !(await findRoom(sql, roomId))?.encryption) return;
+  throw forbidden(
+    'This room is encrypted. An admin must add the webhook anew, as one that posts unencrypted.',
+  );
 }
 
 /** Makes a bot, and brings it into the room. Only the token's hash is kept. */
 export async function addWebhook(
   server: Homeserver,
   admin: Admin,
-  name: string,
+  { name, unencrypted }: { name: string; unencrypted: boolean },
 ): Promise<{ id: string; token: string }> {
   const id = randomBytes(6).toString('hex');
   const token = randomBytes(32).toString('base64url');
@@ -48,16 +50,15 @@ export async function addWebhook(
   await server.db.write(async (tx) => {
     const { roomId } = admin;
     await requireAdmin(tx, admin);
-    await refuseIfEncrypted(tx, roomId);
+    await requireConsent(tx, roomId, unencrypted);
     const existing = await tx.all('SELECT id FROM webhooks WHERE room_id = ?', [roomId]);
     if (existing.length >= MAX_PER_ROOM)
       throw forbidden(`A room can have ${MAX_PER_ROOM} webhooks.`);
     await createAccount(server, tx, bot, unknownPassword);
-    await tx.run('INSERT INTO webhooks (token_hash, id, room_id) VALUES (?, ?, ?)', [
-      hashOf(token),
-      id,
-      roomId,
-    ]);
+    await tx.run(
+      'INSERT INTO webhooks (token_hash, id, room_id, unencrypted) VALUES (?, ?, ?, ?)',
+      [hashOf(token), id, roomId, Number(unencrypted)],
+    );
     for (const [sender, membership] of [
       [admin.sender, 'invite'],
       [bot, 'join'],
@@ -69,7 +70,7 @@ export async function addWebhook(
       ...admin,
       type: WEBHOOK_STATE,
       stateKey: id,
-      content: { name, user_id: bot },
+      content: { name, user_id: bot, unencrypted },
     });
   });
   return { id, token };
@@ -103,15 +104,15 @@ export async function postThroughWebhook(
   token: string,
   text: string,
 ): Promise<string> {
-  const webhook = await server.db.get<{ id: string; room_id: string }>(
-    'SELECT id, room_id FROM webhooks WHERE token_hash = ?',
+  const webhook = await server.db.get<{ id: string; room_id: string; unencrypted: number }>(
+    'SELECT id, room_id, unencrypted FROM webhooks WHERE token_hash = ?',
     [hashOf(token)],
   );
   if (!webhook) throw notFound('There is no such webhook.');
   const sender = botOf(server, webhook.id);
   await limitRate(server, 'send', sender);
   return server.db.write(async (tx) => {
-    await refuseIfEncrypted(tx, webhook.room_id);
+    await requireConsent(tx, webhook.room_id, webhook.unencrypted === 1);
     const content = { msgtype: 'm.notice', body: text, 'm.mentions': {} };
     const draft = { roomId: webhook.room_id, sender, type: 'm.room.message', content };
     return (await appendEvent(server, tx, draft)).eventId;

@@ -1,12 +1,17 @@
 import { Type } from 'typebox';
-import { WEBHOOKS_FEATURE } from '@/protocol/webhooks';
+import { WEBHOOKS_FEATURE } from '@/protocol/integrations';
 import type { Feature } from '@/server/Feature';
 import { route } from '@/server/http/route';
 import { migration } from '@/server/storage/migration';
 import { addWebhook, postThroughWebhook, removeWebhook } from './webhooks';
 
 const createWebhooks = migration('Webhooks1790000000950', () => [
-  'CREATE TABLE webhooks (token_hash TEXT PRIMARY KEY, id TEXT NOT NULL, room_id TEXT NOT NULL)',
+  `CREATE TABLE webhooks (
+    token_hash TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
+    room_id TEXT NOT NULL,
+    unencrypted INTEGER NOT NULL
+  )`,
   'CREATE INDEX webhooks_by_room ON webhooks (room_id)',
 ]);
 
@@ -22,12 +27,15 @@ export const webhooksFeature: Feature = {
       path: `/${WEBHOOKS_FEATURE}/rooms/:roomId`,
       auth: 'user',
       rate: 'profile',
-      body: Type.Object({ name: Type.String({ pattern: NOT_BLANK, maxLength: 80 }) }),
+      body: Type.Object({
+        name: Type.String({ pattern: NOT_BLANK, maxLength: 80 }),
+        unencrypted: Type.Optional(Type.Boolean()),
+      }),
       async handle({ server, session, params: { roomId }, body }) {
         const { id, token } = await addWebhook(
           server,
           { roomId, sender: session.userId },
-          body.name.trim(),
+          { name: body.name.trim(), unencrypted: body.unencrypted === true },
         );
         return {
           id,

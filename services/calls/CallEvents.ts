@@ -6,9 +6,8 @@ import { ignoredIn } from '@/services/sync/AccountDataStore';
 import type { SessionCore } from '@/services/session/types';
 import { readLiveEnd } from '@/services/timeline/fragments';
 import { Emitter } from '@/utils/Emitter';
-import { CALL, CONFERENCE, SOCKET_SIGNALS } from './eventTypes';
+import { CALL_EVENTS, SOCKET_SIGNALS } from './eventTypes';
 
-const TYPES = new Set<string>([...Object.values(CALL), ...Object.values(CONFERENCE)]);
 const RECENT_EVENTS = 200;
 
 export interface CallEvent extends RoomEvent {
@@ -56,7 +55,9 @@ export class CallEvents {
   }
 
   private take(events: RoomEvent[]): void {
-    const fresh = events.filter((event) => TYPES.has(event.type) && this.isNewAndTrusted(event));
+    const fresh = events.filter(
+      (event) => CALL_EVENTS.has(event.type) && this.isNewAndTrusted(event),
+    );
     for (const { eventId } of fresh) this.seen.set(eventId, true);
     if (fresh.length === 0) return;
     this.arrived.emit(fresh.map((event) => ({ ...event, sentAt: event.ts - this.skewMs })));

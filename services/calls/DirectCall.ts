@@ -53,11 +53,12 @@ export class DirectCall extends BaseCall {
     return new DirectCall(context, { callId, roomId, kind, role: 'caller' }, to);
   }
 
-  static incoming(context: CallContext, invite: CallEvent): DirectCall {
+  static incoming(context: CallContext, invite: CallEvent, ringsSilently: boolean): DirectCall {
     const { roomId, sender, content } = invite;
     const [callId, kind] = [String(content.call_id), inviteKind(invite.content)];
     const call = new DirectCall(context, { callId, roomId, kind, role: 'callee' }, sender);
     call.opponent = invite;
+    call.update({ ringsSilently });
     return call;
   }
 

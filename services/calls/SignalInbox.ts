@@ -2,11 +2,10 @@ import QuickLRU from 'quick-lru';
 import { asObject, asString } from '@/protocol/json';
 import type { SessionCore } from '@/services/session/types';
 import type { CallEvent } from './CallEvents';
-import { CALL } from './eventTypes';
+import { CALL, SETTLING } from './eventTypes';
 import { RING_MS } from './rules';
 
 const MOST_SIGNALS_PER_CALL = 2000;
-const SETTLING: string[] = [CALL.answer, CALL.selectAnswer, CALL.reject, CALL.hangup];
 
 const keyOf = (roomId: string, callId: unknown): string => `${roomId} ${asString(callId)}`;
 
@@ -35,7 +34,7 @@ export class SignalInbox {
     return this.byCall.get(keyOf(roomId, callId)) ?? [];
   }
 
-  /** Invites that should be ringing, and that no call has taken up. */
+  /** Invites that are still open, and that no call has taken up. */
   waiting(): CallEvent[] {
     for (const invite of this.invites) {
       const isSettled = this.of(invite.roomId, String(invite.content.call_id)).some(({ type }) =>

@@ -1,4 +1,6 @@
+import { declaredKinds, offeredServices } from '@/services/integrations/bots';
 import type { ObservableValue } from '@/utils/Observable';
+import { alertOf } from './alertOf';
 import type { BaseCall } from './BaseCall';
 import { CallRefusal } from './CallRefusal';
 import { ConferenceCall } from './conference/ConferenceCall';
@@ -19,17 +21,14 @@ export class Switchboard {
     const { core, rosters } = this.context;
     const { isGuest, userId, deviceId } = core.account;
     if (isGuest) throw new CallRefusal('guest');
-    const [members, conference] = await Promise.all([
-      core.members.load(roomId),
+    const [[peer, third], conference] = await Promise.all([
+      this.othersIn(roomId),
       rosters.load(roomId),
     ]);
     if (this.call) {
       if (this.call.view.get().roomId !== roomId) throw new CallRefusal('busy');
       return this.call.answer();
     }
-    const [peer, third] = members.filter(
-      (member) => member.membership === 'join' && member.userId !== userId,
-    );
     if (asConference || conference || third) {
       const taken = conference?.seats.filter(
         (seat) => seat.userId !== userId || seat.deviceId !== deviceId,
@@ -38,7 +37,9 @@ export class Switchboard {
       return this.begin(new ConferenceCall(this.context, roomId, kind));
     }
     if (!peer) throw new CallRefusal('alone');
-    this.begin(DirectCall.outgoing(this.context, roomId, kind, peer.userId));
+    this.begin(DirectCall.outgoing(this.context, roomId, kind, peer));
+    // In a muted room, the other side may be calling already.
+    this.review();
   }
 
   /** Acts on what the inbox holds. */
@@ -50,8 +51,10 @@ export class Switchboard {
     for (const invite of inbox.waiting()) {
       const { call } = this;
       if (!call) {
+        const { notify, sound } = alertOf(core, invite);
+        if (!notify) continue;
         inbox.claim(invite);
-        this.begin(DirectCall.incoming(this.context, invite));
+        this.begin(DirectCall.incoming(this.context, invite, !sound));
       } else if (call instanceof DirectCall && call.collidesWith(invite)) {
         inbox.claim(invite);
         call.settleGlare(invite);
@@ -61,6 +64,18 @@ export class Switchboard {
 
   close(): void {
     this.call?.end('hungUp');
+  }
+
+  /** Bots take no calls. Nobody can be rung in a public room of three, so there they count. */
+  private async othersIn(roomId: string): Promise<string[]> {
+    const { core } = this.context;
+    const others = (await core.members.load(roomId))
+      .filter(({ membership, userId }) => membership === 'join' && userId !== core.account.userId)
+      .map(({ userId }) => userId);
+    const details = await core.rooms.details(roomId);
+    if (others.length < 2 || details.joinRule === 'public') return others;
+    const kindOf = declaredKinds(details, await offeredServices(core).catch(() => []));
+    return others.filter((userId) => !kindOf(userId));
   }
 
   private begin(call: BaseCall): void {

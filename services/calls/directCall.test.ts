@@ -1,9 +1,13 @@
 import { expect, it, vi } from 'vitest';
+import { addWebhook } from '@/services/integrations/integrations';
+import { setCategory, setRoomLevel } from '@/services/push/ruleSettings';
 import { createRoom } from '@/services/rooms/actions/create';
 import { joinRoom, leaveRoom } from '@/services/rooms/actions/membership';
 import { post } from '@/services/testing/rooms';
 import { TestDevice } from '@/services/testing/TestDevice';
 import { useServer } from '@/services/testing/useServer';
+import { wasAbandoned } from './abandoned';
+import { sendCallEvent } from './sendCallEvent';
 import { callOf, catchUp, closeCallersAfterEach, gather, seeCall, viewOf } from './testing/callers';
 import { world } from './testing/standInWebRtc';
 
@@ -265,4 +269,55 @@ it('rings nobody without access to the microphone, or for a guest', async () => 
 
   const { session } = await TestDevice.guest(server().url);
   await expect(session.calls.place(roomId, 'voice')).rejects.toMatchObject({ reason: 'guest' });
+});
+
+it('rings as the push rules say, and connects when a muted room is called back', async () => {
+  const { alice, bob, roomId } = await twoPeople();
+  async function call() {
+    await alice.session.calls.place(roomId, 'voice');
+    await expect
+      .poll(() => bob.session.calls.inbox.of(roomId, viewOf(alice)!.callId))
+      .not.toEqual([]);
+  }
+  await setRoomLevel(bob.session, bob.session.rooms.get(roomId)!, 'mute');
+  await call();
+  await bob.session.calls.place(roomId, 'voice');
+  await seeCall([alice, bob], { state: 'connected', callId: viewOf(alice)!.callId });
+  callOf(alice).hangUp();
+  await seeCall(bob, { state: 'ended' });
+
+  await setRoomLevel(bob.session, bob.session.rooms.get(roomId)!, 'all');
+  await setCategory(bob.session, 'calls', false);
+  await call();
+  expect(viewOf(bob)).toMatchObject({ state: 'ended' });
+  callOf(alice).hangUp();
+
+  const rule = '/pushrules/global/underride/.m.rule.call/actions';
+  await expect.poll(() => bob.session.calls.inbox.waiting()).toEqual([]);
+  await bob.session.http.request('PUT', rule, { body: { actions: ['notify'] } });
+  await catchUp(bob);
+  await call();
+  await seeCall(bob, { state: 'ringing', ringsSilently: true });
+});
+
+it('rings the other person although a bot is in the room', async () => {
+  const { alice, bob, roomId } = await twoPeople();
+  await addWebhook(alice.session, roomId, { name: 'Builds', unencrypted: true });
+  await catchUp(alice, bob);
+  await alice.session.calls.place(roomId, 'voice');
+  await seeCall(bob, { role: 'callee', state: 'ringing', ringsSilently: false });
+});
+
+it('knows an invite that nobody ended from one that was', async () => {
+  const { alice, bob, roomId } = await twoPeople();
+  const send = (type: string, call_id: string) =>
+    sendCallEvent(alice.session.calls, roomId, `m.call.${type}`, { call_id });
+  await send('invite', 'left');
+  await send('invite', 'ended');
+  await send('hangup', 'ended');
+  await catchUp(bob);
+  const { entries } = (await bob.open(roomId)).state.get();
+  const invites = entries.filter(({ type }) => type === 'm.call.invite');
+  const verdicts = invites.map((entry) => wasAbandoned(bob.session.db, entry));
+  expect(await Promise.all(verdicts)).toEqual([true, false]);
 });

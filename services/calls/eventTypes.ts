@@ -18,6 +18,11 @@ export const CONFERENCE = {
   signal: 'chat.parley.conference.signal',
 } as const;
 
+export const CALL_STARTS: string[] = [CALL.invite, CONFERENCE.start];
+export const CALL_EVENTS = new Set<string>([...Object.values(CALL), ...Object.values(CONFERENCE)]);
+/** After any of these, an invite rings no more. */
+export const SETTLING: string[] = [CALL.answer, CALL.selectAnswer, CALL.reject, CALL.hangup];
+
 /** On a hang-up before any answer: `missed`, or `replaced` by the other side's call. */
 export const OUTCOME = 'chat.parley.outcome';
 

@@ -1,8 +1,9 @@
+import { CALL_MARK } from '@/protocol/callSignals';
 import type { JsonObject } from '@/protocol/json';
 import { isTransient } from '@/services/http/errors';
 import { path } from '@/services/http/path';
 import { sleep } from '@/utils/clock';
-import { SOCKET_SIGNALS } from './eventTypes';
+import { CALL_STARTS, SOCKET_SIGNALS } from './eventTypes';
 import { randomId } from './randomId';
 import type { CallContext } from './types';
 
@@ -21,10 +22,13 @@ export async function sendCallEvent(
 ): Promise<void> {
   const txnId = randomId(core);
   const signal = SOCKET_SIGNALS.find((name) => type === `m.${name}`);
+  const mark = { [CALL_MARK]: CALL_STARTS.includes(type) ? 'start' : 'signal' };
   for (let attempt = 0; !core.signal.aborted; attempt++) {
     try {
       const isPlain = core.rooms.get(roomId)?.encrypted === false;
-      const body = isPlain ? content : await crypto.encrypt(roomId, type, content);
+      const body = isPlain
+        ? content
+        : { ...(await crypto.encrypt(roomId, type, content)), ...mark };
       // A socket that is down would keep the signal, and ring someone long after.
       if (signal && core.sync.status.get().connection === 'online') {
         core.realtime.emit(signal, { room_id: roomId, txn_id: txnId, content: body });

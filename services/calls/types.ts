@@ -50,6 +50,8 @@ export interface CallView {
   kind: CallKind;
   role: 'caller' | 'callee' | 'conference';
   state: 'ringing' | 'connecting' | 'connected' | 'ended' | 'missed';
+  /** The user's push rules show the call, but with no sound. */
+  ringsSilently?: boolean;
   startedTs: number;
   connectedTs?: number;
   conferenceUrl?: string;

@@ -1,3 +1,4 @@
+import { CALL_MARK } from '@/protocol/callSignals';
 import { CALL, CONFERENCE, OUTCOME } from '@/services/calls/eventTypes';
 import type { EntryKind } from '@/services/timeline/types';
 import { UNREADABLE_TYPE } from './roomEvent';
@@ -34,7 +35,8 @@ export function entryKind(event: RoomEvent, ignored: ReadonlySet<string>): Entry
     const wasMessage = MESSAGE_TYPES.includes(type) || type === 'm.room.encrypted';
     return wasMessage && !(WAS_RELATION in (event.wire.unsigned ?? {})) ? 'deleted' : undefined;
   }
-  if (type === 'm.room.encrypted') return 'undecryptable';
+  if (type === 'm.room.encrypted')
+    return content[CALL_MARK] === 'signal' ? undefined : 'undecryptable';
   if (MESSAGE_TYPES.includes(type))
     return typeof content.body === 'string' ? 'message' : 'unreadable';
   if (CALL_TYPES.includes(type)) return content[OUTCOME] === 'replaced' ? undefined : 'call';

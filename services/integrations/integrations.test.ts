@@ -1,9 +1,12 @@
 import { expect, it } from 'vitest';
+import { User } from '@/server/accounts/entities';
+import { hashPassword } from '@/server/accounts/passwords';
 import { enableEncryption } from '@/services/rooms/actions/settings';
 import { pair, post } from '@/services/testing/rooms';
-import type { TestDevice } from '@/services/testing/TestDevice';
+import { PASSWORD, TestDevice } from '@/services/testing/TestDevice';
 import { useServer } from '@/services/testing/useServer';
-import { addWebhook, findBots, removeWebhook, webhooksOf, widgetsOf } from './integrations';
+import { botsAmong, declaredKinds, noticePosters } from './bots';
+import { addWebhook, removeWebhook, webhooksOf, widgetsOf } from './integrations';
 
 const server = useServer();
 const call = async (url: string, body: object) =>
@@ -16,7 +19,7 @@ async function detailsOn({ session }: TestDevice, roomId: string) {
 
 it('posts through a webhook as its bot, until it is removed', async () => {
   const { alice, bob, roomId } = await pair(server().url);
-  const url = await addWebhook(alice.session, roomId, ' Builds ');
+  const url = await addWebhook(alice.session, roomId, { name: ' Builds ', unencrypted: false });
   expect(await call(url, { text: '<b>Passed</b>' })).toBe(200);
   expect(await call(url, { text: ' ' })).toBe(400);
   expect(await call(url, { text: 'long '.repeat(20_000) })).toBe(413);
@@ -36,13 +39,39 @@ it('posts through a webhook as its bot, until it is removed', async () => {
   expect(bob.session.rooms.get(roomId)?.joinedCount).toBe(2);
 });
 
-it('keeps webhooks to admins, and out of encrypted rooms', async () => {
+it('keeps webhooks to admins, and out of an encrypted room until one agrees to plain text', async () => {
   const { alice, bob, roomId } = await pair(server().url);
-  await expect(addWebhook(bob.session, roomId, 'Mine')).rejects.toThrow('admins');
-  const url = await addWebhook(alice.session, roomId, 'Builds');
+  const add = ({ session }: TestDevice, unencrypted = false) =>
+    addWebhook(session, roomId, { name: 'Builds', unencrypted });
+  await expect(add(bob)).rejects.toThrow('admins');
+  const earlier = await add(alice);
   await enableEncryption(alice.session, roomId);
-  expect(await call(url, { text: 'Hello' })).toBe(403);
-  await expect(addWebhook(alice.session, roomId, 'More')).rejects.toThrow('encrypted');
+  expect(await call(earlier, { text: 'Hello' })).toBe(403);
+  await expect(add(alice)).rejects.toThrow('encrypted');
+
+  expect(await call(await add(alice, true), { text: 'Passed' })).toBe(200);
+  const { state } = await bob.open(roomId);
+  await expect
+    .poll(() => state.get().entries.at(-1))
+    .toMatchObject({ content: { body: 'Passed' }, unencrypted: true });
+});
+
+it('gives a webhook’s account no keys, even if the server gives it a device', async () => {
+  const { alice, bob, roomId } = await pair(server().url, { encrypted: true });
+  await addWebhook(alice.session, roomId, { name: 'Builds', unencrypted: true });
+  const { userId } = webhooksOf(await detailsOn(alice, roomId))[0]!;
+  const passwordHash = await hashPassword(PASSWORD);
+  await server().homeserver.db.write((tx) =>
+    tx.repository(User).update({ userId }, { passwordHash }),
+  );
+  const planted = await TestDevice.signIn(server().url, userId, PASSWORD);
+  await planted.session.crypto.account.published();
+  await alice.session.sync.catchUp();
+
+  await alice.say(roomId, 'Secret');
+  await Promise.all([detailsOn(bob, roomId), detailsOn(planted, roomId)]);
+  expect(bob.session.rooms.get(roomId)?.preview?.text).toBe('Secret');
+  expect(planted.session.rooms.get(roomId)?.preview?.kind).toBe('undecryptable');
 });
 
 it('lists bots, and the widgets that are web pages', async () => {
@@ -57,5 +86,9 @@ it('lists bots, and the widgets that are web pages', async () => {
   expect(widgetsOf(details)).toMatchObject([
     { name: 'pad', url: 'https://pad.example/a%20b?user=' },
   ]);
-  expect(await findBots(alice.session, details)).toMatchObject([{ userId: bob.userId }]);
+  const members = await alice.session.members.load(roomId);
+  const posters = await noticePosters(alice.session, roomId);
+  expect(botsAmong(members, declaredKinds(details, []), posters)).toMatchObject([
+    { userId: bob.userId, kind: 'bot' },
+  ]);
 });

@@ -1,13 +1,10 @@
 import { asObject, asString } from '@/protocol/json';
-import { WEBHOOK_STATE, WEBHOOKS_FEATURE } from '@/protocol/webhooks';
+import { WEBHOOK_STATE, WEBHOOKS_FEATURE } from '@/protocol/integrations';
 import { path } from '@/services/http/path';
-import type { Member, RoomDetails } from '@/services/rooms/types';
+import type { RoomDetails } from '@/services/rooms/types';
 import type { SessionCore } from '@/services/session/types';
-import { readLiveEnd } from '@/services/timeline/fragments';
 
 const WIDGET_TYPES = ['m.widget', 'im.vector.modular.widgets'];
-const BRIDGE_TYPES = ['m.bridge', 'uk.half-shot.bridge'];
-const EVENTS_SEARCHED_FOR_BOTS = 300;
 
 export interface Widget {
   id: string;
@@ -19,6 +16,8 @@ export interface Webhook {
   id: string;
   name: string;
   userId: string;
+  /** Whether an admin agreed that it posts in plain text although the room is encrypted. */
+  unencrypted: boolean;
 }
 
 /** Web pages only. Of an address's variables, those about the user are left empty. */
@@ -39,28 +38,15 @@ export function widgetsOf({ roomId, events }: RoomDetails): Widget[] {
 export function webhooksOf({ events }: RoomDetails): Webhook[] {
   return events.flatMap(({ type, state_key: id, content }) => {
     const userId = type === WEBHOOK_STATE && asString(content.user_id);
-    return userId ? { id, userId, name: asString(content.name) ?? userId } : [];
+    return userId
+      ? {
+          id,
+          userId,
+          name: asString(content.name) ?? userId,
+          unencrypted: content.unencrypted === true,
+        }
+      : [];
   });
-}
-
-/** Nothing marks an account as a bot's, but the standard has bots post notices. */
-export async function findBots(
-  { db, members }: SessionCore,
-  details: RoomDetails,
-): Promise<Member[]> {
-  const { roomId, events } = details;
-  const recent = await db.read((reader) => readLiveEnd(reader, roomId, EVENTS_SEARCHED_FOR_BOTS));
-  const botIds = new Set([
-    ...recent.filter(({ content }) => content.msgtype === 'm.notice').map(({ sender }) => sender),
-    ...events
-      .filter(({ type }) => BRIDGE_TYPES.includes(type))
-      .map(({ content }) => content.bridgebot),
-  ]);
-  for (const { userId } of webhooksOf(details)) botIds.delete(userId);
-  if (botIds.size === 0) return [];
-  return (await members.load(roomId)).filter(
-    ({ userId, membership }) => membership === 'join' && botIds.has(userId),
-  );
 }
 
 const webhooksPath = (roomId: string): string =>
@@ -70,10 +56,10 @@ const webhooksPath = (roomId: string): string =>
 export async function addWebhook(
   { http }: SessionCore,
   roomId: string,
-  name: string,
+  webhook: Pick<Webhook, 'name' | 'unencrypted'>,
 ): Promise<string> {
   const { url } = await http.request<{ url: string }>('POST', webhooksPath(roomId), {
-    body: { name },
+    body: webhook,
   });
   return url;
 }

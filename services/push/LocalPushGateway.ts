@@ -1,14 +1,11 @@
-import { CALL, CONFERENCE } from '@/services/calls/eventTypes';
+import { CALL_STARTS } from '@/services/calls/eventTypes';
 import type { RoomEvent } from '@/services/events/types';
-import { findUnread, TAIL_LENGTH } from '@/services/rooms/unread';
+import { findUnread, readTail } from '@/services/rooms/unread';
 import type { Client } from '@/services/session/Client';
-import { readLiveEnd } from '@/services/timeline/fragments';
 import { Emitter, type Unsubscribe } from '@/utils/Emitter';
 import { SerialQueue } from '@/utils/SerialQueue';
 import { judgeFor } from './judge';
 import type { PushGateway, PushNotification } from './types';
-
-const CALL_STARTS: string[] = [CALL.invite, CONFERENCE.start];
 
 interface Shown {
   /** Absent for an invite. */
@@ -107,9 +104,11 @@ export class LocalPushGateway implements PushGateway {
 
   private async unreadIn(roomId: string): Promise<RoomEvent[]> {
     const { db, rooms } = this.client;
-    const tail = await db.read((reader) => readLiveEnd(reader, roomId, TAIL_LENGTH));
-    const record = rooms.record(roomId);
-    return record ? findUnread(tail, record, rooms.viewer()).unread : [];
+    const before = rooms.record(roomId);
+    if (!before) return [];
+    const viewer = rooms.viewer();
+    const tail = await db.read((reader) => readTail(reader, before, viewer.userId));
+    return findUnread(tail, rooms.record(roomId) ?? before, viewer).unread;
   }
 
   private show(notification: PushNotification): void {

@@ -3,12 +3,11 @@ import { asString } from '@/protocol/json';
 import { currentContent } from '@/services/events/edits';
 import { entryKind } from '@/services/events/entryKind';
 import type { RoomEvent } from '@/services/events/types';
-import { readLiveEnd } from '@/services/timeline/fragments';
 import type { EntryKind } from '@/services/timeline/types';
 import { readProfiles, selectMembers } from './memberRows';
 import type { RoomRecord } from './roomRecord';
 import type { MessagePreview } from './types';
-import { countUnread, TAIL_LENGTH, type ViewerWithRules } from './unread';
+import { countUnread, readTail, type ViewerWithRules } from './unread';
 
 const PREVIEW_LENGTH = 200;
 const PREVIEW_KINDS: MessagePreview['kind'][] = ['emote', 'image', 'video', 'audio', 'file'];
@@ -43,7 +42,7 @@ export async function digestRoom(
 ): Promise<Partial<RoomRecord>> {
   const { roomId, inviterId, preview } = record;
   const [tail, heroIds] = await Promise.all([
-    readLiveEnd(reader, roomId, TAIL_LENGTH),
+    readTail(reader, record, viewer.userId),
     heroIdsOf(reader, record, viewer.userId),
   ]);
   const latest = tail.find((event) => PREVIEWED.includes(entryKind(event, viewer.ignored)));

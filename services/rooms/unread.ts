@@ -1,14 +1,18 @@
 import type { Reader } from '@/database/Database';
+import { CALL_MARK } from '@/protocol/callSignals';
 import { asObject } from '@/protocol/json';
 import type { Ruleset } from '@/protocol/push/pushRules';
+import { CALL_EVENTS } from '@/services/calls/eventTypes';
 import { entryKind } from '@/services/events/entryKind';
 import type { RoomEvent } from '@/services/events/types';
 import { judgeFor, needsDeviceToJudge } from '@/services/push/judge';
+import { readLiveEnd } from '@/services/timeline/fragments';
 import type { EntryKind } from '@/services/timeline/types';
 import type { RoomRecord } from './roomRecord';
 
-/** How many of a room's newest events the device looks at. */
-export const TAIL_LENGTH = 60;
+/** How many of a room's newest events the device looks at, not counting those of calls. */
+const TAIL_LENGTH = 60;
+const LONGEST_TAIL = 1000;
 const COUNTED: (EntryKind | undefined)[] = ['message', 'undecryptable', 'call'];
 
 export interface Viewer {
@@ -30,6 +34,23 @@ function isArrival({ type, stateKey, content, wire }: RoomEvent, userId: string)
   if (type !== 'm.room.member') return type === 'm.room.create';
   const wasJoined = asObject(wire.unsigned?.prev_content).membership === 'join';
   return stateKey === userId && content.membership === 'join' && !wasJoined;
+}
+
+/** A room's newest events, newest first. A conference adds one a minute, which would crowd out the rest. */
+export async function readTail(
+  reader: Reader,
+  record: RoomRecord,
+  userId: string,
+  limit = TAIL_LENGTH,
+): Promise<RoomEvent[]> {
+  const tail = await readLiveEnd(reader, record.roomId, limit);
+  const others = tail.filter(({ type, content }) => !CALL_EVENTS.has(type) && !content[CALL_MARK]);
+  const isEnough =
+    tail.length < limit ||
+    limit === LONGEST_TAIL ||
+    others.length >= TAIL_LENGTH ||
+    tail.some((event) => isReadMarker(event, record, userId));
+  return isEnough ? tail : readTail(reader, record, userId, Math.min(4 * limit, LONGEST_TAIL));
 }
 
 /** The unread among a room's newest events, newest first, and whether that is all of them. */

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { BotMark } from '@/components/integrations/BotMark';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -76,6 +77,7 @@ export function MessageRow({ entry, startsRun, isHighlighted }: MessageRowProps)
                   {sender.name}
                 </Text>
               )}
+              {!isOwn && <BotMark entry={entry} />}
               <Text
                 size="caption"
                 tone="muted"

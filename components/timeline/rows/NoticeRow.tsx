@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAbandonedNotice } from '@/hooks/calls/useAbandonedNotice';
 import { describeMemberships } from '@/hooks/room/describeMembership';
 import { describeNotice } from '@/hooks/room/describeNotice';
 import type { Row } from '@/services/timelineRows/buildRows';
@@ -30,6 +31,8 @@ export function NoticeRow({ entries, isHighlighted }: NoticeRowProps): ReactNode
   const isFolded = entries.length > 1;
   const sentences =
     isFolded && !isOpen ? [] : entries.flatMap((entry) => describeNotice(entry) ?? []);
+  const missed = useAbandonedNotice(entries[0]);
+  if (missed) sentences.push(missed);
   const readBy = entries.flatMap((entry) => entry.readBy);
   return (
     <View className={clsx('px-3', isHighlighted && 'bg-accent/20')}>

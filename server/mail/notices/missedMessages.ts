@@ -1,3 +1,4 @@
+import { CALL_MARK } from '@/protocol/callSignals';
 import { asString } from '@/protocol/json';
 import { compileRules } from '@/protocol/push/evaluate';
 import { ignoredUsers } from '@/server/accountData/accountData';
@@ -67,6 +68,7 @@ export async function missedMessages(
   const isRead = await readTest(sql, userId, roomId);
   const accept: Test = (event) =>
     MESSAGE_TYPES.includes(event.type) &&
+    !(CALL_MARK in event.content) &&
     !event.redactedBy &&
     view.membershipAt(event.position) === 'join' &&
     !isRead(event) &&

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { CALL_MARK } from '@/protocol/callSignals';
 import { EMAIL_NOTICES } from '@/protocol/email';
 import { usePost } from '@/server/mail/testing/usePost';
 import { twoInARoom } from '@/server/testing/twoInARoom';
@@ -83,11 +84,18 @@ test('a room set to mentions only mails a mention and nothing else', async () =>
   expect(mail?.text).not.toContain('chatter');
 });
 
-test('an encrypted room is never quoted', async () => {
+test('an encrypted room is never quoted, and its calls are no messages', async () => {
   const content = { algorithm: 'm.megolm.v1.aes-sha2' };
   const { alice, roomId, after } = await scene({
     initial_state: [{ type: 'm.room.encryption', content }],
   });
+  for (const mark of ['start', 'signal'])
+    await alice.send(
+      roomId,
+      { ...content, ciphertext: 'x', [CALL_MARK]: mark },
+      'm.room.encrypted',
+    );
+  expect(await after(10)).toEqual([]);
   await alice.send(roomId, { ...content, ciphertext: 'x', body: 'leak' }, 'm.room.encrypted');
   await alice.send(roomId, 'leak');
   const [mail] = await after(10);

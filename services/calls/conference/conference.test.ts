@@ -1,5 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { parseLink } from '@/protocol/links/parseLink';
+import { CONFERENCE } from '@/services/calls/eventTypes';
+import { sendCallEvent } from '@/services/calls/sendCallEvent';
 import {
   callOf,
   catchUp,
@@ -133,4 +135,25 @@ it('takes eight, and refuses a ninth, also one who saw a free seat', async () =>
   await expect(ninth.session.calls.place(roomId, 'voice')).rejects.toMatchObject({
     reason: 'full',
   });
+});
+
+it('leaves no badge for its renewals, even where the server counts them', async () => {
+  const { people, roomId } = await gather(server().url, 2);
+  const [alice, bob] = people;
+  const unread = async () => {
+    await catchUp(bob);
+    return [
+      bob.session.rooms.record(roomId)!.serverUnread,
+      bob.session.rooms.get(roomId)!.unreadCount,
+    ];
+  };
+  await alice.say(roomId, 'Join us');
+  for (let minute = 0; minute < 61; minute++)
+    await sendCallEvent(alice.session.calls, roomId, CONFERENCE.seats, {});
+  expect(await unread()).toEqual([1, 1]);
+
+  const rule = '/pushrules/global/override/.chat.parley.rule.call_signal/enabled';
+  await bob.session.http.request('PUT', rule, { body: { enabled: false } });
+  await sendCallEvent(alice.session.calls, roomId, CONFERENCE.leave, {});
+  expect(await unread()).toEqual([63, 1]);
 });

@@ -1,3 +1,4 @@
+import { isWebhookBot } from '@/protocol/integrations';
 import type { CryptoContext } from '@/services/crypto/context';
 import type { CryptoSettings } from '@/services/crypto/CryptoSettings';
 import { IdentityChangedError } from '@/services/crypto/IdentityChangedError';
@@ -79,6 +80,7 @@ export class Audiences {
     return [...users.values()].flatMap(({ identity }) => (identity?.changed ? [identity] : []));
   }
 
+  /** A webhook's account is the server's, which could give it a device, so it never counts. */
   private async memberIds(roomId: string, includesInvited: boolean): Promise<string[]> {
     const { core } = this.context;
     const revision = this.roomRevisions.get(roomId);
@@ -88,6 +90,7 @@ export class Audiences {
       .filter(
         ({ membership }) => membership === 'join' || (membership === 'invite' && includesInvited),
       )
-      .map((member) => member.userId);
+      .map((member) => member.userId)
+      .filter((userId) => !isWebhookBot(userId));
   }
 }

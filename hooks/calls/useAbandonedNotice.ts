@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { useSession } from '@/hooks/useSession';
+import { ABANDONED_AFTER_MS, wasAbandoned } from '@/services/calls/abandoned';
+import { CALL } from '@/services/calls/eventTypes';
+import type { TimelineEntry } from '@/services/timeline/types';
+import { describeMissed } from './describeCall';
+
+/** Says that a call was missed where its caller, whose app died, never did. */
+export function useAbandonedNotice(entry: TimelineEntry): string | undefined {
+  const { db, env, sync } = useSession();
+  const [abandonedId, setAbandonedId] = useState<string>();
+
+  useEffect(() => {
+    if (entry.type !== CALL.invite) return undefined;
+    async function check(): Promise<void> {
+      // An answer may be among what has not been synced yet.
+      if (sync.status.get().connection !== 'online') return;
+      const isAbandoned = await db.read((reader) => wasAbandoned(reader, entry));
+      setAbandonedId(isAbandoned ? entry.id : undefined);
+    }
+    const look = (): void => void check().catch(() => undefined);
+    let unsubscribe: (() => void) | undefined;
+    const wait = Math.max(0, entry.ts + ABANDONED_AFTER_MS - env.clock.now());
+    const cancel = env.clock.after(wait, () => {
+      unsubscribe = sync.status.subscribe(look);
+      look();
+    });
+    return () => {
+      cancel();
+      unsubscribe?.();
+    };
+  }, [db, env, sync, entry]);
+
+  return abandonedId === entry.id ? describeMissed(entry) : undefined;
+}

@@ -1,0 +1,53 @@
+import { SERVICES_FEATURE, type OfferedService } from '@/protocol/integrations';
+import { notFound } from '@/protocol/MatrixError';
+import { memberProfile } from '@/server/accounts/users';
+import type { Homeserver } from '@/server/Homeserver';
+import { route } from '@/server/http/route';
+import { changeMembership } from '@/server/rooms/members/changeMembership';
+import { requireJoined } from '@/server/rooms/members/memberships';
+import { appservicesOf, type Appservice } from './registrations';
+
+/** One that is sent no events could not accept an invite. */
+const offeredBy = (server: Homeserver): Appservice[] =>
+  appservicesOf(server).filter(({ registration }) => registration.url);
+
+async function describe({ db }: Homeserver, service: Appservice): Promise<OfferedService> {
+  const { senderId } = service;
+  const kind = service.hasNamespace('users') ? 'bridge' : 'bot';
+  return { user_id: senderId, kind, ...(await memberProfile(db, senderId)) };
+}
+
+export const offerRoutes = [
+  route({
+    method: 'GET',
+    under: 'unstable',
+    path: `/${SERVICES_FEATURE}`,
+    auth: 'guest',
+    handle: async ({ server }) => ({
+      services: await Promise.all(offeredBy(server).map((service) => describe(server, service))),
+    }),
+  }),
+  // A bridge hears a room for as long as any of its users is in it, so all of them must go.
+  route({
+    method: 'DELETE',
+    under: 'unstable',
+    path: `/${SERVICES_FEATURE}/rooms/:roomId/:userId`,
+    auth: 'user',
+    async handle({ server, session: { userId: sender }, params: { roomId, userId } }) {
+      const service = offeredBy(server).find(({ senderId }) => senderId === userId);
+      if (!service) throw notFound('This server has no such bot or bridge.');
+      await server.db.write(async (tx) => {
+        await requireJoined(tx, roomId, sender);
+        const members = await tx.all<{ user_id: string }>(
+          "SELECT user_id FROM memberships WHERE room_id = ? AND membership IN ('join', 'invite')",
+          [roomId],
+        );
+        for (const { user_id: target } of members) {
+          if (!service.covers('users', target, { exclusively: true })) continue;
+          const content = { membership: 'leave' };
+          await changeMembership(server, tx, { roomId, sender, target, content });
+        }
+      });
+    },
+  }),
+];
