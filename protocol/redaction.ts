@@ -1,4 +1,5 @@
 import type { BasicEvent } from './events';
+import { fitsIdLength } from './ids';
 import { asString, isJsonObject, type JsonObject } from './json';
 import type { RoomVersion } from './roomVersions';
 
@@ -77,5 +78,6 @@ export function redactionTarget(
   version: RoomVersion,
 ): string | undefined {
   if (event.type !== 'm.room.redaction') return undefined;
-  return asString(version.revisedRedaction ? event.content.redacts : event.redacts);
+  const target = asString(version.revisedRedaction ? event.content.redacts : event.redacts);
+  return target !== undefined && fitsIdLength(target) ? target : undefined;
 }

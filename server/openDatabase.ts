@@ -1,23 +1,37 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { FEATURES } from './features';
 import type { Settings } from './settings';
+import { StartupError } from './StartupError';
 import { Database } from './storage/Database';
+import type { Schema } from './storage/migration';
+import { holdsServer } from './storage/serverValues';
 
 export function sqliteFile({ dataDir }: Pick<Settings, 'dataDir'>): string {
   return join(dataDir, 'parley.db');
 }
 
+export function serverSchema(): Schema {
+  return {
+    entities: FEATURES.flatMap((feature) => feature.entities ?? []),
+    migrations: FEATURES.flatMap((feature) => feature.migrations ?? []),
+  };
+}
+
 /** The database that the settings name, migrated for every feature. */
-export function openDatabase(
+export async function openDatabase(
   settings: Pick<Settings, 'dataDir' | 'databaseUrl'>,
   onError: (error: unknown) => void,
 ): Promise<Database> {
-  return Database.open(
-    settings.databaseUrl ? { url: settings.databaseUrl } : sqliteFile(settings),
-    {
-      entities: FEATURES.flatMap((feature) => feature.entities ?? []),
-      migrations: FEATURES.flatMap((feature) => feature.migrations ?? []),
-    },
-    onError,
-  );
+  const { databaseUrl: url, dataDir } = settings;
+  const file = sqliteFile(settings);
+  const db = await Database.open(url ? { url } : file, serverSchema(), onError);
+  // It would start under its old name with no accounts and a new signing key.
+  if (url && existsSync(file) && !(await holdsServer(db))) {
+    await db.close();
+    throw new StartupError(
+      `DATABASE_URL is empty, and ${dataDir} holds a server. Run "parley move-to-postgres" to take it along, or give another DATA_DIR.`,
+    );
+  }
+  return db;
 }

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { editOf, indexContract } from '@/protocol/search/testing/contract';
+import { isOnPostgres } from '@/server/testing/postgres';
 import { startTestServer } from '@/server/testing/startTestServer';
 
 let server, ann, bob;
@@ -65,17 +66,22 @@ it('finds an edited message by its new text only, and by its old text if the edi
 
 it('erases a deleted message and its edits from the index and the disk', async () => {
   const roomId = await publicRoom();
-  const onDisk = () =>
+  const files = () =>
     readdirSync(server.dataDir)
       .map((name) => join(server.dataDir, name))
-      .some(
-        (file) => statSync(file).isFile() && /ylophon|uokka/.test(readFileSync(file, 'latin1')),
-      );
+      .map((file) => statSync(file).isFile() && readFileSync(file, 'latin1'));
+  // When PostgreSQL's files forget a deleted row is up to its vacuum.
+  const rows = () =>
+    server.homeserver.db.all(
+      'SELECT content FROM events UNION ALL SELECT tokens FROM search_documents',
+    );
+  const onDisk = async () =>
+    /ylophon|uokka/.test(JSON.stringify(isOnPostgres() ? await rows() : files()));
   const original = await ann.send(roomId, 'xylophone');
   expect(await find(ann, 'xylophone')).toEqual([original]);
   await ann.send(roomId, editOf(original, 'quokka'));
   expect(await find(ann, 'quokka')).toEqual([original]);
-  expect(onDisk()).toBe(true);
+  expect(await onDisk()).toBe(true);
   await redact(roomId, original);
   expect([await find(ann, 'xylophone'), await find(ann, 'quokka')]).toEqual([[], []]);
   await expect.poll(onDisk).toBe(false);
@@ -164,7 +170,7 @@ it('indexes events below the start of the stream, and rebuilds for a new tokenis
   );
   expect(await find(ann, 'fossil')).toEqual([sent]);
   await server.homeserver.db.write(async (tx) => {
-    await tx.run('DELETE FROM search_words');
+    await tx.run('DELETE FROM search_documents');
     await tx.run('UPDATE search_progress SET tokeniser = 0');
   });
   await server.restart();

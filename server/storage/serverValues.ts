@@ -1,4 +1,4 @@
-import type { Transaction } from './sql';
+import type { Sql, Transaction } from './sql';
 
 /** A value that is made once and then belongs to the server for good, such as a signing key. */
 export async function keepValue(tx: Transaction, name: string, initial: string): Promise<string> {
@@ -10,4 +10,9 @@ export async function keepValue(tx: Transaction, name: string, initial: string):
     name,
   ]);
   return row?.value ?? initial;
+}
+
+/** False for a database that has its tables, but on which no server has started. */
+export async function holdsServer(sql: Sql): Promise<boolean> {
+  return (await sql.get('SELECT 1 FROM server_values LIMIT 1')) !== undefined;
 }

@@ -19,7 +19,6 @@ export class PostgresReader extends PostgresSql {
       max: CONNECTIONS,
       // A new connection has to plan every statement again.
       idleTimeoutMillis: 0,
-      // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it
       onConnect: prepareSession,
     });
     // The pool has already dropped the idle connection that failed.

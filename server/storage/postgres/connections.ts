@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { StartupError } from '@/server/StartupError';
 import { STORED_TYPES } from './values';
 
 const SESSION = [
@@ -39,6 +40,13 @@ export async function connect(url: string, config: pg.ClientConfig = {}): Promis
     hangUp(client);
     throw error;
   }
+}
+
+/** Says what is wrong, without the address, which holds a password. */
+export function connectAtStart(url: string, config?: pg.ClientConfig): Promise<pg.Client> {
+  return connect(url, config).catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`DATABASE_URL cannot be used: ${error.message || error.code}.`);
+  });
 }
 
 /** Unlike `end`, waits for nothing. PostgreSQL rolls back what was not committed. */

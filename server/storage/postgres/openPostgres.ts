@@ -4,7 +4,7 @@ import { DataSource } from 'typeorm';
 import { StartupError } from '@/server/StartupError';
 import type { Engine } from '@/server/storage/Engine';
 import { migrate, type Schema } from '@/server/storage/migration';
-import { clientConfig, connect } from './connections';
+import { clientConfig, connectAtStart } from './connections';
 import { PostgresHints } from './PostgresHints';
 import { PostgresReader } from './PostgresReader';
 import { PostgresWriter } from './PostgresWriter';
@@ -12,9 +12,7 @@ import { PostgresWriter } from './PostgresWriter';
 /** Nodes that start together take turns. Resolves to TypeORM's knowledge of the entities. */
 async function migrateInTurn(url: string, schema: Schema): Promise<DataSource> {
   const patient = { query_timeout: 0 };
-  const holder = await connect(url, patient).catch((error: NodeJS.ErrnoException) => {
-    throw new StartupError(`DATABASE_URL cannot be used: ${error.message || error.code}.`);
-  });
+  const holder = await connectAtStart(url, patient);
   try {
     const { rows } = await holder.query<{ encoding: string }>(
       `SELECT current_setting('server_encoding') AS encoding,
