@@ -52,3 +52,12 @@ it('lets an urgent read pass the writes that wait, but not the one under way', a
   expect(seen).toEqual([{ key: 'a' }]);
   await Promise.all(writes);
 });
+
+it('refuses a database from a newer release, and lets go of it', async () => {
+  const connection = await sqlite.open('newer', '');
+  const close = vi.spyOn(connection, 'close');
+  const newer = await Database.open(connection, onHookError);
+  await newer.write((tx) => tx.run(`INSERT INTO migrations (timestamp, name) VALUES (1, 'Later')`));
+  await expect(Database.open(connection, onHookError)).rejects.toThrow('a newer release');
+  expect(close).toHaveBeenCalledOnce();
+});

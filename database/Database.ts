@@ -3,6 +3,7 @@ import type { SqlConnection, SqlValue } from '@/platform/sqlite/types';
 import { SerialQueue } from '@/utils/SerialQueue';
 import { BufferedConnection } from './BufferedConnection';
 import { expoDriver } from './expoDriver';
+import { migrate } from './migrate';
 import { entities, migrations } from './schema';
 
 export interface Reader {
@@ -41,9 +42,15 @@ export class Database implements Reader {
       driver: expoDriver(connection),
       entities,
       migrations,
-      migrationsRun: true,
     });
-    return new Database(connection, await source.initialize(), onHookError);
+    await source.initialize();
+    try {
+      await migrate(source);
+    } catch (error) {
+      await source.destroy();
+      throw error;
+    }
+    return new Database(connection, source, onHookError);
   }
 
   get manager(): EntityManager {

@@ -54,7 +54,7 @@ export function AuthFields({ form, purpose, onSubmit }: AuthFieldsProps): ReactN
           name="token"
           label={t('token')}
           verbatim
-          autoFocus
+          autoFocus={!form.hasGivenToken}
           enterKeyHint="go"
           onSubmitEditing={onSubmit}
         />

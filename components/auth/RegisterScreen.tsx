@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,9 @@ import { useAuthForm } from './useAuthForm';
 /** Makes a new account, or a full one out of a guest's. Then it returns to where the user was. */
 export function RegisterScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
-  const form = useAuthForm();
+  // A link from the server's operator ends in `#token=…`.
+  const { '#': fragment = '' } = useLocalSearchParams<{ '#'?: string }>();
+  const form = useAuthForm(/^token=(.*)/s.exec(fragment)?.[1]);
   // The session on arrival: registering replaces it while this screen is still up.
   const [session] = useState(useAppState.getState().session);
   if (session && !session.account.isGuest) return <Redirect href="/" />;

@@ -56,18 +56,20 @@ export interface AuthForm {
   busyWith?: AuthAttempt;
   failure?: AuthFailure;
   needsToken: boolean;
+  hasGivenToken: boolean;
   focus: (field: Field) => void;
 }
 
 /** The form behind Sign-in and Create account. A refusal shows beside the field at fault. */
-export function useAuthForm(): AuthForm {
+export function useAuthForm(givenToken = ''): AuthForm {
   const { control, trigger, getValues, setError, clearErrors, setFocus, subscribe } = useForm({
     resolver: yupResolver(schema),
-    defaultValues: { ...useSignInDraft.getState(), password: '', token: '' },
+    defaultValues: { ...useSignInDraft.getState(), password: '', token: givenToken },
   });
   const [busyWith, setBusyWith] = useState<AuthAttempt>();
   const [failure, setFailure] = useState<AuthFailure>();
-  const [needsToken, setNeedsToken] = useState(false);
+  const hasGivenToken = givenToken !== '';
+  const [needsToken, setNeedsToken] = useState(hasGivenToken);
 
   useEffect(
     () =>
@@ -110,5 +112,5 @@ export function useAuthForm(): AuthForm {
   const submit = (attempt: AuthAttempt): void => {
     if (!busyWith) void run(attempt);
   };
-  return { control, submit, busyWith, failure, needsToken, focus: setFocus };
+  return { control, submit, busyWith, failure, needsToken, hasGivenToken, focus: setFocus };
 }

@@ -7,7 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { openApp, type Obstacle } from '@/context/appState';
 
-const ICONS = { insecure: LockOpen, elsewhere: AppWindow, failed: DatabaseZap };
+const ICONS = {
+  insecure: LockOpen,
+  elsewhere: AppWindow,
+  outdated: DatabaseZap,
+  failed: DatabaseZap,
+};
 
 export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +22,7 @@ export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactNode 
       title={t(`obstacles.${obstacle}.title`)}
       message={t(`obstacles.${obstacle}.message`)}
     >
-      {obstacle !== 'insecure' && (
+      {(obstacle === 'elsewhere' || obstacle === 'failed') && (
         <Button
           label={t(obstacle === 'elsewhere' ? 'useHere' : 'retry')}
           onPress={() => void openApp({ takeOver: true })}

@@ -3,6 +3,7 @@ import { version } from '@/package.json';
 import { explain } from './explain';
 import { loadSettingsFile } from './settingsFile';
 import { backupCommand } from './subcommands/backup';
+import { moveToPostgresCommand } from './subcommands/moveToPostgres';
 import { reportsCommand } from './subcommands/reports';
 import { restoreCommand } from './subcommands/restore';
 import { roomCommand } from './subcommands/room';
@@ -31,7 +32,8 @@ function createProgram(): Command {
     .addCommand(reportsCommand())
     .addCommand(roomCommand())
     .addCommand(backupCommand())
-    .addCommand(restoreCommand());
+    .addCommand(restoreCommand())
+    .addCommand(moveToPostgresCommand());
 }
 
 export async function runCommand(args: string[]): Promise<void> {
