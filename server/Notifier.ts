@@ -1,3 +1,4 @@
+import type { Hints } from './storage/hints';
 import type { Transaction } from './storage/sql';
 
 /** Whom a change concerns. */
@@ -13,9 +14,20 @@ export const topics = {
 
 type Listener = (topic: Topic) => void;
 
+const CHANNEL = 'wake';
+
 /** Wakes those who wait for changes. It carries no data: listeners read the database. */
 export class Notifier {
   private readonly listeners = new Map<Topic, Set<Listener>>();
+
+  constructor(hints: Hints) {
+    hints.listen<Topic[]>(CHANNEL, (changed, isOwn) => {
+      if (!isOwn) for (const topic of changed) this.notify(topic);
+    });
+    hints.onGap(() => {
+      for (const topic of [...this.listeners.keys()]) this.notify(topic);
+    });
+  }
 
   /** Returns the function that unsubscribes. */
   subscribe(subscribed: readonly Topic[], listener: Listener): () => void {
@@ -31,11 +43,14 @@ export class Notifier {
     };
   }
 
+  /** On this node alone. */
   notify(topic: Topic): void {
     for (const listener of this.listeners.get(topic) ?? []) listener(topic);
   }
 
+  /** On every node. */
   notifyAfterCommit(tx: Transaction, ...changed: Topic[]): void {
+    tx.hint(CHANNEL, changed);
     tx.afterCommit(() => {
       for (const topic of changed) this.notify(topic);
     });

@@ -1,6 +1,7 @@
+import { queueDutyOf } from './cluster/QueueDuty';
 import type { Homeserver } from './Homeserver';
 
-/** Background work that runs at intervals and when prompted, never twice at once. */
+/** Background work that runs at intervals and when prompted, never twice at once, on the node on duty. */
 export class Routine {
   private timer?: NodeJS.Timeout;
   private latest: Promise<void> = Promise.resolve();
@@ -23,7 +24,7 @@ export class Routine {
     this.latest = this.latest
       .then(() => {
         this.isWaiting = false;
-        return this.server.stopping.aborted ? undefined : this.work();
+        return queueDutyOf(this.server).isOurs ? this.work() : undefined;
       })
       .catch((error: Error) =>
         this.server.log.error({ stack: error.stack }, 'Background work failed'),

@@ -57,7 +57,7 @@ export async function startServer(
   const server: Homeserver = {
     settings,
     db,
-    notifier: new Notifier(),
+    notifier: new Notifier(db.hints),
     features: FEATURES,
     log: app.log,
     http: app.server,

@@ -1,17 +1,17 @@
-import { createHmac, randomUUID } from 'node:crypto';
-import { LRUCache } from 'lru-cache';
+import { createHmac } from 'node:crypto';
 import { Type } from 'typebox';
 import { forbidden, invalidParam } from '@/protocol/MatrixError';
-import { perServer, type Homeserver } from '@/server/Homeserver';
+import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { hashPassword, Password, toUserId } from './passwords';
 import { createAccount } from './register';
 import { hashToken, openSession } from './sessions';
+import { Tickets } from './tickets';
 
 /** Synapse's path and protocol, which existing admin tools speak. */
 const PATH = '/_synapse/admin/v1/register';
 
-const noncesOf = perServer(() => new LRUCache<string, true>({ max: 1000, ttl: 60_000 }));
+const nonces = new Tickets<object>('nonce', 60_000);
 
 function secretOf({ settings }: Homeserver): string {
   if (settings.registrationSharedSecret) return settings.registrationSharedSecret;
@@ -25,11 +25,9 @@ export const sharedSecretRoutes = [
     under: 'root',
     auth: 'none',
     rate: 'register',
-    handle({ server }) {
+    async handle({ server }) {
       secretOf(server);
-      const nonce = randomUUID();
-      noncesOf(server).set(nonce, true);
-      return { nonce };
+      return { nonce: await server.db.write((tx) => nonces.issue(server, tx, {})) };
     },
   }),
   route({
@@ -49,7 +47,7 @@ export const sharedSecretRoutes = [
       const expected = createHmac('sha1', secretOf(server))
         .update([nonce, username, password, admin ? 'admin' : 'notadmin'].join('\0'))
         .digest('hex');
-      const isFresh = noncesOf(server).has(nonce) && noncesOf(server).delete(nonce);
+      const isFresh = await server.db.write((tx) => nonces.spend(server, tx, nonce));
       if (!isFresh) throw invalidParam('This nonce is unknown, used or too old.');
       // Comparing hashes keeps the time taken from telling how much of the MAC was right.
       if (hashToken(mac) !== hashToken(expected)) throw forbidden('The MAC is not right.');

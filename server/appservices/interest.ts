@@ -91,8 +91,8 @@ export function followEphemeral(server: Homeserver, service: Appservice): void {
     );
     if (event) await offer(tx, room_id, `${type} ${user_id} ${thread_id}`, event);
   });
-  typingOf(server).on('change', (roomId) => {
-    if (server.stopping.aborted) return;
+  typingOf(server).on('change', (roomId, isOwn) => {
+    if (!isOwn || server.stopping.aborted) return;
     const event = { type: 'm.typing', content: { user_ids: typingOf(server).usersIn(roomId) } };
     server.db
       .write((tx) => offer(tx, roomId, event.type, event))

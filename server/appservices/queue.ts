@@ -119,6 +119,8 @@ export const serviceLanesOf = perServer(
     new Lanes(server, {
       name: "An application service's transaction",
       longestWaitMs: LONGEST_WAIT_MS,
+      waiting: async () =>
+        appservicesOf(server).flatMap(({ id, registration }) => (registration.url ? id : [])),
       step: (id) => sendNext(server, id),
     }),
 );

@@ -8,7 +8,7 @@ import { emailInviteRoutes } from './membership/emailInvites';
 import { handshakeRoutes } from './membership/handshakeRoutes';
 import { inviteRoute } from './membership/invites';
 import { createFederation } from './schema';
-import { resumeSending, senderOf } from './transactions/sender';
+import { senderOf } from './transactions/sender';
 import { transactionRoute } from './transactions/transactionRoute';
 import { identityRoutes } from './transport/identityRoutes';
 import { addTlsListener } from './transport/tlsListener';
@@ -28,7 +28,7 @@ export const federationFeature: Feature = {
   async start(server) {
     if (!server.settings.federates) return;
     eventStored.on(server, (tx, stored) => publishEvent(server, tx, stored));
-    await resumeSending(server);
+    await senderOf(server).start();
   },
   async stop(server) {
     await Promise.all([senderOf(server).stop(), backfillStopped(server)]);

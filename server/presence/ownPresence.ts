@@ -1,13 +1,25 @@
 import { LRUCache } from 'lru-cache';
+import { Broadcast } from '@/server/cluster/Broadcast';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { LOCAL_LIFETIME_MS, presenceOf, storePresence, type PresenceState } from './presence';
 
 const RENEW_AFTER_MS = 4 * 60_000;
 
-/** What was last written for each user, only to spare a write at every poll. */
-const lastWrittenOf = perServer(
-  () => new LRUCache<string, { state: PresenceState; ts: number }>({ max: 100_000 }),
-);
+interface Written {
+  userId: string;
+  state: PresenceState;
+  ts: number;
+}
+
+const written = new Broadcast<Written>('presence');
+
+/** What any node last wrote for each user, only to spare a write at every poll. */
+export const lastWrittenOf = perServer((server) => {
+  const lastWritten = new LRUCache<string, Written>({ max: 100_000 });
+  written.on(server, (last) => lastWritten.set(last.userId, last));
+  server.db.hints.onGap(() => lastWritten.clear());
+  return lastWritten;
+});
 
 /** A `statusMessage` that is undefined stays as it is. */
 export function setPresence(
@@ -16,8 +28,10 @@ export function setPresence(
   state: PresenceState,
   statusMessage?: string | null,
 ): Promise<void> {
-  lastWrittenOf(server).set(userId, { state, ts: server.now() });
+  const last = { userId, state, ts: server.now() };
+  lastWrittenOf(server).set(userId, last);
   return server.db.write(async (tx) => {
+    written.sendOnCommit(server, tx, last);
     const before = await presenceOf(tx, userId);
     await storePresence(server, tx, {
       user_id: userId,

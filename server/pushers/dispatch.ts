@@ -38,6 +38,10 @@ export const pusherLanesOf = perServer(
     new Lanes(server, {
       name: 'A push',
       longestWaitMs: LONGEST_WAIT_MS,
+      async waiting() {
+        const pushers = await server.db.all<{ id: number }>('SELECT id FROM pushers');
+        return pushers.map(({ id }) => String(id));
+      },
       step: (id) => pushNext(server, Number(id)),
     }),
 );

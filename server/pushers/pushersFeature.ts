@@ -11,17 +11,16 @@ export const pushersFeature: Feature = {
   routes: [...pusherRoutes, notificationsRoute],
   async start(server) {
     const rooms = roomLanesOf(server);
-    eventStored.on(server, (tx, { room }) => tx.afterCommit(() => rooms.wake(room.roomId)));
+    eventStored.on(server, (tx, { room }) => rooms.wakeOnCommit(tx, room.roomId));
     // An invite to a room that is only on other servers joins no timeline.
     membershipChanged.on(server, (tx, { roomId, membership }) => {
-      if (membership === 'invite') tx.afterCommit(() => rooms.wake(roomId));
+      if (membership === 'invite') rooms.wakeOnCommit(tx, roomId);
     });
     deviceDeleted.on(server, async (tx, { userId, deviceId }) => {
       await tx.run('DELETE FROM pushers WHERE user_id = ? AND device_id = ?', [userId, deviceId]);
     });
-    for (const { id } of await server.db.all<{ id: number }>('SELECT id FROM pushers')) {
-      pusherLanesOf(server).wake(String(id));
-    }
+    await rooms.start();
+    await pusherLanesOf(server).start();
   },
   async stop(server) {
     await Promise.all([roomLanesOf(server).stop(), pusherLanesOf(server).stop()]);

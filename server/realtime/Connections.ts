@@ -6,10 +6,20 @@ import { viewRoom, type RoomView } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
 import { SharedReads } from '@/server/sync/SharedReads';
 
-export interface Recipient {
-  socket: Socket;
+const MAX_BATCH = 32;
+
+type Packet = [name: string, payload: unknown];
+
+interface Recipient {
+  session: Session;
   view: RoomView;
   sql: Sql;
+}
+
+interface Delivery {
+  roomId: string;
+  alsoUserId: string;
+  compose(to: Recipient): Promise<Packet[]> | Packet[];
 }
 
 export const sessionOf = (socket: Socket): Session => socket.data as Session;
@@ -20,6 +30,8 @@ export const sessionOf = (socket: Socket): Session => socket.data as Session;
  */
 export class Connections {
   private queue: Promise<void> = Promise.resolve();
+  /** The last thing in the queue, while more deliveries may still join it. */
+  private batch?: Delivery[];
 
   constructor(
     private readonly server: Homeserver,
@@ -35,25 +47,54 @@ export class Connections {
 
   /** Runs after all that was queued before, so that each socket gets things in order. */
   enqueue(task: () => Promise<void> | void): void {
+    this.batch = undefined;
     this.queue = this.queue
       .then(task)
       .catch(({ stack }: Error) => this.server.log.error({ stack }, 'A socket delivery failed'));
   }
 
-  /** Visits the sockets of a room's members, and those of `alsoUserId`. */
-  deliver(roomId: string, visit: (to: Recipient) => Promise<void> | void, alsoUserId = ''): void {
+  /** Sends what `compose` gives to the sockets of a room's members, and those of `alsoUserId`. */
+  deliver(roomId: string, compose: Delivery['compose'], alsoUserId = ''): void {
     if (this.namespace.sockets.size === 0) return;
-    this.enqueue(async () => {
-      const sockets = this.socketsIn(topics.room(roomId), topics.user(alsoUserId));
-      if (sockets.length === 0) return;
-      const sql = SharedReads.at(this.server, await this.server.db.position());
-      for (const socket of sockets) {
-        await visit({ socket, sql, view: await viewRoom(sql, sessionOf(socket), roomId) });
-      }
-    });
+    let { batch } = this;
+    if (!batch || batch.length >= MAX_BATCH) {
+      const fresh: Delivery[] = [];
+      this.enqueue(() => this.sendBatch(fresh));
+      this.batch = batch = fresh;
+    }
+    batch.push({ roomId, compose, alsoUserId });
+  }
+
+  /** Clients connect again by themselves, sign in afresh and catch up through `/sync`. */
+  dropAll(): void {
+    for (const socket of this.namespace.sockets.values()) socket.conn.close();
   }
 
   idle(): Promise<void> {
     return this.queue;
+  }
+
+  /** Reads for all at once, as each read may be a round trip, and then sends in order. */
+  private async sendBatch(batch: Delivery[]): Promise<void> {
+    if (this.batch === batch) this.batch = undefined;
+    const targets = batch.flatMap(({ roomId, compose, alsoUserId }) =>
+      this.socketsIn(topics.room(roomId), topics.user(alsoUserId)).map((socket) => ({
+        roomId,
+        compose,
+        socket,
+      })),
+    );
+    if (targets.length === 0) return;
+    const sql = SharedReads.at(this.server, await this.server.db.position());
+    const composed = await Promise.all(
+      targets.map(async ({ roomId, compose, socket }) => {
+        const session = sessionOf(socket);
+        const view = await viewRoom(sql, session, roomId);
+        return { socket, packets: await compose({ session, sql, view }) };
+      }),
+    );
+    for (const { socket, packets } of composed) {
+      for (const packet of packets) socket.emit(...packet);
+    }
   }
 }

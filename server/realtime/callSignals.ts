@@ -2,18 +2,17 @@ import { randomUUID } from 'node:crypto';
 import type { Socket } from 'socket.io';
 import { Type } from 'typebox';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import { Broadcast } from '@/server/cluster/Broadcast';
 import type { Homeserver } from '@/server/Homeserver';
 import { toMatrixError } from '@/server/http/errors';
 import { checkJson } from '@/server/http/parseJson';
 import { limitRate } from '@/server/http/rateLimits';
 import { AnyObject } from '@/server/http/schemas';
 import { validate } from '@/server/http/validate';
-import { toClientEvents } from '@/server/rooms/events/clientEvents';
 import { sendOnce } from '@/server/rooms/events/sendRoutes';
-import { findEvent, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import { requireJoined } from '@/server/rooms/members/memberships';
 import { findRoom } from '@/server/rooms/roomRecords';
-import { sessionOf, type Connections } from './Connections';
+import { sessionOf } from './Connections';
 
 /** Each stands for the room event of the same name with `m.` before it. */
 export const CALL_SIGNALS = ['call.invite', 'call.answer', 'call.candidates', 'call.hangup'];
@@ -24,16 +23,13 @@ const Signal = Type.Object({
   txn_id: Type.Optional(Type.String()),
 });
 
-export function deliverSignal(connections: Connections, name: string, event: StoredEvent): void {
-  connections.deliver(event.roomId, async ({ socket, view, sql }) => {
-    if (!view.sees(event) || sessionOf(socket).isGuest) return;
-    socket.emit(name, (await toClientEvents(sql, view, [event], { bundle: false }))[0]);
-  });
-}
+/** An encrypted signal, with the name that its sender's socket gave it. */
+export const sealedSignals = new Broadcast<{ roomId: string; eventId: string; name: string }>(
+  'signal',
+);
 
 async function sendSignal(
   server: Homeserver,
-  connections: Connections,
   { socket, name, payload }: { socket: Socket; name: string; payload: unknown },
 ): Promise<object> {
   const session = sessionOf(socket);
@@ -50,20 +46,15 @@ async function sendSignal(
   const type = isCiphertext ? 'm.room.encrypted' : `m.${name}`;
   const reply = await sendOnce(server, session, txnId, { roomId, type, content });
   // A plain signal is known by its type wherever it came from. Only here has ciphertext a name.
-  const sealed = isCiphertext && (await findEvent(server.db, reply.event_id));
-  if (sealed) deliverSignal(connections, name, sealed);
+  if (isCiphertext) sealedSignals.send(server, { roomId, eventId: reply.event_id, name });
   return reply;
 }
 
-export function acceptCallSignals(
-  server: Homeserver,
-  connections: Connections,
-  socket: Socket,
-): void {
+export function acceptCallSignals(server: Homeserver, socket: Socket): void {
   for (const name of CALL_SIGNALS) {
     socket.on(name, async (payload: unknown, acknowledge: unknown) => {
-      const reply = await sendSignal(server, connections, { socket, name, payload }).catch(
-        (error: Error) => toMatrixError(server.log, error, name).toJSON(),
+      const reply = await sendSignal(server, { socket, name, payload }).catch((error: Error) =>
+        toMatrixError(server.log, error, name).toJSON(),
       );
       if (typeof acknowledge === 'function') acknowledge(reply);
     });

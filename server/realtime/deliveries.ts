@@ -1,64 +1,96 @@
-import { tokenRevoked } from '@/server/accounts/hooks';
+import { tokenRevoked, type DeviceRef } from '@/server/accounts/hooks';
+import { Broadcast } from '@/server/cluster/Broadcast';
 import type { Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
-import { receiptStored, toReceiptEvent } from '@/server/receipts/receipts';
+import { receiptStored, toReceiptEvent, type Receipt } from '@/server/receipts/receipts';
 import { toClientEvents } from '@/server/rooms/events/clientEvents';
+import { findEvent, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import { eventStored, membershipChanged } from '@/server/rooms/hooks';
 import { typingOf } from '@/server/typing/Typing';
-import { CALL_SIGNALS, deliverSignal } from './callSignals';
+import { CALL_SIGNALS, sealedSignals } from './callSignals';
 import type { Connections } from './Connections';
 
-export function startDeliveries(server: Homeserver, connections: Connections): void {
-  eventStored.on(server, (tx, { event }) => {
-    const signal = CALL_SIGNALS.find((name) => event.type === `m.${name}`);
-    const subject = event.type === 'm.room.member' ? event.stateKey : undefined;
-    tx.afterCommit(() =>
-      connections.deliver(
-        event.roomId,
-        async ({ socket, view, sql }) => {
-          const isUnwantedInvite = view.membership === 'invite' && view.ignores(event.sender);
-          if (!view.sees(event) || isUnwantedInvite) return;
-          const [payload] = await toClientEvents(sql, view, [event], { bundle: false });
-          socket.emit('event', payload);
-        },
-        subject,
-      ),
-    );
-    if (signal) tx.afterCommit(() => deliverSignal(connections, signal, event));
-  });
+/** Only a node that has a socket for it reads the event. */
+interface EventRef {
+  roomId: string;
+  eventId: string;
+  /** Whose membership it sets. They may not be in the room. */
+  subject?: string;
+}
 
-  receiptStored.on(server, (tx, receipt) =>
-    tx.afterCommit(() =>
-      connections.deliver(receipt.room_id, ({ socket, view }) => {
-        const event = view.membership === 'join' && toReceiptEvent([receipt], view.viewer.userId);
-        if (event) socket.emit('receipt', { ...event, room_id: receipt.room_id });
-      }),
-    ),
+const events = new Broadcast<EventRef>('event');
+const receipts = new Broadcast<Receipt>('receipt');
+const memberships = new Broadcast<{ roomId: string; userId: string; isIn: boolean }>('membership');
+const signOuts = new Broadcast<DeviceRef>('sign-out');
+
+function deliverEvent(
+  connections: Connections,
+  { roomId, eventId, subject }: EventRef,
+  sealedName?: string,
+): void {
+  let reading: Promise<StoredEvent | undefined> | undefined;
+  connections.deliver(
+    roomId,
+    async ({ session, view, sql }) => {
+      const event = await (reading ??= findEvent(sql, eventId));
+      if (!event || !view.sees(event)) return [];
+      if (view.membership === 'invite' && view.ignores(event.sender)) return [];
+      const [payload] = await toClientEvents(sql, view, [event], { bundle: false });
+      const signal = sealedName ?? CALL_SIGNALS.find((name) => event.type === `m.${name}`);
+      const names = [!sealedName && 'event', !session.isGuest && signal];
+      return names.flatMap((name) => (name ? [[name, payload]] : []));
+    },
+    subject,
+  );
+}
+
+function announceChanges(server: Homeserver): void {
+  eventStored.on(server, (tx, { event: { roomId, eventId, type, stateKey } }) => {
+    const subject = type === 'm.room.member' ? stateKey : undefined;
+    events.sendOnCommit(server, tx, { roomId, eventId, subject });
+  });
+  receiptStored.on(server, (tx, receipt) => receipts.sendOnCommit(server, tx, receipt));
+  membershipChanged.on(server, (tx, { roomId, userId, membership }) =>
+    memberships.sendOnCommit(server, tx, { roomId, userId, isIn: membership === 'join' }),
+  );
+  tokenRevoked.on(server, (tx, device) => signOuts.sendOnCommit(server, tx, device));
+}
+
+/** Each node serves its own sockets, with the changes that any node has made. */
+export function startDeliveries(server: Homeserver, connections: Connections): void {
+  announceChanges(server);
+  events.on(server, (event) => deliverEvent(connections, event));
+  sealedSignals.on(server, (signal) => deliverEvent(connections, signal, signal.name));
+
+  receipts.on(server, (receipt) =>
+    connections.deliver(receipt.room_id, ({ view }) => {
+      const event = view.membership === 'join' && toReceiptEvent([receipt], view.viewer.userId);
+      return event ? [['receipt', { ...event, room_id: receipt.room_id }]] : [];
+    }),
   );
 
   typingOf(server).on('change', (roomId) => {
     const typists = typingOf(server).usersIn(roomId);
-    connections.deliver(roomId, ({ socket, view }) => {
+    connections.deliver(roomId, ({ view }) => {
       const userIds = typists.filter((userId) => !view.ignores(userId));
-      if (view.membership === 'join') socket.emit('typing', { room_id: roomId, user_ids: userIds });
+      return view.membership === 'join' ? [['typing', { room_id: roomId, user_ids: userIds }]] : [];
     });
   });
 
-  membershipChanged.on(server, (tx, { roomId, userId, membership }) =>
-    tx.afterCommit(() =>
-      connections.enqueue(async () => {
-        for (const socket of connections.socketsIn(topics.user(userId))) {
-          await socket[membership === 'join' ? 'join' : 'leave'](topics.room(roomId));
-        }
-      }),
-    ),
-  );
-
-  tokenRevoked.on(server, (tx, { userId, deviceId }) =>
-    tx.afterCommit(() => {
-      for (const socket of connections.socketsIn(topics.device(userId, deviceId))) {
-        socket.disconnect(true);
+  memberships.on(server, ({ roomId, userId, isIn }) =>
+    connections.enqueue(async () => {
+      for (const socket of connections.socketsIn(topics.user(userId))) {
+        await socket[isIn ? 'join' : 'leave'](topics.room(roomId));
       }
     }),
   );
+
+  signOuts.on(server, ({ userId, deviceId }) => {
+    for (const socket of connections.socketsIn(topics.device(userId, deviceId))) {
+      socket.disconnect(true);
+    }
+  });
+
+  // What was missed may have been a sign-out.
+  server.db.hints.onGap(() => connections.dropAll());
 }

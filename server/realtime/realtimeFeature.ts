@@ -3,6 +3,7 @@ import { Server, type Socket } from 'socket.io';
 import { asString } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
 import { authenticate, type Session } from '@/server/accounts/sessions';
+import { leasesOf } from '@/server/cluster/leases';
 import type { Feature } from '@/server/Feature';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { toMatrixError } from '@/server/http/errors';
@@ -36,9 +37,13 @@ const authenticateSocket = (server: Homeserver, socket: Socket): Promise<Session
 
 async function admit(server: Homeserver, socket: Socket): Promise<void> {
   const session = await authenticateSocket(server, socket);
-  if (connectionsOf(server).socketsIn(topics.user(session.userId)).length >= MAX_SOCKETS_PER_USER) {
+  const lease = await leasesOf(server).take(`sockets ${session.userId}`, MAX_SOCKETS_PER_USER);
+  if (!lease) {
     throw new MatrixError(429, 'M_LIMIT_EXCEEDED', 'This account has too many open sockets.');
   }
+  // A connection that closed meanwhile never becomes a socket, and so never disconnects.
+  if (socket.conn.readyState !== 'open') lease.release();
+  socket.once('disconnect', () => lease.release());
   socket.data = session;
 }
 
@@ -51,7 +56,7 @@ function welcome(server: Homeserver, socket: Socket): void {
     if (!isSignedIn) return void socket.disconnect(true);
     await socket.join((await joinedRoomIds(server.db, userId)).map(topics.room));
   });
-  acceptCallSignals(server, connectionsOf(server), socket);
+  acceptCallSignals(server, socket);
   dropIfStalled(socket);
 }
 

@@ -1,6 +1,10 @@
 import { EventEmitter } from 'node:events';
+import { Broadcast } from '@/server/cluster/Broadcast';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
+
+/** The node that heard a user start also ends it. The others step in only if that one has died. */
+const GRACE_MS = 2000;
 
 interface TypingRoom {
   expiries: Map<string, NodeJS.Timeout>;
@@ -14,19 +18,41 @@ export interface TypingNotice {
 }
 
 interface Events {
-  change: [roomId: string];
-  /** Also when someone says that they are still typing. */
+  /** On every node. `isOwn` is true on one of them. */
+  change: [roomId: string, isOwn: boolean];
+  /** On one node, and also when someone says that they are still typing. */
   notice: [TypingNotice];
 }
 
-/** Who is typing where. It is worth nothing after a restart, so it is never stored. */
+interface Update {
+  roomId: string;
+  userId: string;
+  /** Null when the user has stopped. */
+  timeoutMs: number | null;
+  /** As the sender saw it. A node that has just started does not know who was typing. */
+  isChange: boolean;
+  ts: number;
+}
+
+const updates = new Broadcast<Update>('typing');
+
+/**
+ * Who is typing where. It is worth nothing after a restart, so it is never stored. Every node
+ * applies the same updates in the same order, so a serial in a sync token means the same on each.
+ */
 export class Typing extends EventEmitter<Events> {
-  /** Rises with each change. It starts from the time, so that it also rises across restarts. */
+  /** Rises with each update. It starts from the time, so that it also rises across restarts. */
   serial = Date.now();
   private readonly rooms = new Map<string, TypingRoom>();
 
   constructor(private readonly server: Homeserver) {
     super();
+    updates.on(server, (update, isOwn) => this.apply(update, isOwn));
+    server.db.hints.onGap(() => this.stopAll());
+  }
+
+  isTyping(roomId: string, userId: string): boolean {
+    return this.rooms.get(roomId)?.expiries.has(userId) ?? false;
   }
 
   usersIn(roomId: string): string[] {
@@ -39,27 +65,43 @@ export class Typing extends EventEmitter<Events> {
   }
 
   start(roomId: string, userId: string, timeoutMs: number): void {
-    const room = this.rooms.get(roomId) ?? { expiries: new Map(), serial: 0 };
-    this.rooms.set(roomId, room);
-    const running = room.expiries.get(userId);
-    clearTimeout(running);
-    room.expiries.set(userId, setTimeout(() => this.stop(roomId, userId), timeoutMs).unref());
-    if (!running) this.announce(roomId, room);
-    this.emit('notice', { roomId, userId, isTyping: true });
+    this.send(roomId, userId, timeoutMs);
   }
 
   stop(roomId: string, userId: string): void {
-    const room = this.rooms.get(roomId);
-    clearTimeout(room?.expiries.get(userId));
-    if (!room?.expiries.delete(userId)) return;
-    this.announce(roomId, room);
-    this.emit('notice', { roomId, userId, isTyping: false });
+    this.send(roomId, userId, null);
   }
 
-  private announce(roomId: string, room: TypingRoom): void {
-    room.serial = this.serial = Math.max(this.serial + 1, Date.now());
-    this.server.notifier.notify(topics.room(roomId));
-    this.emit('change', roomId);
+  private send(roomId: string, userId: string, timeoutMs: number | null): void {
+    const isChange = this.isTyping(roomId, userId) !== (timeoutMs !== null);
+    updates.send(this.server, { roomId, userId, timeoutMs, isChange, ts: Date.now() });
+  }
+
+  private apply({ roomId, userId, timeoutMs, isChange, ts }: Update, isOwn: boolean): void {
+    this.serial = Math.max(this.serial + 1, ts);
+    const isTyping = timeoutMs !== null;
+    const isNews = isChange || this.isTyping(roomId, userId) !== isTyping;
+    if (!isTyping && !isNews) return;
+    const room = this.rooms.get(roomId) ?? { expiries: new Map(), serial: 0 };
+    this.rooms.set(roomId, room);
+    clearTimeout(room.expiries.get(userId));
+    if (isTyping) {
+      const waitMs = isOwn ? timeoutMs : timeoutMs + GRACE_MS;
+      room.expiries.set(userId, setTimeout(() => this.stop(roomId, userId), waitMs).unref());
+    } else room.expiries.delete(userId);
+    if (isNews) {
+      room.serial = this.serial;
+      this.server.notifier.notify(topics.room(roomId));
+      this.emit('change', roomId, isOwn);
+    }
+    if (isOwn) this.emit('notice', { roomId, userId, isTyping });
+  }
+
+  /** Ends that were missed, or could not be sent, must not leave anyone typing for good. */
+  private stopAll(): void {
+    for (const [roomId, { expiries }] of this.rooms) {
+      for (const userId of [...expiries.keys()]) this.stop(roomId, userId);
+    }
   }
 }
 

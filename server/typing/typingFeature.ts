@@ -30,9 +30,11 @@ export const typingFeature: Feature = {
     }),
   ],
   start(server) {
+    const typing = typingOf(server);
     if (server.settings.federates) shareTyping(server);
     membershipChanged.on(server, (tx, { roomId, userId, membership }) => {
-      if (membership !== 'join') tx.afterCommit(() => typingOf(server).stop(roomId, userId));
+      if (membership === 'join' || !typing.isTyping(roomId, userId)) return;
+      tx.afterCommit(() => typing.stop(roomId, userId));
     });
   },
 };

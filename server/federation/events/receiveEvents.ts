@@ -2,7 +2,7 @@ import type { Refusal } from '@/protocol/auth/roomState';
 import { isRoomId } from '@/protocol/ids';
 import { asObject, asString } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
-import { joinsUnderWay } from '@/server/federation/membership/joinRemoteRoom';
+import { joinsEnded } from '@/server/federation/membership/joinRemoteRoom';
 import { receiveWithdrawal } from '@/server/federation/membership/outsideMemberships';
 import { requireAllowedByAcl } from '@/server/federation/serverAcl';
 import type { Homeserver } from '@/server/Homeserver';
@@ -72,7 +72,7 @@ export async function receiveEvents(
   const roomIds = new Set(pdus.flatMap((pdu) => roomIdOf(pdu) ?? []).filter(isRoomId));
   const results = [...roomIds].map(async (roomId) => {
     // The others count us in before we have stored the room.
-    await joinsUnderWay(server).get(roomId);
+    await joinsEnded(server, roomId);
     const room = await findRoom(server.db, roomId);
     return (
       room &&

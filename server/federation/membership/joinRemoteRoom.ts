@@ -2,6 +2,7 @@ import { powerLevelsIn } from '@/protocol/auth/roomState';
 import { serverNameOf } from '@/protocol/ids';
 import { forbidden } from '@/protocol/MatrixError';
 import type { StateMap } from '@/protocol/stateResolution/stateMap';
+import { inTurn, turnsEnded } from '@/server/cluster/turns';
 import {
   keepOutliers,
   LARGE_REPLY,
@@ -27,7 +28,7 @@ import {
 } from '@/server/federation/events/verifyEvent';
 import { addHistoryEdges, backfillAfterJoin } from '@/server/federation/history/backfill';
 import { askAny, badReply } from '@/server/federation/transport/federationRequest';
-import { perServer, type Homeserver } from '@/server/Homeserver';
+import type { Homeserver } from '@/server/Homeserver';
 import { storeEvent } from '@/server/rooms/events/storeEvent';
 import { saveState } from '@/server/rooms/graph/forks';
 import type { MembershipDraft } from '@/server/rooms/members/changeMembership';
@@ -38,8 +39,10 @@ import type { Transaction } from '@/server/storage/sql';
 import { shakeHands } from './handshake';
 import { ensureRoom } from './outsideMemberships';
 
-/** By room. Each promise settles, and never rejects, when the last join in line has ended. */
-export const joinsUnderWay = perServer(() => new Map<string, Promise<unknown>>());
+const joining = (roomId: string): string => `join ${roomId}`;
+
+export const joinsEnded = (server: Homeserver, roomId: string): Promise<void> =>
+  turnsEnded(server, joining(roomId));
 
 /** What we were told from outside the room gives way to the room's own graph. */
 async function retireOutsideEvents(tx: Transaction, roomId: string): Promise<void> {
@@ -141,14 +144,7 @@ export function joinRemoteRoom(
   draft: MembershipDraft,
   servers: string[],
 ): Promise<string> {
-  const { roomId } = draft;
-  const joins = joinsUnderWay(server);
-  const join = Promise.resolve(joins.get(roomId)).then(() =>
+  return inTurn(server, joining(draft.roomId), () =>
     askAny(server, servers, (origin) => joinThrough(server, origin, draft)),
   );
-  const ended: Promise<unknown> = Promise.allSettled([join]).then(
-    () => joins.get(roomId) === ended && joins.delete(roomId),
-  );
-  joins.set(roomId, ended);
-  return join;
 }

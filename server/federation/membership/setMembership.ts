@@ -13,7 +13,7 @@ import { currentStateEvent, powerLevelsOf } from '@/server/rooms/state/readState
 import { strippedState } from '@/server/rooms/state/strippedState';
 import { shakeHands, signMembership } from './handshake';
 import { inviteRemoteUser } from './invites';
-import { joinRemoteRoom, joinsUnderWay } from './joinRemoteRoom';
+import { joinRemoteRoom, joinsEnded } from './joinRemoteRoom';
 import { storeOutsideMembership } from './outsideMemberships';
 
 /** Someone who declines an invitation is not kept waiting by a server that is down. */
@@ -97,7 +97,7 @@ export async function setMembership(
   }
 
   if (membership === 'invite') await askForUser(server, target);
-  await joinsUnderWay(server).get(roomId);
+  await joinsEnded(server, roomId);
   const room = await findRoom(db, roomId);
   if (isCurrent(room) || sender !== target) {
     try {

@@ -40,7 +40,7 @@ async function enqueue(
         expires_ts) VALUES (?, ?, ?, ?, ?, ?, ?)`,
       [destination, position, eventId, edu, topic, server.now(), expiresTs],
     );
-    tx.afterCommit(() => senderOf(server).wake(destination));
+    senderOf(server).wakeOnCommit(tx, destination);
   }
 }
 

@@ -30,19 +30,20 @@ async function sendNext(server: Homeserver, destination: string, size: number): 
   return true;
 }
 
+async function waitingDestinations({ db }: Homeserver): Promise<string[]> {
+  const rows = await db.all<{ destination: string }>(
+    'SELECT DISTINCT destination FROM federation_outbox',
+  );
+  return rows.map(({ destination }) => destination);
+}
+
 /** Empties the outbox. Each destination has a lane of its own, with one transaction in flight. */
 export const senderOf = perServer(
   (server) =>
     new Lanes(server, {
       name: 'A transaction',
       longestWaitMs: LAST_RETRY_MS,
+      waiting: () => waitingDestinations(server),
       step: (destination) => sendNext(server, destination, MAX_BATCH),
     }),
 );
-
-export async function resumeSending(server: Homeserver): Promise<void> {
-  const rows = await server.db.all<{ destination: string }>(
-    'SELECT DISTINCT destination FROM federation_outbox',
-  );
-  for (const { destination } of rows) senderOf(server).wake(destination);
-}

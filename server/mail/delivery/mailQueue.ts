@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { Broadcast } from '@/server/cluster/Broadcast';
+import { queueDutyOf } from '@/server/cluster/QueueDuty';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { Routine } from '@/server/Routine';
 import type { Transaction } from '@/server/storage/sql';
@@ -52,7 +54,7 @@ async function attempt(server: Homeserver, { id, mail, attempts }: Queued): Prom
 }
 
 async function sendDue(server: Homeserver): Promise<void> {
-  while (!server.stopping.aborted) {
+  while (queueDutyOf(server).isOurs) {
     const next = await server.db.get<Queued>(
       'SELECT id, mail, attempts FROM mail_queue WHERE due_ts <= ? ORDER BY due_ts, id LIMIT 1',
       [server.now()],
@@ -62,7 +64,13 @@ async function sendDue(server: Homeserver): Promise<void> {
   }
 }
 
-export const senderOf = perServer((server) => new Routine(server, POLL_MS, () => sendDue(server)));
+const mailQueued = new Broadcast<null>('mail');
+
+export const senderOf = perServer((server) => {
+  const sender = new Routine(server, POLL_MS, () => sendDue(server));
+  mailQueued.on(server, () => void sender.run());
+  return sender;
+});
 
 /** The mail commits with whatever caused it, and is sent straight afterwards. */
 export async function queueMail(
@@ -75,5 +83,5 @@ export async function queueMail(
     JSON.stringify(letter),
     server.now(),
   ]);
-  tx.afterCommit(() => void senderOf(server).run());
+  mailQueued.sendOnCommit(server, tx, null);
 }
