@@ -4,6 +4,7 @@ import { serverNameOf } from '@/protocol/ids';
 import { forbidden } from '@/protocol/MatrixError';
 import { ignoredUsers } from '@/server/accountData/accountData';
 import type { Sql } from '@/server/storage/sql';
+import { readPosition } from '@/server/storage/stream';
 
 /** Beyond every real position, and still short enough for a token to spell. */
 export const LAST_POSITION = 999_999_999_999_999;
@@ -70,6 +71,8 @@ export class RoomView {
     readonly roomId: string,
     changes: Change[],
     readonly ignored: ReadonlySet<string>,
+    /** Read before `changes`. What comes later may follow a ban that this view has not seen. */
+    readonly asOf = LAST_POSITION,
   ) {
     this.own = changes.filter(isMembership);
     this.membership = this.own.length > 0 ? this.membershipAt(LAST_POSITION) : undefined;
@@ -128,7 +131,7 @@ export class RoomView {
       else if (isMembership(change)) addRange(this.ranges, position, position);
       from = position + 1;
     }
-    if (allows(visibility, membership, false)) witness(from, LAST_POSITION);
+    if (allows(visibility, membership, false)) witness(from, this.asOf);
   }
 }
 
@@ -152,8 +155,10 @@ export async function viewRoom(
   roomId: string,
   ignored?: ReadonlySet<string>,
 ): Promise<RoomView> {
+  const asOf = await readPosition(sql);
   const changes = await readChanges(sql, viewer.userId, roomId);
-  return new RoomView(viewer, roomId, changes, ignored ?? (await ignoredUsers(sql, viewer.userId)));
+  ignored ??= await ignoredUsers(sql, viewer.userId);
+  return new RoomView(viewer, roomId, changes, ignored, asOf);
 }
 
 export async function viewRooms(
@@ -161,6 +166,7 @@ export async function viewRooms(
   viewer: Viewer,
   roomIds: string[],
 ): Promise<Map<string, RoomView>> {
+  const asOf = await readPosition(sql);
   const ignored = await ignoredUsers(sql, viewer.userId);
   const byRoom = new Map(roomIds.map((roomId): [string, Change[]] => [roomId, []]));
   for (const change of await readChanges(sql, viewer.userId, roomIds)) {
@@ -169,7 +175,7 @@ export async function viewRooms(
   return new Map(
     [...byRoom].map(([roomId, changes]) => [
       roomId,
-      new RoomView(viewer, roomId, changes, ignored),
+      new RoomView(viewer, roomId, changes, ignored, asOf),
     ]),
   );
 }
@@ -204,7 +210,7 @@ export async function requireView(sql: Sql, viewer: Viewer, roomId: string): Pro
   return view;
 }
 
-export function requireStatePosition({ statePosition }: RoomView): number {
+export function requireStatePosition({ statePosition, asOf }: RoomView): number {
   if (statePosition === undefined) throw forbidden(NOT_A_MEMBER);
-  return statePosition;
+  return Math.min(statePosition, asOf);
 }

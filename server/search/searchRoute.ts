@@ -39,7 +39,7 @@ async function statesOf(sql: Sql, matches: VisibleMatch[]): Promise<RoomEventRes
   const states: RoomEventResults['state'] = {};
   for (const view of new Set(matches.map((match) => match.view))) {
     if (view.statePosition === undefined) continue;
-    const state = await stateAt(sql, view.roomId, view.statePosition);
+    const state = await stateAt(sql, view.roomId, Math.min(view.statePosition, view.asOf));
     states[view.roomId] = await toClientEvents(sql, view, state);
   }
   return states;

@@ -26,6 +26,8 @@ interface Effects {
 export class Writer {
   private readonly waiting: Job[] = [];
   private readonly chores: (() => Promise<void>)[] = [];
+  /** The last position that this group has taken, if any. It is stored once, before the commit. */
+  private position: number | undefined;
   private draining: Promise<void> | undefined;
 
   constructor(
@@ -74,9 +76,12 @@ export class Writer {
     let group: Job[] | undefined;
     try {
       await connection.begin();
+      this.position = undefined;
       // Those that came while another node was writing join too.
       group = this.waiting.splice(0, connection.maxGroup);
       for (const job of group) outcomes.push(await this.attempt(job, hints));
+      if (this.position !== undefined)
+        await connection.run('UPDATE stream SET position = ?', [this.position]);
       await connection.commit(hints);
     } catch (error) {
       await connection.rollBack();
@@ -90,6 +95,7 @@ export class Writer {
   /** Resolves to the function that tells the job's outcome, once the group has committed. */
   private async attempt(job: Job, groupHints: Hint[]): Promise<() => void> {
     const effects: Effects = { hooks: [], hints: [], isOver: false };
+    const { position } = this;
     await this.connection.beginJob();
     try {
       const result = await job.work(this.transaction(effects));
@@ -102,6 +108,7 @@ export class Writer {
       };
     } catch (error) {
       effects.isOver = true;
+      this.position = position;
       if (!(await this.connection.undoJob())) throw error;
       return () => job.reject(error);
     }
@@ -129,9 +136,10 @@ export class Writer {
       repository: (entity) => connection().repository(entity),
       afterCommit: (hook) => effects.hooks.push(hook),
       hint: (channel, message) => effects.hints.push([channel, message]),
-      async nextPosition(count = 1) {
-        await connection().run('UPDATE stream SET position = position + ?', [count]);
-        return readPosition(connection());
+      nextPosition: async (count = 1) => {
+        const stored = this.position ?? (await readPosition(connection()));
+        connection();
+        return (this.position = (this.position ?? stored) + count);
       },
     };
   }

@@ -44,6 +44,7 @@ function prepare(handle: Sqlite.Database, sql: string): Prepared {
 export class SqliteConnection implements WritableSql {
   readonly dialect = SQLITE;
   private readonly statements = new LRUCache<string, Prepared>({ max: 500 });
+  private holdsSnapshot = false;
 
   private constructor(
     readonly dataSource: DataSource,
@@ -96,14 +97,17 @@ export class SqliteConnection implements WritableSql {
 
   /** Keeps one snapshot for this turn of the event loop, which saves locking for each read. */
   holdSnapshot(): this {
-    if (!this.inTransaction) {
+    if (!this.holdsSnapshot) {
       this.prepared('BEGIN').statement.run();
+      this.holdsSnapshot = true;
       setImmediate(() => this.releaseSnapshot());
     }
     return this;
   }
 
   releaseSnapshot(): void {
+    if (!this.holdsSnapshot) return;
+    this.holdsSnapshot = false;
     if (this.inTransaction) this.prepared('COMMIT').statement.run();
   }
 

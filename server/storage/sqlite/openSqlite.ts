@@ -15,12 +15,19 @@ export async function openSqlite(file: string, schema: Schema): Promise<Engine> 
   const reading = await SqliteConnection.open(file, schema, 'read');
   const { dialect } = writing;
   const control = async (statement: string): Promise<void> => void (await writing.run(statement));
+  let isWriting = false;
+  // A commit empties the page cache of every other connection, so between groups the writer's reads too.
+  const reader = (): SqliteConnection => (isWriting ? reading : writing).holdSnapshot();
+  function releaseSnapshots(): void {
+    reading.releaseSnapshot();
+    writing.releaseSnapshot();
+  }
 
   return {
     reader: {
       dialect,
-      all: (sql, params) => reading.holdSnapshot().all(sql, params),
-      get: (sql, params) => reading.holdSnapshot().get(sql, params),
+      all: (sql, params) => reader().all(sql, params),
+      get: (sql, params) => reader().get(sql, params),
       repository: (entity) => reading.repository(entity),
     },
     writer: {
@@ -30,7 +37,11 @@ export async function openSqlite(file: string, schema: Schema): Promise<Engine> 
       get: (sql, params) => writing.get(sql, params),
       run: (sql, params) => writing.run(sql, params),
       repository: (entity) => writing.repository(entity),
-      begin: () => control('BEGIN IMMEDIATE'),
+      begin() {
+        releaseSnapshots();
+        isWriting = true;
+        return control('BEGIN IMMEDIATE');
+      },
       beginJob: () => control('SAVEPOINT job'),
       keepJob: () => control('RELEASE job'),
       async undoJob() {
@@ -39,18 +50,21 @@ export async function openSqlite(file: string, schema: Schema): Promise<Engine> 
         await control('RELEASE job');
         return true;
       },
-      commit() {
-        reading.releaseSnapshot();
-        return control('COMMIT');
+      async commit() {
+        releaseSnapshots();
+        await control('COMMIT');
+        releaseSnapshots();
+        isWriting = false;
       },
       async rollBack() {
         if (writing.inTransaction) await control('ROLLBACK');
+        isWriting = false;
       },
     },
     hints: NO_HINTS,
-    position: () => readPosition(reading.holdSnapshot()),
+    position: () => readPosition(reader()),
     async scrub() {
-      reading.releaseSnapshot();
+      releaseSnapshots();
       await writing.get('PRAGMA wal_checkpoint(TRUNCATE)');
     },
     async close() {
