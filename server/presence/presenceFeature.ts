@@ -13,7 +13,7 @@ import { Routine } from '@/server/Routine';
 import { isInAnyRoom, requireUserOf } from '@/server/profiles/remoteUsers';
 import { ANYONE } from '@/server/sync/RecentChanges';
 import type { SyncSection } from '@/server/sync/SyncSection';
-import { setPresence } from './ownPresence';
+import { lastWrittenOf, setPresence } from './ownPresence';
 import {
   createPresence,
   describePresence,
@@ -98,6 +98,8 @@ export const presenceFeature: Feature = {
     }),
   ],
   start(server) {
+    // It hears the other nodes from the moment that it is made.
+    lastWrittenOf(server);
     expiryOf(server).start();
     accountDeactivated.on(server, async (tx, { userId }) => {
       await tx.run('DELETE FROM presence WHERE user_id = ?', [userId]);

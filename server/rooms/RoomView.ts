@@ -69,7 +69,7 @@ export class RoomView {
   constructor(
     readonly viewer: Viewer,
     readonly roomId: string,
-    changes: Change[],
+    private readonly changes: Change[],
     readonly ignored: ReadonlySet<string>,
     /** Read before `changes`. What comes later may follow a ban that this view has not seen. */
     readonly asOf = LAST_POSITION,
@@ -84,6 +84,12 @@ export class RoomView {
 
     if (this.mayRead) this.traceRanges(changes, this.own[lastJoin]?.position ?? FIRST_POSITION);
     else for (const { position } of this.own) addRange(this.ranges, position, position);
+  }
+
+  /** For a caller who knows that the room's state did not change up to `position`. */
+  extendedTo(position: number): RoomView {
+    const asOf = Math.max(position, this.asOf);
+    return new RoomView(this.viewer, this.roomId, this.changes, this.ignored, asOf);
   }
 
   seesPosition(position: number): boolean {

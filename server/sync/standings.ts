@@ -40,7 +40,7 @@ function recallStanding(look: RoomsLook, roomId: string): Standing | undefined {
   const kept = memosOf(server).standings.recall(keyOf(look, roomId), upTo, lastChange);
   if (!kept || !followsOn(look, kept.room)) return undefined;
   const lastPosition = Math.max(kept.room.lastPosition, changes.lastChange('events', roomId));
-  return { room: { ...kept.room, lastPosition }, view: kept.view };
+  return { room: { ...kept.room, lastPosition }, view: kept.view.extendedTo(upTo) };
 }
 
 /** Of the joined rooms named, and of all others that have news. No other room is touched. */
