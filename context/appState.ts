@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { NewerDatabaseError } from '@/database/NewerDatabaseError';
 import { host } from '@/platform/host';
 import type { Session } from '@/services/session/Session';
 import { reportError } from '@/utils/reportError';
@@ -7,7 +8,7 @@ import { useConnection } from './connection';
 import { hasPlannedFeatures } from './plannedFeatures';
 import { resetRoomListView } from './roomListView';
 
-export type Obstacle = 'insecure' | 'elsewhere' | 'failed';
+export type Obstacle = 'insecure' | 'elsewhere' | 'outdated' | 'failed';
 
 interface AppState {
   phase: 'opening' | 'open' | Obstacle;
@@ -118,8 +119,9 @@ export async function openApp({ takeOver = false } = {}): Promise<void> {
     if (!ownsDatabase) return useAppState.setState({ phase: 'elsewhere' });
     await (restoring = restoreSession());
   } catch (error) {
-    reportError(error);
-    useAppState.setState({ phase: 'failed' });
+    const isOutdated = error instanceof NewerDatabaseError;
+    if (!isOutdated) reportError(error);
+    useAppState.setState({ phase: isOutdated ? 'outdated' : 'failed' });
   }
   host.keepOffline().catch(reportError);
 }
