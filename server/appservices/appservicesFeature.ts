@@ -42,8 +42,8 @@ export const appservicesFeature: Feature = {
       if (!service.registration.url) continue;
       followEvents(server, service);
       if (service.registration.receive_ephemeral) followEphemeral(server, service);
-      serviceLanesOf(server).wake(service.id);
     }
+    await serviceLanesOf(server).start();
   },
   stop: (server) => serviceLanesOf(server).stop(),
 };

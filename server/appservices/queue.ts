@@ -54,7 +54,7 @@ export async function enqueue(
      ON CONFLICT DO NOTHING`,
     [id, position, subject, ephemeral],
   );
-  tx.afterCommit(() => serviceLanesOf(server).wake(id));
+  serviceLanesOf(server).wakeOnCommit(tx, id);
 }
 
 /** A batch is fixed before it is first sent, since the service knows a repeat only by its ID. */

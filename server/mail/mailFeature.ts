@@ -1,4 +1,5 @@
 import { accountDeactivated } from '@/server/accounts/hooks';
+import { Broadcast } from '@/server/cluster/Broadcast';
 import type { Feature } from '@/server/Feature';
 import { membershipChanged } from '@/server/rooms/hooks';
 import { addressRoutes } from './addresses/addressRoutes';
@@ -13,6 +14,8 @@ import { createMailTables } from './schema';
 
 const ROUTINES = [inviteNoticesOf, missedNoticesOf, senderOf];
 
+const invited = new Broadcast<null>('invited');
+
 export const mailFeature: Feature = {
   routes: [
     ...addressRoutes,
@@ -23,9 +26,10 @@ export const mailFeature: Feature = {
   ],
   migrations: [createMailTables],
   async start(server) {
+    invited.on(server, () => void inviteNoticesOf(server).run());
     membershipChanged.on(server, async (tx, { userId, roomId, membership }) => {
       if (membership !== 'invite' || !(await markInvited(tx, userId, roomId))) return;
-      tx.afterCommit(() => void inviteNoticesOf(server).run());
+      invited.sendOnCommit(server, tx, null);
     });
     accountDeactivated.on(server, async (tx, { userId }) => {
       await tx.run('DELETE FROM email_addresses WHERE user_id = ?', [userId]);
