@@ -169,6 +169,10 @@ test('a server that the ACL bars can neither send, read nor join', async () => {
   await expect(
     ask(away, encoded`/v1/backfill/${room}`, { query: { v: '$x', limit: 1 } }),
   ).rejects.toThrow('barred');
+  // Any server in the room can let someone in, so all must have heard.
+  await expect
+    .poll(async () => (await bob.request('GET', `/rooms/${room}/state/m.room.server_acl`)).status)
+    .toBe(200);
   await expect(enter(carol)).rejects.toThrow('barred');
 });
 

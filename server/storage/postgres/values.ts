@@ -7,12 +7,15 @@ import pg from 'pg';
 const ESCAPE = '\u0001';
 const UNSTORABLE = new RegExp(`[\0${ESCAPE}]|\\p{Surrogate}`, 'gu');
 const ESCAPED = new RegExp(`${ESCAPE}(.{4})`, 'g');
+const LARGEST = 2 ** 62;
 
 const escape = (unit: string): string => ESCAPE + unit.charCodeAt(0).toString(16).padStart(4, '0');
 const unescape = (_: string, hex: string): string => String.fromCharCode(parseInt(hex, 16));
 
 export function toStored(value: unknown): unknown {
   if (typeof value === 'string') return value.replace(UNSTORABLE, escape);
+  // A bound beyond 64 bits, which SQLite simply compares, would be an error.
+  if (typeof value === 'number') return Math.max(-LARGEST, Math.min(value, LARGEST));
   return Array.isArray(value) ? value.map(toStored) : value;
 }
 
