@@ -188,6 +188,16 @@ test.each([
   );
 });
 
+test('a bridge finds itself in the power levels of its rooms, unless it asks for version 12', async () => {
+  const { bot } = await scene();
+  const levelsIn = async (options: object) =>
+    (await bot.ok('GET', `/rooms/${await bot.createRoom(options)}/state/m.room.power_levels`))
+      .users;
+  expect(await levelsIn({})).toEqual({ [bot.userId]: 100 });
+  expect(await levelsIn({ room_version: '12' })).toEqual({});
+  expect((await bot.ok('GET', '/capabilities')).capabilities['m.room_versions'].default).toBe('11');
+});
+
 test('a bridge is offered, and whoever may kick removes it with all its users', async () => {
   const { server, bot, id, register, ann } = await scene();
   const routes = '/_matrix/client/unstable/chat.parley.services';

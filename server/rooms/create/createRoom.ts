@@ -1,7 +1,8 @@
 import { serverNameOf } from '@/protocol/ids';
 import type { JsonObject } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
-import { DEFAULT_ROOM_VERSION, type RoomVersion } from '@/protocol/roomVersions';
+import type { RoomVersion } from '@/protocol/roomVersions';
+import { defaultRoomVersion } from '@/server/appservices/defaultRoomVersion';
 import { askForUser } from '@/server/appservices/queries';
 import { requireNamespace } from '@/server/appservices/registrations';
 import { inviteRemoteUser, proposeInvitation } from '@/server/federation/membership/invites';
@@ -52,9 +53,9 @@ async function createRoom(
   server: Homeserver,
   tx: Transaction,
   creator: string,
+  version: RoomVersion,
   options: RoomOptions,
 ): Promise<string> {
-  const version = requireRoomVersion(options.room_version ?? DEFAULT_ROOM_VERSION.id);
   const content = creationContent(options, version);
   const roomId = await foundRoom(server, tx, { creator, version, content });
 
@@ -93,10 +94,11 @@ export const createRoomRoute = route({
   rate: 'createRoom',
   body: CreateRoomBody,
   async handle({ server, session: { userId, service }, body }) {
+    const version = requireRoomVersion(body.room_version ?? defaultRoomVersion(service));
     const alias = aliasFor(server, body);
     if (alias) requireNamespace(server, service, 'aliases', alias);
     for (const invitee of body.invite ?? []) await askForUser(server, invitee);
-    const roomId = await server.db.write((tx) => createRoom(server, tx, userId, body));
+    const roomId = await server.db.write((tx) => createRoom(server, tx, userId, version, body));
     const remote = invitations(userId, roomId, body).filter((draft) => !isLocal(server, draft));
     const sent = await Promise.allSettled(remote.map((draft) => inviteRemoteUser(server, draft)));
     // The room stands if anyone could be invited. Else it is left, and the request fails as a whole.
