@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { Type, type Static } from 'typebox';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import type { Appservice } from '@/server/appservices/registrations';
@@ -34,7 +34,7 @@ export const NewDevice = Type.Object({
 });
 
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 export async function openSession(
@@ -67,7 +67,7 @@ export async function openSession(
 export async function authenticate(
   server: Homeserver,
   token: string | undefined,
-  address?: string,
+  from?: { readonly ip: string },
 ): Promise<Session> {
   if (!token) throw new MatrixError(401, 'M_MISSING_TOKEN', 'This request needs an access token.');
   const row = await server.db.get<{
@@ -87,7 +87,8 @@ export async function authenticate(
     });
   }
   const now = server.now();
-  if (address && (!row.last_seen_ip || now - row.last_seen_ts > LAST_SEEN_PRECISION_MS)) {
+  if (from && (!row.last_seen_ip || now - row.last_seen_ts > LAST_SEEN_PRECISION_MS)) {
+    const address = from.ip;
     server.db
       .write((tx) =>
         tx.run(

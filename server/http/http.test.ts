@@ -73,3 +73,8 @@ it('lets pages on other origins call it', async () => {
   expect(reply.headers.get('access-control-allow-origin')).toBe('*');
   expect(reply.headers.get('access-control-allow-headers')).toContain('Authorization');
 });
+
+it('labels JSON with no charset', async () => {
+  const reply = await fetch(`${server.url}/_matrix/client/versions`);
+  expect(reply.headers.get('content-type')).toBe('application/json');
+});

@@ -6,6 +6,7 @@ import { authenticate, type Session } from '@/server/accounts/sessions';
 import { isRateLimited, serviceSession } from '@/server/appservices/serviceSessions';
 import type { Homeserver } from '@/server/Homeserver';
 import { accessTokenOf } from './accessToken';
+import { asJson } from './asJson';
 import { isStorableText, parseJson } from './parseJson';
 import { limitRate } from './rateLimits';
 import { PREFIXES, type AuthLevel, type Route } from './route';
@@ -22,7 +23,7 @@ export async function authorise(
   if (!token && level === 'optional') return undefined;
   const session =
     (await serviceSession(server, token, request.query)) ??
-    (await authenticate(server, token, request.ip));
+    (await authenticate(server, token, request));
   if (session.isGuest && level === 'user') {
     throw new MatrixError(
       403,
@@ -63,7 +64,7 @@ function handlerFor(server: Homeserver, route: Route, short?: Translation): Rout
       reply,
     });
     if (reply.sent || reply.raw.destroyed) return reply;
-    reply.type('application/json');
+    asJson(reply);
     return short?.reply?.(result) ?? result ?? {};
   };
 }

@@ -142,17 +142,20 @@ export class RoomView {
 }
 
 // Someone who has forgotten a room is a stranger to it.
-function readChanges(sql: Sql, userId: string, rooms: string | string[]): Promise<Change[]> {
+function selectChanges(rooms: string): string {
   const select = `SELECT room_id AS "roomId", position, type, value FROM state_changes AS c
-    WHERE room_id ${Array.isArray(rooms) ? 'IN (?)' : '= ?'}`;
-  return sql.all<Change>(
-    `${select} AND type = 'm.room.history_visibility' AND state_key = ''
+    WHERE room_id ${rooms}`;
+  return `${select} AND type = 'm.room.history_visibility' AND state_key = ''
     UNION ALL ${select} AND type = 'm.room.member' AND state_key = ? AND NOT EXISTS (
       SELECT 1 FROM memberships AS m
       WHERE m.user_id = c.state_key AND m.room_id = c.room_id AND m.forgotten = 1)
-    ORDER BY position`,
-    [rooms, rooms, userId],
-  );
+    ORDER BY position`;
+}
+const IN_ONE_ROOM = selectChanges('= ?');
+const IN_ROOMS = selectChanges('IN (?)');
+
+function readChanges(sql: Sql, userId: string, rooms: string | string[]): Promise<Change[]> {
+  return sql.all<Change>(Array.isArray(rooms) ? IN_ROOMS : IN_ONE_ROOM, [rooms, rooms, userId]);
 }
 
 export async function viewRoom(

@@ -1,6 +1,7 @@
 import { notFound } from '@/protocol/MatrixError';
 import { nearestRoomVersion, type RoomVersion } from '@/protocol/roomVersions';
 import type { Sql, SqlParam } from '@/server/storage/sql';
+import { withClauses } from '@/server/storage/withClauses';
 
 /** A room's stored summary, and the tip of its graph. */
 export interface Room {
@@ -34,15 +35,15 @@ export interface Room {
 
 type RoomRow = Omit<Room, 'version' | 'extremities'> & { version: string; extremities: string };
 
-const SELECT_ROOMS = `SELECT room_id AS "roomId", version, extremities, depth,
+const selectWith = withClauses(`SELECT room_id AS "roomId", version, extremities, depth,
   snapshot_id AS "snapshotId", last_position AS "lastPosition", joined_count AS "joinedCount",
   local_count AS "localCount", invited_count AS "invitedCount", published, local_only AS "localOnly", room_type AS "roomType",
   predecessor_id AS "predecessorId", join_rule AS "joinRule",
   history_visibility AS "historyVisibility", guest_access AS "guestAccess", encryption, name, topic,
-  avatar_url AS "avatarUrl", canonical_alias AS "canonicalAlias" FROM rooms `;
+  avatar_url AS "avatarUrl", canonical_alias AS "canonicalAlias" FROM rooms`);
 
 export async function selectRooms(sql: Sql, clauses: string, params: SqlParam[]): Promise<Room[]> {
-  const rows = await sql.all<RoomRow>(SELECT_ROOMS + clauses, params);
+  const rows = await sql.all<RoomRow>(selectWith(clauses), params);
   return rows.map((row) => ({
     ...row,
     version: nearestRoomVersion(row.version),

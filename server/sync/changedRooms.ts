@@ -1,5 +1,6 @@
 import type { Membership } from '@/protocol/events';
 import type { SqlParam } from '@/server/storage/sql';
+import { withClauses } from '@/server/storage/withClauses';
 import type { RoomsLook } from './RoomsLook';
 import type { UserWatch } from './UserWatch';
 
@@ -16,11 +17,11 @@ export interface UserRoom {
   lastPosition: number;
 }
 
-const SELECT_USER_ROOMS = `SELECT m.room_id AS "roomId", m.membership, m.position, m.sender,
+const selectWith = withClauses(`SELECT m.room_id AS "roomId", m.membership, m.position, m.sender,
   m.display_name AS "displayName", COALESCE(r.name, r.canonical_alias) AS title,
   r.joined_count AS "joinedCount", r.invited_count AS "invitedCount",
   r.last_position AS "lastPosition"
-  FROM memberships AS m JOIN rooms AS r ON r.room_id = m.room_id WHERE m.user_id = ?`;
+  FROM memberships AS m JOIN rooms AS r ON r.room_id = m.room_id WHERE m.user_id = ? AND`);
 
 /** The joined rooms that have events or receipts after a position. */
 export async function activeRoomIds(
@@ -46,7 +47,7 @@ export async function readUserRooms(
 ): Promise<UserRoom[]> {
   const rooms = new Map<string, UserRoom>();
   async function add(condition: string, ...params: SqlParam[]): Promise<void> {
-    const select = `${SELECT_USER_ROOMS} AND ${condition}`;
+    const select = selectWith(condition);
     for (const room of await server.db.all<UserRoom>(select, [session.userId, ...params])) {
       rooms.set(room.roomId, room);
     }

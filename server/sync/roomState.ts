@@ -12,16 +12,16 @@ function lastOfEach(events: StoredEvent[]): StoredEvent[] {
   return [...new Map(events.map((event) => [keyOf(event), event])).values()];
 }
 
+const CURRENT = 'SELECT event_id FROM current_state WHERE room_id = ?';
+const CURRENT_WITH_MEMBERS = `${CURRENT} AND type < 'm.room.member'
+  UNION ALL ${CURRENT} AND type > 'm.room.member'
+  UNION ALL ${CURRENT} AND type = 'm.room.member' AND state_key IN (?)`;
+
 /** Reads only IDs, and with `members` no other member's, so that a large room costs no more. */
 async function currentStateIds(sql: Sql, roomId: string, members?: string[]): Promise<string[]> {
-  const select = 'SELECT event_id FROM current_state WHERE room_id = ?';
   const rows = await (members
-    ? sql.all<{ event_id: string }>(
-        `${select} AND type < 'm.room.member' UNION ALL ${select} AND type > 'm.room.member'
-         UNION ALL ${select} AND type = 'm.room.member' AND state_key IN (?)`,
-        [roomId, roomId, roomId, members],
-      )
-    : sql.all<{ event_id: string }>(select, [roomId]));
+    ? sql.all<{ event_id: string }>(CURRENT_WITH_MEMBERS, [roomId, roomId, roomId, members])
+    : sql.all<{ event_id: string }>(CURRENT, [roomId]));
   return rows.map((row) => row.event_id);
 }
 

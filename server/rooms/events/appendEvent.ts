@@ -12,7 +12,7 @@ import { resolveTips } from '@/server/rooms/graph/forks';
 import { isCurrent } from '@/server/rooms/members/roomServers';
 import { findRoom } from '@/server/rooms/roomRecords';
 import { sha256, signerOf, verifySignature } from '@/server/rooms/signingKey';
-import { currentStateLookup } from '@/server/rooms/state/readState';
+import { tipStateOf } from '@/server/rooms/state/TipState';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { checkContent, checkLocalRules, type Proposal } from './localRules';
 import type { StoredEvent } from './storedEvents';
@@ -66,7 +66,7 @@ export async function proposeEvent(
   }
 
   const authKeys = authEventKeys(event, version);
-  const state = await currentStateLookup(sql, roomId, [
+  const state = await tipStateOf(server).lookup(sql, room, [
     ['m.room.create', ''],
     ...authKeys,
     ...(stateKey === undefined ? [] : [[type, stateKey] as [string, string]]),
@@ -102,11 +102,13 @@ export async function appendEvent(
     otherTips.length > 0
       ? { otherTips, stateBefore: await resolveTips(tx, room, event.prev_events) }
       : undefined;
-  return storeEvent(server, tx, signed, {
+  const stored = await storeEvent(server, tx, signed, {
     room,
     levels,
     replaced,
     fork,
     transaction: draft.transaction,
   });
+  if (!fork) tipStateOf(server).advance(event.prev_events, stored);
+  return stored;
 }

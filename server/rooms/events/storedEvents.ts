@@ -2,6 +2,7 @@ import type { JsonObject } from '@/protocol/json';
 import { notFound } from '@/protocol/MatrixError';
 import type { RoomView } from '@/server/rooms/RoomView';
 import type { Sql, SqlParam } from '@/server/storage/sql';
+import { withClauses } from '@/server/storage/withClauses';
 
 export interface StoredEvent {
   position: number;
@@ -26,11 +27,12 @@ type EventRow = {
   [Key in keyof StoredEvent]: undefined extends StoredEvent[Key] ? string | null : StoredEvent[Key];
 };
 
-const SELECT_EVENTS = `SELECT e.position, e.event_id AS "eventId", e.room_id AS "roomId", e.type,
+const selectWith =
+  withClauses(`SELECT e.position, e.event_id AS "eventId", e.room_id AS "roomId", e.type,
   e.state_key AS "stateKey", e.sender, e.origin_server_ts AS "originServerTs", e.content,
   e.replaces_state AS "replacesState", e.redacts, e.redacted_by AS "redactedBy",
   e.relates_to AS "relatesTo", e.rel_type AS "relType", e.txn_device AS "txnDevice",
-  e.txn_id AS "txnId" FROM events AS e `;
+  e.txn_id AS "txnId" FROM events AS e`);
 
 /** `clauses` follows `FROM events AS e`. Nothing here asks who may see the events. */
 export async function selectEvents(
@@ -39,7 +41,7 @@ export async function selectEvents(
   params: SqlParam[],
 ): Promise<StoredEvent[]> {
   type Row = Omit<EventRow, 'content'> & { content: string };
-  return (await sql.all<Row>(SELECT_EVENTS + clauses, params)).map((row) => ({
+  return (await sql.all<Row>(selectWith(clauses), params)).map((row) => ({
     position: row.position,
     eventId: row.eventId,
     roomId: row.roomId,

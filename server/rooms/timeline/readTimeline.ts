@@ -29,6 +29,12 @@ export interface TimelinePage {
   more: boolean;
 }
 
+function pageClauses(where: string, dir: Direction): string {
+  return `WHERE ${where} AND e.status = 'timeline' AND e.position >= ? AND e.position <= ?
+    ORDER BY e.position ${dir === 'b' ? 'DESC' : 'ASC'} LIMIT ?`;
+}
+const IN_ROOM = { b: pageClauses('e.room_id = ?', 'b'), f: pageClauses('e.room_id = ?', 'f') };
+
 /** Pages through what the viewer may see. What is hidden from them is skipped without being read. */
 export async function readTimeline(
   sql: Sql,
@@ -38,9 +44,8 @@ export async function readTimeline(
   const backwards = dir === 'b';
   const lowest = (backwards ? (to ?? FIRST_POSITION) : from) + 1;
   const highest = backwards ? from : (to ?? LAST_POSITION);
-  const { where, params } = among ?? { where: 'e.room_id = ?', params: [view.roomId] };
-  const clauses = `WHERE ${where} AND e.status = 'timeline' AND e.position >= ? AND e.position <= ?
-    ORDER BY e.position ${backwards ? 'DESC' : 'ASC'} LIMIT ?`;
+  const params = among?.params ?? [view.roomId];
+  const clauses = among ? pageClauses(among.where, dir) : IN_ROOM[dir];
   const pointBeyond = ({ position }: StoredEvent): number => (backwards ? position - 1 : position);
 
   const events: StoredEvent[] = [];
