@@ -1,4 +1,5 @@
-import { DEFAULT_ROOM_VERSION, ROOM_VERSIONS } from '@/protocol/roomVersions';
+import { ROOM_VERSIONS } from '@/protocol/roomVersions';
+import { defaultRoomVersion } from '@/server/appservices/defaultRoomVersion';
 import { SHORT_ROUTES_FEATURE } from '@/protocol/routes';
 import { hasPassword } from '@/server/accounts/passwords';
 import type { Feature } from '@/server/Feature';
@@ -45,7 +46,7 @@ export const discoveryFeature: Feature = {
       handle: async ({ server, session }) => ({
         capabilities: {
           'm.room_versions': {
-            default: DEFAULT_ROOM_VERSION.id,
+            default: defaultRoomVersion(session.service),
             available: Object.fromEntries(ROOM_VERSIONS.map(({ id }) => [id, 'stable'])),
           },
           'm.change_password': { enabled: await hasPassword(server.db, session.userId) },
