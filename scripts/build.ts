@@ -1,4 +1,5 @@
 import { buildPhoneBundles, writeEnginePage } from './build/phones';
+import { buildSamples } from './build/samples';
 import { buildServer } from './build/server';
 import { buildWeb } from './build/web';
 import { buildWorkers } from './build/workers';
@@ -6,6 +7,7 @@ import { runScript } from './steps';
 
 const TARGETS: Record<string, () => Promise<void>> = {
   server: buildServer,
+  samples: buildSamples,
   web: buildWeb,
   workers: buildWorkers,
   enginePage: writeEnginePage,

@@ -1,0 +1,7 @@
+import { bundleForNode } from './nodeBundle';
+
+export async function buildSamples(): Promise<void> {
+  for (const name of ['demo', 'makeFixture']) {
+    await bundleForNode(`scripts/samples/${name}.ts`, `dist/samples/${name}.mjs`);
+  }
+}
