@@ -6,6 +6,7 @@ import { authenticate, type Session } from '@/server/accounts/sessions';
 import { isRateLimited, serviceSession } from '@/server/appservices/serviceSessions';
 import type { Homeserver } from '@/server/Homeserver';
 import { accessTokenOf } from './accessToken';
+import { admissionOf } from './Admission';
 import { asJson } from './asJson';
 import { isStorableText, parseJson } from './parseJson';
 import { limitRate } from './rateLimits';
@@ -46,6 +47,7 @@ function readInput(request: FastifyRequest): Input {
 
 function handlerFor(server: Homeserver, route: Route, short?: Translation): RouteHandlerMethod {
   return async (request, reply) => {
+    await admissionOf(server).admit(() => accessTokenOf(request) ?? request.ip);
     const session = await authorise(server, request, route.auth);
     const rate = route.rate ?? (route.method === 'GET' ? undefined : 'write');
     if (rate && isRateLimited(session))

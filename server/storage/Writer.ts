@@ -1,13 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { tooBusy } from '@/server/tooBusy';
 import type { WriteConnection } from './Engine';
 import type { Hint } from './hints';
 import type { Transaction } from './sql';
 import { readPosition } from './stream';
-import { MatrixError } from '@/protocol/MatrixError';
 
-const MAX_WAITING = 20_000;
+/** New jobs are refused while the queue is both this long and this old. */
+const OVERLOAD = { waiting: 1000, ms: 1000 };
 
 interface Job {
+  since: number;
   work(tx: Transaction): Promise<unknown>;
   resolve(result: unknown): void;
   reject(error: unknown): void;
@@ -37,12 +39,10 @@ export class Writer {
 
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (this.waiting.length >= MAX_WAITING) {
-        throw new MatrixError(503, 'M_LIMIT_EXCEEDED', 'The server is too busy. Try again soon.', {
-          retry_after_ms: 1000,
-        });
-      }
-      this.waiting.push({ work, resolve, reject });
+      const now = performance.now();
+      const waitedMs = now - (this.waiting[0]?.since ?? now);
+      if (this.waiting.length >= OVERLOAD.waiting && waitedMs >= OVERLOAD.ms) throw tooBusy();
+      this.waiting.push({ work, resolve, reject, since: now });
       this.draining ??= this.drain();
     });
   }
