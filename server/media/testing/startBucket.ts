@@ -38,9 +38,7 @@ export async function startBucket() {
     'filer.localSocket': 'filer.sock',
   };
   const options = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
-  // With more volumes to a bucket, writes stall for the first 15 seconds.
-  const env = { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' };
-  const child = spawn(program, ['server', ...options], { cwd: dir, env, stdio: 'ignore' });
+  const child = spawn(program, ['server', ...options], { cwd: dir, env: {}, stdio: 'ignore' });
   const exited = once(child, 'exit');
   async function stop() {
     child.kill('SIGKILL');
@@ -58,7 +56,8 @@ export async function startBucket() {
     await vi.waitFor(
       async () => {
         await client.createBucket();
-        await client.putObject('ready', 'x'.repeat(10_000));
+        // It takes one write at once, and holds back the next until it has run for 15 seconds.
+        for (const text of ['first', 'next']) await client.putObject('ready', text);
       },
       { timeout: 90_000, interval: 100 },
     );

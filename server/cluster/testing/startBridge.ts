@@ -1,0 +1,17 @@
+import { registrationFile } from '@/server/appservices/testing/registrationFile';
+import { startListener } from '@/server/outbound/testing/startListener';
+
+/** An application service that follows every room, for one test. */
+export async function startBridge() {
+  const listener = await startListener();
+  const registration = {
+    id: 'all',
+    url: listener.url,
+    as_token: 'to-the-server',
+    hs_token: 'to-the-bridge',
+    sender_localpart: 'bridge',
+    receive_ephemeral: true,
+    namespaces: { rooms: [{ regex: '!.*', exclusive: false }] },
+  };
+  return { listener, APPSERVICES: await registrationFile(JSON.stringify(registration)) };
+}
