@@ -11,6 +11,7 @@ import { memberListRoutes } from './members/memberListRoutes';
 import { membershipRoutes } from './members/membershipRoutes';
 import { removeGuestsIfBarred } from './members/removeGuests';
 import { reportRoutes } from './reports';
+import { fixPlannerEstimates } from './plannerEstimates';
 import { createRooms } from './schema';
 import { loadSigningKey } from './signingKey';
 import { stateRoutes } from './state/stateRoutes';
@@ -20,7 +21,7 @@ import { timestampRoute } from './timeline/timestampRoute';
 import { timelineRoutes } from './timeline/timelineRoutes';
 
 export const roomsFeature: Feature = {
-  migrations: [createRooms],
+  migrations: [createRooms, fixPlannerEstimates],
   routes: [
     createRoomRoute,
     upgradeRoute,

@@ -4,7 +4,13 @@ import { migration } from '@/server/storage/migration';
  * Tables refer to an event by its ID, never by its position: an event that is first known only
  * as someone's auth event gets a new position when it takes its place in the timeline.
  */
-export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered }) => [
+/** While the table is young, PostgreSQL would scan such an index whole for reads that name no room. */
+const TIMELINE = {
+  sqlite: "status = 'timeline'",
+  postgres: "status = 'timeline' AND room_id IS NOT NULL",
+};
+
+export const createRooms = migration('Rooms1790000000200', ({ name, rowKey, clustered }) => [
   `CREATE TABLE rooms (
     room_id TEXT PRIMARY KEY,
     version TEXT NOT NULL,
@@ -54,9 +60,9 @@ export const createRooms = migration('Rooms1790000000200', ({ rowKey, clustered 
     content TEXT NOT NULL,
     envelope TEXT NOT NULL
   )`,
-  `CREATE INDEX events_timeline ON events (room_id, position) WHERE status = 'timeline'`,
+  `CREATE INDEX events_timeline ON events (room_id, position) WHERE ${TIMELINE[name]}`,
   `CREATE INDEX events_by_time ON events (room_id, origin_server_ts, position)
-    WHERE status = 'timeline'`,
+    WHERE ${TIMELINE[name]}`,
   `CREATE INDEX events_relations ON events (relates_to, rel_type, position)
     WHERE relates_to IS NOT NULL`,
   'CREATE INDEX events_redactions ON events (redacts) WHERE redacts IS NOT NULL',

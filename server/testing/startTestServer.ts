@@ -12,7 +12,9 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer(env: Environment = {}, options: StartOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'parley-'));
   const DATABASE_URL =
-    isOnPostgres() && !('DATABASE_URL' in env) ? await createTestDatabase() : undefined;
+    isOnPostgres() && !('DATABASE_URL' in env)
+      ? await createTestDatabase(env.DATA_DIR ?? dataDir)
+      : undefined;
   const settings = readSettings({
     PORT: '0',
     DATA_DIR: dataDir,
