@@ -1,7 +1,7 @@
 import type { Feature } from '@/server/Feature';
 import { membershipChanged } from '@/server/rooms/hooks';
 import { migration } from '@/server/storage/migration';
-import { refuseIfRemoved } from './removeRoom';
+import { refuseIfRemoved } from './removedRooms';
 
 const createAdmin = migration('Admin1790000001900', () => [
   'CREATE TABLE removed_rooms (room_id TEXT PRIMARY KEY)',

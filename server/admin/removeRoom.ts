@@ -1,4 +1,3 @@
-import { forbidden } from '@/protocol/MatrixError';
 import { redactEvent } from '@/protocol/redaction';
 import { setMembership } from '@/server/federation/membership/setMembership';
 import type { Homeserver } from '@/server/Homeserver';
@@ -6,16 +5,10 @@ import { findEvents } from '@/server/rooms/events/storedEvents';
 import { loadGraphEvents } from '@/server/rooms/graph/graphEvents';
 import { requireRoom, type Room } from '@/server/rooms/roomRecords';
 import { indexEvents } from '@/server/search/indexEvents';
-import type { Sql, Transaction } from '@/server/storage/sql';
+import type { Transaction } from '@/server/storage/sql';
 
 /** Small enough that other people's writes get their turn in between. */
 const BATCH = 200;
-
-export async function refuseIfRemoved(sql: Sql, roomId: string): Promise<void> {
-  if (await sql.get('SELECT 1 FROM removed_rooms WHERE room_id = ?', [roomId])) {
-    throw forbidden("This room was removed by the server's operator.");
-  }
-}
 
 async function bar(tx: Transaction, roomId: string): Promise<void> {
   await tx.run('INSERT INTO removed_rooms (room_id) VALUES (?) ON CONFLICT DO NOTHING', [roomId]);

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '@/server/testing/startTestServer';
 import { TestUser } from '@/server/testing/TestUser';
+import { browse } from './testing/browse';
 import { IdentityProvider } from './testing/IdentityProvider';
 
 let provider: IdentityProvider;
@@ -15,26 +16,6 @@ afterAll(async () => {
   await server.close();
   provider.close();
 });
-
-/** A new browser's way through the redirects, signing in as `name`, up to a page or a token. */
-async function browse(name: string, start: string, { method = 'GET', losesCookie = false } = {}) {
-  const cookies = new Map<string, string>();
-  for (let url = new URL(start); ; method = 'GET') {
-    if (url.pathname.startsWith('/interaction/')) url.searchParams.set('name', name);
-    if (losesCookie) cookies.delete('parley_sso');
-    const headers = { cookie: [...cookies.values()].join('; ') };
-    const reply = await fetch(url, { method, headers, redirect: 'manual' });
-    for (const [pair = ''] of reply.headers.getSetCookie().map((cookie) => cookie.split(';'))) {
-      cookies.set(pair.split('=')[0]!, pair);
-    }
-    const page = await reply.text();
-    const location = reply.headers.get('location');
-    if (location) url = new URL(location, url);
-    const token = url.searchParams.get('loginToken');
-    if (location && !token) continue;
-    return { url, token, page, status: reply.status, form: /action="(.+?)"/.exec(page)?.[1] ?? '' };
-  }
-}
 
 const signInUrl = (redirectUrl = `${server.url}/app/sso`) =>
   `${server.url}/_matrix/client/v3/login/sso/redirect?${new URLSearchParams({ redirectUrl })}`;
