@@ -123,5 +123,4 @@ export async function openApp({ takeOver = false } = {}): Promise<void> {
     if (!isOutdated) reportError(error);
     useAppState.setState({ phase: isOutdated ? 'outdated' : 'failed' });
   }
-  host.keepOffline().catch(reportError);
 }

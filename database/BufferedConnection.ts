@@ -16,15 +16,25 @@ export class BufferedConnection {
     return this.connection.query(sql, params);
   }
 
-  /** Rejects if any write held since the last call has failed. */
-  async flush(): Promise<void> {
-    this.send();
-    await Promise.all(this.sent.splice(0));
-  }
-
-  discard(): void {
-    this.held = [];
-    this.sent = [];
+  /** Commits if the work and every write that it held succeed. One at a time. */
+  async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.hold('BEGIN', []);
+    try {
+      const result = await work();
+      await Promise.all(this.sent);
+      // A batch stops at its first failure, so the commit can travel with the last writes.
+      this.hold('COMMIT', []);
+      this.send();
+      await Promise.all(this.sent);
+      return result;
+    } catch (error) {
+      this.held = [];
+      // There may be nothing to undo: no write was sent, or a full disk has rolled them back.
+      await this.connection.query('ROLLBACK', []).catch(() => undefined);
+      throw error;
+    } finally {
+      this.sent = [];
+    }
   }
 
   close(): Promise<void> {
@@ -34,7 +44,7 @@ export class BufferedConnection {
   private send(): void {
     if (this.held.length === 0) return;
     const batch = this.connection.batch(this.held.splice(0));
-    batch.catch(() => undefined); // `flush` reports it.
+    batch.catch(() => undefined); // `transaction` reports it.
     this.sent.push(batch);
   }
 }

@@ -1,13 +1,9 @@
-import { DataSource, type EntityManager } from 'typeorm';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite/types';
 import { SerialQueue } from '@/utils/SerialQueue';
 import { BufferedConnection } from './BufferedConnection';
-import { expoDriver } from './expoDriver';
 import { migrate } from './migrate';
-import { entities, migrations } from './schema';
 
 export interface Reader {
-  readonly manager: EntityManager;
   all<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
   get<Row>(sql: string, params?: SqlValue[]): Promise<Row | undefined>;
 }
@@ -21,40 +17,26 @@ export interface Transaction extends Reader {
 
 /**
  * One account's database. It has one connection, so every write waits its turn in one queue.
- * `all`, `get` and `manager` do not wait, and may see the rows of a write that is under way.
+ * `all` and `get` do not wait, and may see the rows of a write that is under way.
  */
 export class Database implements Reader {
   private readonly queue = new SerialQueue();
 
   private constructor(
     private readonly connection: BufferedConnection,
-    private readonly source: DataSource,
     private readonly onHookError: (error: unknown) => void,
   ) {}
 
   static async open(sql: SqlConnection, onHookError: (error: unknown) => void): Promise<Database> {
-    const connection = new BufferedConnection(sql);
-    // Deleted messages must leave the disk, not only the tables.
-    await connection.query('PRAGMA secure_delete = ON', []);
-    const source = new DataSource({
-      type: 'expo',
-      database: 'account',
-      driver: expoDriver(connection),
-      entities,
-      migrations,
-    });
-    await source.initialize();
     try {
-      await migrate(source);
+      // Deleted messages must leave the disk, not only the tables.
+      await sql.query('PRAGMA secure_delete = ON', []);
+      await migrate(sql);
     } catch (error) {
-      await source.destroy();
+      await sql.close();
       throw error;
     }
-    return new Database(connection, source, onHookError);
-  }
-
-  get manager(): EntityManager {
-    return this.source.manager;
+    return new Database(new BufferedConnection(sql), onHookError);
   }
 
   async all<Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
@@ -79,21 +61,14 @@ export class Database implements Reader {
   write<Result>(job: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
     return this.queue.run(async () => {
       const hooks: (() => void)[] = [];
-      const result = await this.source.transaction(async (manager) => {
-        try {
-          const value = await job({
-            manager,
-            all: (sql, params) => this.all(sql, params),
-            get: (sql, params) => this.get(sql, params),
-            run: (sql, params = []) => this.connection.hold(sql, params),
-            afterCommit: (hook) => hooks.push(hook),
-          });
-          await this.connection.flush();
-          return value;
-        } finally {
-          this.connection.discard();
-        }
-      });
+      const result = await this.connection.transaction(async () =>
+        job({
+          all: (sql, params) => this.all(sql, params),
+          get: (sql, params) => this.get(sql, params),
+          run: (sql, params = []) => this.connection.hold(sql, params),
+          afterCommit: (hook) => hooks.push(hook),
+        }),
+      );
       for (const hook of hooks) {
         try {
           hook();
@@ -106,6 +81,6 @@ export class Database implements Reader {
   }
 
   close(): Promise<void> {
-    return this.queue.run(() => this.source.destroy());
+    return this.queue.run(() => this.connection.close());
   }
 }

@@ -1,9 +1,7 @@
-import type { EntitySchema, MigrationInterface } from 'typeorm';
+import type { MigrationInterface } from 'typeorm';
 import { createCrypto } from './migrations/createCrypto';
 import { createRooms } from './migrations/createRooms';
 import { createSearch } from './migrations/createSearch';
-
-export const entities: EntitySchema[] = [];
 
 export const migrations: (new () => MigrationInterface)[] = [
   createRooms,

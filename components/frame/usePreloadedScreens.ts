@@ -1,21 +1,26 @@
 import { useEffect } from 'react';
 import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
+import { host } from '@/platform/host';
+import { reportError } from '@/utils/reportError';
 
 const AFTER_LIST_MS = 250;
 
-/** Once the room list is up, loads what comes next, so that the first room opens at once. */
+async function preload(): Promise<void> {
+  // A script that fails here is asked for again when it is needed.
+  await Promise.allSettled([
+    import('@/components/room/RoomScreen'),
+    import('@/components/ui/SheetPanel'),
+  ]);
+  await host.keepOffline();
+}
+
+/** Once the room list is up, loads what comes next, and then the rest of the app for use offline. */
 export function usePreloadedScreens(): void {
   const { hasSynced } = useObservable(useSession().sync.status);
   useEffect(() => {
     if (!hasSynced) return;
-    const timer = setTimeout(() => {
-      // A script that fails here is asked for again when it is needed.
-      void Promise.allSettled([
-        import('@/components/room/RoomScreen'),
-        import('@/components/ui/SheetPanel'),
-      ]);
-    }, AFTER_LIST_MS);
+    const timer = setTimeout(() => void preload().catch(reportError), AFTER_LIST_MS);
     return () => clearTimeout(timer);
   }, [hasSynced]);
 }

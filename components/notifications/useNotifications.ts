@@ -8,7 +8,6 @@ import { notifications } from '@/platform/notifications';
 import type { NotificationTarget } from '@/platform/notifications/types';
 import type { PushNotification } from '@/services/push/types';
 import type { Session } from '@/services/session/Session';
-import { describeNotification } from './describeNotification';
 
 function openTarget({ userId, roomId, eventId }: NotificationTarget): void {
   const session = useAppState.getState().sessions.find(({ account }) => account.userId === userId);
@@ -23,6 +22,8 @@ export function useNotifications(): void {
   const { roomId: openRoomId } = useGlobalSearchParams<{ roomId?: string }>();
 
   const present = useEffectEvent(async (session: Session, notification: PushNotification) => {
+    // It reads HTML, which the room list need not wait for. All kinds wait, so that order holds.
+    const { describeNotification } = await import('./describeNotification');
     const { roomId } = notification;
     const id = `${session.storageId}${roomId}`;
     if (notification.kind === 'cleared') return notifications.dismiss(id);

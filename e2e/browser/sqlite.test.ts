@@ -47,6 +47,16 @@ it('keeps what was committed through a reload, and nothing after removal', async
     return failure;
   })()`);
   expect(failure).toContain('UNIQUE');
+  const values = await page.evaluate(`(async () => {
+    const db = await platform.sqlite.open('values.db');
+    const seen = [];
+    for (const value of ['', '\\ufeffa\\0b😀', '晚'.repeat(9e6), -(2 ** 53 - 1), 0.5, null, new Uint8Array(), Uint8Array.of(0, 255)]) {
+      const [row] = (await db.query('SELECT ?1 AS value, typeof(?1) AS type', [value])).rows;
+      seen.push(JSON.stringify(row.value) === JSON.stringify(value) && row.type);
+    }
+    return seen.join(' ');
+  })()`);
+  expect(values).toBe('text text text integer real null blob blob');
 
   await page.reload();
   const found = await page.evaluate(`(async () => {
@@ -54,7 +64,7 @@ it('keeps what was committed through a reload, and nothing after removal', async
     const { rows } = await db.query('SELECT text, ts FROM notes', []);
     await db.close();
     await platform.sqlite.remove('test.db');
-    const tables = await (await platform.sqlite.open('test.db')).query('SELECT name FROM sqlite_master', []);
+    const tables = await (await platform.sqlite.open('test.db')).query('SELECT 1 FROM sqlite_master WHERE name = ?', ['notes']);
     return { rows, tables: tables.rows, token: await platform.secrets.get('token') };
   })()`);
   expect(found).toEqual({

@@ -10,8 +10,8 @@ export const DESKTOP = { width: 1280, height: 800 };
 
 /**
  * Gives a test file the real server and Chromium. Each page is a device of its own, closed after
- * its test; an uncaught error in any of them fails that test. A failed test leaves a picture of
- * each page in `screenshots/`.
+ * its test; an uncaught error or a breach of the security policy in any fails that test.
+ * A failed test leaves a picture of each page in `screenshots/`.
  */
 export function useApp(...serverOptions: Parameters<typeof startTestServer>) {
   let server: TestServer;
@@ -48,6 +48,9 @@ export function useApp(...serverOptions: Parameters<typeof startTestServer>) {
     });
     context.setDefaultTimeout(40_000);
     context.on('weberror', (error) => uncaught.push(error.error().stack ?? String(error.error())));
+    context.on('console', (line) => {
+      if (line.text().includes('Content Security Policy')) uncaught.push(line.text());
+    });
     return context.newPage();
   }
 

@@ -2,15 +2,16 @@ type LoadScript = (path: string) => Promise<void>;
 
 /**
  * Code that several on-demand scripts use is in one more script, which the build takes out of the
- * page (scripts/build/deferSharedScript.ts). This has Metro's loader fetch it ahead of any of them.
+ * page (scripts/build/deferSharedScript.ts). This has Metro's loader fetch it with those that need it.
  */
 export function loadSharedScriptOnDemand(): void {
-  const path = document.querySelector('meta[name=shared-script]')?.getAttribute('content');
-  if (!path) return;
+  const meta = document.querySelector<HTMLMetaElement>('meta[name=shared-script]');
+  if (!meta) return;
+  const standalone = meta.dataset.notFor?.split(' ') ?? [];
   const metro = globalThis as typeof globalThis & { __loadBundleAsync: LoadScript };
   const load = metro.__loadBundleAsync;
   metro.__loadBundleAsync = async (wanted) => {
-    await load(path);
+    if (!standalone.some((name) => wanted.endsWith(`/${name}`))) await load(meta.content);
     await load(wanted);
   };
 }

@@ -1,4 +1,4 @@
-import { wrap } from 'comlink';
+import { wrap, type Remote } from 'comlink';
 import type { Outcome, SqliteHost } from './sqlite.worker';
 import type { Sqlite, SqlResult, SqlStatement } from './types';
 
@@ -9,14 +9,33 @@ interface Call {
   settle(outcome: Outcome | undefined): void;
 }
 
+interface SqliteWorker {
+  worker: Worker;
+  host: Remote<SqliteHost>;
+}
+
+function startWorker(): Promise<SqliteWorker> {
+  const worker = new Worker(WORKER_URL, { type: 'module' });
+  const host = wrap<SqliteHost>(worker);
+  return new Promise((resolve, reject) => {
+    const fail = (): void => {
+      worker.terminate();
+      reject(new Error('The database worker did not start.'));
+    };
+    worker.onerror = fail;
+    host.loaded().then(() => resolve({ worker, host }), fail);
+  });
+}
+
+/** SQLite loads while the page draws, or the user types a password. A failure here is tried again. */
+let spare: Promise<SqliteWorker | undefined> | undefined = startWorker().catch(() => undefined);
+
 export const sqlite: Sqlite = {
   async open(name) {
-    const worker = new Worker(WORKER_URL, { type: 'module' });
-    const host = wrap<SqliteHost>(worker);
-    await new Promise((resolve, reject) => {
-      worker.onerror = () => reject(new Error('The database worker did not start.'));
-      host.open(name).then(resolve, reject);
-    }).catch((error: unknown) => {
+    const taken = spare;
+    spare = undefined;
+    const { worker, host } = (await taken) ?? (await startWorker());
+    await host.open(name).catch((error: unknown) => {
       worker.terminate();
       throw error;
     });

@@ -1,38 +1,18 @@
-import initSqlite, {
-  type Database,
-  type PreparedStatement,
-  type SAHPoolUtil,
-} from '@sqlite.org/sqlite-wasm';
+import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
-import { LRUCache } from 'lru-cache';
 import type { SqlResult, SqlStatement } from './types';
+import { WasmStatements } from './WasmStatements';
 
 /** The result of a group's last statement, or the message of its first failure. */
 export type Outcome = SqlResult | string;
 
 const OPEN_ATTEMPTS = 20;
+const FILE = '/account.db';
 const loading = initSqlite();
 let database: Database;
 let pool: SAHPoolUtil;
 let lastInsertRowId: () => number;
-
-const statements = new LRUCache<string, PreparedStatement>({
-  max: 200,
-  memoMethod: (sql) => database.prepare(sql),
-  dispose: (statement) => statement.finalize(),
-});
-
-function execute({ sql, params }: SqlStatement): unknown[] {
-  const statement = statements.memo(sql);
-  const rows: unknown[] = [];
-  try {
-    if (params.length > 0) statement.bind(params);
-    while (statement.step()) rows.push(statement.get({}));
-  } finally {
-    statement.reset(true);
-  }
-  return rows;
-}
+let statements: WasmStatements;
 
 /** Each database has a pool of its own, which holds its files open for one worker at a time. */
 async function openPool(name: string): Promise<SAHPoolUtil> {
@@ -62,25 +42,33 @@ interface SyncFile {
   createSyncAccessHandle(): Promise<{ close(): void }>;
 }
 
+async function fetchBlankDatabase(): Promise<ArrayBuffer> {
+  const reply = await fetch(new URL('blank.db', import.meta.url));
+  if (!reply.ok) throw new Error('The blank database did not load.');
+  return reply.arrayBuffer();
+}
+
 const host = {
+  loaded: async (): Promise<void> => void (await loading),
+
   async open(name: string): Promise<void> {
     // Checked first, because a pool that fails to open tries to delete its own files.
     await waitForFiles(name);
     pool = await openPool(name);
-    database = new pool.OpfsSAHPoolDb('/account.db');
-    // OPFS charges by the write more than by the byte, so large pages commit sooner.
-    database.exec('PRAGMA page_size = 32768');
+    if (!pool.getFileNames().includes(FILE)) await pool.importDb(FILE, await fetchBlankDatabase());
+    database = new pool.OpfsSAHPoolDb(FILE);
     database.exec(
       'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000',
     );
-    const { capi } = await loading;
-    lastInsertRowId = () => Number(capi.sqlite3_last_insert_rowid(database));
+    const sqlite = await loading;
+    statements = new WasmStatements(sqlite, database);
+    lastInsertRowId = () => Number(sqlite.capi.sqlite3_last_insert_rowid(database));
   },
 
   run(groups: SqlStatement[][]): Outcome[] {
     return groups.map((group) => {
       try {
-        const rows = group.map(execute).at(-1) ?? [];
+        const rows = group.map((statement) => statements.execute(statement)).at(-1) ?? [];
         return { rows, changes: database.changes(), lastInsertRowId: lastInsertRowId() };
       } catch (error) {
         return String(error);
@@ -89,7 +77,6 @@ const host = {
   },
 
   close(): void {
-    statements.clear();
     database.close();
     pool.pauseVfs();
   },

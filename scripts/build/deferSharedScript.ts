@@ -1,15 +1,37 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { runInNewContext } from 'node:vm';
+import { glob } from 'tinyglobby';
 
 const SHARED_SCRIPT = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
 
+/** What each module of one of Metro's scripts imports, by ID. No module is run. */
+async function modulesOf(file: string): Promise<Map<number, unknown[]>> {
+  const modules = new Map<number, unknown[]>();
+  runInNewContext(await readFile(file, 'utf8'), {
+    __d: (_factory: unknown, id: number, imports = []) => modules.set(id, Object.values(imports)),
+  });
+  return modules;
+}
+
 /**
  * Expo has the page load, before anything shows, all code that two on-demand screens share: about
- * 300 KB that the room list never uses. platform/host/sharedScript.ts loads it when it is needed.
+ * 400 KB that the room list never uses. platform/host/sharedScript.ts loads it when it is needed,
+ * which it is not for the scripts named here, such as the languages.
  */
 export async function deferSharedScript(directory: string): Promise<void> {
   const page = path.join(directory, 'index.html');
   const html = await readFile(page, 'utf8');
-  if (!SHARED_SCRIPT.test(html)) throw new Error(`${page} does not load a shared script.`);
-  await writeFile(page, html.replace(SHARED_SCRIPT, '<meta name="shared-script" content="$1">'));
+  const [tag, address] = SHARED_SCRIPT.exec(html) ?? [];
+  if (!tag || !address) throw new Error(`${page} does not load a shared script.`);
+
+  const folder = path.join(directory, '_expo/static/js/web');
+  const shared = await modulesOf(path.join(folder, path.basename(address)));
+  const standalone: string[] = [];
+  for (const name of await glob('*.js', { cwd: folder, ignore: ['__*', 'entry-*'] })) {
+    const imports = [...(await modulesOf(path.join(folder, name))).values()].flat();
+    if (!imports.some((id) => shared.has(Number(id ?? NaN)))) standalone.push(name);
+  }
+  const meta = `<meta name="shared-script" content="${address}" data-not-for="${standalone.sort().join(' ')}">`;
+  await writeFile(page, html.replace(tag, meta));
 }

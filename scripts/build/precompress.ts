@@ -8,7 +8,7 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
 /** Writes `.br` and `.gz` beside each file, so that the server compresses nothing per request. */
 export async function precompress(directory: string): Promise<void> {
-  const files = await glob('**/*.{js,mjs,css,html,json,wasm,ttf,svg}', {
+  const files = await glob('**/*.{js,mjs,css,html,json,wasm,db,ttf,svg}', {
     cwd: directory,
     absolute: true,
   });

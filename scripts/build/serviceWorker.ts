@@ -5,7 +5,7 @@ export async function buildServiceWorker(directory: string): Promise<void> {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: directory,
-    globPatterns: ['**/*.{js,mjs,css,html,json,wasm,ttf,png,svg,ico}'],
+    globPatterns: ['**/*.{js,mjs,css,html,json,wasm,db,ttf,png,svg,ico}'],
     // Metro keeps a package's assets under its own path, which Workbox would skip by default.
     globIgnores: ['metadata.json'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,

@@ -2,6 +2,7 @@ import { build } from 'esbuild';
 import { copyFile, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { glob } from 'tinyglobby';
+import { buildBlankDatabase } from './blankDatabase';
 
 export const WORKERS_DIR = 'public/workers';
 
@@ -28,4 +29,5 @@ export async function buildWorkers(): Promise<void> {
   });
   await mkdir(WORKERS_DIR, { recursive: true });
   for (const file of WASM_FILES) await copyFile(file, path.join(WORKERS_DIR, path.basename(file)));
+  await buildBlankDatabase(path.join(WORKERS_DIR, 'blank.db'));
 }

@@ -21,13 +21,16 @@ const PAGE = `<!doctype html>
 <script type="module" src="page.js"></script>
 <body class="hydrogen">`;
 
+export interface Site {
+  url: string;
+  close(): Promise<void>;
+}
+
 /**
  * Serves Hydrogen on loopback, minified, compressed and cached as a deployment would be. Its policy
  * lets the page and its service worker reach that one homeserver and nothing else.
  */
-export async function serveHydrogen(
-  homeserverUrl: string,
-): Promise<{ url: string; close(): Promise<void> }> {
+export async function serveHydrogen(homeserverUrl: string): Promise<Site> {
   const root = await mkdtemp(path.join(tmpdir(), 'parley-hydrogen-'));
   await build({
     entryPoints: ['e2e/support/hydrogen/page.mjs'],
