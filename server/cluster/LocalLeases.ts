@@ -21,5 +21,9 @@ export class LocalLeases implements Leases {
     return this.held.has(name);
   }
 
+  async hasCompany(): Promise<boolean> {
+    return false;
+  }
+
   async stop(): Promise<void> {}
 }

@@ -66,6 +66,11 @@ export class SharedLeases implements Leases {
     return (await countHolders(this.server.db, name)) > 0;
   }
 
+  async hasCompany(): Promise<boolean> {
+    const others = `SELECT 1 FROM nodes WHERE node_id <> ? AND expires_ts > ${NOW} LIMIT 1`;
+    return (await this.server.db.get(others, [this.term.nodeId])) !== undefined;
+  }
+
   async stop(): Promise<void> {
     clearInterval(this.timer);
     await this.renewing;

@@ -14,6 +14,8 @@ export interface Leases {
   /** Resolves to nothing if `limit` leases of that name are held already. */
   take(name: string, limit?: number): Promise<Lease | undefined>;
   isTaken(name: string): Promise<boolean>;
+  /** Whether any other node is alive. */
+  hasCompany(): Promise<boolean>;
   stop(): Promise<void>;
 }
 

@@ -37,6 +37,14 @@ test.each([0, 1000, 5 * MB, 11 * MB])('%i bytes come back as they went in', asyn
   expect(existsSync(join(server.dataDir, 'media'))).toBe(false);
 });
 
+test('a second node serves the same files', async () => {
+  const { serverName: SERVER_NAME, databaseUrl: DATABASE_URL } = server;
+  const second = await startTestServer({ SERVER_NAME, DATABASE_URL, S3_URL: bucket.url });
+  onTestFinished(() => second.close());
+  const uri = await upload(second.url, ann, Buffer.from('shared'));
+  expect(await (await download(server.url, ann, uri)).text()).toBe('shared');
+});
+
 test('a range is served across the seam between two parts', async () => {
   const file = randomBytes(6 * MB);
   const { url } = await download(server.url, ann, await upload(server.url, ann, file)).then(

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { MatrixError, notFound } from '@/protocol/MatrixError';
+import { leasesOf } from '@/server/cluster/leases';
 import type { Homeserver } from '@/server/Homeserver';
 import { Media } from './entities';
 import { mediaStoreOf, type ByteRange } from './MediaStore';
@@ -20,12 +21,23 @@ export function checkUploadSize({ settings }: Homeserver, size: number): void {
   throw new MatrixError(413, 'M_TOO_LARGE', `File too large (max ${megabytes} MB)`);
 }
 
+/** A file on one node's disk would be missing on all the others. */
+async function requireStoreOfAllNodes(server: Homeserver): Promise<void> {
+  if (server.settings.s3Url || !(await leasesOf(server).hasCompany())) return;
+  throw new MatrixError(
+    503,
+    'M_UNKNOWN',
+    'A server with several nodes needs S3_URL to take files.',
+  );
+}
+
 /** Streams a file into the store, and records it only once all of it is safely there. */
 export async function storeMedia(
   server: Homeserver,
   description: Description,
   chunks: AsyncIterable<Uint8Array>,
 ): Promise<Media> {
+  await requireStoreOfAllNodes(server);
   let size = 0;
   async function* withinLimit(): AsyncIterable<Uint8Array> {
     for await (const chunk of chunks) {
