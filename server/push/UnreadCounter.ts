@@ -86,7 +86,10 @@ export class UnreadCounter {
     const last = tallies.get(key);
     const usable = last?.basis === basis && last.upTo <= upTo ? last : undefined;
     const { notifications, highlights } = await this.tally(room, upTo, usable);
-    const isSame = last?.notifications === notifications && last.highlights === highlights;
+    // Another node may have given out other counts under settings that this one never saw.
+    const isKnown = usable !== undefined || !this.server.db.isShared;
+    const isSame =
+      isKnown && last?.notifications === notifications && last.highlights === highlights;
     const tally = {
       notifications,
       highlights,
