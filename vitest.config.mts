@@ -1,6 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { readFileSync } from 'node:fs';
+import { globSync } from 'tinyglobby';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
-const suites = {
+type Suite = NonNullable<TestProjectInlineConfiguration['test']>;
+
+const suites: Record<string, Suite> = {
   unit: {
     include: ['{protocol,utils,database,platform,locales}/**/*.test.ts'],
     testTimeout: 30_000,
@@ -36,6 +40,22 @@ const suites = {
   },
 };
 
+/**
+ * Loading the server takes longer than most files' tests, so a worker keeps its modules from file
+ * to file. Files that replace a module cannot share them, and form a project of their own.
+ */
+function projectsOf(name: string, suite: Suite): TestProjectInlineConfiguration[] {
+  const files = globSync(suite.include ?? [], { ignore: suite.exclude });
+  const mocking = files.filter((file) => readFileSync(file, 'utf8').includes('vi.mock('));
+  const sharing = files.filter((file) => !mocking.includes(file));
+  return [
+    { ...suite, name, include: sharing, isolate: false },
+    { ...suite, name: `${name}:mocking`, include: mocking },
+  ]
+    .filter(({ include }) => include.length > 0)
+    .map((test) => ({ extends: true, test }));
+}
+
 export default defineConfig({
   resolve: {
     alias: { '@': import.meta.dirname },
@@ -46,9 +66,6 @@ export default defineConfig({
   test: {
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000, interval: 25 } },
-    projects: Object.entries(suites).map(([name, suite]) => ({
-      extends: true,
-      test: { name, ...suite },
-    })),
+    projects: Object.entries(suites).flatMap(([name, suite]) => projectsOf(name, suite)),
   },
 });

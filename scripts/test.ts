@@ -18,7 +18,7 @@ runScript(async () => {
 
   await check(
     'Unit, server, client and fault tests',
-    'npx vitest run --project unit --project server --project client --project faults',
+    'npx vitest run --project "unit*" --project "server*" --project "client*" --project faults',
   );
   await check('Screen tests', 'npx jest');
   await check('Browser tests', 'npx vitest run --project browser');
