@@ -7,6 +7,7 @@ import { run, step } from './steps';
 const DEBIAN_PACKAGES = [
   'coturn',
   'curl',
+  'nginx',
   'openssl',
   'python3-matrix-nio',
   'python3-olm',
