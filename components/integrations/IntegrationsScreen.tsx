@@ -1,8 +1,8 @@
-import * as Linking from 'expo-linking';
 import Blocks from 'lucide-react-native/icons/blocks';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { infoHref } from '@/components/roomInfo/infoHref';
 import { roomScreen, type RoomProps } from '@/components/roomInfo/roomScreen';
 import { EmptyState } from '@/components/ui/EmptyState';

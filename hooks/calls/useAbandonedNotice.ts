@@ -7,7 +7,7 @@ import { describeMissed } from './describeCall';
 
 /** Says that a call was missed where its caller, whose app died, never did. */
 export function useAbandonedNotice(entry: TimelineEntry): string | undefined {
-  const { db, env, sync } = useSession();
+  const { calls, db, env, sync } = useSession();
   const [abandonedId, setAbandonedId] = useState<string>();
 
   useEffect(() => {
@@ -20,7 +20,7 @@ export function useAbandonedNotice(entry: TimelineEntry): string | undefined {
     }
     const look = (): void => void check().catch(() => undefined);
     let unsubscribe: (() => void) | undefined;
-    const wait = Math.max(0, entry.ts + ABANDONED_AFTER_MS - env.clock.now());
+    const wait = Math.max(0, entry.ts + ABANDONED_AFTER_MS - calls.events.serverNow());
     const cancel = env.clock.after(wait, () => {
       unsubscribe = sync.status.subscribe(look);
       look();
@@ -29,7 +29,7 @@ export function useAbandonedNotice(entry: TimelineEntry): string | undefined {
       cancel();
       unsubscribe?.();
     };
-  }, [db, env, sync, entry]);
+  }, [calls, db, env, sync, entry]);
 
   return abandonedId === entry.id ? describeMissed(entry) : undefined;
 }

@@ -1,7 +1,7 @@
-import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { confirm } from '@/context/feedback';
 import { RoomActionsContext } from '@/context/roomActions';
 import { useAction } from '@/hooks/useAction';

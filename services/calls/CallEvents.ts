@@ -35,6 +35,10 @@ export class CallEvents {
     }
   }
 
+  serverNow(): number {
+    return this.core.env.clock.now() + this.skewMs;
+  }
+
   /** Goes through what the device held before this run. */
   async recall(roomId: string): Promise<void> {
     this.take((await readLiveEnd(this.core.db, roomId, RECENT_EVENTS)).reverse());

@@ -11,6 +11,7 @@ import type { Call, CallContext, CallKind, PlaceOptions } from './types';
 export class CallService implements CallContext, Lifecycle {
   /** At most one. It stays after it has ended, until `dismiss` or the next. */
   readonly current = new ObservableValue<Call | undefined>(undefined);
+  readonly events: CallEvents;
   readonly inbox: SignalInbox;
   readonly rosters: Rosters;
   private switchboard?: Switchboard;
@@ -19,10 +20,10 @@ export class CallService implements CallContext, Lifecycle {
     readonly core: SessionCore,
     readonly crypto: CryptoService,
   ) {
-    const events = new CallEvents(core);
+    this.events = new CallEvents(core);
     this.inbox = new SignalInbox(core);
-    this.rosters = new Rosters(core, events);
-    events.arrived.subscribe((batch) => this.receive(batch));
+    this.rosters = new Rosters(core, this.events);
+    this.events.arrived.subscribe((batch) => this.receive(batch));
   }
 
   /** Rings the other member of a room of two. In a larger one, starts or joins the conference. */

@@ -1,0 +1,46 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { see, useApp } from '@/e2e/support/app';
+import { button, field, tab } from '@/e2e/support/controls';
+import { message, say } from '@/e2e/support/conversation';
+import { freePort } from '@/e2e/support/freePort';
+import { startFederatedSynapse } from '@/e2e/support/synapse';
+import { buildWeb } from '@/scripts/build/web';
+import { federationSettings } from '@/server/federation/testing/loopbackTls';
+import { said } from '@/server/federation/testing/sharedRoomCases';
+
+const app = useApp(await federationSettings());
+let synapse: Awaited<ReturnType<typeof startFederatedSynapse>>;
+
+beforeAll(async () => {
+  [synapse] = await Promise.all([startFederatedSynapse(), buildWeb()]);
+}, 600_000);
+afterAll(() => synapse.close());
+
+test('the web app finds a room in the directory of Synapse, joins it and talks there', async () => {
+  const sam = await synapse.register('sam');
+  const roomId = await sam.createRoom({ name: 'Harbour', visibility: 'public' });
+  await sam.send(roomId, 'Before you came');
+  const page = await app.signedIn(await app.server.register('ann'));
+  await tab(page, 'Explore').click();
+  await button(page, 'Other server').click();
+  await field(page, 'Server name').fill(`localhost:${await freePort()}`);
+  await button(page, 'Show rooms').click();
+  await see(page.getByText("can't be reached"));
+  await page.screenshot({ path: '/tmp/six/r1.png' });
+  await field(page, 'Server name').fill(` https://${synapse.serverName.toUpperCase()}/ `);
+  await button(page, 'Show rooms').click();
+  await see(button(page, synapse.serverName));
+  await see(page.getByRole('button', { name: /Harbour/ }));
+  await page.screenshot({ path: '/tmp/six/r2.png' });
+  await page.getByRole('button', { name: /Harbour/ }).click();
+  await button(page, 'Join').click();
+
+  await see(message(page, 'Before you came'));
+  await say(page, 'Hello from afar');
+  await expect.poll(() => said(sam, roomId)).toContain('Hello from afar');
+  await sam.send(roomId, 'Welcome');
+  await see(message(page, 'Welcome'));
+  await sam.send(roomId, { call_id: 'x', lifetime: 1, version: '1' }, 'm.call.invite');
+  await page.getByText('Missed call from sam').waitFor({ timeout: 90000 });
+  await page.screenshot({ path: '/tmp/six/r3.png' });
+}, 300000);
