@@ -58,7 +58,6 @@ test('a bot is added and removed, a widget and a link open beside the app, and a
   await signIn(page, ann, server.url);
 
   await see(button(page, 'Add dice'));
-  await page.screenshot({ path: '/tmp/six/s1.png' });
   await button(page, 'Add dice').click();
   await inDialog('Add').click();
   await see(page.getByText('Bots and bridges'));
@@ -69,13 +68,11 @@ test('a bot is added and removed, a widget and a link open beside the app, and a
   expect(await (await opened).evaluate(() => window.opener)).toBeNull();
   expect(outside.heard[0]?.trim()).toBe('/pad?user=');
   await (await opened).close();
-  await page.screenshot({ path: '/tmp/six/s2.png' });
 
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await say(page, '!roll 2d1');
   await see(message(page, '1 + 1 = 2').getByText('Bot', { exact: true }));
-  await page.screenshot({ path: '/tmp/six/s3.png' });
   await say(page, `${outside.url}/linked`);
   const linked = page.context().waitForEvent('page');
   await page.getByRole('link', { name: /linked/ }).click();
@@ -95,10 +92,8 @@ test('a bot is added and removed, a widget and a link open beside the app, and a
   });
   await ann.send(roomId, 'dinner');
   await see(button(page, 'Restart Parley'));
-  await page.screenshot({ path: '/tmp/six/s4.png' });
   const reports = () => outside.heard.filter((request) => request.startsWith('/notify')).join();
   await expect.poll(reports).toContain('RangeError');
-  console.log(reports().slice(0, 300), reports().slice(-1500));
   for (const secret of ['dinner', ann.userId, roomId.slice(1)])
     expect(reports()).not.toContain(secret);
   await button(page, 'Restart Parley').click();

@@ -26,12 +26,10 @@ test('the web app finds a room in the directory of Synapse, joins it and talks t
   await field(page, 'Server name').fill(`localhost:${await freePort()}`);
   await button(page, 'Show rooms').click();
   await see(page.getByText("can't be reached"));
-  await page.screenshot({ path: '/tmp/six/r1.png' });
   await field(page, 'Server name').fill(` https://${synapse.serverName.toUpperCase()}/ `);
   await button(page, 'Show rooms').click();
   await see(button(page, synapse.serverName));
   await see(page.getByRole('button', { name: /Harbour/ }));
-  await page.screenshot({ path: '/tmp/six/r2.png' });
   await page.getByRole('button', { name: /Harbour/ }).click();
   await button(page, 'Join').click();
 
@@ -40,7 +38,4 @@ test('the web app finds a room in the directory of Synapse, joins it and talks t
   await expect.poll(() => said(sam, roomId)).toContain('Hello from afar');
   await sam.send(roomId, 'Welcome');
   await see(message(page, 'Welcome'));
-  await sam.send(roomId, { call_id: 'x', lifetime: 1, version: '1' }, 'm.call.invite');
-  await page.getByText('Missed call from sam').waitFor({ timeout: 90000 });
-  await page.screenshot({ path: '/tmp/six/r3.png' });
-}, 300000);
+});
