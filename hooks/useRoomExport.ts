@@ -26,6 +26,7 @@ function readableFormat(title: string, user: string): ExportFormat {
     language: i18n.language,
     title,
     exported: t('exported', { user, date: dayjs().format('LL') }),
+    lacksEarlierRoom: t('lacksEarlierRoom'),
     deleted: t('deleted'),
     undecryptable: t('undecryptable'),
     edited: t('edited'),

@@ -48,6 +48,18 @@ export const fontFamilies = {
   bold: 'Poppins_700Bold',
 };
 
+/** Font size and line height, in points, before the user's text size is applied. */
+export const typeScale = {
+  display: [24, 32],
+  title: [18, 28],
+  // iOS browsers zoom in on a field with smaller text.
+  field: [16, 24],
+  label: [15, 22],
+  body: [14, 22],
+  small: [13, 20],
+  caption: [12, 18],
+} as const;
+
 /** A scheme as CSS variables of "r g b", the form that lets a class add opacity (`bg-accent/20`). */
 export function themeVariables(scheme: ColorScheme): Record<string, string> {
   return Object.fromEntries(

@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { describeSecurityError } from '@/components/security/describeSecurityError';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { DialogButtons } from '@/components/ui/DialogButtons';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import type { Proof } from '@/services/accounts/interactiveAuth';
@@ -31,7 +32,7 @@ interface Visit {
 
 export function SsoDialog(props: IdentityDialogProps): ReactNode {
   const { title, message, action, destructive, onSubmit, onClose } = props;
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation('account');
   const [visit, setVisit] = useState<Visit>();
   const [failure, setFailure] = useState<string>();
   useEffect(() => () => visit?.abandon(new Error('The dialog was closed.')), [visit]);
@@ -62,16 +63,13 @@ export function SsoDialog(props: IdentityDialogProps): ReactNode {
       )}
       {visit?.isRepeat && <Banner variant="warning" message={t('sso.notYet')} />}
       {failure && <Banner variant="danger" icon={CircleAlert} message={failure} />}
-      <View className="mt-2 flex-row flex-wrap gap-3">
-        <Button label={t('common:cancel')} variant="secondary" onPress={onClose} className="grow" />
-        <Button
-          label={action}
-          variant={destructive ? 'danger' : 'primary'}
-          busy={submit.busy && !visit}
-          onPress={() => (visit ? visit.resume() : submit.run())}
-          className="grow"
-        />
-      </View>
+      <DialogButtons
+        action={action}
+        destructive={destructive}
+        busy={submit.busy && !visit}
+        onAction={() => (visit ? visit.resume() : submit.run())}
+        onCancel={onClose}
+      />
     </Dialog>
   );
 }

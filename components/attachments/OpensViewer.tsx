@@ -1,3 +1,4 @@
+import prettyBytes from 'pretty-bytes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lazyComponent } from '@/components/ui/lazyComponent';
@@ -10,13 +11,17 @@ export function OpensViewer({
   attachment,
   ...props
 }: TouchableProps & { attachment: Attachment }): ReactNode {
-  const { t } = useTranslation('media');
+  const { t, i18n } = useTranslation('media');
   // The attachment itself, since a list may hand this row another one while the viewer is open.
   const [opened, setOpened] = useState<Attachment>();
+  const { kind, name, size } = attachment;
+  const isCard = kind === 'file' || kind === 'audio';
+  const shownSize =
+    isCard && size !== undefined ? `, ${prettyBytes(size, { locale: i18n.language })}` : '';
   return (
     <>
       <Touchable
-        aria-label={t('open', { name: attachment.name || t('unnamed') })}
+        aria-label={t('open', { name: `${name || t('unnamed')}${shownSize}` })}
         onPress={() => attachment.source && setOpened(attachment)}
         {...props}
       />

@@ -23,10 +23,10 @@ export function AuthCard({ icon, title, message, children }: AuthCardProps): Rea
           <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-accent">
             <Icon icon={icon} size={30} tone="on-accent" />
           </View>
-          <Text role="heading" size="display" weight="bold" className="text-center">
+          <Text role="heading" size="display" weight="bold" className="max-w-full text-center">
             {title}
           </Text>
-          <Text tone="muted" className="text-center">
+          <Text tone="muted" className="max-w-full text-center">
             {message}
           </Text>
         </View>

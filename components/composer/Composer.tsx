@@ -123,7 +123,7 @@ export function Composer({ target, onEditLast, files }: ComposerProps): ReactNod
             if (action) event.preventDefault();
             action?.();
           }}
-          className="min-h-11 flex-1 px-2 py-2.5 font-sans text-[16px] leading-6 text-ink web:outline-none"
+          className="min-h-11 min-w-0 flex-1 px-2 py-2.5 font-sans text-field text-ink web:outline-none"
           style={{ maxHeight: height < ROOMY_HEIGHT ? 68 : 188 }}
         />
         <IconButton

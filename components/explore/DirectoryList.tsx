@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Spinner } from '@/components/ui/Spinner';
 import { useConnection } from '@/context/connection';
 import { describeError } from '@/hooks/describeError';
@@ -46,12 +46,10 @@ export function DirectoryList({ pages, empty, rowAction }: DirectoryListProps): 
   if (!rooms) return <Spinner fill />;
   if (rooms.length === 0) return empty;
   return (
-    <FlashList
+    <List
       data={rooms}
       extraData={rowAction}
       keyExtractor={(room) => room.roomId}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: room }) => <DirectoryRow room={room} action={rowAction?.(room)} />}
       onEndReached={loadMore}
       ListFooterComponent={hasMore ? <Spinner fill /> : null}

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/components/ui/TitleBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWaitingRoomCount } from '@/hooks/useWaitingRoomCount';
 
@@ -30,42 +31,46 @@ export function TabBar({ vertical }: { vertical?: boolean }): ReactNode {
   return (
     <View
       role="tablist"
-      className={clsx('bg-bar', vertical ? 'w-[72px] gap-1 pt-1' : 'flex-row border-t border-line')}
+      className={clsx(
+        'bg-bar',
+        vertical ? 'min-w-[72px] gap-1 px-1 pt-1' : 'flex-row border-t border-line',
+      )}
     >
       {TABS.map((tab) => {
         const selected = tab === current;
         return (
-          <Touchable
-            key={tab.name}
-            role="tab"
-            aria-label={t(`tabs.${tab.name}`)}
-            aria-selected={selected}
-            onPress={() => router.navigate(tab.path)}
-            className={clsx('items-center gap-0.5 rounded-2xl pb-1 pt-2', !vertical && 'flex-1')}
-          >
-            <View
-              className={clsx(
-                'h-8 w-14 items-center justify-center rounded-full',
-                selected ? 'bg-accent/20' : 'bg-accent/0',
-              )}
+          <View key={tab.name} className={vertical ? undefined : 'grow'}>
+            <Touchable
+              role="tab"
+              aria-label={t(`tabs.${tab.name}`)}
+              aria-selected={selected}
+              onPress={() => router.navigate(tab.path)}
+              className="items-center gap-0.5 rounded-2xl pb-1 pt-2"
             >
-              <Icon icon={tab.icon} size={22} tone={selected ? 'accent-ink' : 'muted'} />
-              {tab.name === 'rooms' && waiting > 0 && (
-                <View className="absolute -top-1 left-8">
-                  <Badge value={waiting} />
-                </View>
-              )}
-            </View>
-            <Text
-              size="caption"
-              weight="medium"
-              tone={selected ? 'ink' : 'muted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {t(`tabs.${tab.name}`)}
-            </Text>
-          </Touchable>
+              <View
+                className={clsx(
+                  'h-8 w-14 items-center justify-center rounded-full',
+                  selected ? 'bg-accent/20' : 'bg-accent/0',
+                )}
+              >
+                <Icon icon={tab.icon} size={22} tone={selected ? 'accent-ink' : 'muted'} />
+              </View>
+              <Text
+                size="caption"
+                weight="medium"
+                tone={selected ? 'ink' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
+                {t(`tabs.${tab.name}`)}
+              </Text>
+            </Touchable>
+            {tab.name === 'rooms' && waiting > 0 && (
+              <View aria-hidden className="pointer-events-none absolute left-1/2 top-1 ml-1">
+                <Badge value={waiting} />
+              </View>
+            )}
+          </View>
         );
       })}
     </View>

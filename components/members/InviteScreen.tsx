@@ -45,9 +45,9 @@ function Invite({ room, details }: RoomProps): ReactNode {
         rowProps={(user) => {
           const membership = members?.find(({ userId }) => userId === user.userId)?.membership;
           return membership === 'join' || membership === 'invite' || membership === 'ban'
-            ? { trailing: <Badge variant="neutral" value={t(`members.${membership}`)} /> }
+            ? { detail: <Badge variant="neutral" value={t(`members.${membership}`)} /> }
             : {
-                trailing: <Badge value={t('invite.action')} />,
+                detail: <Badge value={t('invite.action')} />,
                 disabled: busy,
                 onPress: () => run(user),
               };

@@ -18,12 +18,8 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
       leading={<Avatar id={userId} name={name} mxc={avatarUrl} />}
       title={isSelf ? t('members.you', { name }) : name}
       subtitle={showsReason ? `${userId}\n${t('members.reason', { reason })}` : userId}
-      trailing={
-        <>
-          <MemberTrust userId={userId} />
-          {powerLevel !== 0 && <Badge variant="neutral" value={roleName(powerLevel)} />}
-        </>
-      }
+      detail={powerLevel !== 0 && <Badge variant="neutral" value={roleName(powerLevel)} />}
+      trailing={<MemberTrust userId={userId} />}
       onPress={onPress}
     />
   );

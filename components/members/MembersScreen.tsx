@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
@@ -8,10 +7,11 @@ import { infoHref } from '@/components/roomInfo/infoHref';
 import { roomScreen, type RoomProps } from '@/components/roomInfo/roomScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
 import { useMemberSearch } from '@/hooks/useMemberSearch';
 import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
@@ -61,24 +61,13 @@ function Members({ room, details }: RoomProps): ReactNode {
         onChangeText={setQuery}
         className="m-3"
       />
-      <FlashList
+      <List
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.userId)}
         getItemType={(row) => typeof row}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: row }) =>
           typeof row === 'string' ? (
-            <Text
-              role="heading"
-              aria-level={2}
-              size="small"
-              weight="medium"
-              tone="muted"
-              className="px-4 pb-1 pt-3"
-            >
-              {t(`members.${row}`)}
-            </Text>
+            <SectionHeading inList title={t(`members.${row}`)} />
           ) : (
             <MemberRow member={row} onPress={() => setSelected(row.userId)} />
           )

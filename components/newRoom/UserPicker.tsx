@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Spinner } from '@/components/ui/Spinner';
@@ -13,7 +13,7 @@ import type { Profile } from '@/services/rooms/types';
 
 interface UserPickerProps {
   /** What a person's row does, and shows at its end. */
-  rowProps: (user: Profile) => Pick<ListRowProps, 'onPress' | 'trailing' | 'disabled'>;
+  rowProps: (user: Profile) => Pick<ListRowProps, 'onPress' | 'detail' | 'trailing' | 'disabled'>;
   /** May give something to show in place of the empty state. */
   whenNobody?: (query: string) => ReactNode;
 }
@@ -35,12 +35,10 @@ export function UserPicker({ rowProps, whenNobody }: UserPickerProps): ReactNode
         onChangeText={setQuery}
         className="m-3"
       />
-      <FlashList
+      <List
         data={users}
         extraData={rowProps}
         keyExtractor={(user) => user.userId}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: user }) => (
           <ListRow
             leading={<Avatar id={user.userId} name={user.name} mxc={user.avatarUrl} />}

@@ -2,18 +2,21 @@ import { boolean, object, string, type InferType } from 'yup';
 import type { Access } from '@/components/rooms/describeAccess';
 import { i18n } from '@/locales/i18n';
 
-const MAX_NAME = 100;
-const MAX_TOPIC = 1000;
+const MAX_NAME = 255;
+const MAX_TOPIC = 2000;
 const MAX_ALIAS = 64;
 
 const tooLong = ({ max }: { max: number }): string => i18n.t('tooLong', { max });
 
+const name = string().trim().defined().max(MAX_NAME, tooLong);
+const topic = string().trim().defined().max(MAX_TOPIC, tooLong);
+
+/** For a room that exists, whose name may be taken away again. */
+export const roomTextSchema = object({ name, topic });
+
 export const roomDraftSchema = object({
-  name: string()
-    .trim()
-    .required(() => i18n.t('rooms:form.nameRequired'))
-    .max(MAX_NAME, tooLong),
-  topic: string().trim().defined().max(MAX_TOPIC, tooLong),
+  name: name.required(() => i18n.t('rooms:form.nameRequired')),
+  topic,
   access: string()
     .oneOf(['private', 'public'] as const)
     .required(),

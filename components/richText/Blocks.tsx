@@ -7,6 +7,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { startsRightToLeft } from '@/utils/direction';
+import { blockText } from '@/utils/richText/readMessage';
 import type { Block, Span } from '@/utils/richText/types';
 import { AppearanceContext } from './appearance';
 import { CodeBlock } from './CodeBlock';
@@ -38,6 +40,7 @@ function Details({ summary, blocks }: { summary: Span[]; blocks: Block[] }): Rea
 function BlockView({ block }: { block: Block }): ReactNode {
   const { tone } = use(AppearanceContext);
   const border = tone === 'on-accent' ? 'border-on-accent/30' : 'border-muted/40';
+  const isMirrored = (): boolean => startsRightToLeft(blockText(block));
   switch (block.kind) {
     case 'paragraph':
       return <Spans spans={block.spans} />;
@@ -49,14 +52,19 @@ function BlockView({ block }: { block: Block }): ReactNode {
       return (
         <Blocks
           blocks={block.blocks}
-          className={clsx('max-w-full self-start border-l-[3px] pl-3', border)}
+          className={clsx(
+            'max-w-full',
+            isMirrored() ? 'self-end border-r-[3px] pr-3' : 'self-start border-l-[3px] pl-3',
+            border,
+          )}
         />
       );
-    case 'list':
+    case 'list': {
+      const row = isMirrored() ? 'flex-row-reverse gap-1.5' : 'flex-row gap-1.5';
       return (
         <View role="list">
           {block.items.map((item, index) => (
-            <View key={index} role="listitem" className="flex-row gap-1.5">
+            <View key={index} role="listitem" className={row}>
               <Text tone={tone} className="min-w-4 shrink-0 text-right">
                 {block.start === undefined ? '•' : `${block.start + index}.`}
               </Text>
@@ -65,6 +73,7 @@ function BlockView({ block }: { block: Block }): ReactNode {
           ))}
         </View>
       );
+    }
     case 'code':
       return <CodeBlock code={block.code} language={block.language} />;
     case 'table':

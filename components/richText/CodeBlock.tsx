@@ -39,7 +39,7 @@ export function CodeBlock({ code, language }: { code: string; language?: string 
 
   return (
     <View className="my-1 flex-row items-start overflow-hidden rounded-xl bg-code">
-      <ScrollView horizontal className="shrink" contentContainerClassName="py-3 pl-3">
+      <ScrollView horizontal tabIndex={0} className="shrink" contentContainerClassName="py-3 pl-3">
         <Text size="small" tone="on-code" style={MONOSPACE} className="web:whitespace-pre">
           {tokens.map(({ text, scope }, index) => (
             <NativeText key={index} style={{ color: codeColorOf(scope) }}>

@@ -31,7 +31,7 @@ interface RichTextProps extends Appearance {
 export function RichText({ content, lead, tone, onLongPress }: RichTextProps): ReactNode {
   const blocks = useMemo(() => withLead(readMessage(content), lead), [content, lead]);
   if (isFewEmoji(content)) {
-    return <Text className="text-[36px] leading-[48px] text-ink">{String(content.body)}</Text>;
+    return <Text className="text-[2.25rem] leading-[3rem] text-ink">{String(content.body)}</Text>;
   }
   return (
     <AppearanceContext value={{ tone, onLongPress }}>

@@ -12,8 +12,8 @@ const MARK_CLASSES: Record<Mark, string> = {
   italic: 'italic',
   underline: 'underline',
   strike: 'line-through',
-  code: 'rounded px-1 text-[13px]',
-  small: 'text-[11px]',
+  code: 'rounded px-1 text-[0.8125rem]',
+  small: 'text-[0.6875rem]',
   spoiler: 'rounded',
 };
 

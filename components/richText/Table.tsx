@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useTextScale } from '@/platform/textScale';
 import type { TableCell } from '@/utils/richText/types';
 import { Spans } from './Spans';
 
@@ -17,9 +18,10 @@ function columnWidths(rows: TableCell[][]): number[] {
 }
 
 export function Table({ rows, border }: { rows: TableCell[][]; border: string }): ReactNode {
-  const widths = columnWidths(rows);
+  const scale = useTextScale();
+  const widths = columnWidths(rows).map((width) => width * scale);
   return (
-    <ScrollView horizontal className="my-1 grow-0">
+    <ScrollView horizontal tabIndex={0} className="my-1 grow-0">
       <View role="table" className={clsx('rounded-xl border', border)}>
         {rows.map((row, rowIndex) => (
           <View

@@ -77,9 +77,9 @@ test('receipts show five avatars and then a count, and a tap lists everyone', as
   first.rooms.join[roomId].ephemeral = ephemeral;
   jest.spyOn(server().rooms, 'sync').mockReturnValueOnce(first);
   await renderSignedIn(path());
-  const count = await screen.findByText('+2');
+  await screen.findByText('+2', { includeHiddenElements: true });
   expect(screen.getAllByText(/^[B-H]$/, { includeHiddenElements: true })).toHaveLength(5);
-  fireEvent.press(count);
+  fireEvent.press(screen.getByLabelText(/^Read by/));
   expect(await screen.findByText('h-reader')).toBeTruthy();
 });
 

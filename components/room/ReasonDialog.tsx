@@ -2,10 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { object, string } from 'yup';
-import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { DialogButtons } from '@/components/ui/DialogButtons';
 import { FormField } from '@/components/ui/FormField';
 import { useAction } from '@/hooks/useAction';
 
@@ -30,7 +29,7 @@ export function ReasonDialog({
   onClose,
   children,
 }: ReasonDialogProps): ReactNode {
-  const { t } = useTranslation(['timeline', 'common']);
+  const { t } = useTranslation('timeline');
   const schema = object({
     reason: string()
       .trim()
@@ -55,10 +54,12 @@ export function ReasonDialog({
         onSubmitEditing={() => submit.run()}
       />
       {children}
-      <View className="flex-row justify-end gap-2">
-        <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
-        <Button label={action} busy={submit.busy} onPress={() => submit.run()} />
-      </View>
+      <DialogButtons
+        action={action}
+        busy={submit.busy}
+        onAction={() => submit.run()}
+        onCancel={onClose}
+      />
     </Dialog>
   );
 }

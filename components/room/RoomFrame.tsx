@@ -48,7 +48,7 @@ export function RoomFrame({
   const count = room?.summary?.isDirect ? 0 : room?.joinedCount;
   return (
     <Screen
-      title={room?.name ?? ''}
+      title={room?.name ?? t('bar.room')}
       subtitle={count ? t('bar.members', { count }) : undefined}
       back={hasSidebar ? undefined : '/'}
       adornment={

@@ -60,7 +60,7 @@ function Addresses({ room: { roomId, alias: main }, details }: RoomProps): React
           <ListRow
             key={alias}
             title={alias}
-            trailing={alias === main && <Badge value={t('main')} />}
+            detail={alias === main && <Badge value={t('main')} />}
             onPress={() => setSelected(alias)}
           />
         ))}

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { roomTextSchema } from '@/components/newRoom/roomDraft';
 import { RoomAvatar } from '@/components/rooms/RoomAvatar';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -11,18 +11,10 @@ import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/components/ui/TitleBar';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
-import { i18n } from '@/locales/i18n';
 import { asString } from '@/protocol/json';
 import { setName, setRoomAvatar, setTopic } from '@/services/rooms/actions/settings';
 import { infoHref } from './infoHref';
 import { roomScreen, type RoomProps } from './roomScreen';
-
-const tooLong = ({ max }: { max: number }): string => i18n.t('tooLong', { max });
-
-const schema = object({
-  name: string().trim().max(255, tooLong).default(''),
-  topic: string().trim().max(2000, tooLong).default(''),
-});
 
 function Edit({ room, details }: RoomProps): ReactNode {
   const { t } = useTranslation(['roomInfo', 'common']);
@@ -33,7 +25,7 @@ function Edit({ room, details }: RoomProps): ReactNode {
     topic: room.topic ?? '',
   };
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(schema),
+    resolver: yupResolver(roomTextSchema),
     values: stored,
     resetOptions: { keepDirtyValues: true },
   });

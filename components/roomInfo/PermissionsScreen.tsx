@@ -53,7 +53,7 @@ function Permissions({ room, details }: RoomProps): ReactNode {
           <ListRow
             key={ability}
             title={t(`permissions.${ability}`)}
-            trailing={
+            detail={
               <Text tone={mayChange(ability) ? 'accent-ink' : 'muted'}>
                 {roleName(levelFor(levels, ability))}
               </Text>

@@ -46,15 +46,15 @@ export function InviteRow({ room }: { room: RoomSummary }): ReactNode {
           )}
         </View>
       </Touchable>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           compact
-          variant="secondary"
+          variant="ghost"
           label={t('invite.decline')}
           busy={decline.busy}
           disabled={accept.busy}
           onPress={() => decline.run()}
-          className="flex-1"
+          className="grow border border-accent-ink/30"
         />
         <Button
           compact
@@ -62,7 +62,7 @@ export function InviteRow({ room }: { room: RoomSummary }): ReactNode {
           busy={accept.busy}
           disabled={decline.busy}
           onPress={() => accept.run()}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </View>

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { useRoomListView } from '@/context/roomListView';
 
 const FILTERS = ['all', 'direct', 'favourites', 'lowPriority', 'invites'] as const;
 
 interface RoomFiltersProps {
   inviteCount: number;
-  /** A mouse cannot swipe sideways, so the sidebar shows all five at once. */
+  /** Shows all five at once, on several lines. */
   wrap?: boolean;
 }
 
@@ -26,14 +27,5 @@ export function RoomFilters({ inviteCount, wrap }: RoomFiltersProps): ReactNode 
     />
   ));
   if (wrap) return <View className="flex-row flex-wrap gap-x-1.5 px-3 py-1">{chips}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-1.5 px-3 py-1"
-    >
-      {chips}
-    </ScrollView>
-  );
+  return <ChipRow>{chips}</ChipRow>;
 }

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ListRenderItem } from '@shopify/flash-list';
 import { router, useGlobalSearchParams } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SecurityBanner } from '@/components/security/SecurityBanner';
 import { IconButton } from '@/components/ui/IconButton';
+import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useRoomListView } from '@/context/roomListView';
@@ -14,6 +15,7 @@ import { roomTitle } from '@/hooks/roomTitle';
 import { useObservable } from '@/hooks/useObservable';
 import { useRoomSearch } from '@/hooks/useRoomSearch';
 import { useSession } from '@/hooks/useSession';
+import { desktopInput } from '@/platform/desktopInput';
 import { filterRooms } from '@/services/rooms/filters';
 import type { RoomSummary } from '@/services/rooms/types';
 import { EmptyRoomList } from './EmptyRoomList';
@@ -28,8 +30,6 @@ const keyOf = (room: RoomSummary): string => room.roomId;
 const typeOf = (room: RoomSummary): string => (room.membership === 'invite' ? 'invite' : 'room');
 // Room for the floating button under the last row.
 const CONTENT_STYLE = { paddingBottom: 88, flexGrow: 1 };
-// A room that jumps to the top must come into view, not push the list out of it.
-const KEEP_POSITION = { disabled: true };
 
 export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
   const { t } = useTranslation('rooms');
@@ -71,13 +71,11 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
           )
         }
       />
-      <FlashList
+      <List
         data={rooms}
         renderItem={renderRoom}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={KEEP_POSITION}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
           <>
@@ -93,7 +91,7 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
                 />
                 <RoomFilters
                   inviteCount={filterRooms(allRooms, 'invites').length}
-                  wrap={inSidebar}
+                  wrap={inSidebar && desktopInput.canHover}
                 />
               </View>
             )}

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { roomHref } from '@/hooks/roomHref';
 import { roomTitle } from '@/hooks/roomTitle';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useSession } from '@/hooks/useSession';
 import type { RoomSummary } from '@/services/rooms/types';
 import { formatRecency } from '@/utils/dates';
@@ -30,6 +31,7 @@ export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRow
     account: { userId },
     timelines,
   } = useSession();
+  const isLarge = useLargeText();
   const { unreadCount, highlightCount } = room;
   const isLowPriority = room.tags.includes('m.lowpriority');
   // The open room's draft is in plain sight, in its composer.
@@ -39,6 +41,15 @@ export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRow
     router.navigate(roomHref(room.roomId));
   };
 
+  const time = room.lastActivityTs > 0 && (
+    <Text
+      size="caption"
+      tone={selected ? 'ink' : 'muted'}
+      className={isLarge ? 'text-left' : 'ml-auto shrink-0 pl-1'}
+    >
+      {formatRecency(room.lastActivityTs)}
+    </Text>
+  );
   return (
     <Touchable
       testID="room-row"
@@ -58,7 +69,7 @@ export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRow
             testID="room-name"
             size="label"
             weight={unreadCount > 0 ? 'bold' : 'medium'}
-            numberOfLines={1}
+            numberOfLines={isLarge ? 2 : 1}
             className="shrink text-left"
           >
             {roomTitle(room)}
@@ -72,16 +83,9 @@ export const RoomRow = memo(function RoomRow({ room, selected, onMenu }: RoomRow
           {isLowPriority && (
             <Icon icon={ArrowDown} size={13} tone="muted" label={t('filters.lowPriority')} />
           )}
-          {room.lastActivityTs > 0 && (
-            <Text
-              size="caption"
-              tone={selected ? 'ink' : 'muted'}
-              className="ml-auto shrink-0 pl-1"
-            >
-              {formatRecency(room.lastActivityTs)}
-            </Text>
-          )}
+          {!isLarge && time}
         </View>
+        {isLarge && time}
         <View className="flex-row items-center gap-1.5">
           {!!draft && (
             <Text size="small" weight="medium" tone="warning">

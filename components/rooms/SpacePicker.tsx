@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useRoomListView } from '@/context/roomListView';
 import { roomTitle } from '@/hooks/roomTitle';
 import { useSession } from '@/hooks/useSession';
+import { desktopInput } from '@/platform/desktopInput';
 import type { RoomSummary } from '@/services/rooms/types';
 import { RoomAvatar } from './RoomAvatar';
 
@@ -39,6 +40,7 @@ export function SpacePicker({ spaces, chosen }: SpacePickerProps): ReactNode {
     <>
       <Touchable
         aria-label={t('spaces.title')}
+        {...desktopInput.tooltipProps(t('spaces.title'))}
         onPress={() => setOpen(true)}
         className="h-11 w-11 items-center justify-center rounded-full hover:bg-ink/10"
       >

@@ -1,6 +1,7 @@
 import Braces from 'lucide-react-native/icons/braces';
 import FileText from 'lucide-react-native/icons/file-text';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useRoomExport, type FormatName } from '@/hooks/useRoomExport';
 import { useSession } from '@/hooks/useSession';
+import { lacksEarlierRoom } from '@/services/export/exportRoom';
 import type { ExportProgress } from '@/services/export/types';
 import { formatDay } from '@/utils/dates';
 
@@ -43,34 +45,39 @@ export function ExportSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation(['search', 'common']);
-  const encrypted = useSession().rooms.get(roomId)?.encrypted;
+  const session = useSession();
+  const encrypted = session.rooms.get(roomId)?.encrypted;
+  const isPartial = lacksEarlierRoom(session, roomId);
   const [format, setFormat] = useState<FormatName>('html');
   const { start, progress, error } = useRoomExport(roomId, onClose);
   return (
     <Sheet visible title={t('export.title')} onClose={onClose}>
-      <View className="gap-4 px-4 pb-4">
-        <ChoiceGroup
-          title={t('export.format')}
-          value={format}
-          onChange={setFormat}
-          choices={[
-            {
-              value: 'html',
-              title: t('export.html'),
-              subtitle: t('export.htmlHint'),
-              icon: FileText,
-            },
-            {
-              value: 'json',
-              title: t('export.json'),
-              subtitle: t('export.jsonHint'),
-              icon: Braces,
-            },
-          ]}
-        />
+      <ChoiceGroup
+        title={t('export.format')}
+        value={format}
+        onChange={setFormat}
+        choices={[
+          {
+            value: 'html',
+            title: t('export.html'),
+            subtitle: t('export.htmlHint'),
+            icon: FileText,
+          },
+          {
+            value: 'json',
+            title: t('export.json'),
+            subtitle: t('export.jsonHint'),
+            icon: Braces,
+          },
+        ]}
+      />
+      <View className="gap-4 p-4">
         <Text size="small" tone="muted">
-          {t('export.note')}
+          {t(isPartial ? 'export.attachmentsNote' : 'export.note')}
         </Text>
+        {isPartial && (
+          <Banner variant="warning" icon={TriangleAlert} message={t('export.lacksEarlierRoom')} />
+        )}
         {encrypted && (
           <Banner variant="warning" icon={LockOpen} message={t('export.encryptedNote')} />
         )}

@@ -9,8 +9,8 @@ import User from 'lucide-react-native/icons/user';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
 import { roomTitle } from '@/hooks/roomTitle';
 import { useSession } from '@/hooks/useSession';
@@ -55,13 +55,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="shrink-0 grow-0"
-        contentContainerClassName="gap-2 px-4 py-1"
-      >
+      <ChipRow>
         {pickerChip('roomId', Hash, room ? roomTitle(room) : t('filter.room'))}
         {pickerChip('sender', User, filters.sender?.name ?? t('filter.sender'))}
         <Chip
@@ -80,7 +74,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
             onPress={() => set({ kind: filters.kind === kind ? undefined : kind })}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
       {picking === 'roomId' && (
         <RoomPicker onPick={({ id }) => set({ roomId: id })} onClose={close} />
       )}

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { List } from '@/components/ui/List';
 import { Spinner } from '@/components/ui/Spinner';
 import type { LiveSearch } from '@/hooks/useSearch';
 import type { SearchHit } from '@/services/search/types';
@@ -26,17 +27,15 @@ export function HitList({ search, header, empty, columns, renderHit }: HitListPr
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
   return (
     <View role="region" aria-label={t('results')} aria-busy={search.busy} className="flex-1">
-      <FlashList
+      <List
         ref={list}
         data={hits}
         numColumns={columns}
         keyExtractor={(hit) => hit.eventId}
         renderItem={renderHit ?? (({ item }) => <HitRow hit={item} terms={terms} />)}
-        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={onScroll}
         onEndReached={isFocused ? loadMore : undefined}
         onEndReachedThreshold={1}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListEmptyComponent={status === 'searching' ? null : empty}
         ListFooterComponent={

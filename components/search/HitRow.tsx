@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import File from 'lucide-react-native/icons/file';
 import Image from 'lucide-react-native/icons/image';
@@ -11,11 +12,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { roomTitle } from '@/hooks/roomTitle';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useSession } from '@/hooks/useSession';
 import { excerpt } from '@/protocol/search/highlight';
 import type { Term } from '@/protocol/search/query';
 import type { ContextLine, SearchHit } from '@/services/search/types';
 import { formatRecency } from '@/utils/dates';
+import { isolated } from '@/utils/direction';
+import { withoutMarks } from '@/utils/richText/withoutMarks';
 import { openHit } from './openHit';
 
 const KIND_ICONS: Record<string, LucideIcon> = {
@@ -30,7 +34,7 @@ function Context({ line }: { line?: ContextLine }): ReactNode {
   if (!line) return null;
   return (
     <Text size="caption" tone="muted" numberOfLines={1}>
-      {`${line.sender}: ${line.text.slice(0, CONTEXT_LENGTH)}`}
+      {`${isolated(line.sender)}: ${withoutMarks(line.text.slice(0, CONTEXT_LENGTH))}`}
     </Text>
   );
 }
@@ -43,6 +47,7 @@ export const HitRow = memo(function HitRow({
   terms: Term[];
 }): ReactNode {
   const room = useSession().rooms.get(hit.roomId);
+  const isLarge = useLargeText();
   const { author } = hit;
   const icon = KIND_ICONS[hit.kinds[0] ?? ''];
   return (
@@ -51,14 +56,26 @@ export const HitRow = memo(function HitRow({
       onPress={() => openHit(hit)}
       className="flex-row gap-3 border-b border-line/60 px-4 py-3 hover:bg-ink/5"
     >
-      <Avatar id={author.userId} name={author.name} mxc={author.avatarUrl} size={36} />
+      {!isLarge && (
+        <Avatar id={author.userId} name={author.name} mxc={author.avatarUrl} size={36} />
+      )}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
-          <Text weight="medium" numberOfLines={1} className="max-w-[50%]">
+        <View className={clsx('flex-row items-center gap-x-1.5', isLarge && 'flex-wrap')}>
+          {' '}
+          <Text
+            weight="medium"
+            numberOfLines={1}
+            className={isLarge ? 'max-w-[85%]' : 'max-w-[50%]'}
+          >
             {author.name}
           </Text>
           {room?.encrypted && <Icon icon={Lock} size={12} />}
-          <Text size="small" tone="accent-ink" numberOfLines={1} className="flex-1">
+          <Text
+            size="small"
+            tone="accent-ink"
+            numberOfLines={1}
+            className={isLarge ? 'w-full text-left' : 'flex-1 text-left'}
+          >
             {room && roomTitle(room)}
           </Text>
           <Text size="caption" tone="muted">
@@ -68,8 +85,8 @@ export const HitRow = memo(function HitRow({
         <Context line={hit.before} />
         <View className="flex-row items-center gap-1.5">
           {icon && <Icon icon={icon} size={16} tone="muted" />}
-          <Text numberOfLines={3} className="flex-1">
-            {excerpt(hit.text, terms).map(({ text, matched }, at) =>
+          <Text numberOfLines={isLarge ? 6 : 3} className="shrink">
+            {excerpt(withoutMarks(hit.text), terms).map(({ text, matched }, at) =>
               matched ? (
                 <Span key={at} testID="match" className="rounded bg-accent/30 font-medium">
                   {text}

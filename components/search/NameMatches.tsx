@@ -1,26 +1,11 @@
 import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '@/components/ui/Text';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useClosest, usePeopleNames, useRoomNames, type Named } from '@/hooks/useNames';
 import { NameRow } from './NameRow';
 
 const SHOWN = 3;
-
-function Heading({ children }: { children: string }): ReactNode {
-  return (
-    <Text
-      role="heading"
-      aria-level={2}
-      size="small"
-      weight="medium"
-      tone="muted"
-      className="px-4 pb-1 pt-3"
-    >
-      {children}
-    </Text>
-  );
-}
 
 interface NameMatchesProps {
   typed: string;
@@ -37,7 +22,7 @@ export function NameMatches({ typed, aboveMessages, onPerson }: NameMatchesProps
   if (rooms.length + people.length === 0) return null;
   return (
     <>
-      {rooms.length > 0 && <Heading>{t('rooms')}</Heading>}
+      {rooms.length > 0 && <SectionHeading inList title={t('rooms')} />}
       {rooms.map((room) => (
         <NameRow
           key={room.id}
@@ -45,11 +30,11 @@ export function NameMatches({ typed, aboveMessages, onPerson }: NameMatchesProps
           onPress={() => router.push(`/room/${encodeURIComponent(room.id)}`)}
         />
       ))}
-      {people.length > 0 && <Heading>{t('people')}</Heading>}
+      {people.length > 0 && <SectionHeading inList title={t('people')} />}
       {people.map((person) => (
         <NameRow key={person.id} named={person} onPress={onPerson} />
       ))}
-      {aboveMessages && <Heading>{t('messages')}</Heading>}
+      {aboveMessages && <SectionHeading inList title={t('messages')} />}
     </>
   );
 }

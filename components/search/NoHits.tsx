@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { LiveSearch } from '@/hooks/useSearch';
+import { SearchTips } from './SearchTips';
 
 interface NoHitsProps {
   search: LiveSearch;
@@ -17,7 +18,11 @@ export function NoHits({ search, partial, onClearFilters }: NoHitsProps): ReactN
   const { t } = useTranslation(['search', 'common']);
   const { status, unknownName: name, retry } = search;
   if (status === 'idle') {
-    return <EmptyState icon={Search} title={t('intro.title')} message={t('intro.message')} />;
+    return (
+      <EmptyState icon={Search} title={t('intro.title')} message={t('intro.message')}>
+        <SearchTips />
+      </EmptyState>
+    );
   }
   if (status === 'failed') {
     return (

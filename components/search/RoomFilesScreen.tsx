@@ -114,7 +114,7 @@ export function RoomFilesScreen(): ReactNode {
   return (
     <Screen title={t('files.title')} back={`/room/${encodeURIComponent(roomId)}/info`}>
       <View
-        className="flex-row gap-2 px-4 py-1"
+        className="flex-row flex-wrap gap-x-2 px-4 py-1"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {SHELVES.map((each) => (

@@ -33,8 +33,8 @@ export function StorageGroup(): ReactNode {
   });
   return (
     <Group title={t('storage.title')} footer={t('storage.footer')}>
-      <ListRow icon={Database} title={t('storage.database')} trailing={<Size bytes={database} />} />
-      <ListRow icon={Image} title={t('storage.media')} trailing={<Size bytes={media} />} />
+      <ListRow icon={Database} title={t('storage.database')} detail={<Size bytes={database} />} />
+      <ListRow icon={Image} title={t('storage.media')} detail={<Size bytes={media} />} />
       <ListRow
         icon={Eraser}
         title={t('storage.clear')}

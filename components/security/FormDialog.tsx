@@ -2,10 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { object, string, type StringSchema } from 'yup';
-import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { DialogButtons } from '@/components/ui/DialogButtons';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import type { TextFieldProps } from '@/components/ui/TextField';
@@ -28,7 +27,7 @@ interface FormDialogProps {
 export function FormDialog(props: FormDialogProps): ReactNode {
   const { title, message, repeatLabel, action, destructive, onSubmit, onClose } = props;
   const { rule = string(), defaultValue = '', ...field } = props.field;
-  const { t } = useTranslation(['security', 'common']);
+  const { t } = useTranslation('security');
   const schema = object({
     value: rule.required(t('required')),
     repeated: string()
@@ -62,16 +61,13 @@ export function FormDialog(props: FormDialogProps): ReactNode {
           label={repeatLabel}
         />
       )}
-      <View className="mt-2 flex-row flex-wrap gap-3">
-        <Button label={t('common:cancel')} variant="secondary" onPress={onClose} className="grow" />
-        <Button
-          label={action}
-          variant={destructive ? 'danger' : 'primary'}
-          busy={formState.isSubmitting}
-          onPress={submit}
-          className="grow"
-        />
-      </View>
+      <DialogButtons
+        action={action}
+        destructive={destructive}
+        busy={formState.isSubmitting}
+        onAction={submit}
+        onCancel={onClose}
+      />
     </Dialog>
   );
 }

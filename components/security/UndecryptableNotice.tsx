@@ -28,11 +28,11 @@ export function UndecryptableNotice({ entry }: { entry: TimelineEntry }): ReactN
   const isStillOld = failure === 'beforeThisDevice' && phase === 'ready';
   const cause = isStillOld ? (restoring ? 'restoring' : 'notInBackup') : failure;
   return (
-    <View className="max-w-md flex-row gap-2.5 self-start rounded-2xl bg-bar px-3 py-2">
+    <View className="max-w-md flex-row gap-2.5 rounded-2xl bg-bar px-3 py-2">
       <View className="pt-0.5">
         <Icon icon={LockKeyhole} size={18} tone="muted" />
       </View>
-      <View className="shrink items-start">
+      <View className="shrink">
         <Text weight="medium">{t('undecryptable.title')}</Text>
         <Text size="small" tone="muted">
           {t(`undecryptable.causes.${cause}`)}
@@ -43,7 +43,7 @@ export function UndecryptableNotice({ entry }: { entry: TimelineEntry }): ReactN
             compact
             label={t(`undecryptable.${action}`)}
             onPress={() => router.push('/settings/security')}
-            className="-ml-3"
+            className="-ml-3 self-start"
           />
         )}
       </View>

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
@@ -23,14 +23,14 @@ export function IgnoredUsersScreen(): ReactNode {
       {userIds.length === 0 ? (
         <EmptyState icon={UserX} title={t('ignored.nobody')} message={t('ignored.hint')} />
       ) : (
-        <FlashList
+        <List
           data={userIds}
           keyExtractor={(userId) => userId}
           renderItem={({ item: userId }) => (
             <ListRow
               leading={<Avatar id={userId} name={userId} />}
               title={userId}
-              trailing={
+              detail={
                 <Button
                   compact
                   variant="secondary"

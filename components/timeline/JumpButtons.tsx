@@ -44,7 +44,7 @@ export function HistoryButtons(): ReactNode {
 export function JumpToUnread({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation('timeline');
   return (
-    <View className="absolute top-2 self-center rounded-2xl shadow-md">
+    <View className="absolute top-2 max-w-[90%] self-center rounded-2xl shadow-md">
       <Button compact icon={ArrowUp} label={t('jumpToUnread')} onPress={onPress} />
     </View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/platform/textScale';
 import type { Timeline, TimelineState } from '@/services/timeline/types';
 
 interface ListEdgeProps {
@@ -15,12 +16,13 @@ interface ListEdgeProps {
 /** What lies beyond the loaded messages. Its height is fixed, so that loading moves nothing. */
 export function ListEdge({ side, timeline, state }: ListEdgeProps): ReactNode {
   const { t } = useTranslation('timeline');
+  const height = 56 * useTextScale();
   const isOlder = side === 'older';
 
   const content = (): ReactNode => {
     if (isOlder && !state.hasOlder)
       return (
-        <Text size="caption" tone="muted">
+        <Text size="caption" tone="muted" className="text-center">
           {t('edge.start')}
         </Text>
       );
@@ -34,5 +36,9 @@ export function ListEdge({ side, timeline, state }: ListEdgeProps): ReactNode {
       />
     );
   };
-  return <View className="h-14 items-center justify-center px-4">{content()}</View>;
+  return (
+    <View style={{ height }} className="items-center justify-center px-4">
+      {content()}
+    </View>
+  );
 }

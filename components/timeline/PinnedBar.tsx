@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/components/ui/TitleBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRoomActions } from '@/context/roomActions';
 import { useMessageSummary } from '@/hooks/room/useMessageSummary';
@@ -27,10 +28,20 @@ export function PinnedBar({ eventIds }: { eventIds: string[] }): ReactNode {
     >
       <Icon icon={Pin} size={18} />
       <View className="flex-1">
-        <Text size="caption" weight="medium" tone="accent-ink">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          size="caption"
+          weight="medium"
+          tone="accent-ink"
+        >
           {t('pinned', { count, position })}
         </Text>
-        <Text size="small" numberOfLines={1} className="text-left">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          size="small"
+          numberOfLines={1}
+          className="text-left"
+        >
           {summary ?? '…'}
         </Text>
       </View>

@@ -22,9 +22,18 @@ export function Badge({ value, variant = 'accent', label }: BadgeProps): ReactNo
   return (
     <View
       {...(label && { accessible: true, role: 'img', 'aria-label': label })}
-      className={clsx('min-h-5 min-w-5 items-center justify-center rounded-full px-1.5', box)}
+      className={clsx(
+        'min-h-5 min-w-5 max-w-full items-center justify-center rounded-full px-1.5',
+        box,
+      )}
     >
-      <Text size="caption" weight="medium" tone={tone} numberOfLines={1}>
+      <Text
+        size="caption"
+        weight="medium"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={typeof value === 'number' ? 1.3 : 1.6}
+      >
         {typeof value === 'number' && value > 99 ? '99+' : value}
       </Text>
     </View>

@@ -38,7 +38,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-2xl py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-2xl py-2',
         compact ? 'min-h-11 px-3' : 'min-h-12 px-5',
         box,
         className,

@@ -28,7 +28,7 @@ export function Chip({ label, selected = false, icon, trailing, onPress }: ChipP
         )}
       >
         {icon && <Icon icon={icon} size={16} tone={tone} />}
-        <Text size="small" weight="medium" tone={tone} numberOfLines={1} className="max-w-48">
+        <Text size="small" weight="medium" tone={tone} numberOfLines={1} className="max-w-[12rem]">
           {label}
         </Text>
         {trailing}

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFeedback } from '@/context/feedback';
-import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { DialogButtons } from './DialogButtons';
 import { Text } from './Text';
 import { createTopLayerHook } from './topLayer';
 
@@ -12,7 +10,6 @@ const useIsTopLayer = createTopLayerHook();
 
 /** Draws the question that `confirm` asks. */
 export function ConfirmDialog(): ReactNode {
-  const { t } = useTranslation();
   const question = useFeedback((feedback) => feedback.question);
   const onTop = useIsTopLayer();
   if (!onTop || !question) return null;
@@ -20,15 +17,12 @@ export function ConfirmDialog(): ReactNode {
   return (
     <Dialog title={question.title} onClose={cancel}>
       {!!question.message && <Text tone="muted">{question.message}</Text>}
-      <View className="mt-2 flex-row flex-wrap gap-3">
-        <Button label={t('cancel')} variant="secondary" onPress={cancel} className="grow" />
-        <Button
-          label={question.action}
-          variant={question.destructive ? 'danger' : 'primary'}
-          onPress={() => question.answer(true)}
-          className="grow"
-        />
-      </View>
+      <DialogButtons
+        action={question.action}
+        destructive={question.destructive}
+        onAction={() => question.answer(true)}
+        onCancel={cancel}
+      />
     </Dialog>
   );
 }

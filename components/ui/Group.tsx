@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type Role } from 'react-native';
+import { SectionHeading } from './SectionHeading';
 import { Text } from './Text';
 
 interface GroupProps {
@@ -13,18 +14,7 @@ interface GroupProps {
 export function Group({ title, footer, role = 'group', children }: GroupProps): ReactNode {
   return (
     <View className="gap-2">
-      {!!title && (
-        <Text
-          role="heading"
-          aria-level={2}
-          size="small"
-          weight="medium"
-          tone="muted"
-          className="px-4"
-        >
-          {title}
-        </Text>
-      )}
+      {!!title && <SectionHeading title={title} />}
       <View role={role} aria-label={title} className="overflow-hidden rounded-3xl bg-bar">
         {children}
       </View>

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { desktopInput } from '@/platform/desktopInput';
 import type { ColorToken } from '@/utils/theme';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -26,6 +27,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      {...desktopInput.tooltipProps(label)}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full',
         filled ? 'bg-accent hover:bg-accent/90' : 'hover:bg-ink/10',

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/useLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -12,6 +13,9 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   icon?: LucideIcon;
   /** In place of the icon, such as an avatar. */
   leading?: ReactNode;
+  /** Words at the end of the row, such as a value or a badge. Under large text they go below. */
+  detail?: ReactNode;
+  /** An icon or a control at the end of the row. */
   trailing?: ReactNode;
   /** Marks a row that opens another screen. */
   chevron?: boolean;
@@ -22,17 +26,20 @@ const ROW = 'min-h-[52px] flex-row items-center gap-3.5 px-4 py-2.5';
 
 /** A row of a group, a sheet or a list. It is a button when it has `onPress`. */
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, subtitle, icon, leading, trailing, chevron, danger, ...touchable } = props;
+  const { title, subtitle, icon, leading, detail, trailing, chevron, danger, ...touchable } = props;
+  const isLarge = useLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} size={22} tone={danger ? 'danger-ink' : 'accent-ink'} />}
+      {icon && !isLarge && (
+        <Icon icon={icon} size={22} tone={danger ? 'danger-ink' : 'accent-ink'} />
+      )}
       {leading}
       <View className="flex-1">
         <Text
           className="text-left"
           size="label"
           tone={danger ? 'danger-ink' : 'ink'}
-          numberOfLines={2}
+          numberOfLines={isLarge ? 5 : 2}
         >
           {title}
         </Text>
@@ -41,7 +48,9 @@ export function ListRow(props: ListRowProps): ReactNode {
             {subtitle}
           </Text>
         )}
+        {isLarge && detail && <View className="mt-1 items-start">{detail}</View>}
       </View>
+      {!isLarge && detail}
       {trailing}
       {chevron && <Icon icon={ChevronRight} size={20} tone="muted" />}
     </>

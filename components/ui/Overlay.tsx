@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { restoreFocus } from '@/platform/keyboard';
 import { ToastView } from './ToastView';
 
 interface OverlayProps {
@@ -10,6 +11,7 @@ interface OverlayProps {
 
 /** A clear layer over the whole window. It holds the focus, and closes on Escape or Android's Back. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  useEffect(() => restoreFocus, []);
   return (
     <Modal
       transparent

@@ -28,7 +28,10 @@ export function SearchField({ label, className, ...input }: SearchFieldProps): R
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-11 rounded-full bg-raised px-11 py-2 font-sans text-[16px] text-ink"
+        className={clsx(
+          'min-h-11 rounded-full bg-raised py-2 pl-11 font-sans text-field text-ink web:text-ellipsis',
+          input.value ? 'pr-11' : 'pr-4',
+        )}
         {...input}
       />
       <View className="pointer-events-none absolute left-4">

@@ -61,7 +61,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
                   aria-level={2}
                   size="label"
                   weight="bold"
-                  numberOfLines={1}
+                  numberOfLines={2}
                   className="flex-1"
                 >
                   {title}

@@ -1,14 +1,15 @@
 import { clsx } from 'clsx';
 import type { ComponentProps, ReactNode } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
+import { typeScale } from '@/utils/theme';
 
 const SIZES = {
-  display: 'text-2xl leading-8',
-  title: 'text-lg leading-7',
-  label: 'text-[15px] leading-[22px]',
-  body: 'text-sm leading-[22px]',
-  small: 'text-[13px] leading-5',
-  caption: 'text-xs leading-[18px]',
+  display: 'text-display',
+  title: 'text-title',
+  label: 'text-label',
+  body: 'text-body',
+  small: 'text-small',
+  caption: 'text-caption',
 };
 
 const WEIGHTS = { regular: 'font-sans', medium: 'font-medium', bold: 'font-bold' };
@@ -31,6 +32,14 @@ interface TextProps extends ComponentProps<typeof NativeText> {
   tone?: Tone;
 }
 
+/** What `maxFontSizeMultiplier` does on phones, for browsers, which ignore it. */
+function capped(size: keyof typeof SIZES, multiplier: number): object {
+  const [fontSize, lineHeight] = typeScale[size].map(
+    (points) => `min(${points / 16}rem, ${points * multiplier}px)`,
+  );
+  return { fontSize, lineHeight };
+}
+
 /** Size, weight and colour are props; `className` is for layout. */
 export function Text({
   size = 'body',
@@ -39,7 +48,12 @@ export function Text({
   className,
   ...props
 }: TextProps): ReactNode {
+  const cap = Platform.OS === 'web' && props.maxFontSizeMultiplier;
   return (
-    <NativeText className={clsx(SIZES[size], WEIGHTS[weight], TONES[tone], className)} {...props} />
+    <NativeText
+      className={clsx(SIZES[size], WEIGHTS[weight], TONES[tone], className)}
+      {...(cap && { style: capped(size, cap) })}
+      {...props}
+    />
   );
 }

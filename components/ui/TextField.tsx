@@ -38,7 +38,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           textAlignVertical={input.multiline ? 'top' : 'center'}
           {...((secret || verbatim) && { autoCapitalize: 'none', autoCorrect: false })}
           className={clsx(
-            'rounded-2xl border bg-page py-3 pl-4 font-sans text-[16px] text-ink',
+            'rounded-2xl border bg-page py-3 pl-4 font-sans text-field text-ink web:text-ellipsis',
             error ? 'border-danger-ink' : 'border-accent-ink/30 focus:border-accent-ink',
             input.multiline ? 'min-h-24' : 'min-h-12',
             secret ? 'pr-12' : 'pr-4',

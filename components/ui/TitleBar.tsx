@@ -3,9 +3,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/useLargeText';
 import { IconButton } from './IconButton';
 import { SyncDot } from './SyncDot';
 import { Text } from './Text';
+
+/** A bar has no room to wrap in, so its text grows less than the rest, as in the system's own. */
+export const BAR_TEXT_SCALE = 1.3;
 
 export interface TitleBarProps {
   title: string;
@@ -26,6 +30,7 @@ export function goBack(fallback: Href): void {
 export function TitleBar(props: TitleBarProps): ReactNode {
   const { title, subtitle, adornment, back, leading, actions } = props;
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   // Both ends grow alike, which centres the title until it needs their room.
   const [actionsWidth, setActionsWidth] = useState(0);
   return (
@@ -37,13 +42,26 @@ export function TitleBar(props: TitleBarProps): ReactNode {
       <View className="shrink items-center px-1">
         <View className="max-w-full flex-row items-center gap-2">
           {adornment}
-          <Text role="heading" size="title" weight="medium" numberOfLines={1} className="shrink">
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            size="title"
+            weight="medium"
+            numberOfLines={isLarge && !actions ? 2 : 1}
+            className="shrink text-center"
+          >
             {title}
           </Text>
           <SyncDot />
         </View>
         {!!subtitle && (
-          <Text size="caption" tone="muted" numberOfLines={1} className="-mt-1 max-w-full">
+          <Text
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            size="caption"
+            tone="muted"
+            numberOfLines={1}
+            className="-mt-1 max-w-full"
+          >
             {subtitle}
           </Text>
         )}

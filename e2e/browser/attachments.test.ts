@@ -7,6 +7,7 @@ import { see, useApp } from '@/e2e/support/app';
 import { button } from '@/e2e/support/controls';
 import {
   attach,
+  attachment,
   createDefaultRoom,
   message,
   openRoom,
@@ -22,9 +23,9 @@ const app = useApp(
 );
 
 async function open(page, name) {
-  await see(button(page, `Open ${name}`));
+  await see(attachment(page, name));
   await page.getByRole('progressbar', { name: 'Uploading' }).first().waitFor({ state: 'detached' });
-  await button(page, `Open ${name}`).click();
+  await attachment(page, name).click();
   return page.getByRole('dialog');
 }
 

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { see, seeNo, useApp } from '@/e2e/support/app';
 import { button, field, roomRow } from '@/e2e/support/controls';
 import {
+  attachment,
   choose,
   createDefaultRoom,
   message,
@@ -168,6 +169,6 @@ test('the composer keeps lines, drafts and what is too long, and takes code and 
       );
     }, way);
     await button(page, 'Send file').click();
-    await see(button(page, `Open ${way}.txt`));
+    await see(attachment(page, `${way}.txt`));
   }
 });

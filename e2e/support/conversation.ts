@@ -36,6 +36,10 @@ export function message(page: Page, text: string): Locator {
   return page.getByRole('article').filter({ has: body, visible: true });
 }
 
+/** A file in the conversation. A card's name goes on with its size. */
+export const attachment = (page: Page, name: string) =>
+  page.getByRole('button', { name: `Open ${name}` });
+
 export async function say(page: Page, text: string): Promise<void> {
   await field(page, 'Message').fill(text);
   await button(page, 'Send').click();

@@ -2,7 +2,8 @@ import { describeCall } from '@/hooks/calls/describeCall';
 import { i18n } from '@/locales/i18n';
 import { asArray, asString } from '@/protocol/json';
 import type { TimelineEntry } from '@/services/timeline/types';
-import { describeMembership } from './describeMembership';
+import type { Row } from '@/services/timelineRows/buildRows';
+import { describeMembership, describeMemberships } from './describeMembership';
 
 function oneOf<Value extends string>(value: unknown, known: Value[], otherwise: Value): Value {
   return known.find((candidate) => candidate === value) ?? otherwise;
@@ -66,4 +67,12 @@ export function describeNotice(entry: TimelineEntry): string | undefined {
     default:
       return undefined;
   }
+}
+
+/** The one line that stands for folded entries. */
+export function describeFold(entries: Row['entries']): string {
+  const [first] = entries;
+  return first.type === 'm.room.member'
+    ? describeMemberships(entries)
+    : (describeNotice(first) ?? '');
 }

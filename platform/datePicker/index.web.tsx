@@ -15,10 +15,10 @@ export function DatePicker({ label, value, scheme, onChange }: DatePickerProps):
       max={dayjs().format(INPUT_FORMAT)}
       onChange={({ target }) => target.value && onChange(dayjs(target.value).toDate())}
       style={{
-        height: 48,
+        minHeight: 48,
         padding: '0 16px',
         borderRadius: 16,
-        font: `16px ${fontFamilies.sans}`,
+        font: `1rem ${fontFamilies.sans}`,
         color: colors.ink,
         background: colors.raised,
         colorScheme: scheme,

@@ -4,6 +4,7 @@ export const desktopInput: DesktopInput = {
   canHover: false,
   contextMenuProps: () => ({}),
   anchorProps: () => ({}),
+  tooltipProps: () => ({}),
   keepFocusProps: {},
   readKey: () => undefined,
   fitToText: () => undefined,

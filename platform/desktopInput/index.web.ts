@@ -19,6 +19,11 @@ export const desktopInput: DesktopInput = {
 
   anchorProps: (href) => ({ href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }),
 
+  // React Native for Web passes no `title` on.
+  tooltipProps: (label) => ({
+    onPointerEnter: (event: PointerEvent) => ((event.currentTarget as HTMLElement).title = label),
+  }),
+
   keepFocusProps: {
     onMouseDown(event: MouseEvent): void {
       // React also passes on events from sheets, which lie elsewhere in the page.

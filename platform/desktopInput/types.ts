@@ -20,6 +20,8 @@ export interface DesktopInput {
   contextMenuProps(open: () => void): object;
   /** Props that make text a real link, which can be focused, copied and dragged. */
   anchorProps(href: string): object;
+  /** Props that name a control under a resting pointer. */
+  tooltipProps(label: string): object;
   /** Props for a view whose buttons leave the focus where it is. */
   keepFocusProps: object;
   /** Undefined while an input method is composing. */

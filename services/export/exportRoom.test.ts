@@ -2,6 +2,7 @@ import { Parser } from 'htmlparser2';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { editOf } from '@/protocol/search/testing/contract';
 import { startTestServer } from '@/server/testing/startTestServer';
+import { invite, joinRoom } from '@/services/rooms/actions/membership';
 import { giveKeys, newRoom, post, redact } from '@/services/search/testing/searching';
 import { TestDevice } from '@/services/testing/TestDevice';
 import { exportRoom } from './exportRoom';
@@ -13,6 +14,7 @@ const WORDS = {
   language: 'en',
   title: MARKUP,
   exported: 'Exported',
+  lacksEarlierRoom: 'Starts at the upgrade',
   deleted: 'Deleted',
   undecryptable: 'Locked',
   edited: 'edited',
@@ -60,6 +62,7 @@ it('writes the whole history as JSON, decrypted, through an upgrade, with progre
     await exported(jsonFormat(), { onProgress: (step) => steps.push(step) }),
   );
   expect(room.room_id).toBe(roomId);
+  expect(room).not.toHaveProperty('lacks_earlier_room');
   expect(events.flatMap(({ content }) => (content.msgtype ? content.body : []))).toEqual([
     ...NUMBERS,
     MARKUP,
@@ -93,6 +96,16 @@ it('writes a page on which what users wrote stays text', async () => {
   for (const part of ['number 0', `${MARKUP}\n`, 'editedfinal', 'Deleted', 'File: notes.pdf'])
     expect(text).toContain(part);
   expect(text).not.toMatch(/draft|regret/);
+});
+
+it('says so when the device lacks the room that was upgraded', async () => {
+  const latecomer = await TestDevice.register(server.url);
+  const { session } = latecomer;
+  await invite(device.session, roomId, latecomer.userId);
+  await joinRoom(session, roomId);
+  const head = async (format) => (await exportRoom(session, roomId, format).next()).value;
+  expect(await head(jsonFormat())).toContain('"lacks_earlier_room":true');
+  expect(await head(htmlFormat(WORDS))).toContain('Starts at the upgrade');
 });
 
 it('stops when cancelled', async () => {

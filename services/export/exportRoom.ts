@@ -60,6 +60,11 @@ async function* storedPages(
   }
 }
 
+/** Whether the room goes back to an earlier one that this device does not hold. */
+export function lacksEarlierRoom({ history, rooms }: SessionCore, roomId: string): boolean {
+  return !!rooms.get(history.lineage(roomId).at(-1) ?? roomId)?.predecessorId;
+}
+
 /**
  * A room's whole history, with that of the rooms it replaced, as the pieces of one text file.
  * What is missing is fetched first; everything is decrypted on the device.
@@ -83,6 +88,7 @@ export async function* exportRoom(
     topic,
     exportedBy: core.account.userId,
     exportedAt: core.env.clock.now(),
+    lacksEarlierRoom: lacksEarlierRoom(core, roomId),
   });
   let events = 0;
   for (const id of [...lineage].reverse()) {

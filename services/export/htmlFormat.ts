@@ -11,6 +11,7 @@ export interface HtmlWords {
   language: string;
   title: string;
   exported: string;
+  lacksEarlierRoom: string;
   deleted: string;
   undecryptable: string;
   edited: string;
@@ -61,7 +62,7 @@ export function htmlFormat(words: HtmlWords): ExportFormat {
   return {
     extension: 'html',
     mimetype: 'text/html',
-    head: ({ topic = '' }) => `<!doctype html>
+    head: ({ topic = '', lacksEarlierRoom }) => `<!doctype html>
 <html lang="${escape(words.language)}">
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
@@ -71,6 +72,7 @@ export function htmlFormat(words: HtmlWords): ExportFormat {
 <h1 dir="auto">${escape(words.title)}</h1>
 <p dir="auto">${escape(topic)}</p>
 <small>${escape(words.exported)}</small>
+${lacksEarlierRoom ? `<p><b>${escape(words.lacksEarlierRoom)}</b></p>` : ''}
 `,
     event(event, senderName, relations) {
       const body = bodyOf(event, relations);

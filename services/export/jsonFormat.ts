@@ -6,13 +6,14 @@ export function jsonFormat(): ExportFormat {
   return {
     extension: 'json',
     mimetype: 'application/json',
-    head({ roomId, name, topic, exportedBy, exportedAt }) {
+    head({ roomId, name, topic, exportedBy, exportedAt, lacksEarlierRoom }) {
       const about = {
         room_id: roomId,
         name,
         topic,
         exported_by: exportedBy,
         exported_at: exportedAt,
+        lacks_earlier_room: lacksEarlierRoom || undefined,
       };
       return `{"room":${JSON.stringify(about)},"events":[`;
     },

@@ -6,6 +6,8 @@ export interface ExportedRoom {
   topic?: string;
   exportedBy: string;
   exportedAt: number;
+  /** The file starts at an upgrade, and what came before is missing. */
+  lacksEarlierRoom: boolean;
 }
 
 /** Writes one file from start to end, so it serves one export only. */

@@ -35,6 +35,14 @@ test('membership changes fold together, up to the next message', () => {
   expect(rows.map((row) => row.entries.length)).toEqual([3, 1, 1]);
 });
 
+test('what a room is created with folds into its first line, and later changes do not', () => {
+  const set = (type, more = {}) => ({ ...said('ann', type), kind: 'state', type, ...more });
+  const sizes = (...entries) => buildRows({ entries }).map((row) => row.entries.length);
+  const setup = [set('m.room.create'), changedMembership('ann', 'join'), set('m.room.name')];
+  expect(sizes(...setup, changedMembership('bob', 'join'))).toEqual([3, 1]);
+  expect(sizes(...setup, set('m.room.topic', { ts: NOON + MINUTE }))).toEqual([3, 1]);
+});
+
 test('a new message leaves every other row as it was', () => {
   const entries = [
     changedMembership('ann', 'join'),

@@ -3,7 +3,7 @@ import type { TimelineEntry, TimelineState } from '@/services/timeline/types';
 
 export interface Row {
   key: string;
-  /** One entry, or several membership changes folded together. */
+  /** One entry, or several folded together: membership changes, or a room's first settings. */
   entries: [TimelineEntry, ...TimelineEntry[]];
   startsDay: boolean;
   startsUnread: boolean;
@@ -14,6 +14,7 @@ export interface Row {
 type Source = Pick<TimelineState, 'entries' | 'firstUnreadKey'>;
 
 const RUN_GAP_MS = 5 * 60_000;
+const SETUP_MS = 3000;
 
 export function isNotice({ kind }: TimelineEntry): boolean {
   return kind === 'state' || kind === 'call';
@@ -21,6 +22,22 @@ export function isNotice({ kind }: TimelineEntry): boolean {
 
 function isMembership({ kind, type }: TimelineEntry): boolean {
   return kind === 'state' && type === 'm.room.member';
+}
+
+/** Joins and invites of others are news, and so is anything after the moment of creation. */
+function isSetup(first: TimelineEntry, entry: TimelineEntry): boolean {
+  const { userId } = first.sender;
+  return (
+    first.type === 'm.room.create' &&
+    entry.kind === 'state' &&
+    entry.sender.userId === userId &&
+    (entry.target?.userId ?? userId) === userId &&
+    entry.ts - first.ts < SETUP_MS
+  );
+}
+
+function foldsInto({ entries: [first] }: Row, entry: TimelineEntry): boolean {
+  return (isMembership(first) && isMembership(entry)) || isSetup(first, entry);
 }
 
 function continuesRun(previous: TimelineEntry, entry: TimelineEntry): boolean {
@@ -49,8 +66,9 @@ export function buildRows({ entries, firstUnreadKey }: Source, before: Row[] = [
     const startsDay = !previous || !dayjs(entry.ts).isSame(previous.ts, 'day');
     const startsUnread = entry.key === firstUnreadKey;
     const follows = previous !== undefined && !startsDay && !startsUnread;
-    if (follows && isMembership(previous) && isMembership(entry)) {
-      rows.at(-1)?.entries.push(entry);
+    const last = rows.at(-1);
+    if (follows && last && foldsInto(last, entry)) {
+      last.entries.push(entry);
     } else {
       const startsRun = !follows || !continuesRun(previous, entry);
       rows.push({ key: entry.key, entries: [entry], startsDay, startsUnread, startsRun });

@@ -13,7 +13,7 @@ export function readMessage(content: JsonObject): Block[] {
   return [{ kind: 'paragraph', spans: findLinks(asString(content.body) ?? '') }];
 }
 
-function blockText(block: Block): string {
+export function blockText(block: Block): string {
   const lines = (blocks: Block[]): string => blocks.map(blockText).join(' ');
   switch (block.kind) {
     case 'paragraph':

@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MONOSPACE } from '@/components/richText/appearance';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
@@ -24,8 +25,8 @@ export function RecoveryKeyDialog({ onClose }: { onClose: () => void }): ReactNo
   return (
     <Dialog title={t('recovery.title')} onClose={onClose}>
       <Text tone="muted">{t('recovery.explain')}</Text>
-      <View className="rounded-2xl border border-accent-ink/30 bg-page p-4">
-        <Text selectable size="title" weight="medium" className="text-center tracking-wider">
+      <View className="rounded-2xl border border-accent-ink/30 bg-page px-2 py-4">
+        <Text selectable size="title" style={MONOSPACE} className="text-center">
           {recoveryKey.replace(/(.{19}) /g, '$1\n')}
         </Text>
       </View>

@@ -21,10 +21,10 @@ export function ShortCodeView({ code }: { code: ShortCode }): ReactNode {
     >
       {code.emoji.map(({ name, symbol }, index) => (
         <View key={index} role="listitem" className="w-1/4 items-center">
-          <NativeText aria-hidden className="text-[36px] leading-[48px]">
+          <NativeText aria-hidden allowFontScaling={false} className="text-[36px] leading-[48px]">
             {symbol}
           </NativeText>
-          <Text size="caption" className="text-center">
+          <Text size="caption" maxFontSizeMultiplier={1.3} className="max-w-full text-center">
             {t(`emoji.${name}`)}
           </Text>
         </View>

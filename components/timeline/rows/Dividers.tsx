@@ -15,10 +15,10 @@ export function DayDivider({ ts }: { ts: number }): ReactNode {
       <View className="h-px flex-1 bg-line" />
       <Touchable
         aria-label={t('date.divider', { day })}
-        className="min-h-11 justify-center px-3"
+        className="min-h-11 shrink justify-center px-3"
         onPress={() => open({ kind: 'date', ts })}
       >
-        <Text size="caption" weight="medium" tone="muted">
+        <Text size="caption" weight="medium" tone="muted" className="text-center">
           {day}
         </Text>
       </Touchable>
@@ -32,7 +32,7 @@ export function UnreadLine(): ReactNode {
   return (
     <View className="flex-row items-center gap-3 px-4 pt-2">
       <View className="h-px flex-1 bg-accent" />
-      <Text size="caption" weight="medium" tone="accent-ink">
+      <Text size="caption" weight="medium" tone="accent-ink" className="shrink text-center">
         {t('newMessages')}
       </Text>
       <View className="h-px flex-1 bg-accent" />

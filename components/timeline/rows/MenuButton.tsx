@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { desktopInput } from '@/platform/desktopInput';
+import { ROW_TARGET } from '@/platform/keyboard/marks';
 
 /**
  * Beside a message: shown on hover or focus, and always there for a screen reader. Every row has
@@ -21,12 +22,19 @@ export function MenuButton({ isOwn, onPress }: { isOwn: boolean; onPress: () => 
       )}
     >
       <Touchable
+        {...ROW_TARGET}
         aria-label={t('menu.open')}
         className="h-11 w-11 items-center justify-center rounded-full hover:bg-ink/10"
         onPress={onPress}
         onLongPress={onPress}
       >
-        <Text aria-hidden size="caption" tone="muted" className="select-none">
+        <Text
+          aria-hidden
+          maxFontSizeMultiplier={1}
+          size="caption"
+          tone="muted"
+          className="select-none"
+        >
           •••
         </Text>
       </Touchable>

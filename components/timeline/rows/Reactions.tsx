@@ -30,13 +30,13 @@ export function Reactions({ entry }: { entry: TimelineEntry }): ReactNode {
             key,
             count: senders.length,
           })}
-          className="h-11 justify-center"
+          className="min-h-11 justify-center py-1"
           onPress={() => toggle(key)}
           onLongPress={showAll}
         >
           <View
             className={clsx(
-              'h-8 flex-row items-center gap-1.5 rounded-full border px-2.5',
+              'min-h-8 flex-row items-center gap-1.5 rounded-full border px-2.5',
               ownId ? 'border-accent bg-accent/15' : 'border-transparent bg-raised',
             )}
           >
@@ -52,7 +52,7 @@ export function Reactions({ entry }: { entry: TimelineEntry }): ReactNode {
       {hidden > 0 && (
         <Touchable
           aria-label={t('reactions.title')}
-          className="h-11 min-w-11 items-center justify-center"
+          className="min-h-11 min-w-11 items-center justify-center"
           onPress={showAll}
         >
           <Text size="caption" tone="muted">

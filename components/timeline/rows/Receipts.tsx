@@ -15,22 +15,23 @@ export function Receipts({ entry }: { entry: TimelineEntry }): ReactNode {
   const { open } = useRoomActions();
   const hidden = entry.readBy.length - MAX_AVATARS;
   return (
-    <Touchable
-      aria-label={t('receipts.label', { names: listNames(entry.readBy) })}
-      // The target is 44 px tall, and the margins give back what the avatars do not need.
-      className="-mb-3 -mt-2.5 h-11 min-w-11 flex-row items-center justify-end self-end"
-      onPress={() => open({ kind: 'receipts', entry })}
-    >
+    // The target is 44 px tall, and the margins give back what the avatars do not need.
+    <View className="-mb-3 -mt-2.5 h-11 min-w-11 flex-row items-center justify-end self-end">
       {entry.readBy.slice(0, MAX_AVATARS).map(({ userId, name, avatarUrl }) => (
         <View key={userId} className="-ml-1 rounded-full border border-page">
           <Avatar id={userId} name={name} mxc={avatarUrl} size={16} />
         </View>
       ))}
       {hidden > 0 && (
-        <Text size="caption" tone="muted" className="pl-1">
+        <Text aria-hidden size="caption" tone="muted" maxFontSizeMultiplier={1.3} className="pl-1">
           +{hidden}
         </Text>
       )}
-    </Touchable>
+      <Touchable
+        aria-label={t('receipts.label', { names: listNames(entry.readBy) })}
+        className="absolute inset-0 rounded-xl"
+        onPress={() => open({ kind: 'receipts', entry })}
+      />
+    </View>
   );
 }

@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Text as NativeText, useWindowDimensions, View } from 'react-native';
 import groups from 'unicode-emoji-json/data-by-group.json';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -51,12 +52,7 @@ export function EmojiPicker({ entry, onClose }: EntrySheetProps): ReactNode {
         className="mx-4"
       />
       {words.length === 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="shrink-0 grow-0"
-          contentContainerClassName="gap-2 px-4"
-        >
+        <ChipRow>
           {GROUPS.map((slug) => (
             <Chip
               key={slug}
@@ -65,14 +61,13 @@ export function EmojiPicker({ entry, onClose }: EntrySheetProps): ReactNode {
               onPress={() => setGroup(slug)}
             />
           ))}
-        </ScrollView>
+        </ChipRow>
       )}
-      <FlashList
+      <List
         key={words.length > 0 ? query : group}
         data={shown}
         numColumns={Math.min(9, Math.floor(width / 50))}
         nestedScrollEnabled
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 12 }}
         ListEmptyComponent={
           <Text tone="muted" className="p-6 text-center">
@@ -88,7 +83,9 @@ export function EmojiPicker({ entry, onClose }: EntrySheetProps): ReactNode {
               toggleReaction(item.emoji);
             }}
           >
-            <NativeText className="text-[26px] text-ink">{item.emoji}</NativeText>
+            <NativeText allowFontScaling={false} className="text-[26px] text-ink">
+              {item.emoji}
+            </NativeText>
           </Touchable>
         )}
       />

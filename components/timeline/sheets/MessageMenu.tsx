@@ -63,7 +63,7 @@ export function MessageMenu({ entry, onClose }: EntrySheetProps): ReactNode {
               key={key}
               aria-label={key}
               className={clsx(
-                'h-12 w-12 items-center justify-center rounded-full',
+                'h-11 w-11 items-center justify-center rounded-full',
                 entry.reactions.some((reaction) => reaction.key === key && reaction.ownId)
                   ? 'bg-accent/40'
                   : 'bg-raised hover:bg-line',
@@ -73,7 +73,9 @@ export function MessageMenu({ entry, onClose }: EntrySheetProps): ReactNode {
                 toggleReaction(key);
               }}
             >
-              <Text className="text-[22px] text-ink">{key}</Text>
+              <Text allowFontScaling={false} className="text-[22px] text-ink">
+                {key}
+              </Text>
             </Touchable>
           ))}
         </View>

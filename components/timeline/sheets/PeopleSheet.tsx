@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
+import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/platform/textScale';
 import type { Profile } from '@/services/rooms/types';
 
 const ROW_HEIGHT = 56;
@@ -16,19 +17,21 @@ interface PeopleSheetProps {
 }
 
 export function PeopleSheet({ title, people, onClose }: PeopleSheetProps): ReactNode {
+  // Large text both grows a row's lines and adds to them.
+  const scale = Math.max(1, useTextScale());
   const { height } = useWindowDimensions();
   return (
     <Sheet visible title={title} onClose={onClose}>
-      <View style={{ height: Math.min(people.length * ROW_HEIGHT, height * 0.6) }}>
-        <FlashList
+      <View style={{ height: Math.min(people.length * ROW_HEIGHT * scale ** 2, height * 0.6) }}>
+        <List
           data={people}
           nestedScrollEnabled
           renderItem={({ item }) => (
             <ListRow
               title={item.name}
               leading={<Avatar id={item.userId} name={item.name} mxc={item.avatarUrl} size={36} />}
-              trailing={
-                <Text tone="muted" numberOfLines={1} className="max-w-32">
+              detail={
+                <Text tone="muted" numberOfLines={1} className="max-w-[8rem]">
                   {item.detail}
                 </Text>
               }

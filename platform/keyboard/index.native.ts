@@ -1,0 +1,2 @@
+export const startKeyboardAccess = (): void => undefined;
+export const restoreFocus = (): void => undefined;

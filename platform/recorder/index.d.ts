@@ -1,0 +1,3 @@
+import type { RecordVideo } from './types';
+
+export declare const recordVideo: RecordVideo;
