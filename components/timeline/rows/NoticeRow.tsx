@@ -7,14 +7,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAbandonedNotice } from '@/hooks/calls/useAbandonedNotice';
-import { describeMemberships } from '@/hooks/room/describeMembership';
-import { describeNotice } from '@/hooks/room/describeNotice';
+import { describeFold, describeNotice } from '@/hooks/room/describeNotice';
 import type { Row } from '@/services/timelineRows/buildRows';
 import { Receipts } from './Receipts';
 
 function Sentence({ text }: { text: string }): ReactNode {
   return (
-    <Text size="caption" tone="muted" numberOfLines={4} className="shrink py-0.5 text-center">
+    <Text size="caption" tone="muted" numberOfLines={6} className="shrink py-0.5 text-center">
       {text}
     </Text>
   );
@@ -25,7 +24,7 @@ interface NoticeRowProps {
   isHighlighted: boolean;
 }
 
-/** A change to the room as a sentence, or a run of membership changes that unfolds. */
+/** A change to the room as a sentence, or a run of them that unfolds. */
 export function NoticeRow({ entries, isHighlighted }: NoticeRowProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const isFolded = entries.length > 1;
@@ -42,7 +41,7 @@ export function NoticeRow({ entries, isHighlighted }: NoticeRowProps): ReactNode
           className="min-h-11 flex-row items-center justify-center gap-1 px-4"
           onPress={() => setOpen(!isOpen)}
         >
-          <Sentence text={describeMemberships(entries)} />
+          <Sentence text={describeFold(entries)} />
           <Icon icon={isOpen ? ChevronUp : ChevronDown} size={14} tone="muted" />
         </Touchable>
       )}
