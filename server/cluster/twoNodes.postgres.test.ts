@@ -72,6 +72,32 @@ test('a socket follows what happens on the other node, in order', async () => {
     ]);
 });
 
+test('unread counts follow rules that change while the client is on the other node', async () => {
+  const { alice, bob, roomId } = await twoInARoom(a);
+  let { next_batch: since } = await bob.sync();
+  async function unread(node: TestServer) {
+    const reply = await at(node, bob).sync({ since });
+    since = reply.next_batch;
+    return reply.rooms?.join[roomId]?.unread_notifications.notification_count;
+  }
+  await alice.send(roomId, 'hello');
+  expect(await unread(b)).toBe(1);
+  for (const [node, enabled] of [
+    [a, true],
+    [b, false],
+  ] as const) {
+    await bob.ok('PUT', '/pushrules/global/override/.m.rule.master/enabled', { enabled });
+    expect(await unread(node)).toBe(enabled ? 0 : 1);
+  }
+});
+
+test('with no bucket, a file that only one node would have is refused', async () => {
+  const alice = await a.register();
+  await expect.poll(() => leasesOf(a.homeserver).hasCompany()).toBe(true);
+  const { body } = await alice.request('POST', '/_matrix/media/v3/upload', 'file');
+  expect(body.error).toContain('needs S3_URL');
+});
+
 test('typing starts on one node and stops on the other, and each change is synced once', async () => {
   const { alice, bob, roomId } = await twoInARoom(a);
   const { received } = await connect(b, bob);
