@@ -30,7 +30,7 @@ const Registration = Type.Object({
   auth: Type.Optional(Type.Unknown()),
 });
 
-async function checkAvailable(
+export async function checkAvailable(
   server: Homeserver,
   sql: Sql,
   userId: string,

@@ -3,12 +3,13 @@ import type { Homeserver } from '@/server/Homeserver';
 import { listReports } from './listReports';
 import { removeRoom } from './removeRoom';
 import { findRoom, listRooms } from './rooms';
-import { addUser, deactivateUser, findUser, listUsers, resetPassword } from './users';
+import { addUser, checkNewName, deactivateUser, findUser, listUsers, resetPassword } from './users';
 
 /** What an operator can have a server do. Inputs and results travel as JSON. */
 const OPERATIONS = {
   listUsers,
   findUser,
+  checkNewName,
   addUser,
   resetPassword,
   deactivateUser,

@@ -3,7 +3,7 @@ import { invalidParam, notFound } from '@/protocol/MatrixError';
 import { deactivateAccount } from '@/server/accounts/deactivate';
 import { User } from '@/server/accounts/entities';
 import { hashPassword, toUserId } from '@/server/accounts/passwords';
-import { createAccount } from '@/server/accounts/register';
+import { checkAvailable, createAccount } from '@/server/accounts/register';
 import { signOutEverywhere } from '@/server/accounts/sessions';
 import { findAccount, refuseIfDeactivated } from '@/server/accounts/users';
 import type { Homeserver } from '@/server/Homeserver';
@@ -39,6 +39,10 @@ export async function findUser(server: Homeserver, { name }: Named): Promise<str
   if (!(await findAccount(server.db, userId))) throw notFound(`There is no account ${userId}.`);
   await refuseIfDeactivated(server.db, userId);
   return userId;
+}
+
+export function checkNewName(server: Homeserver, { name }: Named): Promise<void> {
+  return checkAvailable(server, server.db, toUserId(server, name));
 }
 
 export async function addUser(

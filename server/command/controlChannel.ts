@@ -8,6 +8,7 @@ import { json } from 'node:stream/consumers';
 import { hashToken } from '@/server/accounts/sessions';
 import { runOperation, type OperationCall } from '@/server/admin/operations';
 import type { Homeserver } from '@/server/Homeserver';
+import { CONTROL_FILE } from './dataDirLock';
 import { explain } from './explain';
 
 /**
@@ -15,8 +16,6 @@ import { explain } from './explain';
  * follow them. They reach it on a loopback port of its own, with a secret from a file that only the
  * server's user can read. (A Unix socket's path would be too long for many a DATA_DIR.)
  */
-const ADDRESS_FILE = 'control.json';
-
 interface Address {
   port: number;
   secret: string;
@@ -25,11 +24,6 @@ interface Address {
 export interface Outcome {
   result?: unknown;
   failure?: string;
-}
-
-/** For whoever takes the lock: a crashed server's port may be another program's by now. */
-export function forgetControlChannel(dataDir: string): Promise<void> {
-  return rm(join(dataDir, ADDRESS_FILE), { force: true });
 }
 
 /** Resolves to the function that closes it, once the commands under way have ended. */
@@ -52,10 +46,10 @@ export async function openControlChannel(server: Homeserver): Promise<() => Prom
   });
   await once(listener.listen(0, '127.0.0.1').unref(), 'listening');
   const address: Address = { port: (listener.address() as AddressInfo).port, secret };
-  await writeFile(join(dataDir, ADDRESS_FILE), JSON.stringify(address), { mode: 0o600 });
+  await writeFile(join(dataDir, CONTROL_FILE), JSON.stringify(address), { mode: 0o600 });
 
   return async () => {
-    await forgetControlChannel(dataDir);
+    await rm(join(dataDir, CONTROL_FILE), { force: true });
     listener.close();
     await Promise.all(working);
     listener.closeAllConnections();
@@ -67,7 +61,7 @@ export async function callServer(
   dataDir: string,
   call: OperationCall,
 ): Promise<Outcome | undefined> {
-  const text = await readFile(join(dataDir, ADDRESS_FILE), 'utf8').catch(
+  const text = await readFile(join(dataDir, CONTROL_FILE), 'utf8').catch(
     (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? '' : Promise.reject(error)),
   );
   if (!text) return undefined;

@@ -1,10 +1,13 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { Settings } from '@/server/settings';
 import { StartupError } from '@/server/StartupError';
 
 export const LOCK_FILE = 'parley.lock';
+
+/** Where the holder of the lock takes commands, if it is a server. */
+export const CONTROL_FILE = 'control.json';
 
 export interface Lock {
   release(): void;
@@ -20,6 +23,8 @@ export function lockDataDir(dataDir: string): Lock | undefined {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     const opened = (file = new Sqlite(join(dataDir, LOCK_FILE), { timeout: 0 }));
     opened.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
+    // A crashed server's port may be another program's by now.
+    rmSync(join(dataDir, CONTROL_FILE), { force: true });
     return { release: () => void opened.close() };
   } catch (error) {
     file?.close();

@@ -11,7 +11,7 @@ import {
 import { readSettings, type Settings } from '@/server/settings';
 import { startServer } from '@/server/startServer';
 import { StartupError } from '@/server/StartupError';
-import { callServer, forgetControlChannel } from './controlChannel';
+import { callServer } from './controlChannel';
 import { LOCK_FILE, lockDataDir } from './dataDirLock';
 import { requireStoredServer } from './storedServer';
 
@@ -20,7 +20,6 @@ const RETRY_MS = 100;
 
 async function runHere(settings: Settings, call: OperationCall): Promise<unknown> {
   requireStoredServer(settings);
-  await forgetControlChannel(settings.dataDir);
   const running = await startServer(settings, { idle: true });
   try {
     return await runOperation(running.homeserver, call);

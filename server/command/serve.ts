@@ -1,7 +1,7 @@
 import type { Settings } from '@/server/settings';
 import { startServer, type RunningServer } from '@/server/startServer';
 import { StartupError } from '@/server/StartupError';
-import { forgetControlChannel, openControlChannel } from './controlChannel';
+import { openControlChannel } from './controlChannel';
 import { lockDataDir } from './dataDirLock';
 
 /** Starts a server that holds its DATA_DIR, and takes the operator's commands. */
@@ -21,7 +21,6 @@ export async function serve(settings: Settings): Promise<RunningServer> {
     lock.release();
   };
   try {
-    await forgetControlChannel(dataDir);
     running = await startServer(settings);
     closeChannel = await openControlChannel(running.homeserver);
     return { ...running, close };

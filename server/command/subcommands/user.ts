@@ -25,6 +25,7 @@ export function userCommand(): Command {
     .description('make an account; asks for its password, or reads it from standard input')
     .argument('<name>', NAME)
     .action(async (name: string) => {
+      await operate('checkNewName', { name });
       console.log(
         `Added ${await operate('addUser', { name, password: await readNewPassword() })}.`,
       );
