@@ -18,24 +18,31 @@ export function compareCodePoints(left: string, right: string): number {
   return left.length - right.length;
 }
 
-function encode(value: unknown, depth: number): string {
-  if (typeof value === 'number' && !Number.isSafeInteger(value)) {
+function encode(value: unknown, depth: number, wholeNumbers: boolean): string {
+  if (
+    typeof value === 'number' &&
+    !(wholeNumbers ? Number.isSafeInteger : Number.isFinite)(value)
+  ) {
     throw badJson('Numbers must be whole, and between -(2^53 - 1) and 2^53 - 1.');
   }
   if (typeof value !== 'object' || value === null) return JSON.stringify(value ?? null);
   if (depth >= MAX_JSON_DEPTH) throw badJson(`JSON may be nested ${MAX_JSON_DEPTH} deep at most.`);
-  if (Array.isArray(value)) return `[${value.map((item) => encode(item, depth + 1)).join(',')}]`;
+  if (Array.isArray(value))
+    return `[${value.map((item) => encode(item, depth + 1, wholeNumbers)).join(',')}]`;
 
   let members = '';
   for (const key of Object.keys(value).sort(compareCodePoints)) {
     const member = (value as Record<string, unknown>)[key];
     if (member === undefined) continue;
-    members += `${members && ','}${JSON.stringify(key)}:${encode(member, depth + 1)}`;
+    members += `${members && ','}${JSON.stringify(key)}:${encode(member, depth + 1, wholeNumbers)}`;
   }
   return `{${members}}`;
 }
 
-/** The one spelling of a value that is hashed and signed. Throws `M_BAD_JSON` if it has none. */
-export function canonicalJson(value: unknown): string {
-  return encode(value, 0);
+/**
+ * The one spelling of a value that is hashed and signed. Throws `M_BAD_JSON` if it has none.
+ * Old room versions allow fractions, which have no agreed spelling; they get the shortest.
+ */
+export function canonicalJson(value: unknown, wholeNumbers = true): string {
+  return encode(value, 0, wholeNumbers);
 }

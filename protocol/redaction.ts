@@ -48,6 +48,8 @@ function keptContentKeys({ type, content }: BasicEvent, version: RoomVersion): s
       return version.revisedRedaction ? [...POWER_LEVEL_KEYS, 'invite'] : POWER_LEVEL_KEYS;
     case 'm.room.history_visibility':
       return ['history_visibility'];
+    case 'm.room.aliases':
+      return version.serverAliases ? ['aliases'] : [];
     case 'm.room.redaction':
       return version.revisedRedaction ? ['redacts'] : [];
     default:

@@ -23,9 +23,15 @@ export interface SignedEvent {
   pdu: Pdu;
 }
 
+const withoutSignatures = (value: object): object => ({
+  ...value,
+  signatures: undefined,
+  unsigned: undefined,
+});
+
 /** The text that a signature on `value` covers. */
 export function signableJson(value: object): string {
-  return canonicalJson({ ...value, signatures: undefined, unsigned: undefined });
+  return canonicalJson(withoutSignatures(value));
 }
 
 /** A copy of `value` with one more signature. */
@@ -50,17 +56,25 @@ export function signJson<Value extends object>(
 }
 
 /** The hash of the whole event, by which a receiver knows that its content was not changed. */
-export function contentHash(event: BasicEvent, sha256: Sha256): string {
-  return encodeBase64(sha256(signableJson({ ...event, hashes: undefined })));
+export function contentHash(event: BasicEvent, sha256: Sha256, wholeNumbers?: boolean): string {
+  return encodeBase64(
+    sha256(canonicalJson(withoutSignatures({ ...event, hashes: undefined }), wholeNumbers)),
+  );
 }
 
 /** What an event's ID and its signatures cover: only the parts that outlive a redaction. */
 export function eventReferenceJson(event: BasicEvent, version: RoomVersion): string {
-  return signableJson(redactEvent(event, version));
+  return canonicalJson(withoutSignatures(redactEvent(event, version)), version.wholeNumbers);
 }
 
-export function eventIdOf(referenceJson: string, sha256: Sha256): string {
-  return `$${encodeBase64Url(sha256(referenceJson))}`;
+export function eventIdOf(
+  event: UnsignedPdu,
+  version: RoomVersion,
+  sha256: Sha256,
+  referenceJson = eventReferenceJson(event, version),
+): string {
+  const encode = version.eventIds === 'base64' ? encodeBase64 : encodeBase64Url;
+  return event.event_id ?? `$${encode(sha256(referenceJson))}`;
 }
 
 export function hashAndSignEvent(
@@ -72,7 +86,7 @@ export function hashAndSignEvent(
   const hashed = { ...event, hashes: { sha256: contentHash(event, sha256) } };
   const reference = eventReferenceJson(hashed, version);
   return {
-    eventId: eventIdOf(reference, sha256),
+    eventId: eventIdOf(event, version, sha256, reference),
     pdu: withSignature(hashed, signer.name, signer.keyId, signer.sign(reference)),
   };
 }

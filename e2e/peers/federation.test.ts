@@ -5,7 +5,7 @@ import { partitionCases } from '@/server/federation/testing/partitionCases';
 import { sharedRoomCases } from '@/server/federation/testing/sharedRoomCases';
 import type { TestServer } from '@/server/testing/startTestServer';
 
-const VERSIONS = ['10', '11', '12'];
+const VERSIONS = ['1', '3', '5', '10', '11', '12'];
 
 let parley: TestServer;
 let synapse: Awaited<ReturnType<typeof startFederatedSynapse>>;

@@ -8,7 +8,7 @@ from types import SimpleNamespace
 import synapse.event_auth  # Synapse has a circular import, which resolves only from this end.
 from synapse.api.room_versions import KNOWN_ROOM_VERSIONS
 from synapse.events import make_event_from_dict
-from synapse.state.v2 import resolve_events_with_store
+from synapse.state import v1, v2
 
 
 class Store:
@@ -44,7 +44,11 @@ async def resolve(room):
     events = {event.event_id: event for event in parsed}
     forks = [{(events[each].type, events[each].state_key): each for each in fork} for fork in room["forks"]]
     clock = SimpleNamespace(sleep=lambda _duration: asyncio.sleep(0))
-    state = await resolve_events_with_store(clock, parsed[0].room_id, version, forks, None, Store(events))
+    store, room_id = Store(events), parsed[0].room_id
+    if room["version"] == "1":
+        state = await v1.resolve_events_with_store(room_id, version, forks, None, store.get_events)
+    else:
+        state = await v2.resolve_events_with_store(clock, room_id, version, forks, None, store)
     return sorted(state.values())
 
 

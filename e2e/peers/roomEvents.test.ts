@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { expect, test } from 'vitest';
+import { authIdsOf } from '@/protocol/pdu';
 import { ROOM_VERSIONS } from '@/protocol/roomVersions';
 import { act, moderate, publicRoom, putState, useServer } from '@/server/rooms/testing/roomActions';
 
@@ -11,7 +12,8 @@ test.each(ROOM_VERSIONS)(
     const { server, alice, bob, carol } = cast;
     const room = await publicRoom(alice, [bob], { room_version: version.id, name: 'Café 😀' });
     await bob.send(room, { '😀': 1, ｚ: [null, -1], 10: '\u0001"\\\u2028', 9: {} }, 'org.example');
-    await bob.ok('PUT', `/rooms/${room}/redact/${await bob.send(room, 'oops')}/r`, { reason: 'x' });
+    const mistake = encodeURIComponent(await bob.send(room, 'oops'));
+    await bob.ok('PUT', `/rooms/${room}/redact/${mistake}/r`, { reason: 'x' });
     for (const action of ['ban', 'unban', 'invite', 'kick'])
       await moderate(alice, room, action, carol);
     await act(bob, room, 'leave');
@@ -53,7 +55,7 @@ test.each(ROOM_VERSIONS)(
       rows.map((row, index) => ({
         eventId: row.event_id,
         isWhole: row.redacted_by === null,
-        authEvents: pdus[index].auth_events.toSorted(),
+        authEvents: authIdsOf(pdus[index]).toSorted(),
       })),
     );
   },

@@ -4,7 +4,7 @@ import { randomForks } from '@/protocol/stateResolution/testing/ForkedRoom';
 
 const ROOMS = Number(process.env.RESOLUTION_RUNS ?? 100);
 
-test.each(['10', '11', '12'])(
+test.each(['1', '2', '10', '11', '12'])(
   "Synapse's code resolves random forks of version %s as we do",
   async (version) => {
     const cases = [];

@@ -1,4 +1,5 @@
 import { isUserId, serverNameOf } from '@/protocol/ids';
+import { asString } from '@/protocol/json';
 import type { UnsignedPdu } from '@/protocol/pdu';
 import { findRoomVersion, type RoomVersion } from '@/protocol/roomVersions';
 import type { VerifySignature } from '@/protocol/signing';
@@ -56,6 +57,11 @@ export function authorise(event: UnsignedPdu, context: AuthContext): Refusal {
   ) {
     return 'This room is only for people on its own server.';
   }
+  if (type === 'm.room.aliases' && version.serverAliases) {
+    return state_key === serverNameOf(sender)
+      ? undefined
+      : 'A server lists only its own addresses.';
+  }
   if (type === 'm.room.member') return checkMembershipChange(event, context);
   if (membershipIn(state, sender) !== 'join') return NOT_A_MEMBER;
 
@@ -69,5 +75,12 @@ export function authorise(event: UnsignedPdu, context: AuthContext): Refusal {
   if (state_key?.startsWith('@') && state_key !== sender) {
     return "You may not set state under someone else's user ID.";
   }
-  return type === 'm.room.power_levels' ? checkPowerLevelChange(event, levels) : undefined;
+  if (type === 'm.room.redaction' && version.eventIds === 'named') {
+    const isOwn =
+      serverNameOf(asString(event.redacts) ?? '') === serverNameOf(event.event_id ?? '');
+    if (!isOwn && levels.levelOf(sender) < levels.threshold('redact')) {
+      return "You may not delete other people's messages in this room.";
+    }
+  }
+  return type === 'm.room.power_levels' ? checkPowerLevelChange(event, levels, version) : undefined;
 }

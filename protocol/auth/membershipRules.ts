@@ -1,6 +1,6 @@
 import type { Membership } from '@/protocol/events';
 import { asArray, asObject, asString } from '@/protocol/json';
-import type { UnsignedPdu } from '@/protocol/pdu';
+import { prevIdsOf, type UnsignedPdu } from '@/protocol/pdu';
 import type { PowerLevels } from '@/protocol/PowerLevels';
 import type { RoomVersion } from '@/protocol/roomVersions';
 import { signableJson } from '@/protocol/signing';
@@ -39,7 +39,7 @@ export function isRestricted(joinRule: unknown, version: RoomVersion): boolean {
 function checkJoin(change: Change): Refusal {
   const { event, sender, target, current, joinRule, levels, version } = change;
   const followsCreate =
-    event.prev_events.length === 1 && event.prev_events[0] === change.createEventId;
+    event.prev_events.length === 1 && prevIdsOf(event)[0] === change.createEventId;
   if (followsCreate && target === levels.creators[0]) return undefined;
   if (sender !== target) return 'You cannot join a room for someone else.';
   if (current === 'ban') return BANNED;

@@ -1,6 +1,7 @@
 import { isUserId } from '@/protocol/ids';
 import { asObject, isJsonObject, type JsonObject } from '@/protocol/json';
 import { parseLevel, THRESHOLDS, type PowerLevels } from '@/protocol/PowerLevels';
+import type { RoomVersion } from '@/protocol/roomVersions';
 import type { Refusal, StateEntry } from './roomState';
 
 const LEVEL_MAPS = ['events', 'notifications'];
@@ -41,7 +42,11 @@ export function checkPowerLevelShape(content: JsonObject, levels: PowerLevels): 
 }
 
 /** Whether the sender may replace the levels in force with the event's content. */
-export function checkPowerLevelChange(event: StateEntry, levels: PowerLevels): Refusal {
+export function checkPowerLevelChange(
+  event: StateEntry,
+  levels: PowerLevels,
+  version: RoomVersion,
+): Refusal {
   const { sender, content } = event;
   const before = levels.content;
   const malformed = checkPowerLevelShape(content, levels);
@@ -51,7 +56,9 @@ export function checkPowerLevelChange(event: StateEntry, levels: PowerLevels): R
   const isAbove = (level: number | undefined): boolean => level !== undefined && level > own;
   const thresholds = [
     ...alterations(before, content, THRESHOLDS),
-    ...LEVEL_MAPS.flatMap((name) => alterations(before[name], content[name])),
+    ...(version.guardsNotifications ? LEVEL_MAPS : ['events']).flatMap((name) =>
+      alterations(before[name], content[name]),
+    ),
   ];
   if (thresholds.some(({ from, to }) => isAbove(from) || isAbove(to))) {
     return 'You may not change a permission to or from a level above your own.';

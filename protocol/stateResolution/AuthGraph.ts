@@ -1,4 +1,4 @@
-import type { Pdu } from '@/protocol/pdu';
+import { authIdsOf, type Pdu } from '@/protocol/pdu';
 import { slotOf } from './stateMap';
 
 /** Leaves out events that are not known, and those that were rejected. */
@@ -15,7 +15,8 @@ export class AuthGraph {
   }
 
   parentsOf(eventId: string): string[] {
-    return this.get(eventId)?.auth_events ?? [];
+    const event = this.get(eventId);
+    return event ? authIdsOf(event) : [];
   }
 
   /** The auth event that an event cites for one piece of state. */

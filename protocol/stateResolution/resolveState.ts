@@ -1,24 +1,20 @@
 import { authEventKeys } from '@/protocol/auth/authEvents';
 import { authorise } from '@/protocol/auth/authorise';
 import type { Pdu } from '@/protocol/pdu';
-import type { RoomVersion } from '@/protocol/roomVersions';
-import type { VerifySignature } from '@/protocol/signing';
-import { AuthGraph, type LoadEvents } from './AuthGraph';
+import { AuthGraph } from './AuthGraph';
 import { findConflicts, fullConflictedSet } from './conflicts';
 import { mainlineOrder, powerOrder } from './orderings';
+import type { ResolutionContext } from './ResolutionContext';
+import { resolveByDepth } from './resolveByDepth';
 import { CREATE_SLOT, LEVELS_SLOT, slotOf, stateSlot, type StateMap } from './stateMap';
-
-export interface ResolutionContext {
-  version: RoomVersion;
-  load: LoadEvents;
-  verify: VerifySignature;
-}
 
 /** The one state that every server derives from the states of a room's forks. */
 export async function resolveState(
   states: StateMap[],
-  { version, load, verify }: ResolutionContext,
+  context: ResolutionContext,
 ): Promise<StateMap> {
+  const { version, load, verify } = context;
+  if (version.stateResolution === '1') return resolveByDepth(states, context);
   const conflicts = findConflicts(states);
   const { agreed, disputed } = conflicts;
   if (disputed.flat().length === 0) return agreed;

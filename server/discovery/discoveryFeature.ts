@@ -47,7 +47,13 @@ export const discoveryFeature: Feature = {
         capabilities: {
           'm.room_versions': {
             default: defaultRoomVersion(session.service),
-            available: Object.fromEntries(ROOM_VERSIONS.map(({ id }) => [id, 'stable'])),
+            // Clients offer to upgrade a room whose version is not called stable.
+            available: Object.fromEntries(
+              ROOM_VERSIONS.map(({ id, wholeNumbers }) => [
+                id,
+                wholeNumbers ? 'stable' : 'unstable',
+              ]),
+            ),
           },
           'm.change_password': { enabled: await hasPassword(server.db, session.userId) },
           'm.3pid_changes': { enabled: !session.isGuest },

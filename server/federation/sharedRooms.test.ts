@@ -10,5 +10,5 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all(servers.map((server) => server.close())));
 
-sharedRoomCases(() => servers, ['6', '7', '8', '9', '10', '11', '12']);
+sharedRoomCases(() => servers, ['1', '3', '5', '6', '8', '10', '11', '12']);
 partitionCases(() => servers);

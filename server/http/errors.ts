@@ -2,6 +2,8 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { MatrixError } from '@/protocol/MatrixError';
+import { Unavailable } from '@/server/storage/Unavailable';
+import { asJson } from './asJson';
 
 /** As the file system, SQLite and PostgreSQL say it. */
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
@@ -12,6 +14,7 @@ export function toMatrixError(
   route: string | undefined,
 ): MatrixError {
   if (error instanceof MatrixError) return error;
+  if (error instanceof Unavailable) return error.reply;
   const status = error.statusCode ?? 500;
   if (status === 413) return new MatrixError(413, 'M_TOO_LARGE', 'The request is too large.');
   if (status < 500) return new MatrixError(status, 'M_UNKNOWN', 'The request is malformed.');
@@ -36,7 +39,7 @@ export function sendError(
   if (error.status === 413) reply.removeHeader('connection');
   const wait = error.extra.retry_after_ms;
   if (typeof wait === 'number') reply.header('retry-after', Math.ceil(wait / 1000));
-  reply.code(error.status).type('application/json').send(JSON.stringify(error));
+  asJson(reply).code(error.status).send(JSON.stringify(error));
 }
 
 export function refuseUnknownRoute({ server, url }: FastifyRequest): never {

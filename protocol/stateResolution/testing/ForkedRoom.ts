@@ -17,6 +17,7 @@ import {
 export const USERS = ['@ann:a', '@ben:a', '@cat:a', '@dov:a'] as const;
 
 const sha256 = (text: string) => createHash('sha256').update(text).digest();
+const sha1 = (text: string) => createHash('sha1').update(text).digest('hex');
 const signer = { name: 'a', keyId: 'ed25519:1', sign: () => 'unchecked' };
 const verify = () => false;
 
@@ -54,20 +55,23 @@ export class ForkedRoom {
   ) {
     const { version } = this;
     const createEventId = state.get(CREATE_SLOT) ?? '';
-    const prev_events = [...this.events.keys()].slice(-1);
+    const isNamed = version.eventIds === 'named';
+    const link = (eventId: string) => (isNamed ? [eventId, {}] : eventId);
+    const prev_events = [...this.events.keys()].slice(-1).map(link);
     const draft = {
+      event_id: isNamed ? `$${this.events.size}:a` : undefined,
       room_id: this.roomId,
       sender,
       type,
       content,
       state_key: key,
       origin_server_ts: time,
-      depth: 1,
+      depth: isNamed ? time + 1 : 1,
       prev_events,
     };
-    const auth_events = authEventKeys(draft, version).flatMap(
-      (cited) => state.get(stateSlot(...cited)) ?? [],
-    );
+    const auth_events = authEventKeys(draft, version)
+      .flatMap((cited) => state.get(stateSlot(...cited)) ?? [])
+      .map(link);
     const { eventId, pdu } = hashAndSignEvent(
       JSON.parse(JSON.stringify({ ...draft, auth_events })),
       version,
@@ -95,7 +99,7 @@ export class ForkedRoom {
   resolve(states: StateMap[]) {
     const load = async (eventIds: string[]) =>
       new Map(eventIds.filter((id) => this.events.has(id)).map((id) => [id, this.events.get(id)!]));
-    return resolveState(states, { version: this.version, load, verify });
+    return resolveState(states, { version: this.version, load, verify, sha1 });
   }
 }
 

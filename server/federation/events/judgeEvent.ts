@@ -1,7 +1,7 @@
 import { authEventKeys, checkAuthEventList, type StateKey } from '@/protocol/auth/authEvents';
 import { authorise } from '@/protocol/auth/authorise';
 import type { Refusal, StateLookup } from '@/protocol/auth/roomState';
-import type { Pdu } from '@/protocol/pdu';
+import { authIdsOf, type Pdu } from '@/protocol/pdu';
 import type { SignedEvent } from '@/protocol/signing';
 import { slotOf, stateSlot } from '@/protocol/stateResolution/stateMap';
 import { loadGraphEvents } from '@/server/rooms/graph/graphEvents';
@@ -51,10 +51,10 @@ export async function refusalByAuthEvents(
     return 'A room is created only once.';
   }
   const loaded = [
-    ...(await loadGraphEvents(sql, [...pdu.auth_events, rules.createEventId])).values(),
+    ...(await loadGraphEvents(sql, [...authIdsOf(pdu), rules.createEventId])).values(),
   ];
   if (loaded.some(({ status }) => status === 'rejected')) return 'An auth event was rejected.';
-  const cited = pdu.auth_events.flatMap(
+  const cited = authIdsOf(pdu).flatMap(
     (id) => loaded.find((event) => event.eventId === id)?.pdu ?? [],
   );
   const bySlot = new Map(loaded.map((event) => [slotOf(event.pdu), event.pdu]));

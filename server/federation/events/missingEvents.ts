@@ -1,3 +1,4 @@
+import { prevIdsOf } from '@/protocol/pdu';
 import type { SignedEvent } from '@/protocol/signing';
 import {
   encoded,
@@ -22,7 +23,8 @@ export function reachableFrom(startIds: string[], events: SignedEvent[]): Signed
   const byId = new Map(events.map((event) => [event.eventId, event]));
   const reached = new Set(startIds);
   for (const eventId of reached) {
-    for (const prevId of byId.get(eventId)?.pdu.prev_events ?? []) reached.add(prevId);
+    const event = byId.get(eventId);
+    for (const prevId of event ? prevIdsOf(event.pdu) : []) reached.add(prevId);
   }
   return [...reached].flatMap((eventId) => byId.get(eventId) ?? []);
 }
@@ -50,9 +52,9 @@ export async function fillGapBefore(source: Source, event: SignedEvent): Promise
   const missing: SignedEvent[] = [];
 
   for (let open = [event]; missing.length < MAX_MISSING;) {
-    const cited = open.flatMap(({ pdu }) => pdu.prev_events).filter((id) => !shown.has(id));
+    const cited = open.flatMap(({ pdu }) => prevIdsOf(pdu)).filter((id) => !shown.has(id));
     const wanted = await unplacedAmong(db, roomId, cited);
-    open = open.filter(({ pdu }) => pdu.prev_events.some((prevId) => wanted.includes(prevId)));
+    open = open.filter(({ pdu }) => prevIdsOf(pdu).some((prevId) => wanted.includes(prevId)));
     if (open.length === 0) break;
     const reply = await federationRequest(server, origin, {
       method: 'POST',
@@ -81,6 +83,6 @@ export async function fillGapBefore(source: Source, event: SignedEvent): Promise
     open.push(...news);
   }
   const verified = await verifyEvents(server, missing, rules.version);
-  await placeInOrder(source, inGraphOrder(verified, 'prev_events'), 'live');
+  await placeInOrder(source, inGraphOrder(verified, prevIdsOf), 'live');
   return shown;
 }

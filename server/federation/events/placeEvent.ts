@@ -1,5 +1,5 @@
 import { powerLevelsIn, type Refusal } from '@/protocol/auth/roomState';
-import type { Pdu } from '@/protocol/pdu';
+import { prevIdsOf } from '@/protocol/pdu';
 import type { Homeserver } from '@/server/Homeserver';
 import { storeEvent } from '@/server/rooms/events/storeEvent';
 import { resolveSnapshots, stateAfterEvent } from '@/server/rooms/graph/forks';
@@ -14,7 +14,7 @@ import {
   type RoomRules,
 } from './judgeEvent';
 import { mustWithhold, saveEvent, takeBestCopy } from './saveEvent';
-import type { VerifiedEvent } from './verifyEvent';
+import { isSameEvent, type VerifiedEvent } from './verifyEvent';
 
 export interface Placing {
   rules: RoomRules;
@@ -24,18 +24,17 @@ export interface Placing {
   borrowed?: Map<string, number>;
 }
 
-const followsAllTips = ({ prev_events }: Pdu, { extremities }: Room): boolean =>
-  new Set(prev_events).size === extremities.length &&
-  extremities.every((tip) => prev_events.includes(tip));
+const followsAllTips = (prevIds: string[], { extremities }: Room): boolean =>
+  new Set(prevIds).size === extremities.length && extremities.every((tip) => prevIds.includes(tip));
 
 /** An event also supersedes the tips that it follows through events that never became tips. */
-async function tipsLeftBy(sql: Sql, { prev_events }: Pdu, room: Room): Promise<string[]> {
-  const followed = new Set(prev_events);
+async function tipsLeftBy(sql: Sql, prevIds: string[], room: Room): Promise<string[]> {
+  const followed = new Set(prevIds);
   for (const eventId of followed) {
     if (room.extremities.includes(eventId)) continue;
     const event = await loadGraphEvent(sql, eventId);
     if (!event || event.status === 'timeline' || event.status === 'outlier') continue;
-    for (const prevId of event.pdu.prev_events) followed.add(prevId);
+    for (const prevId of prevIdsOf(event.pdu)) followed.add(prevId);
   }
   return room.extremities.filter((tip) => !followed.has(tip));
 }
@@ -52,15 +51,17 @@ export async function placeEvent(
 ): Promise<Refusal> {
   const { eventId, pdu } = event;
   const earlier = await loadGraphEvent(tx, eventId);
+  if (earlier && !isSameEvent(earlier, event, rules)) return 'Another event has this ID.';
   if (earlier?.stateAfter != null) {
     return earlier.status === 'rejected' || earlier.status === 'soft_failed'
       ? 'The event is not allowed.'
       : undefined;
   }
   const room = await requireRoom(tx, rules.roomId);
-  const isOnTop = followsAllTips(pdu, room);
-  const known = await statesAfter(tx, room.roomId, pdu.prev_events);
-  const forks = pdu.prev_events.map((prevId) => known.get(prevId) ?? borrowed.get(prevId) ?? null);
+  const prevIds = prevIdsOf(pdu);
+  const isOnTop = followsAllTips(prevIds, room);
+  const known = await statesAfter(tx, room.roomId, prevIds);
+  const forks = prevIds.map((prevId) => known.get(prevId) ?? borrowed.get(prevId) ?? null);
   const stateBefore = isOnTop ? room.snapshotId : await resolveSnapshots(tx, room.version, forks);
   const state = await stateFor(tx, stateBefore, pdu, rules);
   const levels = powerLevelsIn(state);
@@ -83,7 +84,7 @@ export async function placeEvent(
   if (as === 'history') return setAside('outlier');
 
   const copy = await takeBestCopy(tx, event, rules);
-  const otherTips = isOnTop ? [] : await tipsLeftBy(tx, pdu, room);
+  const otherTips = isOnTop ? [] : await tipsLeftBy(tx, prevIds, room);
   const isFork = otherTips.length > 0 || stateBefore !== room.snapshotId;
   await storeEvent(server, tx, copy, {
     room,

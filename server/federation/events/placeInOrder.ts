@@ -1,5 +1,6 @@
 import type { Refusal } from '@/protocol/auth/roomState';
 import { MatrixError } from '@/protocol/MatrixError';
+import { authIdsOf, prevIdsOf } from '@/protocol/pdu';
 import type { SignedEvent } from '@/protocol/signing';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { borrowStateAfter, fetchAuthChain, type Source } from './fetchContext';
@@ -19,9 +20,9 @@ async function lackingFor(
   { pdu }: SignedEvent,
   { rules, borrowed }: Placing,
 ): Promise<Lacking> {
-  const unplaced = await unplacedAmong(sql, rules.roomId, pdu.prev_events);
+  const unplaced = await unplacedAmong(sql, rules.roomId, prevIdsOf(pdu));
   return {
-    auth: await unknownAmong(sql, pdu.auth_events),
+    auth: await unknownAmong(sql, authIdsOf(pdu)),
     states: unplaced.filter((prevId) => !borrowed?.has(prevId)),
   };
 }

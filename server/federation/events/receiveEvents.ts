@@ -2,6 +2,7 @@ import type { Refusal } from '@/protocol/auth/roomState';
 import { isRoomId } from '@/protocol/ids';
 import { asObject, asString } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
+import { prevIdsOf } from '@/protocol/pdu';
 import { joinsEnded } from '@/server/federation/membership/joinRemoteRoom';
 import { receiveWithdrawal } from '@/server/federation/membership/outsideMemberships';
 import { requireAllowedByAcl } from '@/server/federation/serverAcl';
@@ -21,14 +22,14 @@ export async function receiveEvent(source: Source, event: VerifiedEvent): Promis
   const { roomId } = source.rules;
   const { eventId, pdu } = event;
   if (pdu.prev_events.length === 0) return 'The event follows no other.';
-  const unplaced = await unplacedAmong(db, roomId, [eventId, ...pdu.prev_events]);
+  const unplaced = await unplacedAmong(db, roomId, [eventId, ...prevIdsOf(pdu)]);
   if (!unplaced.includes(eventId)) return undefined;
   if (unplaced.length > 1) {
     const shown = await fillGapBefore(source, event);
     // Else a server could cite an event that does not exist, and dictate the state at it.
     const unshown = await unknownAmong(
       db,
-      pdu.prev_events.filter((prevId) => !shown.has(prevId)),
+      prevIdsOf(pdu).filter((prevId) => !shown.has(prevId)),
     );
     if (unshown.length > 0) return 'The events before it could not be had.';
   }

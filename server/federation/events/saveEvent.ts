@@ -1,5 +1,6 @@
 import { serverNameOf } from '@/protocol/ids';
-import type { Pdu } from '@/protocol/pdu';
+import { forbidden } from '@/protocol/MatrixError';
+import { authIdsOf, type Pdu } from '@/protocol/pdu';
 import type { PowerLevels } from '@/protocol/PowerLevels';
 import { redactEvent, redactionTarget } from '@/protocol/redaction';
 import type { SignedEvent } from '@/protocol/signing';
@@ -10,7 +11,7 @@ import { findEvents, selectEvents, type StoredEvent } from '@/server/rooms/event
 import { loadGraphEvent, type EventStatus } from '@/server/rooms/graph/graphEvents';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { refusalByAuthEvents, unknownAmong, type RoomRules } from './judgeEvent';
-import type { RoomFormat, VerifiedEvent } from './verifyEvent';
+import { isSameEvent, type RoomFormat, type VerifiedEvent } from './verifyEvent';
 
 /** Events stored in one write, so that joining a large room holds up nobody's messages for long. */
 const OUTLIERS_PER_WRITE = 200;
@@ -18,14 +19,14 @@ const OUTLIERS_PER_WRITE = 200;
 /** Parents before children, along one kind of link, and otherwise by depth. */
 export function inGraphOrder<Event extends SignedEvent>(
   events: Event[],
-  links: 'prev_events' | 'auth_events',
+  parentsOf: (pdu: Pdu) => string[],
 ): Event[] {
   const byId = new Map(events.map((event) => [event.eventId, event]));
   const pduOf = (eventId: string): Pdu => (byId.get(eventId) as Event).pdu;
   const compare = (left: string, right: string): number =>
     pduOf(left).depth - pduOf(right).depth ||
     pduOf(left).origin_server_ts - pduOf(right).origin_server_ts;
-  return topologicalSort(byId.keys(), (id) => pduOf(id)[links], compare).flatMap(
+  return topologicalSort(byId.keys(), (id) => parentsOf(pduOf(id)), compare).flatMap(
     (id) => byId.get(id) ?? [],
   );
 }
@@ -63,10 +64,12 @@ async function findRedaction(
 export async function takeBestCopy(
   tx: Transaction,
   event: VerifiedEvent,
-  { roomId, version }: RoomFormat,
+  format: RoomFormat,
 ): Promise<SignedEvent & { redactedBy?: string }> {
+  const { roomId, version } = format;
   const { eventId } = event;
   const stored = await loadGraphEvent(tx, eventId);
+  if (stored && !isSameEvent(stored, event, format)) throw forbidden('Another event has this ID.');
   if (stored) await tx.run('DELETE FROM events WHERE event_id = ?', [eventId]);
   const pdu = stored && !event.isIntact ? stored.pdu : event.pdu;
   const redactedBy = stored?.redactedBy ?? (await findRedaction(tx, event, roomId));
@@ -88,7 +91,8 @@ export async function saveEvent(
 
 async function saveOutlier(tx: Transaction, event: VerifiedEvent, rules: RoomRules): Promise<void> {
   const stored = await loadGraphEvent(tx, event.eventId);
-  if (stored?.stateAfter != null || (await unknownAmong(tx, event.pdu.auth_events)).length > 0)
+  if (stored && !isSameEvent(stored, event, rules)) return;
+  if (stored?.stateAfter != null || (await unknownAmong(tx, authIdsOf(event.pdu))).length > 0)
     return;
   const status = (await refusalByAuthEvents(tx, event, rules)) ? 'rejected' : 'outlier';
   const position = stored?.position ?? (await tx.nextPosition());
@@ -103,7 +107,7 @@ export async function saveOutliers(
 ): Promise<void> {
   const isCreate = ({ eventId }: VerifiedEvent): number => Number(eventId === rules.createEventId);
   // In version 12 nothing cites the create event, though everything rests on it.
-  const ordered = inGraphOrder(events, 'auth_events').sort(
+  const ordered = inGraphOrder(events, authIdsOf).sort(
     (left, right) => isCreate(right) - isCreate(left),
   );
   while (ordered.length > 0) {

@@ -1,9 +1,9 @@
-import { Type } from 'typebox';
+import { Type, type TSchema } from 'typebox';
 import { canonicalJson } from '@/protocol/canonicalJson';
-import { fitsIdLength, isEventId, isUserId, serverNameOf } from '@/protocol/ids';
+import { fitsIdLength, isEventId, isServerName, isUserId, serverNameOf } from '@/protocol/ids';
 import { asArray, asObject, asString } from '@/protocol/json';
 import { badJson, forbidden, MatrixError } from '@/protocol/MatrixError';
-import { MAX_EVENT_BYTES, type Pdu } from '@/protocol/pdu';
+import { authIdsOf, MAX_EVENT_BYTES, prevIdsOf, type Pdu } from '@/protocol/pdu';
 import { redactEvent, redactionTarget } from '@/protocol/redaction';
 import type { RoomVersion } from '@/protocol/roomVersions';
 import {
@@ -21,20 +21,24 @@ import { AnyObject } from '@/server/http/schemas';
 import { validate } from '@/server/http/validate';
 import { sha256, signerOf } from '@/server/rooms/signingKey';
 
-const PduShape = Type.Object({
-  room_id: Type.Optional(Type.String()),
-  type: Type.String(),
-  state_key: Type.Optional(Type.String()),
-  sender: Type.String(),
-  content: AnyObject,
-  origin_server_ts: Type.Integer(),
-  depth: Type.Integer({ minimum: 0 }),
-  prev_events: Type.Array(Type.String(), { maxItems: 20 }),
-  auth_events: Type.Array(Type.String(), { maxItems: 10 }),
-  hashes: Type.Object({ sha256: Type.String() }),
-  signatures: Type.Record(Type.String(), AnyObject),
-  event_id: Type.Optional(Type.Never()),
-});
+const shapeOf = (id: TSchema, link: TSchema): TSchema =>
+  Type.Object({
+    event_id: id,
+    room_id: Type.Optional(Type.String()),
+    type: Type.String(),
+    state_key: Type.Optional(Type.String()),
+    sender: Type.String(),
+    content: AnyObject,
+    origin_server_ts: Type.Integer(),
+    depth: Type.Integer({ minimum: 0 }),
+    prev_events: Type.Array(link, { maxItems: 20 }),
+    auth_events: Type.Array(link, { maxItems: 10 }),
+    hashes: Type.Object({ sha256: Type.String() }),
+    signatures: Type.Record(Type.String(), AnyObject),
+  });
+
+const HashedPdu = shapeOf(Type.Optional(Type.Never()), Type.String());
+const NamedPdu = shapeOf(Type.String(), Type.Tuple([Type.String(), AnyObject]));
 
 export interface RoomFormat {
   roomId: string;
@@ -50,23 +54,37 @@ export interface VerifiedEvent extends SignedEvent {
 export function parseEvent(raw: unknown, { roomId, version }: RoomFormat): SignedEvent {
   const fields = { ...asObject(raw) };
   delete fields.unsigned;
-  const pdu = validate(PduShape, fields) as Pdu;
-  const { type, state_key = '', sender, prev_events, auth_events } = pdu;
-  const links = [...prev_events, ...auth_events];
+  const pdu = validate(version.eventIds === 'named' ? NamedPdu : HashedPdu, fields) as Pdu;
+  const { type, state_key = '', sender, event_id: name } = pdu;
+  const links = [...prevIdsOf(pdu), ...authIdsOf(pdu), ...(name === undefined ? [] : [name])];
+  // A name without a server's could pass for the hash of an event in a newer room.
+  const isNamedWell = name === undefined || isServerName(serverNameOf(name));
   const columns = [type, state_key, sender, redactionTarget(pdu, version) ?? '', ...links];
   const fits = (text: string): boolean => fitsIdLength(text) && isStorableText(text);
-  if (!columns.every(fits) || !isUserId(sender) || !links.every(isEventId)) {
+  if (!columns.every(fits) || !isUserId(sender) || !links.every(isEventId) || !isNamedWell) {
     throw badJson('The event holds an ID that is not valid.');
   }
-  if (Buffer.byteLength(canonicalJson(pdu)) >= MAX_EVENT_BYTES) {
+  if (Buffer.byteLength(canonicalJson(pdu, version.wholeNumbers)) >= MAX_EVENT_BYTES) {
     throw new MatrixError(413, 'M_TOO_LARGE', 'An event may take 64 KiB at most.');
   }
-  const eventId = eventIdOf(eventReferenceJson(pdu, version), sha256);
+  const eventId = eventIdOf(pdu, version, sha256);
   const namesRoom = version.roomIdIsCreateEventId && type === 'm.room.create';
   if ((namesRoom ? `!${eventId.slice(1)}` : pdu.room_id) !== roomId) {
     throw badJson('The event belongs to another room.');
   }
   return { eventId, pdu };
+}
+
+/** For two events with one ID. Where IDs are not hashes, a server could give one out twice. */
+export function isSameEvent(
+  left: SignedEvent,
+  right: SignedEvent,
+  { version }: RoomFormat,
+): boolean {
+  return (
+    version.eventIds !== 'named' ||
+    eventReferenceJson(left.pdu, version) === eventReferenceJson(right.pdu, version)
+  );
 }
 
 export function authoriserOf({ type, content }: Pdu, version: RoomVersion): string | undefined {
@@ -83,7 +101,8 @@ export async function requireSignature(
 ): Promise<void> {
   const text = eventReferenceJson(pdu, version);
   const signatures = asObject(pdu.signatures[name]);
-  if (!(await isSignedBy(server, name, { text, signatures, at: pdu.origin_server_ts }))) {
+  const at = version.keysExpire ? pdu.origin_server_ts : 0;
+  if (!(await isSignedBy(server, name, { text, signatures, at }))) {
     throw forbidden(`The event bears no signature of ${name} that could be verified.`);
   }
 }
@@ -93,7 +112,8 @@ export async function verifyEvent(
   { eventId, pdu: given }: SignedEvent,
   version: RoomVersion,
 ): Promise<VerifiedEvent> {
-  const isIntact = contentHash(given, sha256) === given.hashes.sha256.replace(/=+$/, '');
+  const isIntact =
+    contentHash(given, sha256, version.wholeNumbers) === given.hashes.sha256.replace(/=+$/, '');
   const pdu = isIntact ? given : redactEvent(given, version);
   const { type, content, sender } = pdu;
   // Such an invitation is made by the invitee's server, and proves itself to the rules.
@@ -102,8 +122,13 @@ export async function verifyEvent(
     type === 'm.room.member' &&
     content.membership === 'invite' &&
     'third_party_invite' in content;
-  for (const userId of [isByThirdParty ? [] : sender, authoriserOf(pdu, version) ?? []].flat()) {
-    await requireSignature(server, pdu, version, serverNameOf(userId));
+  const vouched = [
+    isByThirdParty ? [] : sender,
+    authoriserOf(pdu, version) ?? [],
+    pdu.event_id ?? [],
+  ];
+  for (const name of new Set(vouched.flat().map(serverNameOf))) {
+    await requireSignature(server, pdu, version, name);
   }
   return { eventId, pdu, isIntact };
 }

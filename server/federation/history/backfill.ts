@@ -1,4 +1,5 @@
 import { MatrixError, notFound } from '@/protocol/MatrixError';
+import { prevIdsOf } from '@/protocol/pdu';
 import type { SignedEvent } from '@/protocol/signing';
 import type { Source } from '@/server/federation/events/fetchContext';
 import { rulesOf, unplacedAmong } from '@/server/federation/events/judgeEvent';
@@ -11,6 +12,7 @@ import {
   encoded,
   federationRequest,
 } from '@/server/federation/transport/federationRequest';
+import { inTurn } from '@/server/cluster/turns';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { serversIn } from '@/server/rooms/members/roomServers';
 import { findRoom, requireRoom } from '@/server/rooms/roomRecords';
@@ -42,7 +44,7 @@ export async function addHistoryEdges(
   events: SignedEvent[],
 ): Promise<void> {
   const depths = new Map(
-    events.flatMap(({ pdu }) => pdu.prev_events.map((id) => [id, pdu.depth] as const)),
+    events.flatMap(({ pdu }) => prevIdsOf(pdu).map((id) => [id, pdu.depth] as const)),
   );
   for (const { eventId } of events) depths.delete(eventId);
   for (const eventId of await unplacedAmong(tx, roomId, [...depths.keys()])) {
@@ -61,7 +63,7 @@ async function backfillFrom(source: Source, edges: string[]): Promise<Outcome> {
     path,
     query: { v: edges, limit: BACKFILL_BATCH },
   });
-  const events = inGraphOrder(reachableFrom(edges, parseEvents(reply.pdus, rules)), 'prev_events');
+  const events = inGraphOrder(reachableFrom(edges, parseEvents(reply.pdus, rules)), prevIdsOf);
   const eventIds = events.map(({ eventId }) => eventId);
   const verified = await verifyEvents(server, events, rules.version);
   await placeInOrder(source, verified, 'history');
@@ -101,7 +103,11 @@ async function runRound(server: Homeserver, roomId: string): Promise<Outcome> {
 export function backfill(server: Homeserver, roomId: string): Promise<Outcome> {
   if (server.stopping.aborted) return Promise.resolve('unreachable');
   const rounds = roundsOf(server);
-  const round = rounds.get(roomId) ?? runRound(server, roomId).finally(() => rounds.delete(roomId));
+  const round =
+    rounds.get(roomId) ??
+    inTurn(server, `backfill ${roomId}`, () => runRound(server, roomId)).finally(() =>
+      rounds.delete(roomId),
+    );
   rounds.set(roomId, round);
   return round;
 }

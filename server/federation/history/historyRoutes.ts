@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { forbidden, notFound } from '@/protocol/MatrixError';
-import type { Pdu } from '@/protocol/pdu';
+import { prevIdsOf, type Pdu } from '@/protocol/pdu';
 import { MISSING_PER_REQUEST } from '@/server/federation/events/missingEvents';
 import { federationRoute } from '@/server/federation/transport/federationRoute';
 import type { Homeserver } from '@/server/Homeserver';
@@ -99,7 +99,7 @@ export const historyRoutes = [
       const walked = await walkBack(
         db,
         roomId,
-        latest.flatMap(({ pdu }) => pdu.prev_events),
+        latest.flatMap(({ pdu }) => prevIdsOf(pdu)),
         {
           limit: Math.min(limit, MISSING_PER_REQUEST),
           stopIds: [...earliest_events, ...latest_events],

@@ -1,5 +1,5 @@
 import { forbidden } from '@/protocol/MatrixError';
-import type { Pdu } from '@/protocol/pdu';
+import { authIdsOf, prevIdsOf, type Pdu } from '@/protocol/pdu';
 import { redactEvent } from '@/protocol/redaction';
 import { AuthGraph } from '@/protocol/stateResolution/AuthGraph';
 import { requireAllowedByAcl } from '@/server/federation/serverAcl';
@@ -63,7 +63,7 @@ export async function walkBack(
     const next = frontier.sort((left, right) => left.pdu.depth - right.pdu.depth).pop();
     if (!next) break;
     walked.push(next);
-    eventIds = next.pdu.prev_events;
+    eventIds = prevIdsOf(next.pdu);
   }
   return walked;
 }
@@ -71,7 +71,7 @@ export async function walkBack(
 export async function authChainOf(sql: Sql, events: Pdu[]): Promise<Map<string, Pdu>> {
   const graph = new AuthGraph(acceptedEvents(sql));
   const chain = new Map<string, Pdu>();
-  for (const eventId of await graph.closureOf(events.flatMap((pdu) => pdu.auth_events))) {
+  for (const eventId of await graph.closureOf(events.flatMap((pdu) => authIdsOf(pdu)))) {
     const pdu = graph.get(eventId);
     if (pdu) chain.set(eventId, pdu);
   }

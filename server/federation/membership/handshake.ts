@@ -17,6 +17,7 @@ import {
   ignoreRefusal,
 } from '@/server/federation/transport/federationRequest';
 import type { Homeserver } from '@/server/Homeserver';
+import { newEventName } from '@/server/rooms/graph/namedEvents';
 import { memberContent, type MembershipDraft } from '@/server/rooms/members/changeMembership';
 import { sha256, signerOf } from '@/server/rooms/signingKey';
 
@@ -44,6 +45,7 @@ export async function signMembership(
   extra: JsonObject = {},
 ): Promise<VerifiedEvent> {
   const event: UnsignedPdu = {
+    ...newEventName(server, version),
     room_id: draft.roomId,
     type: 'm.room.member',
     sender: draft.sender,
@@ -71,7 +73,7 @@ export async function shakeHands(
     query: kind === 'leave' ? {} : { ver: ROOM_VERSIONS.map(({ id }) => id) },
     timeoutMs: Math.min(limits.timeoutMs ?? Infinity, 30_000),
   });
-  const version = findRoomVersion(made.room_version);
+  const version = findRoomVersion(made.room_version ?? '1');
   if (!version) {
     throw new MatrixError(
       400,

@@ -94,7 +94,7 @@ function makeRoute(kind: Handshake): Route {
       requireOwnUser(origin, userId);
       const room = await requireResidence(db, roomId, origin);
       const room_version = room.version.id;
-      if (kind !== 'leave' && !query.ver?.includes(room_version)) {
+      if (kind !== 'leave' && !(query.ver ?? ['1']).includes(room_version)) {
         const reason = "Your server does not support this room's version.";
         throw new MatrixError(400, 'M_INCOMPATIBLE_ROOM_VERSION', reason, { room_version });
       }

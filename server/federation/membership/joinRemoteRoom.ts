@@ -1,6 +1,7 @@
 import { powerLevelsIn } from '@/protocol/auth/roomState';
 import { serverNameOf } from '@/protocol/ids';
 import { forbidden } from '@/protocol/MatrixError';
+import { authIdsOf } from '@/protocol/pdu';
 import type { StateMap } from '@/protocol/stateResolution/stateMap';
 import { inTurn, turnsEnded } from '@/server/cluster/turns';
 import {
@@ -124,7 +125,7 @@ async function joinThrough(
   }
 
   await keepOutliers(source, [...parseEvents(reply.auth_chain, format), ...stateEvents]);
-  if ((await unknownAmong(db, [createEventId, ...pdu.auth_events])).length > 0) {
+  if ((await unknownAmong(db, [createEventId, ...authIdsOf(pdu)])).length > 0) {
     throw badReply(origin, 'sent a room whose founding events could not be verified');
   }
   const state = await stateOf(

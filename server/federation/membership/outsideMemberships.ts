@@ -3,6 +3,7 @@ import type { StrippedStateEvent } from '@/protocol/events';
 import { serverNameOf } from '@/protocol/ids';
 import { asArray, asObject, isJsonObject } from '@/protocol/json';
 import { invalidParam } from '@/protocol/MatrixError';
+import { authIdsOf } from '@/protocol/pdu';
 import { PowerLevels } from '@/protocol/PowerLevels';
 import { saveEvent } from '@/server/federation/events/saveEvent';
 import type { RoomFormat, VerifiedEvent } from '@/server/federation/events/verifyEvent';
@@ -83,7 +84,7 @@ export async function receiveWithdrawal(
   room: Room,
   event: VerifiedEvent,
 ): Promise<Refusal> {
-  const { type, state_key: target = '', sender, content, auth_events } = event.pdu;
+  const { type, state_key: target = '', sender, content } = event.pdu;
   const pending = await currentStateEvent(server.db, room.roomId, 'm.room.member', target);
   const membership = pending?.content.membership;
   // We cannot check the sender's rank, so an invitation is withdrawn only by the server that made it.
@@ -94,7 +95,7 @@ export async function receiveWithdrawal(
     type === 'm.room.member' &&
     (content.membership === 'leave' || content.membership === 'ban') &&
     serverNameOf(target) === server.settings.serverName &&
-    auth_events.includes(pending?.eventId ?? '');
+    authIdsOf(event.pdu).includes(pending?.eventId ?? '');
   if (!isEntitled || !endsIt) return 'This server is not in the room.';
   await storeOutsideMembership(server, event, room);
   return undefined;

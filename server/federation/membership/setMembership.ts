@@ -2,6 +2,7 @@ import { NOT_A_MEMBER } from '@/protocol/auth/membershipRules';
 import { isUserId, serverNameOf } from '@/protocol/ids';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import { findAccount } from '@/server/accounts/users';
+import { refuseIfRemoved } from '@/server/admin/removedRooms';
 import { askForUser } from '@/server/appservices/queries';
 import { askAny, ignoreRefusal } from '@/server/federation/transport/federationRequest';
 import type { Homeserver } from '@/server/Homeserver';
@@ -112,6 +113,7 @@ export async function setMembership(
   const servers = await serversToAsk(server, draft, via);
   if (membership === 'leave') return decline(server, draft, room, servers);
   if (membership !== 'join' && membership !== 'knock') throw forbidden(NOT_A_MEMBER);
+  await refuseIfRemoved(db, roomId);
   if ((await findAccount(db, sender))?.isGuest) {
     throw new MatrixError(
       403,

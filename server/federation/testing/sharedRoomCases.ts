@@ -68,7 +68,8 @@ export function sharedRoomCases(peers: () => [Peer, Peer], versions: string[]) {
         (_, n) => `early ${n}`,
       );
       for (const text of earlier) await host.send(room, text);
-      await host.ok('PUT', `/rooms/${room}/redact/${await host.send(room, 'regretted')}/1`, {});
+      const regretted = encodeURIComponent(await host.send(room, 'regretted'));
+      await host.ok('PUT', `/rooms/${room}/redact/${regretted}/1`, {});
       await putState(host, room, 'm.room.name', { name: 'Second' });
 
       await enter(guest);

@@ -75,7 +75,8 @@ export async function federationStream(
   requireFederation(server);
   if (!isServerName(destination)) throw invalidParam('That is not the name of a server.');
   const { method = 'GET', timeoutMs, maxBytes = DEFAULT_MAX_BYTES } = call;
-  const body = typeof call.body === 'object' ? canonicalJson(call.body) : call.body;
+  // An event of an old room version that we pass on may hold fractions.
+  const body = typeof call.body === 'object' ? canonicalJson(call.body, false) : call.body;
   const uri = uriOf(call);
   const parts = { method, uri, origin: server.settings.serverName, destination, content: body };
   const authorization = authorizationHeader(parts, signerOf(server));

@@ -8,6 +8,7 @@ import { findRoomVersion, type RoomVersion } from '@/protocol/roomVersions';
 import { hashAndSignEvent } from '@/protocol/signing';
 import type { Homeserver } from '@/server/Homeserver';
 import { storeEvent } from '@/server/rooms/events/storeEvent';
+import { newEventName } from '@/server/rooms/graph/namedEvents';
 import { changeMembership } from '@/server/rooms/members/changeMembership';
 import { requireRoom } from '@/server/rooms/roomRecords';
 import { sha256, signerOf, verifySignature } from '@/server/rooms/signingKey';
@@ -38,6 +39,7 @@ function createEventOf(server: Homeserver, founding: Founding): UnsignedPdu {
   if (version.implicitCreator) delete content.creator;
   return {
     ...(!version.roomIdIsCreateEventId && { room_id: founding.roomId ?? randomRoomId(server) }),
+    ...newEventName(server, version),
     type: 'm.room.create',
     state_key: '',
     sender: creator,

@@ -5,10 +5,11 @@ import { powerLevelsIn } from '@/protocol/auth/roomState';
 import { canonicalJson } from '@/protocol/canonicalJson';
 import type { JsonObject } from '@/protocol/json';
 import { forbidden } from '@/protocol/MatrixError';
-import type { UnsignedPdu } from '@/protocol/pdu';
+import { prevIdsOf, type UnsignedPdu } from '@/protocol/pdu';
 import { hashAndSignEvent } from '@/protocol/signing';
 import type { Homeserver } from '@/server/Homeserver';
 import { resolveTips } from '@/server/rooms/graph/forks';
+import { nameEvent } from '@/server/rooms/graph/namedEvents';
 import { isCurrent } from '@/server/rooms/members/roomServers';
 import { findRoom } from '@/server/rooms/roomRecords';
 import { sha256, signerOf, verifySignature } from '@/server/rooms/signingKey';
@@ -72,6 +73,7 @@ export async function proposeEvent(
     ...(stateKey === undefined ? [] : [[type, stateKey] as [string, string]]),
   ]);
   event.auth_events = authKeys.flatMap((key) => state(...key)?.eventId ?? []);
+  if (version.eventIds === 'named') await nameEvent(server, sql, event, version);
   const levels = powerLevelsIn(state);
   const createEventId = state('m.room.create', '')?.eventId ?? '';
 
@@ -100,7 +102,7 @@ export async function appendEvent(
   const otherTips = room.extremities.slice(0, -MAX_PREV_EVENTS);
   const fork =
     otherTips.length > 0
-      ? { otherTips, stateBefore: await resolveTips(tx, room, event.prev_events) }
+      ? { otherTips, stateBefore: await resolveTips(tx, room, prevIdsOf(event)) }
       : undefined;
   const stored = await storeEvent(server, tx, signed, {
     room,
@@ -109,6 +111,6 @@ export async function appendEvent(
     fork,
     transaction: draft.transaction,
   });
-  if (!fork) tipStateOf(server).advance(event.prev_events, stored);
+  if (!fork) tipStateOf(server).advance(prevIdsOf(event), stored);
   return stored;
 }

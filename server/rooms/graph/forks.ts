@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { RoomVersion } from '@/protocol/roomVersions';
 import type { SignedEvent } from '@/protocol/signing';
 import type { LoadEvents } from '@/protocol/stateResolution/AuthGraph';
@@ -56,6 +57,7 @@ export async function resolveSnapshots(
     version,
     load: acceptedEvents(tx),
     verify: verifySignature,
+    sha1: (text) => hash('sha1', text),
   });
   const distances = states.map((state) => stateChanges(state, resolved).size);
   return saveState(tx, resolved, distinct[distances.indexOf(Math.min(...distances))] ?? null);
