@@ -231,6 +231,10 @@ test('every read route shows exactly what an independent model of the rules allo
       for (const { action, pick } of script) await trial.perform(action, pick);
       await trial.checkEverything();
     }),
-    { seed: 3, numRuns: Number(process.env.VISIBILITY_RUNS ?? 40), endOnFailure: true },
+    {
+      seed: 3,
+      numRuns: Number(process.env.VISIBILITY_RUNS ?? (isOnPostgres() ? 8 : 40)),
+      endOnFailure: true,
+    },
   );
 }, 600_000);

@@ -1,8 +1,9 @@
 import pg from 'pg';
 import { MatrixError } from '@/protocol/MatrixError';
+import { Unavailable } from '@/server/storage/Unavailable';
 
-/** Connections, resources, an operator's intervention, and a primary that became a standby. */
-const PASSING = /^(08|53|57|25006|25P03)/;
+/** Connections, memory, an operator's intervention, and a primary that became a standby. */
+const PASSING = /^(08|53[^1]|57|25006|25P03)/;
 const PROGRAM_LIMIT_EXCEEDED = '54000';
 
 /** Turns what the driver throws into what a client should be told. */
@@ -12,7 +13,7 @@ export function explainFailure(error: unknown): unknown {
     const away = new MatrixError(503, 'M_UNKNOWN', 'The database is away. Try again soon.', {
       retry_after_ms: 1000,
     });
-    return Object.assign(away, { cause: error });
+    return new Unavailable(away, { cause: error });
   }
   // An index entry holds about 2,700 bytes.
   return code === PROGRAM_LIMIT_EXCEEDED

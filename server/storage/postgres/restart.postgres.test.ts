@@ -1,4 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest';
+import { ignoreRefusal } from '@/server/federation/transport/federationRequest';
 import { PostgresCluster } from '@/server/testing/PostgresCluster';
 import { startTestServer } from '@/server/testing/startTestServer';
 
@@ -46,6 +47,8 @@ it('answers 503 while the database restarts or crashes, loses nothing, and recov
     await cluster.stop(mode);
     await untilMore(refusals);
     expect((await ann.request('GET', `/rooms/${roomId}/messages?dir=b`)).status).toBe(503);
+    // Or another server's event would be dropped, and acknowledged.
+    await expect(server.homeserver.db.position().catch(ignoreRefusal)).rejects.toThrow('away');
     const gapsBefore = gaps;
     await cluster.start();
     await expect.poll(() => gaps).toBeGreaterThan(gapsBefore);
