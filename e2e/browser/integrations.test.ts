@@ -2,14 +2,15 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { see, seeNo, useApp } from '@/e2e/support/app';
-import { button, field } from '@/e2e/support/controls';
+import { see, useApp } from '@/e2e/support/app';
+import { button, roomRow } from '@/e2e/support/controls';
 import { message, roomPath, say } from '@/e2e/support/conversation';
 import { freePort } from '@/e2e/support/freePort';
 import { signIn } from '@/e2e/support/signIn';
 import { diceBot, newRegistration } from '@/examples/diceBot/diceBot';
 import { registrationFile } from '@/server/appservices/testing/registrationFile';
 import { startTestServer } from '@/server/testing/startTestServer';
+import { TestUser } from '@/server/testing/TestUser';
 
 // This server only hands out the app's files.
 const app = useApp();
@@ -35,11 +36,12 @@ async function startWithDiceBot() {
   const server = await startTestServer({ APPSERVICES });
   const bot = diceBot(server.url, registration).listen(port, '127.0.0.1');
   onTestFinished(() => server.close().finally(() => bot.close().closeAllConnections()));
-  return server;
+  const account = { user_id: '@dice:localhost', access_token: registration.as_token };
+  return { server, dice: new TestUser(server.url, account) };
 }
 
 test('a bot is added and removed, a widget and a link open beside the app, and a crash is reported and recovered from', async () => {
-  const [server, outside] = await Promise.all([startWithDiceBot(), startOutside()]);
+  const [{ server, dice }, outside] = await Promise.all([startWithDiceBot(), startOutside()]);
   const ann = await server.register();
   const widget = { name: 'Pad', url: `${outside.url}/pad?user=$matrix_user_id` };
   const initial_state = [{ type: 'm.widget', state_key: 'pad', content: widget }];
@@ -73,6 +75,10 @@ test('a bot is added and removed, a widget and a link open beside the app, and a
   await button(page, 'Back').click();
   await say(page, '!roll 2d1');
   await see(message(page, '1 + 1 = 2').getByText('Bot', { exact: true }));
+  // A service may backdate, which spares the wait for an invite to run out.
+  const longAgo = `/rooms/${roomId}/send/m.call.invite/1?ts=${Date.now() - 120_000}`;
+  await dice.ok('PUT', longAgo, { call_id: 'abandoned' });
+  await see(page.getByText('Missed call from dice'));
   await say(page, `${outside.url}/linked`);
   const linked = page.context().waitForEvent('page');
   await page.getByRole('link', { name: /linked/ }).click();
@@ -97,7 +103,5 @@ test('a bot is added and removed, a widget and a link open beside the app, and a
   for (const secret of ['dinner', ann.userId, roomId.slice(1)])
     expect(reports()).not.toContain(secret);
   await button(page, 'Restart Parley').click();
-  await see(message(page, 'dinner'));
-  await see(field(page, 'Message'));
-  await seeNo(button(page, 'Restart Parley'));
+  await see(roomRow(page, 'Games').getByText('dinner'));
 });

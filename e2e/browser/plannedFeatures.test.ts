@@ -42,12 +42,16 @@ it('keeps two accounts signed in, and switches between them', async () => {
   await see(roomRow(page, 'Office'));
 });
 
-it('lets an admin add a webhook that posts as a bot', async () => {
+it('lets an admin add a webhook that posts as a bot, in plain text that an encrypted room marks', async () => {
   const admin = await app.server.register();
-  const roomId = await admin.createRoom({ name: 'Builds' });
+  const roomId = await admin.createRoom({
+    name: 'Builds',
+    initial_state: [{ type: 'm.room.encryption', content: { algorithm: 'm.megolm.v1.aes-sha2' } }],
+  });
   const page = await withFlag(admin, `${roomPath(roomId)}/info`);
   await button(page, 'Integrations').click();
   await button(page, 'Add a webhook').click();
+  await see(page.getByText('What a webhook posts is not encrypted'));
   await field(page, 'Bot name').fill('CI');
   await button(page, 'Create').click();
   await button(page, 'Copy address').click();
@@ -56,4 +60,5 @@ it('lets an admin add a webhook that posts as a bot', async () => {
   expect((await fetch(url, { method: 'POST', body: '{"text":"Passed"}' })).status).toBe(200);
   await page.goto(roomPath(roomId));
   await see(message(page, 'Passed').getByText('CI', { exact: true }));
+  await see(message(page, 'Passed').getByRole('button', { name: /not encrypted/i }));
 });
