@@ -3,7 +3,7 @@ import type { DeviceRef } from '@/server/accounts/hooks';
 import type { Homeserver } from '@/server/Homeserver';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { announceKeyChange } from './keyChanges';
-import { storeFallbackKeys, storeOneTimeKeys } from './oneTimeKeys';
+import { noteStockChange, storeFallbackKeys, storeOneTimeKeys } from './oneTimeKeys';
 import type { DeviceKeys, KeyUpload } from './schemas';
 import { isSameKey, withKnownSignatures } from './signedKeys';
 
@@ -65,6 +65,7 @@ export async function uploadKeys(
   if (keys) await storeDeviceKeys(server, tx, keys);
   await storeOneTimeKeys(tx, device, upload.one_time_keys ?? {});
   await storeFallbackKeys(tx, device, upload.fallback_keys ?? {});
+  await noteStockChange(tx, device.userId);
 }
 
 export async function forgetDevice(
@@ -79,5 +80,6 @@ export async function forgetDevice(
     'to_device_messages',
     'to_device_transactions',
   ]);
+  await noteStockChange(tx, device.userId);
   await announceKeyChange(server, tx, device.userId, device.deviceId);
 }

@@ -2,7 +2,7 @@ import type { ToDeviceEvent } from '@/protocol/events';
 import { ANYONE } from '@/server/sync/RecentChanges';
 import type { SyncSection, SyncWindow } from '@/server/sync/SyncSection';
 import { deviceListChanges } from './keyChanges';
-import { countOneTimeKeys, unusedFallbackAlgorithms } from './oneTimeKeys';
+import { keyStockOf } from './keyStock';
 import { acknowledge, oldestInInbox, readInbox } from './toDevice/inbox';
 
 /** Messages stay until a request's token lies past them, so a lost reply loses none. */
@@ -52,9 +52,6 @@ export const keysSync: SyncSection = async (window, response) => {
     if (lists.changed.length + lists.left.length > 0) response.device_lists = lists;
   }
   const isNews = Boolean(response.to_device ?? response.device_lists);
-  if (isNews || window.willReply) {
-    response.device_one_time_keys_count = await countOneTimeKeys(db, session);
-    response.device_unused_fallback_key_types = await unusedFallbackAlgorithms(db, session);
-  }
+  if (isNews || window.willReply) Object.assign(response, await keyStockOf(window));
   return isNews;
 };

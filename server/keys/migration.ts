@@ -28,6 +28,8 @@ export const createKeys = migration('Keys1790000000300', ({ clustered }) => [
     json TEXT NOT NULL,
     PRIMARY KEY (user_id, device_id, algorithm)
   ) ${clustered}`,
+  'CREATE TABLE key_stock_changes (user_id TEXT PRIMARY KEY, position BIGINT NOT NULL)',
+  'CREATE INDEX key_stock_changes_in_stream ON key_stock_changes (position)',
   `CREATE TABLE cross_signing_keys (
     user_id TEXT NOT NULL,
     usage TEXT NOT NULL,

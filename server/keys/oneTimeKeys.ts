@@ -14,6 +14,15 @@ function algorithmOf(keyId: string): string {
   return keyId.slice(0, colon);
 }
 
+/** Must go with every change to a user's claimable keys, since sync keeps their counts until then. */
+export async function noteStockChange(tx: Transaction, userId: string): Promise<void> {
+  await tx.run(
+    `INSERT INTO key_stock_changes (user_id, position) VALUES (?, ?)
+     ON CONFLICT (user_id) DO UPDATE SET position = excluded.position`,
+    [userId, await tx.nextPosition()],
+  );
+}
+
 export async function countOneTimeKeys(
   sql: Sql,
   { userId, deviceId }: DeviceRef,
@@ -131,6 +140,7 @@ export async function claimKeys(
       const key = await claimKey(tx, { userId, deviceId }, algorithm);
       if (key) claimed[userId] = { ...claimed[userId], [deviceId]: key };
     }
+    if (claimed[userId]) await noteStockChange(tx, userId);
   }
   return claimed;
 }

@@ -35,27 +35,40 @@ async function profilesOf(
   );
 }
 
+/** The matches of one room, whose events are serialised together. */
 async function describe(
   sql: Sql,
   view: RoomView,
-  event: StoredEvent,
+  events: StoredEvent[],
   wanted: Criteria['event_context'],
-): Promise<SearchResult[]> {
-  if (!wanted) return (await toClientEvents(sql, view, [event])).map((result) => ({ result }));
-  const { before, after, start, end } = await readContext(sql, view, event, {
+): Promise<Omit<SearchResult, 'rank'>[]> {
+  if (!wanted) return (await toClientEvents(sql, view, events)).map((result) => ({ result }));
+  const sizes = {
     before: Math.min(wanted.before_limit ?? DEFAULT_CONTEXT, MAX_CONTEXT),
     after: Math.min(wanted.after_limit ?? DEFAULT_CONTEXT, MAX_CONTEXT),
-  });
-  const shown = [event, ...before, ...after];
-  const [result, ...beside] = await toClientEvents(sql, view, shown);
-  const context: ResultContext = {
-    start,
-    end,
-    events_before: beside.slice(0, before.length),
-    events_after: beside.slice(before.length),
-    profile_info: wanted.include_profile ? await profilesOf(sql, event, shown) : undefined,
   };
-  return result ? [{ result, context }] : [];
+  const found = [];
+  const everything: StoredEvent[] = [];
+  for (const event of events) {
+    const around = await readContext(sql, view, event, sizes);
+    const shown = [event, ...around.before, ...around.after];
+    found.push({
+      around,
+      profiles: wanted.include_profile ? await profilesOf(sql, event, shown) : undefined,
+    });
+    everything.push(...shown);
+  }
+  const serialised = await toClientEvents(sql, view, everything);
+  return found.map(({ around: { start, end, before, after }, profiles }) => ({
+    result: serialised.shift() as ClientEvent,
+    context: {
+      start,
+      end,
+      events_before: serialised.splice(0, before.length),
+      events_after: serialised.splice(0, after.length),
+      profile_info: profiles,
+    },
+  }));
 }
 
 /** The matched words as they were written, and the share of the text that they make up. */
@@ -72,20 +85,19 @@ export async function describeMatches(
   terms: Term[],
   criteria: Criteria,
 ): Promise<{ results: SearchResult[]; highlights: string[] }> {
-  const stored = await findEvents(
-    sql,
-    matches.map((match) => match.eventId),
-  );
+  const order = matches.map((match) => match.eventId);
+  const stored = await findEvents(sql, order);
   const results: Required<Pick<SearchResult, 'rank' | 'result'>>[] = [];
   const highlights = new Set<string>();
-  for (const { eventId, view } of matches) {
-    const event = stored.find((each) => each.eventId === eventId);
-    for (const described of event ? await describe(sql, view, event, criteria.event_context) : []) {
+  for (const view of new Set(matches.map((match) => match.view))) {
+    const events = stored.filter(({ roomId }) => roomId === view.roomId);
+    for (const described of await describe(sql, view, events, criteria.event_context)) {
       const { words, rank } = weigh(described.result, terms);
       for (const word of words) highlights.add(word.toLowerCase());
-      results.push({ ...described, rank });
+      results.push({ rank, ...described });
     }
   }
+  results.sort((a, b) => order.indexOf(a.result.event_id) - order.indexOf(b.result.event_id));
   // Ranking all matches would cost as much as the history is long, so each page is ranked alone.
   if (criteria.order_by !== 'recent') results.sort((a, b) => b.rank - a.rank);
   return { results, highlights: [...highlights] };

@@ -10,7 +10,7 @@ import { searchIndexOf } from './searchIndex';
 
 const RESCAN_BATCH = 1000;
 
-export interface VisibleMatch extends IndexHit {
+export interface VisibleMatch extends Pick<IndexHit, 'id' | 'eventId'> {
   view: RoomView;
 }
 
@@ -48,11 +48,12 @@ export async function visibleMatches(
     const loaded = filter?.contains_url === undefined ? [] : hits.map((hit) => hit.eventId);
     const contents = new Map((await findEvents(sql, loaded)).map((e) => [e.eventId, e.content]));
     for (const hit of hits) {
-      const view = views.get(hit.roomId);
+      const { id, eventId, roomId, type, sender } = hit;
+      const view = views.get(roomId);
       const wanted =
-        (keys?.includes(SEARCH_KEYS[hit.type] ?? '') ?? true) &&
-        matchesFilter(filter, { ...hit, content: contents.get(hit.eventId) ?? {} });
-      if (wanted && view && isVisible(view, hit)) matches.push({ ...hit, view });
+        (keys?.includes(SEARCH_KEYS[type] ?? '') ?? true) &&
+        matchesFilter(filter, { type, sender, roomId, content: contents.get(eventId) ?? {} });
+      if (wanted && view && isVisible(view, hit)) matches.push({ id, eventId, view });
     }
     if (matches.length >= limit || hits.length < size) return matches.slice(0, limit);
     below = hits.at(-1)?.id;

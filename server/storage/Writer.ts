@@ -4,6 +4,7 @@ import type { WriteConnection } from './Engine';
 import type { Hint } from './hints';
 import type { Transaction } from './sql';
 import { readPosition } from './stream';
+import { Unavailable } from './Unavailable';
 
 /** New jobs are refused while the queue is both this long and this old. */
 const OVERLOAD = { waiting: 1000, ms: 1000 };
@@ -41,7 +42,8 @@ export class Writer {
     return new Promise((resolve, reject) => {
       const now = performance.now();
       const waitedMs = now - (this.waiting[0]?.since ?? now);
-      if (this.waiting.length >= OVERLOAD.waiting && waitedMs >= OVERLOAD.ms) throw tooBusy();
+      if (this.waiting.length >= OVERLOAD.waiting && waitedMs >= OVERLOAD.ms)
+        throw new Unavailable(tooBusy());
       this.waiting.push({ work, resolve, reject, since: now });
       this.draining ??= this.drain();
     });

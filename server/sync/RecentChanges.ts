@@ -19,6 +19,7 @@ const SOURCES = {
   memberships: 'user_id, position FROM memberships WHERE',
   accountData: 'user_id, position FROM account_data WHERE',
   inbox: 'user_id, position FROM to_device_messages WHERE',
+  keyStock: 'user_id, position FROM key_stock_changes WHERE',
   signatures: 'signer_id, position FROM user_signatures WHERE',
   deviceKeys: `'${ANYONE}', position FROM key_changes WHERE`,
   presence: `'${ANYONE}', position FROM presence WHERE`,

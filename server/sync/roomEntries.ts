@@ -2,15 +2,16 @@ import type { BasicEvent } from '@/protocol/events';
 import type { JoinedRoom, LeftRoom } from '@/protocol/syncResponse';
 import type { UnreadCounter } from '@/server/push/UnreadCounter';
 import { receiptsInRoom, toReceiptEvent, type Receipt } from '@/server/receipts/receipts';
-import { toClientEvents } from '@/server/rooms/events/clientEvents';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
 import { heroesOf } from '@/server/rooms/members/memberships';
 import { strippedState } from '@/server/rooms/state/strippedState';
 import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
+import { formatToken } from '@/server/storage/stream';
 import { typingOf } from '@/server/typing/Typing';
 import type { RoomsLook } from './RoomsLook';
 import { readSyncState } from './roomState';
-import { readSyncTimeline, serialiseTimeline, type RoomSpan, type Timeline } from './roomTimeline';
+import { readSyncTimeline, type RoomSpan, type Timeline } from './roomTimeline';
+import { serialiseEvents } from './serialiseEvents';
 
 export interface RoomUpdate extends RoomSpan {
   accountData: BasicEvent[];
@@ -31,20 +32,18 @@ const TIMELINE_RESTRICTIONS = [
 async function serialiseRoom(
   look: RoomsLook,
   update: RoomUpdate,
-  timeline: Timeline,
+  { events, start, limited }: Timeline,
   state: StoredEvent[],
   rest: JoinedRoom | LeftRoom,
 ): Promise<string> {
-  const events = await toClientEvents(look.sql, update.view, state, {
-    omitRoomId: true,
-    bundle: false,
-  });
-  const others = JSON.stringify({
-    [look.useStateAfter ? 'state_after' : 'state']: { events },
-    account_data: { events: update.accountData },
-    ...rest,
-  });
-  return `{"timeline":${await serialiseTimeline(look, update, timeline)},${others.slice(1)}`;
+  const { view, after, accountData } = update;
+  // A client that has missed nothing gets each edit and reply as an event, and needs no bundles.
+  const bundle = limited || after === undefined;
+  const timeline = `{"events":${await serialiseEvents(look, view, events, { bundle })},"limited":${limited},"prev_batch":"${formatToken(start)}"}`;
+  const stateName = look.useStateAfter ? 'state_after' : 'state';
+  const stateEvents = await serialiseEvents(look, view, state, { bundle: false });
+  const others = JSON.stringify({ account_data: { events: accountData }, ...rest });
+  return `{"timeline":${timeline},"${stateName}":{"events":${stateEvents}},${others.slice(1)}`;
 }
 
 async function ephemeralEvents(look: RoomsLook, update: RoomUpdate): Promise<BasicEvent[]> {
@@ -62,7 +61,7 @@ async function ephemeralEvents(look: RoomsLook, update: RoomUpdate): Promise<Bas
   if (after === undefined) receipts.push(...update.ownReceipts);
   const receiptEvent = toReceiptEvent(receipts, look.session.userId);
   if (receiptEvent) events.push(receiptEvent);
-  return events.filter((event) => matchesFilter(look.filter.room?.ephemeral, { ...event, roomId }));
+  return events.filter((event) => matchesFilter(look.filter.room?.ephemeral, { roomId, ...event }));
 }
 
 /** The room's entry as JSON, or undefined if it has no news. */

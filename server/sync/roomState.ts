@@ -9,7 +9,10 @@ import type { RoomSpan, Timeline } from './roomTimeline';
 const keyOf = ({ type, stateKey }: StoredEvent): string => `${type}\0${stateKey}`;
 
 function lastOfEach(events: StoredEvent[]): StoredEvent[] {
-  return [...new Map(events.map((event) => [keyOf(event), event])).values()];
+  if (events.length < 2) return events;
+  const last = new Map<string, StoredEvent>();
+  for (const event of events) last.set(keyOf(event), event);
+  return [...last.values()];
 }
 
 const CURRENT = 'SELECT event_id FROM current_state WHERE room_id = ?';
@@ -66,9 +69,10 @@ export async function readSyncState(
 
   // Where the timeline changes a piece of state, the start is what its first change replaced.
   const firstChanges = lastOfEach(shown.filter(({ position }) => position <= end).reverse());
+  const replacedIds = firstChanges.map((event) => event.replacesState);
   const replaced = await findEvents(
     sql,
-    firstChanges.flatMap((event) => event.replacesState ?? []),
+    replacedIds.filter((id) => id !== undefined),
   );
   const isLacked = ({ position, stateKey = '' }: StoredEvent): boolean =>
     known === undefined || position > known || !!members?.includes(stateKey);

@@ -1,8 +1,6 @@
-import { toClientEvents } from '@/server/rooms/events/clientEvents';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
 import { FIRST_POSITION, type RoomView } from '@/server/rooms/RoomView';
 import { readTimeline } from '@/server/rooms/timeline/readTimeline';
-import { formatToken } from '@/server/storage/stream';
 import type { UserRoom } from './changedRooms';
 import type { RoomsLook } from './RoomsLook';
 
@@ -43,24 +41,4 @@ export async function readSyncTimeline(
   // A room that is new to a device need not follow on from what the device holds of it.
   const mayHaveGap = to > after || (since !== undefined && after === FIRST_POSITION);
   return { events: page.events.reverse(), start: page.end, limited: page.more || mayHaveGap };
-}
-
-export async function serialiseTimeline(
-  { sql, shared, session }: RoomsLook,
-  { view, after }: RoomSpan,
-  { events, start, limited }: Timeline,
-): Promise<string> {
-  // A client that has missed nothing gets each edit and reply as an event, and needs no bundles.
-  const bundle = limited || after === undefined;
-  const serialise = async (): Promise<string> =>
-    JSON.stringify(await toClientEvents(sql, view, events, { omitRoomId: true, bundle }));
-  const readsAlikeForMembers = (event: StoredEvent): boolean =>
-    event.sender !== session.userId &&
-    !event.redactedBy &&
-    view.membershipAt(event.position) === 'join';
-
-  const json = await (shared && !bundle && events.every(readsAlikeForMembers)
-    ? shared.once('timeline', events.map(({ position }) => position).join(), serialise)
-    : serialise());
-  return `{"events":${json},"limited":${limited},"prev_batch":"${formatToken(start)}"}`;
 }

@@ -56,7 +56,7 @@ async function prepareUpdates(
       after: view.statePosition === undefined ? room.position - 1 : known,
       upTo: isJoined ? upTo : room.position,
       accountData: data.filter((event) =>
-        matchesFilter(filter.room?.account_data, { ...event, roomId }),
+        matchesFilter(filter.room?.account_data, { roomId, ...event }),
       ),
       ownReceipts: ownReceipts.get(roomId) ?? [],
       typingChanged: typed.has(roomId),
@@ -80,10 +80,9 @@ async function serialiseUpdates(
     else entry = await pendingRoomEntry(look, update);
     if (entry) sections[name].push(`${JSON.stringify(update.room.roomId)}:${entry}`);
   }
-  if (Object.values(sections).every(({ length }) => length === 0)) return undefined;
-  return `{${Object.entries(sections)
-    .map(([name, entries]) => `"${name}":{${entries.join()}}`)
-    .join()}}`;
+  const { join, invite, knock, leave } = sections;
+  if (join.length + invite.length + knock.length + leave.length === 0) return undefined;
+  return `{"join":{${join.join()}},"invite":{${invite.join()}},"knock":{${knock.join()}},"leave":{${leave.join()}}}`;
 }
 
 export async function roomsSection(

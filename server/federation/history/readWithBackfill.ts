@@ -26,7 +26,7 @@ export async function readWithBackfill(
     // Asked first, since the last batch may arrive while the page is being read.
     const hasOlder = mayGoBack && (await historyEdges(db, roomId)).length > 0;
     const view = await requireView(db, viewer, roomId);
-    const page = { ...(await readTimeline(db, view, query)), view };
+    const page = { view, ...(await readTimeline(db, view, query)) };
     if (page.more || !hasOlder || view.membership !== 'join') return page;
     const { length } = page.events;
     if (outcome === 'exhausted') return page;

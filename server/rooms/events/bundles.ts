@@ -67,8 +67,10 @@ export async function findBundles(
   const visible = await visibleChildren(sql, view, parentIds, { except: 'm.annotation' });
   if (visible.length === 0) return bundles;
 
+  const byParent = new Map(parentIds.map((id): [string, Child[]] => [id, []]));
+  for (const child of visible) byParent.get(child.relatesTo)?.push(child);
   for (const parent of parents) {
-    const own = visible.filter(({ relatesTo }) => relatesTo === parent.eventId);
+    const own = byParent.get(parent.eventId) ?? [];
     const bundle = own.length > 0 && (await bundleOf(sql, view, parent, own));
     if (bundle) bundles.set(parent.eventId, bundle);
   }

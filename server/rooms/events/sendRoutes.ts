@@ -49,7 +49,7 @@ export async function sendOnce(
   const eventId = await server.db.write(
     async (tx) =>
       (await findEarlier(tx, session, txnId, message)) ??
-      (await appendEvent(server, tx, { ...message, sender: session.userId, transaction })).eventId,
+      (await appendEvent(server, tx, { sender: session.userId, transaction, ...message })).eventId,
   );
   return { event_id: eventId };
 }

@@ -39,7 +39,7 @@ export async function applyStateEvent(
   event: StoredEvent,
   { isRemoval = false } = {},
 ): Promise<void> {
-  const { roomId, type, stateKey = '' } = event;
+  const { roomId, type, stateKey = '', position, content } = event;
   await tx.run(
     isRemoval
       ? 'DELETE FROM current_state WHERE room_id = ? AND type = ? AND state_key = ? AND event_id = ?'
@@ -48,7 +48,14 @@ export async function applyStateEvent(
     [roomId, type, stateKey, event.eventId],
   );
   const eventId = isRemoval ? null : event.eventId;
-  await logStateChange(tx, roomId, { ...event, stateKey, eventId, snapshotId: room.snapshotId });
+  await logStateChange(tx, roomId, {
+    type,
+    stateKey,
+    eventId,
+    position,
+    content,
+    snapshotId: room.snapshotId,
+  });
   if (type === 'm.room.member') await recordMembership(server, tx, room, event);
   else await summariseState(tx, room, event);
 }

@@ -21,6 +21,6 @@ export async function pageBounds(
   { dir = 'b', from, to }: { dir?: Direction; from?: string; to?: string },
 ): Promise<Pick<TimelineQuery, 'dir' | 'from' | 'to'>> {
   const bounds = { dir, to: to ? parseToken(to).position : undefined };
-  if (from) return { ...bounds, from: parseToken(from).position };
-  return { ...bounds, from: dir === 'b' ? await readPosition(sql) : FIRST_POSITION };
+  if (from) return { from: parseToken(from).position, ...bounds };
+  return { from: dir === 'b' ? await readPosition(sql) : FIRST_POSITION, ...bounds };
 }

@@ -1,0 +1,28 @@
+import { toClientEvents } from '@/server/rooms/events/clientEvents';
+import type { StoredEvent } from '@/server/rooms/events/storedEvents';
+import type { RoomView } from '@/server/rooms/RoomView';
+import type { RoomsLook } from './RoomsLook';
+
+/** Equal for all to whom these events read alike. Undefined if they hold something personal. */
+function likeness(view: RoomView, events: StoredEvent[]): string | undefined {
+  let key = '';
+  for (const { position, sender, txnId, redactedBy } of events) {
+    if (redactedBy || (txnId && sender === view.viewer.userId)) return undefined;
+    key += `${position} ${view.membershipAt(position)} ${view.seesPosition(position)} `;
+  }
+  return key;
+}
+
+/** As a JSON array, which is made once for all the long polls that one message wakes. */
+export async function serialiseEvents(
+  { sql, shared }: RoomsLook,
+  view: RoomView,
+  events: StoredEvent[],
+  { bundle }: { bundle: boolean },
+): Promise<string> {
+  if (events.length === 0) return '[]';
+  const serialise = async (): Promise<string> =>
+    JSON.stringify(await toClientEvents(sql, view, events, { omitRoomId: true, bundle }));
+  const key = shared && !bundle && likeness(view, events);
+  return await (key ? shared.once('events', key, serialise) : serialise());
+}
