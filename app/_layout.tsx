@@ -1,3 +1,4 @@
+import { startKeyboardAccess } from '@/platform/keyboard';
 import './globals.css';
 import '@/locales/i18n';
 import { Stack } from 'expo-router';
@@ -10,6 +11,7 @@ import { restoreLanguage } from '@/context/language';
 
 startCrashReports();
 restoreLanguage();
+startKeyboardAccess();
 
 export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';
 

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { isolated } from '@/utils/direction';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -17,6 +18,6 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
-  // Text goes into native components and never into HTML.
-  interpolation: { escapeValue: false },
+  // Text never goes into HTML, so values need no escaping but that of their direction.
+  interpolation: { escape: isolated },
 });

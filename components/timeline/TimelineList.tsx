@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { List } from '@/components/ui/List';
 import { useRoomActions } from '@/context/roomActions';
 import { useFocusRow } from '@/hooks/room/useFocusRow';
 import { useFollowEnd } from '@/hooks/room/useFollowEnd';
@@ -83,7 +84,7 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
 
   return (
     <View role="log" aria-label={t('messages')} aria-live="off" className="flex-1">
-      <FlashList
+      <List
         ref={list}
         data={rows}
         renderItem={renderRow}
@@ -93,7 +94,6 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
         maintainVisibleContentPosition={ANCHORED}
         drawDistance={600}
         keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onLoad={focus.onLoad}
         onLayout={({ nativeEvent }) => end.onResize({ view: nativeEvent.layout.height })}
