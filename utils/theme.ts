@@ -31,7 +31,7 @@ const light: Palette = {
   line: '#D9D9DF',
   ink: '#181818',
   muted: '#5F5F66',
-  'accent-ink': '#1F7A47',
+  'accent-ink': '#1B7040',
   'danger-ink': '#B91C1C',
   warning: '#92400E',
 };

@@ -44,7 +44,7 @@ export function EmailInviteRow({
         icon={MailPlus}
         title={address}
         subtitle={t('invite.byEmail')}
-        trailing={
+        detail={
           isInvited ? (
             <Badge variant="neutral" value={t('roomInfo:members.invite')} />
           ) : (

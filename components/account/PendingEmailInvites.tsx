@@ -37,7 +37,7 @@ export function PendingEmailInvites({ roomId, invites }: PendingEmailInvitesProp
             key={invite.token}
             icon={MailQuestionMark}
             title={invite.hint ?? ''}
-            trailing={
+            detail={
               <Button
                 compact
                 variant="secondary"

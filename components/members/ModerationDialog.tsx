@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ReasonDialog } from '@/components/room/ReasonDialog';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useObservable } from '@/hooks/useObservable';
@@ -36,15 +37,18 @@ export function ModerationDialog({
       title={t(`${measure}Title`, { name: member.name })}
       hint={t('reasonHint')}
       action={t(measure)}
+      destructive={measure !== 'unban'}
       onSubmit={carryOut}
       onClose={onClose}
     >
       {measure === 'ban' && mayRedact && (
-        <SwitchRow
-          title={t('removeMessages')}
-          value={removeMessages}
-          onChange={setRemoveMessages}
-        />
+        <View className="-mx-4">
+          <SwitchRow
+            title={t('removeMessages')}
+            value={removeMessages}
+            onChange={setRemoveMessages}
+          />
+        </View>
       )}
     </ReasonDialog>
   );

@@ -14,6 +14,7 @@ interface ReasonDialogProps {
   title: string;
   hint: string;
   action: string;
+  destructive?: boolean;
   /** The dialog stays open, with its text, if this fails. */
   onSubmit: (reason: string) => Promise<unknown>;
   onClose: () => void;
@@ -25,6 +26,7 @@ export function ReasonDialog({
   title,
   hint,
   action,
+  destructive,
   onSubmit,
   onClose,
   children,
@@ -56,6 +58,7 @@ export function ReasonDialog({
       {children}
       <DialogButtons
         action={action}
+        destructive={destructive}
         busy={submit.busy}
         onAction={() => submit.run()}
         onCancel={onClose}

@@ -74,7 +74,7 @@ export const HitRow = memo(function HitRow({
             size="small"
             tone="accent-ink"
             numberOfLines={1}
-            className={isLarge ? 'w-full text-left' : 'flex-1 text-left'}
+            className={isLarge ? 'max-w-full grow text-left' : 'flex-1 text-left'}
           >
             {room && roomTitle(room)}
           </Text>

@@ -12,15 +12,16 @@ interface NoHitsProps {
   search: LiveSearch;
   partial: boolean;
   onClearFilters?: () => void;
+  onTry?: (typed: string) => void;
 }
 
-export function NoHits({ search, partial, onClearFilters }: NoHitsProps): ReactNode {
+export function NoHits({ search, partial, onClearFilters, onTry }: NoHitsProps): ReactNode {
   const { t } = useTranslation(['search', 'common']);
   const { status, unknownName: name, retry } = search;
   if (status === 'idle') {
     return (
       <EmptyState icon={Search} title={t('intro.title')} message={t('intro.message')}>
-        <SearchTips />
+        {onTry && <SearchTips onTry={onTry} />}
       </EmptyState>
     );
   }

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useTextScale } from '@/platform/textScale';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -23,37 +24,30 @@ interface BannerProps {
   className?: string;
 }
 
+/** With less room than this for its words, the action moves under them. */
+const MESSAGE_WIDTH = 180;
+
 export function Banner(props: BannerProps): ReactNode {
   const { message, variant = 'info', icon, action, flush, className } = props;
   const { box, tone } = VARIANTS[variant];
+  const flexBasis = MESSAGE_WIDTH * useTextScale();
   const isLarge = useLargeText();
   return (
     <View
       className={clsx(
-        'min-h-11 pl-4',
-        !isLarge && 'flex-row items-center gap-3',
-        action ? 'pr-1' : 'pr-4',
+        'min-h-11 flex-row flex-wrap items-center pl-4 pr-1',
         !flush && 'rounded-2xl',
         box,
         className,
       )}
     >
-      {icon && !isLarge && <Icon icon={icon} size={20} tone={tone} />}
-      <Text
-        role={variant === 'danger' ? 'alert' : 'status'}
-        size="small"
-        className={isLarge ? 'py-3 pr-2' : 'flex-1 py-3'}
-      >
-        {message}
-      </Text>
-      {action && (
-        <Button
-          variant="ghost"
-          compact
-          className={isLarge ? '-mt-2 self-end' : 'max-w-[40%]'}
-          {...action}
-        />
-      )}
+      <View style={{ flexBasis }} className="shrink grow flex-row items-center gap-3 pr-3">
+        {icon && !isLarge && <Icon icon={icon} size={20} tone={tone} />}
+        <Text role={variant === 'danger' ? 'alert' : 'status'} size="small" className="flex-1 py-3">
+          {message}
+        </Text>
+      </View>
+      {action && <Button variant="ghost" compact className="ml-auto" {...action} />}
     </View>
   );
 }

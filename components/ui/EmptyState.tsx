@@ -16,6 +16,8 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <ScrollView
+      // With no button to reach, a keyboard could not scroll it.
+      tabIndex={children ? undefined : 0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center gap-1 p-6"

@@ -51,7 +51,8 @@ export function Text({
   const cap = Platform.OS === 'web' && props.maxFontSizeMultiplier;
   return (
     <NativeText
-      className={clsx(SIZES[size], WEIGHTS[weight], TONES[tone], className)}
+      // A browser otherwise keeps text as wide as its longest word, and overflows.
+      className={clsx('min-w-0', SIZES[size], WEIGHTS[weight], TONES[tone], className)}
       {...(cap && { style: capped(size, cap) })}
       {...props}
     />

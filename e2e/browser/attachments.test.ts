@@ -102,10 +102,10 @@ test('any file is sent whole, and one over the limit is refused by name of the l
   );
 });
 
-test('audio and video play, a PDF is shown, and the camera takes a photo', async () => {
+test('audio and video play, a PDF is shown, and the camera takes a photo and a video', async () => {
   const user = await app.server.register();
   const page = await openRoom(app, user, roomPath(await user.createRoom()), {
-    permissions: ['camera'],
+    permissions: ['camera', 'microphone'],
   });
   await attach(
     page,
@@ -133,4 +133,16 @@ test('audio and video play, a PDF is shown, and the camera takes a photo', async
   await button(page, 'Take photo').click();
   await button(page.getByRole('dialog'), 'Send').click();
   await see(page.getByRole('button', { name: /^Open \d{4}-.*\.jpg$/ }).locator('img'));
+
+  await button(page, 'Attach').click();
+  await button(page, 'Camera').click();
+  await button(page, 'Video').click();
+  await expect.poll(() => page.locator('video').evaluate((view) => view.readyState)).toBe(4);
+  await button(page, 'Record video').click();
+  const shownFor = () => page.locator('video').evaluate((view) => view.currentTime);
+  const startedAt = await shownFor();
+  await expect.poll(shownFor).toBeGreaterThan(startedAt + 1.5);
+  await button(page, 'Stop recording').click();
+  await button(page.getByRole('dialog'), 'Send').click();
+  await see(page.getByRole('button', { name: /^Open \d{4}-.*\.webm$/ }).locator('img'));
 });

@@ -4,6 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuestNotice } from '@/components/auth/GuestNotice';
 import { Group } from '@/components/ui/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -37,12 +38,13 @@ function SendingGroup(): ReactNode {
 
 export function SecurityScreen(): ReactNode {
   const { t } = useTranslation('security');
-  const { phase } = useObservable(useSession().security.state);
+  const { account, security } = useSession();
+  const { phase } = useObservable(security.state);
   const [startingOver, setStartingOver] = useState(false);
-  if (phase === 'locked') {
+  if (account.isGuest || phase === 'locked') {
     return (
       <Screen title={t('title')} back="/settings">
-        <UnlockCard />
+        {account.isGuest ? <GuestNotice /> : <UnlockCard />}
       </Screen>
     );
   }
