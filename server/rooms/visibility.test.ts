@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { isOnPostgres } from '@/server/testing/postgres';
 import type { TestUser } from '@/server/testing/TestUser';
 import {
   act,
