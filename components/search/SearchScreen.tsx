@@ -57,6 +57,7 @@ function Search({ roomId }: { roomId?: string }): ReactNode {
             <NoHits
               search={search}
               partial={coverage.partial}
+              onTry={setTyped}
               onClearFilters={
                 filtered ? () => setFilters({ deviceOnly: filters.deviceOnly }) : undefined
               }
