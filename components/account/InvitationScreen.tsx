@@ -48,9 +48,14 @@ export function InvitationScreen(): ReactNode {
     });
 
   if (error) {
+    const isGone = hasStatus(error, 404);
     return (
-      <AuthCard icon={MailX} title={t('invitation.failed')} message={describeAccountError(error)}>
-        {hasStatus(error, 404) ? (
+      <AuthCard
+        icon={MailX}
+        title={t('invitation.failed')}
+        message={isGone ? t('invitation.gone') : describeAccountError(error)}
+      >
+        {isGone ? (
           <Button label={t('invitation.home')} onPress={() => router.replace('/')} />
         ) : (
           <Button label={t('common:retry')} onPress={() => void mutate()} />

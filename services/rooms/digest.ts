@@ -7,7 +7,7 @@ import type { EntryKind } from '@/services/timeline/types';
 import { readProfiles, selectMembers } from './memberRows';
 import type { RoomRecord } from './roomRecord';
 import type { MessagePreview } from './types';
-import { countUnread, readTail, type ViewerWithRules } from './unread';
+import { countUnread, isProfileChange, readTail, type ViewerWithRules } from './unread';
 
 const PREVIEW_LENGTH = 200;
 const PREVIEW_KINDS: MessagePreview['kind'][] = ['emote', 'image', 'video', 'audio', 'file'];
@@ -50,10 +50,12 @@ export async function digestRoom(
     ...heroIds,
     ...[inviterId ?? [], latest?.sender ?? []].flat(),
   ]);
-  // Other people coming and going does not move a room up the list.
+  // Neither other people coming and going nor a new name or picture moves a room up the list.
   const activity = tail.find(
     (event) =>
-      event === latest || event.stateKey === viewer.userId || event.type === 'm.call.invite',
+      event === latest ||
+      (event.stateKey === viewer.userId && !isProfileChange(event)) ||
+      event.type === 'm.call.invite',
   );
   const earlierPreview = preview && !viewer.ignored.has(preview.sender) ? preview : undefined;
   return {

@@ -140,3 +140,13 @@ it('drops a topic and a display name that were deleted', async () => {
     { name: bob.userId, membership: 'join' },
   ]);
 });
+
+it('leaves a room where it is in the list when the user changes their name', async () => {
+  const { alice, roomId } = await pair(server().url);
+  await post(alice, roomId, 'hello');
+  await alice.session.sync.catchUp();
+  const { lastActivityTs } = alice.session.rooms.get(roomId);
+  await setDisplayName(alice.session, 'Alicia');
+  await alice.session.sync.catchUp();
+  expect(alice.session.rooms.get(roomId).lastActivityTs).toBe(lastActivityTs);
+});

@@ -30,10 +30,17 @@ export function isReadMarker(event: RoomEvent, record: RoomRecord, userId: strin
   return isOwnPost || event.eventId === record.serverReadId || event.eventId === record.localReadId;
 }
 
-function isArrival({ type, stateKey, content, wire }: RoomEvent, userId: string): boolean {
+/** A new name or picture is sent as another join. */
+export function isProfileChange({ content, wire }: RoomEvent): boolean {
+  return (
+    content.membership === 'join' && asObject(wire.unsigned?.prev_content).membership === 'join'
+  );
+}
+
+function isArrival(event: RoomEvent, userId: string): boolean {
+  const { type, stateKey, content } = event;
   if (type !== 'm.room.member') return type === 'm.room.create';
-  const wasJoined = asObject(wire.unsigned?.prev_content).membership === 'join';
-  return stateKey === userId && content.membership === 'join' && !wasJoined;
+  return stateKey === userId && content.membership === 'join' && !isProfileChange(event);
 }
 
 /** A room's newest events, newest first. A conference adds one a minute, which would crowd out the rest. */
