@@ -40,6 +40,8 @@ export class Admission {
   private sliceEnd: number | undefined;
   private isDraining = false;
   private hasAccepted = false;
+  /** Reading the clock is a system call, so those who come in one turn share a reading. */
+  private workedByThisTurn: number | undefined;
   private overloadedUntil = -Infinity;
 
   constructor(
@@ -53,7 +55,7 @@ export class Admission {
     return new Promise((start, refuse) => {
       const caller = callerOf();
       const lane = this.lanes.get(caller) ?? [];
-      lane.push({ since: this.worked(), start, refuse });
+      lane.push({ since: (this.workedByThisTurn ??= this.worked()), start, refuse });
       this.lanes.set(caller, lane);
       this.waiting++;
       if (!this.isDraining) void this.drain();
@@ -76,11 +78,13 @@ export class Admission {
     this.isDraining = true;
     while (this.waiting > 0) {
       await this.letConnectionsIn();
+      this.workedByThisTurn = undefined;
       this.refuseOverdue();
       // An immediate each, so that one request has done its work before the time is checked again.
       const length = Math.min(this.waiting, MOST_PER_SLICE);
       await Promise.all(Array.from({ length }, () => nextTurn().then(() => this.startNext())));
     }
+    this.workedByThisTurn = undefined;
     this.isDraining = false;
   }
 
@@ -108,10 +112,11 @@ export class Admission {
     if (!isOverloaded && this.waiting < OVERLOAD.waiting) return;
     const cutOff = this.worked() - (isOverloaded ? SHORT_WAIT_MS : OVERLOAD.ms);
     for (const [caller, lane] of this.lanes) {
+      if ((lane[0]?.since ?? cutOff) >= cutOff) continue;
       const overdue = lane.splice(0, lane.findLastIndex(({ since }) => since < cutOff) + 1);
       for (const { refuse } of overdue) refuse(tooBusy());
       this.waiting -= overdue.length;
-      if (overdue.length > 0) this.overloadedUntil = this.now() + OVERLOAD.ms;
+      this.overloadedUntil = this.now() + OVERLOAD.ms;
       if (lane.length === 0) this.lanes.delete(caller);
     }
   }

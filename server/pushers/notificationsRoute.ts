@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Type } from 'typebox';
 import { route } from '@/server/http/route';
 import { bareClientEvent } from '@/server/rooms/events/clientEvents';
@@ -31,6 +32,7 @@ export const notificationsRoute = route({
     const page: Notification[] = [];
     let upTo: number | undefined = from ? parseToken(from).position : await db.position();
     for (let scans = 0; upTo !== undefined && page.length < limit && scans < MAX_SCANS; scans++) {
+      if (scans > 0) await nextTurn();
       const { found, stoppedAt } = await findNotifications(db, session.userId, {
         after: 0,
         upTo,

@@ -31,7 +31,8 @@ export function signerFromSeed(name: string, keyId: string, seed: string): Serve
     name,
     keyId,
     publicKey,
-    sign: (text) => encodeBase64(sign(null, Buffer.from(text), key)),
+    // 64 bytes always end in two characters of padding.
+    sign: (text) => sign(null, Buffer.from(text), key).toString('base64').slice(0, -2),
   };
 }
 

@@ -103,7 +103,9 @@ export async function roomsSection(
       ...(await activeRoomIds(look, watch, since.position)),
     ],
   );
-  const standings = await standingsIn(look, watch, roomIds);
+  const isQuiet =
+    since && !look.fullState && roomIds.size === 0 && watch.position <= since.position;
+  const standings = isQuiet ? [] : await standingsIn(look, watch, roomIds);
   if (standings.length === 0) return { changedRoomIds: [] };
 
   const wanted = standings.filter(({ room }) => isWanted(look, room));

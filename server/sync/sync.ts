@@ -2,7 +2,7 @@ import type { ServerResponse } from 'node:http';
 import type { SyncResponse } from '@/protocol/syncResponse';
 import { GLOBAL } from '@/server/accountData/accountData';
 import type { Session } from '@/server/accounts/sessions';
-import type { Homeserver } from '@/server/Homeserver';
+import { perServer, type Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
 import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
 import { formatToken, type StreamToken } from '@/server/storage/stream';
@@ -19,6 +19,8 @@ export interface SyncRequest extends SyncOptions {
   session: Session;
   since: StreamToken | undefined;
 }
+
+const sectionsOf = perServer(({ features }) => features.flatMap(({ sync }) => sync ?? []));
 
 /** Resolves to the reply, unless there is no news and the poll may go on. */
 async function lookOnce(
@@ -57,8 +59,8 @@ async function lookOnce(
   const response: Partial<SyncResponse> = events.length > 0 ? { account_data: { events } } : {};
   const willReply = isLast || rooms !== undefined || events.length > 0;
   const window = { server, session, since, upTo, nextCursors, changes, changedRoomIds, willReply };
-  for (const { sync } of server.features) {
-    if (sync && (await sync(window, response))) window.willReply = true;
+  for (const section of sectionsOf(server)) {
+    if (await section(window, response)) window.willReply = true;
   }
   if (!window.willReply) return undefined;
 

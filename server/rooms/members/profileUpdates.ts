@@ -3,6 +3,9 @@ import type { Homeserver } from '@/server/Homeserver';
 import { changeMembership } from './changeMembership';
 import { joinedRoomIds, membershipOf } from './memberships';
 
+/** Few enough that other people's writes do not wait behind someone who is in a thousand. */
+const ROOMS_AT_ONCE = 32;
+
 /** Shows a user's present name and avatar in each of their rooms. */
 export async function announceProfile(server: Homeserver, userId: string): Promise<void> {
   async function announceIn(roomId: string): Promise<void> {
@@ -18,5 +21,6 @@ export async function announceProfile(server: Homeserver, userId: string): Promi
       if (!(error instanceof MatrixError && error.status === 403)) throw error;
     }
   }
-  await Promise.all((await joinedRoomIds(server.db, userId)).map(announceIn));
+  const roomIds = await joinedRoomIds(server.db, userId);
+  while (roomIds.length > 0) await Promise.all(roomIds.splice(0, ROOMS_AT_ONCE).map(announceIn));
 }

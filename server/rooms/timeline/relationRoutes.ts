@@ -11,7 +11,7 @@ import { requireView, viewRoom, type RoomView } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
 import { formatToken } from '@/server/storage/stream';
 import { Dir, Limit, OptionalText, pageBounds, pageSize } from './paging';
-import { readTimeline } from './readTimeline';
+import { readTimeline, type TimelineQuery } from './readTimeline';
 
 const RECURSION_DEPTH = 3;
 const DEFAULT_PAGE = 50;
@@ -73,6 +73,22 @@ function relationsRoute(suffix: '' | '/:relType' | '/:relType/:eventType'): Rout
   });
 }
 
+/**
+ * Passes over each reply that is plainly not its thread's last. `rootIfLatest` judges the rest.
+ * `IS TRUE` keeps the planner to the index of relations.
+ */
+function possiblyLatest({ roomId, ranges, ignored }: RoomView): TimelineQuery['among'] {
+  const { from, to } = ranges.at(-1) ?? { from: 0, to: 0 };
+  return {
+    where: `e.room_id = ? AND e.rel_type = 'm.thread' AND NOT EXISTS (
+      SELECT 1 FROM events AS later WHERE later.relates_to = e.relates_to
+        AND later.rel_type = 'm.thread' AND later.position > e.position
+        AND (later.status = 'timeline' AND later.room_id = e.room_id AND later.position >= ?
+          AND later.position <= ? AND later.sender NOT IN (?)) IS TRUE)`,
+    params: [roomId, from, to, [...ignored]],
+  };
+}
+
 /** The thread's root, if `reply` is the last of that thread which the viewer may see. */
 async function rootIfLatest(
   sql: Sql,
@@ -82,7 +98,7 @@ async function rootIfLatest(
 ): Promise<StoredEvent | undefined> {
   const root = await findEvent(sql, reply.relatesTo ?? '');
   if (root?.roomId !== view.roomId || !view.seesPosition(root.position)) return undefined;
-  const children = await visibleChildren(sql, view, [root.eventId]);
+  const children = await visibleChildren(sql, view, [root.eventId], { except: 'm.annotation' });
   const replies = children.filter(({ relType }) => relType === 'm.thread');
   if (replies.at(-1)?.eventId !== reply.eventId) return undefined;
   if (onlyOwn && ![root, ...replies].some(({ sender }) => sender === view.viewer.userId)) {
@@ -108,7 +124,7 @@ const threadsRoute = route({
     const { events, end, more } = await readTimeline(db, view, {
       ...bounds,
       limit: pageSize(query.limit, DEFAULT_PAGE),
-      among: { where: `e.room_id = ? AND e.rel_type = 'm.thread'`, params: [roomId] },
+      among: possiblyLatest(view),
       async accept(reply) {
         if (roots.has(reply.relatesTo)) return false;
         const root = await rootIfLatest(db, view, reply, query.include === 'participated');
