@@ -10,6 +10,7 @@
     <link rel="manifest" href="/app/manifest.json" />
     <link rel="icon" type="image/svg+xml" href="/app/icons/favicon.svg" />
     <link rel="apple-touch-icon" href="/app/icons/maskable.png" />
+    <script src="/app/startSqlite.js" async></script>
     <title>Parley</title>
     <style id="expo-reset">
       html,

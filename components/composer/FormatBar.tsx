@@ -7,10 +7,11 @@ import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import TextQuote from 'lucide-react-native/icons/text-quote';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import type { Format } from '@/utils/composer/formatting';
 
 const FORMATS: [Format, LucideIcon][] = [
@@ -24,7 +25,11 @@ const FORMATS: [Format, LucideIcon][] = [
   ['numbers', ListOrdered],
 ];
 
-export function FormatBar({ onFormat }: { onFormat: (format: Format) => void }): ReactNode {
+interface FormatBarProps {
+  onFormat: (format: Format) => void;
+}
+
+const Buttons = memo(function Buttons({ onFormat }: FormatBarProps): ReactNode {
   const { t } = useTranslation('timeline');
   return (
     <ScrollView
@@ -47,4 +52,12 @@ export function FormatBar({ onFormat }: { onFormat: (format: Format) => void }):
       ))}
     </ScrollView>
   );
+});
+
+export function FormatBar({ onFormat }: FormatBarProps): ReactNode {
+  // The handler is new with every key that is typed.
+  const format = useStableHandler(onFormat);
+  // Where the composer opens with the room, the messages are drawn first.
+  const isDue = useDeferredValue(true, false);
+  return isDue ? <Buttons onFormat={format} /> : <View className="-mb-1 h-11" />;
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { LazyRoomScreen } from '@/components/room/LazyRoomScreen';
 import { useObservable } from '@/hooks/useObservable';
 import { useSession } from '@/hooks/useSession';
 import { host } from '@/platform/host';
@@ -8,10 +9,7 @@ const AFTER_LIST_MS = 250;
 
 async function preload(): Promise<void> {
   // A script that fails here is asked for again when it is needed.
-  await Promise.allSettled([
-    import('@/components/room/RoomScreen'),
-    import('@/components/ui/SheetPanel'),
-  ]);
+  await Promise.allSettled([LazyRoomScreen.preload(), import('@/components/ui/SheetPanel')]);
   await host.keepOffline();
 }
 

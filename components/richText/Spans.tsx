@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { use, useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text as NativeText, Platform, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { i18n } from '@/locales/i18n';
 import type { Mark, Span } from '@/utils/richText/types';
 import { AppearanceContext, MONOSPACE } from './appearance';
 import { LinkSpan } from './LinkSpan';
@@ -31,7 +31,6 @@ interface SpansProps extends Pick<ComponentProps<typeof Text>, 'size' | 'weight'
 }
 
 export function Spans({ spans, ...font }: SpansProps): ReactNode {
-  const { t } = useTranslation('timeline');
   const { tone } = use(AppearanceContext);
   const [isRevealed, setRevealed] = useState(false);
   const shade = tone === 'on-accent' ? 'bg-white/30' : 'bg-ink/10';
@@ -46,7 +45,7 @@ export function Spans({ spans, ...font }: SpansProps): ReactNode {
           className={clsx('rounded-md px-2 font-medium', shade)}
           onPress={() => setRevealed(true)}
         >
-          {t('richText.showSpoiler')}
+          {i18n.t('timeline:richText.showSpoiler')}
         </NativeText>
       );
     }

@@ -13,6 +13,7 @@ import { useRoomListView } from '@/context/roomListView';
 import { roomHref } from '@/hooks/roomHref';
 import { roomTitle } from '@/hooks/roomTitle';
 import { useObservable } from '@/hooks/useObservable';
+import { useQuickFirstDraw } from '@/hooks/useQuickFirstDraw';
 import { useRoomSearch } from '@/hooks/useRoomSearch';
 import { useSession } from '@/hooks/useSession';
 import { desktopInput } from '@/platform/desktopInput';
@@ -28,6 +29,7 @@ import { SpacePicker } from './SpacePicker';
 
 const keyOf = (room: RoomSummary): string => room.roomId;
 const typeOf = (room: RoomSummary): string => (room.membership === 'invite' ? 'invite' : 'room');
+const DRAW_DISTANCE = 500;
 // Room for the floating button under the last row.
 const CONTENT_STYLE = { paddingBottom: 88, flexGrow: 1 };
 
@@ -42,6 +44,7 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
     [allRooms, filter, space?.roomId],
   );
   const rooms = useRoomSearch(filtered, query);
+  const quickFirstDraw = useQuickFirstDraw(DRAW_DISTANCE, rooms.length > 0);
 
   const { roomId: routeRoomId } = useGlobalSearchParams<{ roomId?: string }>();
   const openRoomId = inSidebar ? routeRoomId : undefined;
@@ -72,6 +75,7 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
         }
       />
       <List
+        {...quickFirstDraw}
         data={rooms}
         renderItem={renderRoom}
         keyExtractor={keyOf}

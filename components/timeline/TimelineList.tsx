@@ -11,6 +11,7 @@ import { useMarkRead } from '@/hooks/room/useMarkRead';
 import { usePaging } from '@/hooks/room/usePaging';
 import { indexOfEntry, isRow, useRows, type ListItem } from '@/hooks/room/useRows';
 import { useUnreadLine } from '@/hooks/room/useUnreadLine';
+import { useQuickFirstDraw } from '@/hooks/useQuickFirstDraw';
 import type { Timeline, TimelineState } from '@/services/timeline/types';
 import { holds, isNotice } from '@/services/timelineRows/buildRows';
 import { HistoryButtons, JumpToUnread } from './JumpButtons';
@@ -24,6 +25,7 @@ interface TimelineListProps {
 }
 
 const ANCHORED = { startRenderingFromBottom: true };
+const DRAW_DISTANCE = 600;
 const ROWS_ABOVE_FOCUS = 3;
 
 const keyOf = (item: ListItem): string => item.key;
@@ -50,6 +52,7 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
     request: jumps.focus,
     onMove: end.onMove,
   });
+  const quickFirstDraw = useQuickFirstDraw(DRAW_DISTANCE);
   const page = usePaging(list, timeline, state, focus.isSettled);
   useMarkRead(
     roomId,
@@ -92,7 +95,7 @@ export function TimelineList({ timeline, state, jumps }: TimelineListProps): Rea
         getItemType={typeOf}
         initialScrollIndex={focusIndex < 0 ? undefined : Math.max(0, focusIndex - ROWS_ABOVE_FOCUS)}
         maintainVisibleContentPosition={ANCHORED}
-        drawDistance={600}
+        {...(focusIndex < 0 ? quickFirstDraw : { drawDistance: DRAW_DISTANCE })}
         keyboardDismissMode="interactive"
         scrollEventThrottle={16}
         onLoad={focus.onLoad}

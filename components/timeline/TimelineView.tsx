@@ -1,5 +1,5 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,14 +13,14 @@ import { hasStatus } from '@/services/http/errors';
 import type { Timeline } from '@/services/timeline/types';
 import { TimelineList } from './TimelineList';
 
-export function TimelineView({
+export const TimelineView = memo(function TimelineView({
   timeline,
   jumps,
 }: {
   timeline: Timeline;
   jumps: JumpCounts;
 }): ReactNode {
-  const { t } = useTranslation('timeline');
+  const { t, i18n } = useTranslation('timeline');
   const { jumpToLatest } = useRoomActions();
   const state = useObservable(timeline.state);
   const hasSurroundings = useHasSurroundings(state);
@@ -45,5 +45,7 @@ export function TimelineView({
       </EmptyState>
     );
   }
-  return <TimelineList key={state.generation} timeline={timeline} state={state} jumps={jumps} />;
-}
+  // Rows read their texts without `useTranslation`, which costs as much as the rest of a small part.
+  const key = `${state.generation} ${i18n.language}`;
+  return <TimelineList key={key} timeline={timeline} state={state} jumps={jumps} />;
+});

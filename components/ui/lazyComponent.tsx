@@ -20,16 +20,17 @@ function LoadFailure({ onRetry }: { onRetry: () => void }): ReactNode {
  */
 export function lazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
+): ComponentType<Props> & { preload(): Promise<unknown> } {
   let cached: ComponentType<Props> | undefined;
+  const preload = async (): Promise<ComponentType<Props>> => (cached = await load());
 
-  return function Lazy(props: Props): ReactNode {
+  function Lazy(props: Props): ReactNode {
     const [Loaded, setLoaded] = useState(() => cached);
     const [failed, setFailed] = useState(false);
     useEffect(() => {
       if (Loaded || failed) return;
-      load().then(
-        (component) => setLoaded(() => (cached = component)),
+      preload().then(
+        (component) => setLoaded(() => component),
         (error: unknown) => {
           reportError(error);
           setFailed(true);
@@ -38,5 +39,6 @@ export function lazyComponent<Props extends object>(
     }, [Loaded, failed]);
     if (failed) return <LoadFailure onRetry={() => setFailed(false)} />;
     return Loaded && <Loaded {...props} />;
-  };
+  }
+  return Object.assign(Lazy, { preload });
 }

@@ -14,8 +14,7 @@ interface SqliteWorker {
   host: Remote<SqliteHost>;
 }
 
-function startWorker(): Promise<SqliteWorker> {
-  const worker = new Worker(WORKER_URL, { type: 'module' });
+function connect(worker = new Worker(WORKER_URL, { type: 'module' })): Promise<SqliteWorker> {
   const host = wrap<SqliteHost>(worker);
   return new Promise((resolve, reject) => {
     const fail = (): void => {
@@ -27,14 +26,17 @@ function startWorker(): Promise<SqliteWorker> {
   });
 }
 
-/** SQLite loads while the page draws, or the user types a password. A failure here is tried again. */
-let spare: Promise<SqliteWorker | undefined> | undefined = startWorker().catch(() => undefined);
+/** The page starts one (public/startSqlite.js). If it failed meanwhile, another is tried. */
+async function takeWorker(): Promise<SqliteWorker> {
+  const page = globalThis as { earlySqliteWorker?: Worker };
+  const early = page.earlySqliteWorker;
+  delete page.earlySqliteWorker;
+  return early ? connect(early).catch(() => connect()) : connect();
+}
 
 export const sqlite: Sqlite = {
   async open(name) {
-    const taken = spare;
-    spare = undefined;
-    const { worker, host } = (await taken) ?? (await startWorker());
+    const { worker, host } = await takeWorker();
     await host.open(name).catch((error: unknown) => {
       worker.terminate();
       throw error;

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { TimelineEntry, TimelineState } from '@/services/timeline/types';
 
 export interface Row {
@@ -48,6 +47,9 @@ function continuesRun(previous: TimelineEntry, entry: TimelineEntry): boolean {
   );
 }
 
+/** Not through dayjs, which is slow for something asked of every row at every change. */
+const dayOf = ({ ts }: TimelineEntry): number => new Date(ts).setHours(0, 0, 0, 0);
+
 function isSame(a: Row, b: Row): boolean {
   return (
     a.startsDay === b.startsDay &&
@@ -63,7 +65,7 @@ export function buildRows({ entries, firstUnreadKey }: Source, before: Row[] = [
   const rows: Row[] = [];
   entries.forEach((entry, index) => {
     const previous = entries[index - 1];
-    const startsDay = !previous || !dayjs(entry.ts).isSame(previous.ts, 'day');
+    const startsDay = !previous || dayOf(entry) !== dayOf(previous);
     const startsUnread = entry.key === firstUnreadKey;
     const follows = previous !== undefined && !startsDay && !startsUnread;
     const last = rows.at(-1);

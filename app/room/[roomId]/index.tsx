@@ -1,3 +1,1 @@
-import { lazyComponent } from '@/components/ui/lazyComponent';
-
-export default lazyComponent(async () => (await import('@/components/room/RoomScreen')).RoomScreen);
+export { LazyRoomScreen as default } from '@/components/room/LazyRoomScreen';

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { i18n } from '@/locales/i18n';
 import { desktopInput } from '@/platform/desktopInput';
 import { ROW_TARGET } from '@/platform/keyboard/marks';
 
@@ -11,8 +11,13 @@ import { ROW_TARGET } from '@/platform/keyboard/marks';
  * Beside a message: shown on hover or focus, and always there for a screen reader. Every row has
  * one, so its dots are text, which draws sooner than an icon.
  */
-export function MenuButton({ isOwn, onPress }: { isOwn: boolean; onPress: () => void }): ReactNode {
-  const { t } = useTranslation('timeline');
+export const MenuButton = memo(function MenuButton({
+  isOwn,
+  onPress,
+}: {
+  isOwn: boolean;
+  onPress: () => void;
+}): ReactNode {
   return (
     <View
       className={clsx(
@@ -23,7 +28,7 @@ export function MenuButton({ isOwn, onPress }: { isOwn: boolean; onPress: () => 
     >
       <Touchable
         {...ROW_TARGET}
-        aria-label={t('menu.open')}
+        aria-label={i18n.t('timeline:menu.open')}
         className="h-11 w-11 items-center justify-center rounded-full hover:bg-ink/10"
         onPress={onPress}
         onLongPress={onPress}
@@ -40,4 +45,4 @@ export function MenuButton({ isOwn, onPress }: { isOwn: boolean; onPress: () => 
       </Touchable>
     </View>
   );
-}
+});

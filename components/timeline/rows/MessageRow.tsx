@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { BotMark } from '@/components/integrations/BotMark';
 import { Avatar } from '@/components/ui/Avatar';
@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRoomActions } from '@/context/roomActions';
 import { useSession } from '@/hooks/useSession';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { desktopInput } from '@/platform/desktopInput';
 import { lightHaptic } from '@/platform/haptics';
 import { asArray, asObject } from '@/protocol/json';
@@ -31,10 +32,10 @@ export function MessageRow({ entry, startsRun, isHighlighted }: MessageRowProps)
   const { sender, isOwn } = entry;
   const mentionsUser =
     !isOwn && asArray(asObject(entry.content['m.mentions']).user_ids).includes(account.userId);
-  const openMenu = (): void => {
+  const openMenu = useStableHandler(() => {
     lightHaptic();
     open({ kind: 'menu', entry });
-  };
+  });
 
   return (
     <Pressable
@@ -88,14 +89,16 @@ export function MessageRow({ entry, startsRun, isHighlighted }: MessageRowProps)
             </View>
           )}
           <View
-            key={entry.key}
             className={clsx(
               'max-w-full items-end gap-1.5',
               isOwn ? 'flex-row-reverse' : 'flex-row',
             )}
           >
-            <MessageBody entry={entry} onLongPress={openMenu} />
-            <StatusMarks entry={entry} />
+            {/* These hold state, which must not pass to the next message that the row shows. */}
+            <Fragment key={entry.key}>
+              <MessageBody entry={entry} onLongPress={openMenu} />
+              <StatusMarks entry={entry} />
+            </Fragment>
             <MenuButton isOwn={isOwn} onPress={openMenu} />
           </View>
           {entry.reactions.length > 0 && <Reactions entry={entry} />}
