@@ -1,7 +1,9 @@
 import { Type } from 'typebox';
+import { forbidden } from '@/protocol/MatrixError';
 import { setMembership } from '@/server/federation/membership/setMembership';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
+import { markErased } from '@/server/rooms/events/erasure';
 import { changeMembership, type MembershipDraft } from '@/server/rooms/members/changeMembership';
 import { isCurrent } from '@/server/rooms/members/roomServers';
 import { findRoom } from '@/server/rooms/roomRecords';
@@ -43,8 +45,15 @@ async function deactivate(server: Homeserver, tx: Transaction, userId: string): 
   await accountDeactivated.run(server, tx, { userId });
 }
 
-export async function deactivateAccount(server: Homeserver, userId: string): Promise<void> {
-  await server.db.write((tx) => deactivate(server, tx, userId));
+export async function deactivateAccount(
+  server: Homeserver,
+  userId: string,
+  { erase = false } = {},
+): Promise<void> {
+  await server.db.write(async (tx) => {
+    await deactivate(server, tx, userId);
+    if (erase) await markErased(tx, userId);
+  });
   // What remains are invites and knocks in rooms that only other servers hold.
   const elsewhere = await departures(server.db, userId);
   await Promise.allSettled(elsewhere.map((draft) => setMembership(server, draft)));
@@ -54,10 +63,13 @@ export const deactivateRoute = route({
   method: 'POST',
   path: '/account/deactivate',
   auth: 'user',
-  body: Type.Object({ auth: Type.Optional(Type.Unknown()) }),
+  body: Type.Object({ auth: Type.Optional(Type.Unknown()), erase: Type.Optional(Type.Boolean()) }),
   async handle({ server, session, body }) {
-    await confirmIdentity(server, session, body.auth, 'deactivate your account for good');
-    await deactivateAccount(server, session.userId);
+    if (session.userId === session.service?.senderId)
+      throw forbidden('A bridge cannot deactivate itself.');
+    if (!session.service)
+      await confirmIdentity(server, session, body.auth, 'deactivate your account for good');
+    await deactivateAccount(server, session.userId, body);
     return { id_server_unbind_result: 'success' };
   },
 });

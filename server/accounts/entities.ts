@@ -64,6 +64,8 @@ export const createAccounts = migration('Accounts1790000000100', () => [
     last_seen_ip TEXT,
     PRIMARY KEY (user_id, device_id)
   )`,
+  // Accounts whose owners asked, at this point of the stream, that newcomers not read their words.
+  'CREATE TABLE erased_users (user_id TEXT PRIMARY KEY, position BIGINT NOT NULL)',
   'CREATE TABLE tickets (hash TEXT PRIMARY KEY, data TEXT NOT NULL, expires_ts BIGINT NOT NULL)',
   'CREATE INDEX tickets_expiry ON tickets (expires_ts)',
 ]);

@@ -32,6 +32,7 @@ class Challenge extends MatrixError {
     super(401, 'M_FORBIDDEN', objection ?? 'More authentication is needed.', {
       flows: [{ stages: [type] }],
       params: {},
+      ...(objection && { completed: [] }),
       session: asString(session) ?? randomUUID(),
     });
   }

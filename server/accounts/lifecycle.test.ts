@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 import { EMAIL_ROUTES } from '@/protocol/email';
+import { publishDevice } from '@/server/keys/testing/keys';
 import { passwordOf, usePost } from '@/server/mail/testing/usePost';
+import { bodies, history } from '@/server/rooms/testing/roomActions';
+import type { TestUser } from '@/server/testing/TestUser';
 import { twoInARoom } from '@/server/testing/twoInARoom';
 
 const post = usePost();
@@ -34,4 +37,46 @@ test('a deactivated account leaves its rooms, frees its address and keeps its na
   expect((await bob.request('GET', '/account/whoami')).status).toBe(401);
   await expect(post.server.login(bob)).rejects.toThrow('M_USER_DEACTIVATED');
   await expect(post.server.register(bob.userId)).rejects.toThrow('M_USER_IN_USE');
+});
+
+test('after an erasure, only those who had joined by then read or find its words', async () => {
+  const [ann, early, late] = [
+    await post.server.register(),
+    await post.server.register(),
+    await post.server.register(),
+  ];
+  await ann.ok('PUT', `/profile/${ann.userId}/displayname`, { displayname: 'Ann Quince' });
+  const room = await ann.createRoom({ preset: 'public_chat', name: 'Orchard' });
+  await ann.send(room, 'quince jelly');
+  await early.join(room);
+  await ann.ok('POST', '/account/deactivate', { auth: passwordOf(ann), erase: true });
+  await late.join(room);
+
+  const search = { search_categories: { room_events: { search_term: 'jelly' } } };
+  const hits = async (user: TestUser) =>
+    (await user.ok('POST', '/search', search)).search_categories.room_events.results;
+  expect(bodies(await history(early, room))).toEqual(['quince jelly']);
+  expect(await hits(early)).toHaveLength(1);
+  const seen = JSON.stringify([await history(late, room), await late.sync()]);
+  expect(seen).toContain('Orchard');
+  expect(seen).not.toMatch(/quince/i);
+});
+
+test('a registration whose reply was lost can be sent again, with the same password only', async () => {
+  const auth = { type: 'm.login.dummy', session: 'from the challenge' };
+  const register = (password: string) =>
+    post.server.request('POST', '/register', { username: 'twice', password, auth });
+  const { user_id } = (await register('the first')).body;
+  expect((await register('the first')).body).toMatchObject({
+    user_id,
+    access_token: expect.any(String),
+  });
+  expect((await register('another')).body.errcode).toBe('M_USER_IN_USE');
+});
+
+test('people who share any room hear of new keys', async () => {
+  const { alice, bob } = await twoInARoom(post.server);
+  await alice.sync();
+  await publishDevice(bob);
+  expect((await alice.sync()).device_lists.changed).toEqual([bob.userId]);
 });

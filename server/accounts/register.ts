@@ -15,10 +15,12 @@ import type { Sql, Transaction } from '@/server/storage/sql';
 import { User } from './entities';
 import { profileStored } from './hooks';
 import { requireStage, type Stage } from './interactiveAuth';
-import { hashPassword, Password, toUserId } from './passwords';
+import { hashPassword, isCorrectPassword, Password, toUserId } from './passwords';
 import { isRegistrationToken, spendRegistrationToken } from './registrationToken';
 import { authenticate, NewDevice, openSession } from './sessions';
 import { findAccount } from './users';
+
+const REPEAT_WITHIN_MS = 15 * 60_000;
 
 const Registration = Type.Object({
   ...NewDevice.properties,
@@ -108,14 +110,33 @@ async function guestToUpgrade(
   return userId;
 }
 
+/** A client whose last reply was lost sends the same request again, and its name is by then taken. */
+async function repeatsItself(
+  server: Homeserver,
+  userId: string,
+  { auth, password }: Static<typeof Registration>,
+  address: string,
+): Promise<boolean> {
+  if (asObject(auth).session === undefined) return false;
+  const createdTs = (await server.db.repository(User).findOneBy({ userId }))?.createdTs ?? 0;
+  return (
+    server.now() - createdTs < REPEAT_WITHIN_MS &&
+    isCorrectPassword(server, userId, password, address)
+  );
+}
+
 async function registerUser(
   server: Homeserver,
   body: Static<typeof Registration>,
+  address: string,
 ): Promise<object> {
   const guestId = await guestToUpgrade(server, body);
   const { username, password } = body;
   const userId =
     guestId ?? (username === undefined ? randomUserId(server, 'user') : toUserId(server, username));
+  const signIn = async (tx: Transaction): Promise<object> =>
+    body.inhibit_login ? { user_id: userId } : openSession(server, tx, userId, body);
+  if (await repeatsItself(server, userId, body, address)) return server.db.write(signIn);
   if (!guestId) await checkAvailable(server, server.db, userId);
   await requireStage(registrationStage(server), body.auth);
   if (!password) throw new MatrixError(400, 'M_MISSING_PARAM', 'A password is required.');
@@ -128,7 +149,7 @@ async function registerUser(
     if (needsToken && !(await spendRegistrationToken(server, tx, token))) {
       await spendInvitation(server, tx, token, userId);
     }
-    return body.inhibit_login ? { user_id: userId } : openSession(server, tx, userId, body);
+    return signIn(tx);
   });
 }
 
@@ -164,7 +185,7 @@ export const registerRoutes = [
       }
       refuseIfClosed(server);
       await limitRate(server, query.kind === 'guest' ? 'guest' : 'register', request.ip);
-      if (query.kind !== 'guest') return registerUser(server, body);
+      if (query.kind !== 'guest') return registerUser(server, body, request.ip);
       return server.db.write(async (tx) => {
         const userId = randomUserId(server, 'guest');
         await createAccount(server, tx, userId, null);

@@ -5,6 +5,7 @@ import { createAccount } from '@/server/accounts/register';
 import { findAccount } from '@/server/accounts/users';
 import type { Feature } from '@/server/Feature';
 import { route } from '@/server/http/route';
+import { createNetworkRooms, networkListingRoute } from '@/server/rooms/directory/networkRooms';
 import { callService } from './callService';
 import { followEphemeral, followEvents, listMembers } from './interest';
 import { offerRoutes } from './offerRoutes';
@@ -28,9 +29,9 @@ const pingRoute = route({
 });
 
 export const appservicesFeature: Feature = {
-  migrations: [createAppservices],
+  migrations: [createAppservices, createNetworkRooms],
   unstableFeatures: [SERVICES_FEATURE],
-  routes: [pingRoute, ...offerRoutes, ...thirdPartyRoutes],
+  routes: [pingRoute, networkListingRoute, ...offerRoutes, ...thirdPartyRoutes],
   async start(server) {
     for (const service of appservicesOf(server)) {
       await server.db.write(async (tx) => {

@@ -1,7 +1,8 @@
-import { asArray, asObject, isJsonObject, type JsonObject } from '@/protocol/json';
+import { asArray, asObject, asString, isJsonObject, type JsonObject } from '@/protocol/json';
 import { notFound } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
+import { instanceIdOf } from '@/server/rooms/directory/networkRooms';
 import { callService } from './callService';
 import { appservicesOf } from './registrations';
 
@@ -14,27 +15,32 @@ function askBridges(
   server: Homeserver,
   protocol: string | undefined,
   path: string,
-): Promise<unknown[]> {
+): Promise<{ bridgeId: string; answer: unknown }[]> {
   const bridges = appservicesOf(server).filter(({ registration }) =>
     registration.protocols?.some((offered) => offered === (protocol ?? offered)),
   );
   return Promise.all(
-    bridges.map((bridge) =>
-      callService(server, bridge, 'GET', `/thirdparty/${path}`).catch(() => undefined),
-    ),
+    bridges.map(async (bridge) => ({
+      bridgeId: bridge.id,
+      answer: await callService(server, bridge, 'GET', `/thirdparty/${path}`).catch(
+        () => undefined,
+      ),
+    })),
   );
 }
 
 async function describeProtocol(server: Homeserver, name: string): Promise<JsonObject | undefined> {
-  const answers = (await askBridges(server, name, `protocol/${encodeURIComponent(name)}`)).filter(
-    isJsonObject,
+  const answers = await askBridges(server, name, `protocol/${encodeURIComponent(name)}`);
+  const instances = answers.flatMap(({ bridgeId, answer }) =>
+    asArray(asObject(answer).instances)
+      .filter(isJsonObject)
+      .map((instance) => {
+        const networkId = asString(instance.network_id);
+        return { ...instance, instance_id: networkId && instanceIdOf(bridgeId, networkId) };
+      }),
   );
-  return (
-    answers[0] && {
-      ...answers[0],
-      instances: answers.flatMap(({ instances }) => asArray(instances)),
-    }
-  );
+  const first = answers.map(({ answer }) => answer).find(isJsonObject);
+  return first && { ...first, instances };
 }
 
 const lookUps = (['location', 'user'] as const).map((kind) =>
@@ -47,7 +53,9 @@ const lookUps = (['location', 'user'] as const).map((kind) =>
       const fields = new URLSearchParams(asObject(request.query) as Record<string, string>);
       fields.delete('access_token');
       const path = protocol ? `${kind}/${encodeURIComponent(protocol)}` : kind;
-      return (await askBridges(server, protocol, `${path}?${fields.toString()}`)).flatMap(asArray);
+      return (await askBridges(server, protocol, `${path}?${fields.toString()}`)).flatMap(
+        ({ answer }) => asArray(answer),
+      );
     },
   }),
 );

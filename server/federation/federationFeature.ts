@@ -1,12 +1,14 @@
 import type { Feature } from '@/server/Feature';
-import { eventStored } from '@/server/rooms/hooks';
+import { followRemoteUpgrade } from '@/server/rooms/create/carryPreferences';
+import { eventStored, membershipChanged } from '@/server/rooms/hooks';
 import { directoryRoutes } from './directory/directoryRoutes';
 import { publishEvent } from './events/publishEvent';
 import { backfillStopped } from './history/backfill';
 import { historyRoutes } from './history/historyRoutes';
 import { emailInviteRoutes } from './membership/emailInvites';
 import { handshakeRoutes } from './membership/handshakeRoutes';
-import { inviteRoute } from './membership/invites';
+import { inviteRoutes } from './membership/invites';
+import { declineLanesOf } from './membership/untoldDeclines';
 import { createFederation } from './schema';
 import { senderOf } from './transactions/sender';
 import { transactionRoute } from './transactions/transactionRoute';
@@ -19,7 +21,7 @@ export const federationFeature: Feature = {
     ...identityRoutes,
     transactionRoute,
     ...handshakeRoutes,
-    inviteRoute,
+    ...inviteRoutes,
     ...emailInviteRoutes,
     ...historyRoutes,
     ...directoryRoutes,
@@ -28,9 +30,15 @@ export const federationFeature: Feature = {
   async start(server) {
     if (!server.settings.federates) return;
     eventStored.on(server, (tx, stored) => publishEvent(server, tx, stored));
+    membershipChanged.on(server, (tx, change) => followRemoteUpgrade(server, tx, change));
     await senderOf(server).start();
+    await declineLanesOf(server).start();
   },
   async stop(server) {
-    await Promise.all([senderOf(server).stop(), backfillStopped(server)]);
+    await Promise.all([
+      senderOf(server).stop(),
+      declineLanesOf(server).stop(),
+      backfillStopped(server),
+    ]);
   },
 };

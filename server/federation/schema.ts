@@ -23,6 +23,11 @@ export const createFederation = migration('Federation1790000000700', ({ clustere
   ) ${clustered}`,
   `CREATE INDEX federation_outbox_topics ON federation_outbox (destination, topic)
     WHERE edu IS NOT NULL`,
+  // Invitations and knocks that were given up here while no server in the room could be told.
+  `CREATE TABLE untold_declines (
+    event_id TEXT PRIMARY KEY,
+    servers TEXT NOT NULL
+  )`,
   // Where the history that this server holds ends: events that are cited but not yet fetched.
   `CREATE TABLE history_edges (
     room_id TEXT NOT NULL,

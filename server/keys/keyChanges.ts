@@ -128,17 +128,26 @@ export async function deviceListChanges(
      UNION ALL SELECT user_id, 1 FROM user_signatures WHERE signer_id = ? AND position > ?`,
     [after, viewerId, after],
   );
-  const candidates = [...new Set([...moved, ...rekeyed.map((row) => row.user_id)])];
-  if (candidates.length === 0) return { changed: [], left: [] };
-
-  const sharing = sql.all<{ user_id: string }>(
-    `SELECT DISTINCT theirs.user_id FROM ${ENCRYPTED_ROOMS}
-     JOIN memberships ours ON ours.room_id = theirs.room_id AND ours.user_id = ? AND ours.membership = 'join'
-     WHERE theirs.user_id IN (?)`,
-    [viewerId, candidates],
-  );
-  const ofOwnDoing = rekeyed.filter((row) => row.signed || row.user_id === viewerId);
-  const changed = new Set([...(await userIds(sharing)), ...ofOwnDoing.map((row) => row.user_id)]);
+  const sharingWith = (rooms: string, among: string[]): Promise<string[]> =>
+    among.length === 0
+      ? Promise.resolve([])
+      : userIds(
+          sql.all(
+            `SELECT DISTINCT theirs.user_id FROM ${rooms}
+             JOIN memberships ours ON ours.room_id = theirs.room_id AND ours.user_id = ? AND ours.membership = 'join'
+             WHERE theirs.user_id IN (?) AND theirs.membership IN ('join', 'invite')`,
+            [viewerId, among],
+          ),
+        );
+  // People verify each other in plain rooms too, so new keys count in any.
+  const changed = new Set([
+    ...(await sharingWith(ENCRYPTED_ROOMS, moved)),
+    ...(await sharingWith(
+      'memberships theirs',
+      rekeyed.map((row) => row.user_id),
+    )),
+    ...rekeyed.filter((row) => row.signed || row.user_id === viewerId).map((row) => row.user_id),
+  ]);
   return {
     changed: [...changed],
     left: [...new Set(moved)].filter((userId) => userId !== viewerId && !changed.has(userId)),

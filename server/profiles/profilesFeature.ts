@@ -1,6 +1,7 @@
 import { profileStored } from '@/server/accounts/hooks';
 import type { Feature } from '@/server/Feature';
 import { profileRoutes } from './profileRoutes';
+import { followRemoteNames } from './remoteNames';
 import { createUserDirectory, listInDirectory, userDirectoryRoute } from './userDirectory';
 
 export const profilesFeature: Feature = {
@@ -8,5 +9,6 @@ export const profilesFeature: Feature = {
   migrations: [createUserDirectory],
   start(server) {
     profileStored.on(server, (tx, { userId }) => listInDirectory(tx, userId));
+    if (server.settings.federates) followRemoteNames(server);
   },
 };

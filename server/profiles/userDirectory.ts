@@ -23,7 +23,18 @@ export const createUserDirectory = migration('UserDirectory1790000000630', () =>
     avatar_url TEXT,
     search_text TEXT NOT NULL
   )`,
+  // Each name that someone on another server goes by in some room; empty for none.
+  `CREATE TABLE remote_names (
+    user_id TEXT NOT NULL,
+    display_name TEXT NOT NULL,
+    search_text TEXT NOT NULL,
+    PRIMARY KEY (user_id, display_name)
+  )`,
 ]);
+
+export function searchTextOf(userId: string, displayName = ''): string {
+  return foldForDirectory(` ${displayName} ${localpartOf(userId)} `);
+}
 
 /** Lists the account's own profile, never a nickname that was meant for one room. */
 export async function listInDirectory(tx: Transaction, userId: string): Promise<void> {
@@ -32,23 +43,29 @@ export async function listInDirectory(tx: Transaction, userId: string): Promise<
     `INSERT INTO user_directory (user_id, display_name, avatar_url, search_text) VALUES (?, ?, ?, ?)
      ON CONFLICT (user_id) DO UPDATE SET display_name = excluded.display_name,
        avatar_url = excluded.avatar_url, search_text = excluded.search_text`,
-    [
-      userId,
-      displayname,
-      avatar_url,
-      foldForDirectory(` ${displayname ?? ''} ${localpartOf(userId)} `),
-    ],
+    [userId, displayname, avatar_url, searchTextOf(userId, displayname)],
   );
 }
 
 const like = (column: string): string => `${column} LIKE ? ESCAPE '\\'`;
 
-const IS_VISIBLE = `EXISTS (
-  SELECT 1 FROM memberships AS theirs JOIN rooms AS r ON r.room_id = theirs.room_id
-  WHERE theirs.user_id = d.user_id AND theirs.membership = 'join'
-    AND (r.join_rule = 'public' OR r.history_visibility = 'world_readable' OR EXISTS (
-      SELECT 1 FROM memberships AS mine
-      WHERE mine.user_id = ? AND mine.room_id = r.room_id AND mine.membership = 'join')))`;
+/** Where `theirs` is a membership in a room that the seeker may look into. It takes their ID. */
+const IS_VISIBLE = `theirs.user_id = d.user_id AND theirs.membership = 'join' AND r.local_count > 0
+  AND (r.join_rule = 'public' OR r.history_visibility = 'world_readable' OR EXISTS (
+    SELECT 1 FROM memberships AS mine WHERE mine.user_id = ? AND mine.user_id <> d.user_id
+      AND mine.room_id = r.room_id AND mine.membership = 'join'))`;
+const THEIR_ROOMS = 'memberships AS theirs JOIN rooms AS r ON r.room_id = theirs.room_id';
+
+const selectLocal = (matches: string): string => `
+  SELECT user_id, display_name, avatar_url, search_text FROM user_directory AS d
+  WHERE ${matches} AND EXISTS (SELECT 1 FROM ${THEIR_ROOMS} WHERE ${IS_VISIBLE})`;
+
+/** A name counts only where the seeker can see it in use, as it may be meant for one room. */
+const selectRemote = (matches: string): string => `
+  SELECT d.user_id, d.display_name, MAX(theirs.avatar_url), d.search_text
+  FROM remote_names AS d CROSS JOIN ${THEIR_ROOMS}
+  WHERE ${matches} AND COALESCE(theirs.display_name, '') = d.display_name AND ${IS_VISIBLE}
+  GROUP BY d.user_id, d.display_name, d.search_text`;
 
 export const userDirectoryRoute = route({
   method: 'POST',
@@ -67,26 +84,22 @@ export const userDirectoryRoute = route({
     if (!term) return { results: [], limited: false };
     const words = term.split(/\s+/, MAX_WORDS);
     const limit = Math.min(body.limit ?? DEFAULT_LIMIT, MAX_LIMIT);
+    const matches = `(${like('d.user_id')} OR ${words.map(() => like('d.search_text')).join(' AND ')})`;
+    const params = [`@${term}%`, ...words.map((word) => `%${word}%`), session.userId];
     // Whole words rank first, then the starts of words, then the rest.
-    const people = await server.db.all<Person>(
-      `SELECT user_id, display_name, avatar_url FROM user_directory AS d
-       WHERE (${like('user_id')} OR ${words.map(() => like('search_text')).join(' AND ')})
-         AND ${IS_VISIBLE}
+    const names = await server.db.all<Person>(
+      `SELECT * FROM (${selectLocal(matches)} UNION ALL ${selectRemote(matches)}) AS found
        ORDER BY ${like('search_text')} DESC, ${like('search_text')} DESC, search_text LIMIT ?`,
-      [
-        `@${term}%`,
-        ...words.map((word) => `%${word}%`),
-        session.userId,
-        `% ${term} %`,
-        `% ${term}%`,
-        limit + 1,
-      ],
+      [...params, ...params, `% ${term} %`, `% ${term}%`, limit + 1],
+    );
+    const people = names.filter(
+      (name, index) => index === names.findIndex(({ user_id }) => user_id === name.user_id),
     );
     return {
-      limited: people.length > limit,
+      limited: names.length > limit,
       results: people.slice(0, limit).map((person) => ({
         user_id: person.user_id,
-        display_name: person.display_name ?? undefined,
+        display_name: person.display_name || undefined,
         avatar_url: person.avatar_url ?? undefined,
       })),
     };

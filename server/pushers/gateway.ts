@@ -1,50 +1,71 @@
-import { asArray, asObject, asString } from '@/protocol/json';
+import { asArray, asObject, asString, type JsonObject } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
 import type { Homeserver } from '@/server/Homeserver';
 import { outboundRequest, readJsonReply } from '@/server/outbound/outboundRequest';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
-import { findRoom } from '@/server/rooms/roomRecords';
 import { currentStateEvent } from '@/server/rooms/state/readState';
+import { strippedState } from '@/server/rooms/state/strippedState';
 import type { Sql } from '@/server/storage/sql';
 import type { Notification } from './notifications';
 import type { StoredPusher } from './pushers';
 
 async function details(sql: Sql, event: StoredEvent, userId: string): Promise<object> {
-  const room = await findRoom(sql, event.roomId);
-  const member = await currentStateEvent(sql, event.roomId, 'm.room.member', event.sender);
+  const { roomId, type, sender, content } = event;
+  const isTarget = event.stateKey === userId;
+  // Of a room on other servers we know only what the invitation shows.
+  const shown = isTarget ? await strippedState(sql, roomId, userId) : [];
+  async function contentOf(wanted: string, key = ''): Promise<JsonObject | undefined> {
+    const stripped = shown.find((each) => each.type === wanted && each.state_key === key);
+    return (stripped ?? (await currentStateEvent(sql, roomId, wanted, key)))?.content;
+  }
   return {
-    type: event.type,
-    sender: event.sender,
-    sender_display_name: asString(member?.content.displayname),
-    room_name: room?.name ?? undefined,
-    room_alias: room?.canonicalAlias ?? undefined,
-    content: event.content,
-    user_is_target: event.stateKey === userId,
+    type,
+    sender,
+    sender_display_name: asString((await contentOf('m.room.member', sender))?.displayname),
+    room_name: asString((await contentOf('m.room.name'))?.name),
+    room_alias: asString((await contentOf('m.room.canonical_alias'))?.alias),
+    content,
+    user_is_target: isTarget,
   };
 }
 
-/** Resolves to false if the gateway says that the device is gone. Throws if it may work later. */
-export async function push(
-  server: Homeserver,
-  { pusher, userId, savedTs }: StoredPusher,
+async function describe(
+  sql: Sql,
+  { pusher, userId }: StoredPusher,
   { event, highlight, sound }: Notification,
-): Promise<boolean> {
-  const { app_id, pushkey } = pusher;
-  const { url, ...data } = pusher.data;
+): Promise<object> {
   // A server cannot tell whether an encrypted message is urgent.
   const isUrgent = highlight || sound !== undefined || event.type === 'm.room.encrypted';
-  const notification = {
+  return {
     event_id: event.eventId,
     room_id: event.roomId,
     prio: isUrgent ? 'high' : 'low',
-    ...(data.format !== 'event_id_only' && (await details(server.db, event, userId))),
+    ...(pusher.data.format !== 'event_id_only' && (await details(sql, event, userId))),
+  };
+}
+
+/**
+ * With no `news`, only the count is sent. Resolves to false if the gateway says that the device is
+ * gone. Throws if it may work later.
+ */
+export async function push(
+  server: Homeserver,
+  stored: StoredPusher,
+  unread: number,
+  news?: Notification,
+): Promise<boolean> {
+  const { app_id, pushkey } = stored.pusher;
+  const { url, ...data } = stored.pusher.data;
+  const notification = {
+    ...(news ? await describe(server.db, stored, news) : { prio: 'low' }),
+    counts: { unread },
     devices: [
       {
         app_id,
         pushkey,
-        pushkey_ts: Math.floor(savedTs / 1000),
+        pushkey_ts: Math.floor(stored.savedTs / 1000),
         data,
-        tweaks: { highlight, sound },
+        tweaks: news && { highlight: news.highlight, sound: news.sound },
       },
     ],
   };

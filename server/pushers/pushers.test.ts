@@ -46,15 +46,29 @@ test('pushes what the rules choose, with as much as the pusher asked for', async
   });
   const eventId = await ann.send(room, 'secret');
   await expect.poll(() => pushed()[1]?.event_id).toBe(eventId);
-  expect(Object.keys(pushed()[1]).sort()).toEqual(['devices', 'event_id', 'prio', 'room_id']);
+  expect(Object.keys(pushed()[1]).sort()).toEqual([
+    'counts',
+    'devices',
+    'event_id',
+    'prio',
+    'room_id',
+  ]);
+
+  await bob.ok('POST', `/rooms/${room}/receipt/m.read/${eventId}`, {});
+  await expect.poll(() => pushed().map(({ counts }) => counts.unread)).toEqual([1, 2, 0]);
+  expect(pushed()[2].event_id).toBeUndefined();
 });
 
 test('pushes an invite from another server', async () => {
   const { bob, pushed } = await scene(startFederatedServer);
   const other = await startFederatedServer();
   onTestFinished(() => other.close());
-  const room = await (await other.register()).createRoom({ invite: [bob.userId] });
-  await expect.poll(pushed).toMatchObject([{ room_id: room, user_is_target: true }]);
+  const room = await (await other.register()).createRoom({ name: 'Den', invite: [bob.userId] });
+  await expect
+    .poll(pushed)
+    .toMatchObject([
+      { room_id: room, room_name: 'Den', user_is_target: true, counts: { unread: 1 } },
+    ]);
 });
 
 test('what a gateway failed to take is pushed after a restart, unless it has been read', async () => {
@@ -66,7 +80,7 @@ test('what a gateway failed to take is pushed after a restart, unless it has bee
   await bob.ok('POST', `/rooms/${room}/receipt/m.read/${first}`, {});
   await server.stop();
   const taken: string[] = [];
-  gateway.answer = ({ body }) => (taken.push(body.notification.content.body), [200, {}]);
+  gateway.answer = ({ body }) => (taken.push(body.notification.content?.body), [200, {}]);
   await server.restart();
   await expect.poll(() => taken.slice(-2)).toEqual(['two', 'three']);
   expect(taken).not.toContain('one');
@@ -90,11 +104,7 @@ test('a gateway must have the standard path, and an address that is allowed', as
   const { server, gateway, bob, pusher } = await scene(() => startTestServer());
   const elsewhere = { ...pusher, data: { url: `${gateway.url}/admin` } };
   expect((await bob.request('POST', '/pushers/set', elsewhere)).status).toBe(400);
-  const pushing = push(
-    server.homeserver,
-    { pusher, userId: bob.userId },
-    { event: { roomId: '', sender: '' } },
-  );
+  const pushing = push(server.homeserver, { pusher, userId: bob.userId }, 0);
   await expect(pushing).rejects.toThrow('unreachable');
   expect(gateway.heard).toEqual([]);
 });

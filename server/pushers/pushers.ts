@@ -24,6 +24,8 @@ export interface StoredPusher {
   savedTs: number;
   /** All that notifies up to here has been pushed. */
   position: number;
+  /** The count that the device was last told. */
+  unread: number;
 }
 
 /** `id` is the position at which it was first saved. It ends with the device that last saved it. */
@@ -37,6 +39,7 @@ export const createPushers = migration('Pushers1790000000800', () => [
     json TEXT NOT NULL,
     saved_ts BIGINT NOT NULL,
     position BIGINT NOT NULL,
+    unread INTEGER NOT NULL DEFAULT 0,
     UNIQUE (app_id, pushkey, user_id)
   )`,
   'CREATE INDEX pushers_by_user ON pushers (user_id)',
@@ -44,7 +47,7 @@ export const createPushers = migration('Pushers1790000000800', () => [
 
 export async function findPusher(sql: Sql, id: number): Promise<StoredPusher | undefined> {
   const row = await sql.get<Omit<StoredPusher, 'pusher'> & { json: string }>(
-    'SELECT json, user_id AS "userId", saved_ts AS "savedTs", position FROM pushers WHERE id = ?',
+    'SELECT json, user_id AS "userId", saved_ts AS "savedTs", position, unread FROM pushers WHERE id = ?',
     [id],
   );
   return row && { ...row, pusher: JSON.parse(row.json) };

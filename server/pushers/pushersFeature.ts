@@ -1,7 +1,8 @@
 import { deviceDeleted } from '@/server/accounts/hooks';
 import type { Feature } from '@/server/Feature';
+import { receiptStored } from '@/server/receipts/receipts';
 import { eventStored, membershipChanged } from '@/server/rooms/hooks';
-import { pusherLanesOf, roomLanesOf } from './dispatch';
+import { pusherLanesOf, recountOnCommit, roomLanesOf } from './dispatch';
 import { notificationsRoute } from './notificationsRoute';
 import { pusherRoutes } from './pusherRoutes';
 import { createPushers } from './pushers';
@@ -13,9 +14,11 @@ export const pushersFeature: Feature = {
     const rooms = roomLanesOf(server);
     eventStored.on(server, (tx, { room }) => rooms.wakeOnCommit(tx, room.roomId));
     // An invite to a room that is only on other servers joins no timeline.
-    membershipChanged.on(server, (tx, { roomId, membership }) => {
+    membershipChanged.on(server, async (tx, { roomId, userId, membership }) => {
       if (membership === 'invite') rooms.wakeOnCommit(tx, roomId);
+      else if (membership !== 'join') await recountOnCommit(server, tx, userId);
     });
+    receiptStored.on(server, (tx, { user_id }) => recountOnCommit(server, tx, user_id));
     deviceDeleted.on(server, async (tx, { userId, deviceId }) => {
       await tx.run('DELETE FROM pushers WHERE user_id = ? AND device_id = ?', [userId, deviceId]);
     });

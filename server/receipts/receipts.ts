@@ -38,6 +38,16 @@ export const createReceipts = migration('Receipts1790000000600', (dialect) => [
   ) ${dialect.clustered}`,
   'CREATE INDEX receipts_in_room ON receipts (room_id, position)',
   'CREATE INDEX receipts_in_stream ON receipts (position)',
+  // One for each member of another server at most, waiting for its event to arrive from a third.
+  `CREATE TABLE early_receipts (
+    room_id TEXT NOT NULL,
+    user_id TEXT NOT NULL,
+    thread_id TEXT NOT NULL,
+    event_id TEXT NOT NULL,
+    ts BIGINT NOT NULL,
+    PRIMARY KEY (room_id, user_id)
+  )`,
+  'CREATE INDEX early_receipts_by_event ON early_receipts (event_id)',
 ]);
 
 /** A receipt only moves forwards, so a slow device cannot mark read messages unread. */

@@ -7,10 +7,11 @@ import { onEdu } from '@/server/federation/transactions/edus';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
 import { findEvent } from '@/server/rooms/events/storedEvents';
+import { eventStored } from '@/server/rooms/hooks';
 import { requireJoined } from '@/server/rooms/members/memberships';
 import { viewRoom } from '@/server/rooms/RoomView';
 import { createReceipts, MAIN_THREAD, receiptStored, storeReceipt, UNTHREADED } from './receipts';
-import { publishReceipt, receiveReceipts } from './remoteReceipts';
+import { applyEarlyReceipts, publishReceipt, receiveReceipts } from './remoteReceipts';
 
 const MARKERS = ['m.fully_read', 'm.read', 'm.read.private'] as const;
 type Markers = Partial<Record<(typeof MARKERS)[number], string>>;
@@ -60,6 +61,9 @@ export const receiptsFeature: Feature = {
   start(server) {
     if (!server.settings.federates) return;
     receiptStored.on(server, (tx, receipt) => publishReceipt(server, tx, receipt));
+    eventStored.on(server, async (tx, { event, isForeign }) => {
+      if (isForeign) await applyEarlyReceipts(server, tx, event);
+    });
     onEdu(server, 'm.receipt', (origin, content) => receiveReceipts(server, origin, content));
   },
   routes: [

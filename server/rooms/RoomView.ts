@@ -92,6 +92,11 @@ export class RoomView {
     return new RoomView(this.viewer, this.roomId, this.changes, this.ignored, asOf);
   }
 
+  /** When they first joined, or beyond everything if they never did. */
+  get firstJoin(): number {
+    return this.own.find(({ value }) => value === 'join')?.position ?? LAST_POSITION;
+  }
+
   seesPosition(position: number): boolean {
     return this.ranges.some(({ from, to }) => from <= position && position <= to);
   }
@@ -194,7 +199,7 @@ export async function viewRoomAsServer(
   sql: Sql,
   serverName: string,
   roomId: string,
-): Promise<Pick<RoomView, 'seesPosition'>> {
+): Promise<Pick<RoomView, 'seesPosition' | 'firstJoin'>> {
   const shared = await readChanges(sql, '', roomId);
   const byUser = new Map([['', shared]]);
   const theirs = await sql.all<Change & { userId: string }>(
@@ -209,7 +214,10 @@ export async function viewRoomAsServer(
     const inOrder = changes.toSorted((left, right) => left.position - right.position);
     return new RoomView({ userId }, roomId, inOrder, new Set());
   });
-  return { seesPosition: (position) => views.some((view) => view.seesPosition(position)) };
+  return {
+    seesPosition: (position) => views.some((view) => view.seesPosition(position)),
+    firstJoin: views.reduce((first, view) => Math.min(first, view.firstJoin), LAST_POSITION),
+  };
 }
 
 /** Refuses strangers, in the same words whether or not the room exists. */

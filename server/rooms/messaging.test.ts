@@ -55,7 +55,7 @@ test('events are hashed, linked and signed, with the same key after a restart', 
     const pdu = { ...JSON.parse(row.envelope), content: JSON.parse(row.content) };
     const reference = eventReferenceJson(pdu, DEFAULT_ROOM_VERSION);
     expect(pdu.hashes.sha256).toBe(contentHash(pdu, sha256));
-    expect(row.event_id).toBe(eventIdOf(reference, sha256));
+    expect(row.event_id).toBe(eventIdOf(pdu, DEFAULT_ROOM_VERSION, sha256));
     expect(pdu.signatures).toEqual({ localhost: { [signer.keyId]: signer.sign(reference) } });
     expect(pdu.prev_events).toEqual(index > 0 ? [rows[index - 1].event_id] : []);
     expect(pdu.auth_events).not.toContain(rows[0].event_id);

@@ -54,6 +54,8 @@ async function receiveInRoom(
       error = await (isMember
         ? receiveEvent(source, event)
         : receiveWithdrawal(server, room, event));
+      // An event that was judged and kept has been handled, whatever the verdict.
+      if (error && (await unknownAmong(db, [event.eventId])).length === 0) error = undefined;
     } catch (thrown) {
       if (!(thrown instanceof MatrixError) || thrown.status >= 500) throw thrown;
       error = thrown.message;

@@ -35,11 +35,12 @@ export function inGraphOrder<Event extends SignedEvent>(
 export async function mustWithhold(
   sql: Sql,
   pdu: Pdu,
-  { version }: RoomFormat,
+  { roomId, version }: RoomFormat,
   levels: PowerLevels,
 ): Promise<boolean> {
   if (pdu.type !== 'm.room.redaction') return false;
   const [target] = await findEvents(sql, [redactionTarget(pdu, version) ?? '']);
+  if (target && target.roomId !== roomId) return true;
   if (target && serverNameOf(target.sender) === serverNameOf(pdu.sender)) return false;
   return levels.levelOf(pdu.sender) < levels.threshold('redact');
 }

@@ -40,7 +40,8 @@ function stateRoute(name: 'state' | 'state_ids'): Route {
     query: Type.Object({ event_id: Type.String() }),
     async handle({ server: { db }, origin, params, query }) {
       const event = await requireEventForMember(db, origin, params.roomId, query.event_id);
-      if (event.stateAfter === null) throw notFound('The state at that event is not known here.');
+      if (event.stateAfter === null || event.status === 'rejected')
+        throw notFound('The state at that event is not known here.');
       const state = await stateBefore(db, event);
       const chain = await authChainOf(db, [...state.values()]);
       return name === 'state'

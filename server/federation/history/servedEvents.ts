@@ -3,6 +3,7 @@ import { authIdsOf, prevIdsOf, type Pdu } from '@/protocol/pdu';
 import { redactEvent } from '@/protocol/redaction';
 import { AuthGraph } from '@/protocol/stateResolution/AuthGraph';
 import { requireAllowedByAcl } from '@/server/federation/serverAcl';
+import { erasedSenders, isPersonal } from '@/server/rooms/events/erasure';
 import { acceptedEvents } from '@/server/rooms/graph/forks';
 import { loadGraphEvents, type GraphEvent } from '@/server/rooms/graph/graphEvents';
 import { hasMembersIn } from '@/server/rooms/members/roomServers';
@@ -31,11 +32,14 @@ export async function asSeenBy(
 ): Promise<Pdu[]> {
   const view = await viewRoomAsServer(sql, origin, room.roomId);
   const isMember = await hasMembersIn(sql, room.roomId, origin);
+  const authored = events.map(({ pdu, position }) => ({ sender: pdu.sender, position }));
+  const erased = await erasedSenders(sql, view, authored);
   return events.map(({ pdu, status, position }) => {
     // An outlier's position says only when it was fetched.
     const isVisible =
       status === 'outlier' ? isMember && pdu.state_key !== undefined : view.seesPosition(position);
-    return isVisible ? pdu : redactEvent(pdu, room.version);
+    const isErased = erased.has(pdu.sender) && isPersonal(pdu.sender, pdu.state_key);
+    return isVisible && !isErased ? pdu : redactEvent(pdu, room.version);
   });
 }
 

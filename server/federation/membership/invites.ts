@@ -1,5 +1,6 @@
-import { Type } from 'typebox';
+import { Type, type Static } from 'typebox';
 import { isRoomId, serverNameOf } from '@/protocol/ids';
+import { asArray, asObject } from '@/protocol/json';
 import { forbidden, invalidParam, MatrixError, notFound } from '@/protocol/MatrixError';
 import type { Pdu } from '@/protocol/pdu';
 import { findRoomVersion } from '@/protocol/roomVersions';
@@ -25,6 +26,7 @@ import { proposeEvent } from '@/server/rooms/events/appendEvent';
 import { checkLocalRules } from '@/server/rooms/events/localRules';
 import { acceptedEvents } from '@/server/rooms/graph/forks';
 import { memberDraft, type MembershipDraft } from '@/server/rooms/members/changeMembership';
+import { findRoom } from '@/server/rooms/roomRecords';
 import { LAST_POSITION } from '@/server/rooms/RoomView';
 import { sha256, signerOf } from '@/server/rooms/signingKey';
 import { introducingState } from '@/server/rooms/state/strippedState';
@@ -84,35 +86,61 @@ export async function inviteRemoteUser(
   return eventId;
 }
 
-export const inviteRoute = federationRoute({
-  method: 'PUT',
-  path: '/v2/invite/:roomId/:eventId',
-  body: Type.Object({
-    room_version: Type.String(),
-    event: AnyObject,
-    invite_room_state: Type.Optional(Type.Array(Type.Unknown())),
-  }),
-  async handle({ server, origin, params: { roomId }, body }) {
-    const { room_version } = body;
-    const version = findRoomVersion(room_version);
-    if (!version) {
-      const reason = "This server does not support the room's version.";
-      throw new MatrixError(400, 'M_INCOMPATIBLE_ROOM_VERSION', reason, { room_version });
-    }
-    await limitRate(server, 'invite', origin);
-    await requireAllowedByAcl(server.db, roomId, origin);
-    const format = { roomId, version };
-    const event = await verifyEvent(server, parseEvent(body.event, format), version);
-    const { type, content, sender, state_key: target = '' } = event.pdu;
-    const isInvitation = type === 'm.room.member' && content.membership === 'invite';
-    if (!isRoomId(roomId) || !isInvitation || !event.isIntact || serverNameOf(sender) !== origin) {
-      throw invalidParam('This is not an invitation from that server.');
-    }
-    await askForUser(server, target);
-    if (!(await findAccount(server.db, target))) throw notFound(`There is no account ${target}.`);
-
-    const pdu = countersign(server, event.pdu, version);
-    await storeOutsideMembership(server, { ...event, pdu }, format, body.invite_room_state);
-    return { event: pdu };
-  },
+const InviteBody = Type.Object({
+  room_version: Type.String(),
+  event: AnyObject,
+  invite_room_state: Type.Optional(Type.Array(Type.Unknown())),
 });
+
+async function receiveInvitation(
+  server: Homeserver,
+  origin: string,
+  roomId: string,
+  body: Static<typeof InviteBody>,
+): Promise<{ event: Pdu }> {
+  const { room_version } = body;
+  const version = findRoomVersion(room_version);
+  if (!version) {
+    const reason = "This server does not support the room's version.";
+    throw new MatrixError(400, 'M_INCOMPATIBLE_ROOM_VERSION', reason, { room_version });
+  }
+  await limitRate(server, 'invite', origin);
+  await requireAllowedByAcl(server.db, roomId, origin);
+  const format = { roomId, version };
+  const event = await verifyEvent(server, parseEvent(body.event, format), version);
+  const { type, content, sender, state_key: target = '' } = event.pdu;
+  const isInvitation = type === 'm.room.member' && content.membership === 'invite';
+  if (!isRoomId(roomId) || !isInvitation || !event.isIntact || serverNameOf(sender) !== origin) {
+    throw invalidParam('This is not an invitation from that server.');
+  }
+  await askForUser(server, target);
+  if (!(await findAccount(server.db, target))) throw notFound(`There is no account ${target}.`);
+
+  const pdu = countersign(server, event.pdu, version);
+  await storeOutsideMembership(server, { ...event, pdu }, format, body.invite_room_state);
+  return { event: pdu };
+}
+
+export const inviteRoutes = [
+  federationRoute({
+    method: 'PUT',
+    path: '/v2/invite/:roomId/:eventId',
+    body: InviteBody,
+    handle: ({ server, origin, params, body }) =>
+      receiveInvitation(server, origin, params.roomId, body),
+  }),
+  // Only for versions 1 and 2, whose events have the same form.
+  federationRoute({
+    method: 'PUT',
+    path: '/v1/invite/:roomId/:eventId',
+    body: AnyObject,
+    async handle({ server, origin, params: { roomId }, body: event }) {
+      const room_version = (await findRoom(server.db, roomId))?.version.id === '2' ? '2' : '1';
+      const invite_room_state = asArray(asObject(event.unsigned).invite_room_state);
+      return [
+        200,
+        await receiveInvitation(server, origin, roomId, { room_version, event, invite_room_state }),
+      ];
+    },
+  }),
+];

@@ -16,6 +16,7 @@ import { shakeHands, signMembership } from './handshake';
 import { inviteRemoteUser } from './invites';
 import { joinRemoteRoom, joinsEnded } from './joinRemoteRoom';
 import { storeOutsideMembership } from './outsideMemberships';
+import { declineLater } from './untoldDeclines';
 
 /** Someone who declines an invitation is not kept waiting by a server that is down. */
 const DECLINE = { timeoutMs: 5000, servers: 2 };
@@ -52,7 +53,7 @@ async function knock(
   return event.eventId;
 }
 
-/** Always takes effect here. If no server in the room can be told, an event of our own stands in. */
+/** Always takes effect here. If no server in the room can be told, one of our own stands in, and they are told later. */
 async function decline(
   server: Homeserver,
   draft: MembershipDraft,
@@ -74,6 +75,7 @@ async function decline(
   };
   const event = told?.event ?? (await signMembership(server, draft, room, links));
   await storeOutsideMembership(server, event, room);
+  if (!told && servers.length > 0) await declineLater(server, event.eventId, servers);
   return event.eventId;
 }
 

@@ -92,7 +92,7 @@ export function partitionCases(peers: () => [TestServer, Peer]) {
       .toEqual(script('here'));
   });
 
-  test("an invitation declined while the inviter's server is out of reach is gone on every device", async () => {
+  test("an invitation declined while the inviter's server is out of reach is gone on every device, and told later", async () => {
     const [ours, theirs] = peers();
     const [invitee, inviter] = [await ours.register(), await theirs.register()];
     const laptop = await ours.login(invitee);
@@ -103,5 +103,6 @@ export function partitionCases(peers: () => [TestServer, Peer]) {
     );
     expect((await laptop.sync()).rooms.leave[room]).toBeDefined();
     expect(await listed(laptop, 'invite', room)).toBeUndefined();
+    await expect.poll(() => membershipSeenBy(inviter, room, invitee)).toBe('leave');
   });
 }

@@ -29,6 +29,16 @@ describe('with a mail server', () => {
     return { ann, bob, roomId, link };
   }
 
+  test('a new room can invite addresses, unless one is malformed', async () => {
+    const ann = await post.server.register();
+    const to = (address: string) => ({ invite_3pid: [{ medium: 'email', address }] });
+    expect((await ann.request('POST', '/createRoom', to('nobody'))).status).toBe(400);
+    const roomId = await ann.createRoom(to('founder@example.org'));
+    const { link } = await post.mailbox.next('founder@example.org');
+    expect((await claim(await post.server.register(), link)).body).toEqual({ room_id: roomId });
+    expect(await ann.ok('GET', '/joined_rooms')).toEqual({ joined_rooms: [roomId] });
+  });
+
   test('the room records an invitation without its address, and the link serves one person', async () => {
     const { ann, bob, roomId, link } = await invited(' Roberta@Example.org');
     const [record] = await records(ann, roomId);

@@ -1,6 +1,8 @@
+import { serverNameOf } from '@/protocol/ids';
 import { asArray } from '@/protocol/json';
 import { getAccountData, setAccountData } from '@/server/accountData/accountData';
 import type { Homeserver } from '@/server/Homeserver';
+import { moveListings } from '@/server/rooms/directory/moveListings';
 import type { MembershipChange } from '@/server/rooms/hooks';
 import { findRoom } from '@/server/rooms/roomRecords';
 import { currentStateEvent } from '@/server/rooms/state/readState';
@@ -33,4 +35,17 @@ export async function carryPreferences(
     .filter((roomIds) => roomIds.includes(oldRoomId) && !roomIds.includes(roomId));
   for (const roomIds of outdated) roomIds.push(roomId);
   if (outdated.length > 0) await setAccountData(server, tx, { userId, type: 'm.direct' }, direct);
+}
+
+/** After an upgrade on another server, our addresses and listing follow the first of us to join. */
+export async function followRemoteUpgrade(
+  server: Homeserver,
+  tx: Transaction,
+  { roomId, userId, membership }: MembershipChange,
+): Promise<void> {
+  if (membership !== 'join' || serverNameOf(userId) !== server.settings.serverName) return;
+  const room = await findRoom(tx, roomId);
+  const isFirstOfOurs = room?.localCount === 1 && room.joinedCount > 1;
+  const oldRoomId = isFirstOfOurs && (await confirmedPredecessor(tx, roomId));
+  if (oldRoomId) await moveListings(tx, oldRoomId, roomId);
 }

@@ -16,7 +16,6 @@ export const CreateRoomBody = Type.Partial(
     topic: Type.String(),
     is_direct: Type.Boolean(),
     invite: Type.Array(UserId, { maxItems: MAX_INITIAL_EVENTS }),
-    invite_3pid: Type.Array(AnyObject, { maxItems: 0 }),
     creation_content: AnyObject,
     power_level_content_override: AnyObject,
     initial_state: Type.Array(

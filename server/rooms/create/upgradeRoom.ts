@@ -3,7 +3,7 @@ import { MODERATOR_LEVEL, type PowerLevels } from '@/protocol/PowerLevels';
 import type { RoomVersion } from '@/protocol/roomVersions';
 import type { Homeserver } from '@/server/Homeserver';
 import { aliasesOf, keepAliases } from '@/server/rooms/directory/aliases';
-import { setPublished } from '@/server/rooms/directory/publicRooms';
+import { moveListings } from '@/server/rooms/directory/moveListings';
 import { appendEvent } from '@/server/rooms/events/appendEvent';
 import { selectEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import { joinedUserIds } from '@/server/rooms/members/memberships';
@@ -99,9 +99,7 @@ async function carrySettingsAndBans(upgrade: Upgrade, roomId: string): Promise<v
 
 async function moveAddresses(upgrade: Upgrade, roomId: string): Promise<void> {
   const { tx, sender, old, oldLevels } = upgrade;
-  await tx.run('UPDATE room_aliases SET room_id = ? WHERE room_id = ?', [roomId, old.roomId]);
-  await setPublished(tx, roomId, old.published === 1);
-  await setPublished(tx, old.roomId, false);
+  await moveListings(tx, old.roomId, roomId);
 
   const type = 'm.room.canonical_alias';
   const advertised = await currentStateEvent(tx, old.roomId, type);

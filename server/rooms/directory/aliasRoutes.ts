@@ -7,6 +7,7 @@ import { resolveAlias } from '@/server/federation/directory/remoteAliases';
 import { route } from '@/server/http/route';
 import { appendEvent } from '@/server/rooms/events/appendEvent';
 import { requireJoined } from '@/server/rooms/members/memberships';
+import { requireRoom } from '@/server/rooms/roomRecords';
 import { LAST_POSITION, viewRoom } from '@/server/rooms/RoomView';
 import { currentStateEvent, maySetState } from '@/server/rooms/state/readState';
 import { addAlias, advertisedAliases, aliasesOf, keepAliases, requireAlias } from './aliases';
@@ -39,7 +40,8 @@ export const aliasRoutes = [
       server.db.write(async (tx) => {
         if (!isRoomId(roomId)) throw invalidParam('room_id is not a room ID.');
         requireNamespace(server, service, 'aliases', alias);
-        await requireJoined(tx, roomId, userId);
+        // A bridge may name a room that only the people whom it stands for are in.
+        await (service ? requireRoom(tx, roomId) : requireJoined(tx, roomId, userId));
         if (!(await addAlias(server, tx, { alias, roomId, creator: userId }))) {
           throw new MatrixError(409, 'M_UNKNOWN', `The address ${alias} is taken.`);
         }

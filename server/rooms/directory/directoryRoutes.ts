@@ -22,7 +22,8 @@ async function listDirectory(
   const name = typedName?.trim().toLowerCase();
   if (!name || name === server.settings.serverName)
     return listPublicRooms(server.db, directoryQueryOf(body));
-  const { limit, since, filter } = body;
+  const { limit, filter } = body;
+  const since = body.since ?? undefined;
   const path = '/v1/publicRooms';
   const reply = await federationRequest(
     server,

@@ -3,14 +3,14 @@ import type { JsonObject } from '@/protocol/json';
 import { invalidParam } from '@/protocol/MatrixError';
 import { selectRooms, type Room } from '@/server/rooms/roomRecords';
 import { foldForDirectory } from '@/server/rooms/state/roomSummary';
-import { Limit, OptionalText } from '@/server/rooms/timeline/paging';
+import { Limit } from '@/server/rooms/timeline/paging';
 import type { Sql, SqlParam, Transaction } from '@/server/storage/sql';
 
 const MAX_PAGE = 500;
 const MAX_SEARCH_WORDS = 8;
 
 /** A listed room that has since been made private, or that everyone here has left, is not shown. */
-const LISTED = `WHERE published = 1 AND local_count > 0
+const LISTED = `local_count > 0
   AND (join_rule IN ('public', 'knock', 'knock_restricted') OR history_visibility = 'world_readable')`;
 
 export interface DirectoryQuery {
@@ -19,6 +19,9 @@ export interface DirectoryQuery {
   search?: string;
   /** Null stands for ordinary rooms. */
   roomTypes?: (string | null)[];
+  /** A bridged network whose rooms are listed in place of the server's own. */
+  instanceId?: string;
+  allNetworks?: boolean;
   /** Leaves out the rooms that are for this server only. */
   forOtherServers?: boolean;
 }
@@ -27,7 +30,9 @@ const TextOrNull = Type.Union([Type.String(), Type.Null()]);
 
 export const DirectoryBody = Type.Object({
   limit: Limit,
-  since: OptionalText,
+  since: Type.Optional(TextOrNull),
+  third_party_instance_id: Type.Optional(TextOrNull),
+  include_all_networks: Type.Optional(Type.Boolean()),
   filter: Type.Optional(
     Type.Object({
       generic_search_term: Type.Optional(TextOrNull),
@@ -40,10 +45,14 @@ export function directoryQueryOf({
   limit,
   since,
   filter,
+  third_party_instance_id,
+  include_all_networks,
 }: Static<typeof DirectoryBody>): DirectoryQuery {
   return {
     limit,
-    since,
+    since: since ?? undefined,
+    instanceId: third_party_instance_id ?? undefined,
+    allNetworks: include_all_networks,
     search: filter?.generic_search_term ?? undefined,
     roomTypes: filter?.room_types,
   };
@@ -81,13 +90,20 @@ export function parseOffset(token: string | undefined): number {
 
 export const formatOffset = (offset: number): string => `o${offset}`;
 
+function publishedIn({ instanceId, allNetworks }: DirectoryQuery): string {
+  const inNetwork = 'room_id IN (SELECT room_id FROM network_rooms';
+  if (instanceId) return `${inNetwork} WHERE instance_id = ?)`;
+  return allNetworks ? `(published = 1 OR ${inNetwork}))` : 'published = 1';
+}
+
 /** Largest rooms first. Every word searched for must be in the name, the topic or the address. */
 export async function listPublicRooms(sql: Sql, query: DirectoryQuery): Promise<JsonObject> {
   const limit = Math.min(query.limit || MAX_PAGE, MAX_PAGE);
   const offset = parseOffset(query.since);
   const words = foldForDirectory(query.search ?? '').match(/\S{1,100}/g) ?? [];
-  let where = query.forOtherServers ? `${LISTED} AND local_only = 0` : LISTED;
-  const params: SqlParam[] = [];
+  let where = `WHERE ${publishedIn(query)} AND ${LISTED}`;
+  if (query.forOtherServers) where += ' AND local_only = 0';
+  const params: SqlParam[] = query.instanceId ? [query.instanceId] : [];
   for (const word of words.slice(0, MAX_SEARCH_WORDS)) {
     where += ` AND search_text LIKE ? ESCAPE '!'`;
     params.push(`%${word.replace(/[!%_]/g, '!$&')}%`);

@@ -2,6 +2,7 @@ import type { ClientEvent, UnsignedData } from '@/protocol/events';
 import type { RoomView } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
 import { findBundles, type Bundle } from './bundles';
+import { erasedSenders, isPersonal } from './erasure';
 import { findEvents, type StoredEvent } from './storedEvents';
 
 export interface SerialiseOptions {
@@ -33,6 +34,11 @@ export function bareClientEvent(event: StoredEvent, omitRoomId = false): ClientE
 /** Someone who has left learns that a message is gone, but not the reason given afterwards. */
 function redactionFor(view: RoomView, redaction: StoredEvent): StoredEvent {
   return view.seesPosition(redaction.position) ? redaction : { ...redaction, content: {} };
+}
+
+function withoutWords(event: StoredEvent): StoredEvent {
+  const { type, content } = event;
+  return { ...event, content: type === 'm.room.member' ? { membership: content.membership } : {} };
 }
 
 async function serialiseBundle(
@@ -70,6 +76,11 @@ export async function toClientEvents(
   const linked = new Map<string | undefined, StoredEvent>();
   for (const event of await findEvents(sql, linkedIds.flat())) linked.set(event.eventId, event);
   const bundles = bundle ? await findBundles(sql, view, events) : undefined;
+  const erased = await erasedSenders(sql, view, [...events, ...linked.values()]);
+  const shown = (event: StoredEvent): StoredEvent =>
+    erased.has(event.sender) && isPersonal(event.sender, event.stateKey)
+      ? withoutWords(event)
+      : event;
   const { userId, deviceId } = view.viewer;
 
   const serialised: ClientEvent[] = [];
@@ -83,15 +94,15 @@ export async function toClientEvents(
     }
     if (event.replacesState) unsigned.replaces_state = event.replacesState;
     const previous = linked.get(previousIdOf(event));
-    if (previous) unsigned.prev_content = previous.content;
+    if (previous) unsigned.prev_content = shown(previous).content;
     const redaction = linked.get(event.redactedBy);
     if (redaction) {
-      unsigned.redacted_because = bareClientEvent(redactionFor(view, redaction), omitRoomId);
+      unsigned.redacted_because = bareClientEvent(redactionFor(view, shown(redaction)), omitRoomId);
     }
     const related = bundles?.get(event.eventId);
     if (related) unsigned['m.relations'] = await serialiseBundle(sql, view, related, omitRoomId);
 
-    const client = bareClientEvent(event, omitRoomId);
+    const client = bareClientEvent(shown(event), omitRoomId);
     client.unsigned = unsigned;
     serialised.push(client);
   }

@@ -110,10 +110,13 @@ export async function checkLocalRules(
   sql: Sql,
   proposal: Proposal,
 ): Promise<void> {
-  const { type, stateKey } = proposal.draft;
+  const { roomId, type, stateKey, content } = proposal.draft;
   if (type === 'm.room.redaction') return checkRedaction(sql, proposal);
   if (type === 'm.room.member') return checkLocalMembership(server, sql, proposal);
   if (stateKey === undefined) return checkRelation(sql, proposal.draft);
   if (type === 'm.room.encryption' && stateKey === '') return checkEncryption(proposal);
+  if (type === 'm.room.tombstone' && content.replacement_room === roomId) {
+    throw invalidParam('A room cannot replace itself.');
+  }
   if (type === 'm.room.canonical_alias') return checkCanonicalAlias(server, sql, proposal);
 }
