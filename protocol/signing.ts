@@ -23,15 +23,23 @@ export interface SignedEvent {
   pdu: Pdu;
 }
 
-const withoutSignatures = (value: object): object => ({
-  ...value,
-  signatures: undefined,
-  unsigned: undefined,
-});
+const UNSIGNED_KEYS = ['signatures', 'unsigned'];
+const UNHASHED_KEYS = [...UNSIGNED_KEYS, 'hashes'];
+
+/** A copy with one key set. V8 makes a new shape for each object that gains a key after a spread. */
+function withKey<Value extends object, Key extends string, Added>(
+  value: Value,
+  key: Key,
+  added: Added,
+): Value & Record<Key, Added> {
+  const copy = { [key]: added, ...value } as Record<Key, Added>;
+  copy[key] = added;
+  return copy as Value & Record<Key, Added>;
+}
 
 /** The text that a signature on `value` covers. */
 export function signableJson(value: object): string {
-  return canonicalJson(withoutSignatures(value));
+  return canonicalJson(value, true, UNSIGNED_KEYS);
 }
 
 /** A copy of `value` with one more signature. */
@@ -42,10 +50,8 @@ export function withSignature<Value extends object>(
   signature: string,
 ): Value & { signatures: Signatures } {
   const existing = asObject((value as JsonObject).signatures) as Signatures;
-  return {
-    ...value,
-    signatures: { ...existing, [name]: { ...existing[name], [keyId]: signature } },
-  };
+  const own = withKey(existing[name] ?? {}, keyId, signature);
+  return withKey(value, 'signatures', withKey(existing, name, own));
 }
 
 export function signJson<Value extends object>(
@@ -57,14 +63,12 @@ export function signJson<Value extends object>(
 
 /** The hash of the whole event, by which a receiver knows that its content was not changed. */
 export function contentHash(event: BasicEvent, sha256: Sha256, wholeNumbers?: boolean): string {
-  return encodeBase64(
-    sha256(canonicalJson(withoutSignatures({ ...event, hashes: undefined }), wholeNumbers)),
-  );
+  return encodeBase64(sha256(canonicalJson(event, wholeNumbers, UNHASHED_KEYS)));
 }
 
 /** What an event's ID and its signatures cover: only the parts that outlive a redaction. */
 export function eventReferenceJson(event: BasicEvent, version: RoomVersion): string {
-  return canonicalJson(withoutSignatures(redactEvent(event, version)), version.wholeNumbers);
+  return canonicalJson(redactEvent(event, version), version.wholeNumbers, UNSIGNED_KEYS);
 }
 
 export function eventIdOf(
@@ -83,7 +87,7 @@ export function hashAndSignEvent(
   signer: Signer,
   sha256: Sha256,
 ): SignedEvent {
-  const hashed = { ...event, hashes: { sha256: contentHash(event, sha256) } };
+  const hashed = withKey(event, 'hashes', { sha256: contentHash(event, sha256) });
   const reference = eventReferenceJson(hashed, version);
   return {
     eventId: eventIdOf(event, version, sha256, reference),

@@ -72,7 +72,9 @@ export async function proposeEvent(
     ...authKeys,
     ...(stateKey === undefined ? [] : [[type, stateKey] as [string, string]]),
   ]);
-  event.auth_events = authKeys.flatMap((key) => state(...key)?.eventId ?? []);
+  event.auth_events = authKeys
+    .map((key) => state(...key)?.eventId)
+    .filter((id) => id !== undefined);
   if (version.eventIds === 'named') await nameEvent(server, sql, event, version);
   const levels = powerLevelsIn(state);
   const createEventId = state('m.room.create', '')?.eventId ?? '';

@@ -72,9 +72,14 @@ export async function toClientEvents(
 ): Promise<ClientEvent[]> {
   const previousIdOf = (event: StoredEvent): string | undefined =>
     event.replacesState && view.seesPosition(event.position) ? event.replacesState : undefined;
-  const linkedIds = events.flatMap((event) => [previousIdOf(event) ?? [], event.redactedBy ?? []]);
+  const linkedIds: string[] = [];
+  for (const event of events) {
+    const previousId = previousIdOf(event);
+    if (previousId) linkedIds.push(previousId);
+    if (event.redactedBy) linkedIds.push(event.redactedBy);
+  }
   const linked = new Map<string | undefined, StoredEvent>();
-  for (const event of await findEvents(sql, linkedIds.flat())) linked.set(event.eventId, event);
+  for (const event of await findEvents(sql, linkedIds)) linked.set(event.eventId, event);
   const bundles = bundle ? await findBundles(sql, view, events) : undefined;
   const erased = await erasedSenders(sql, view, [...events, ...linked.values()]);
   const shown = (event: StoredEvent): StoredEvent =>
