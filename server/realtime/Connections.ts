@@ -2,9 +2,11 @@ import type { Socket } from 'socket.io';
 import type { Session } from '@/server/accounts/sessions';
 import type { Homeserver } from '@/server/Homeserver';
 import { topics, type Topic } from '@/server/Notifier';
-import { viewRoom, type RoomView } from '@/server/rooms/RoomView';
+import type { RoomView } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
+import { recentChangesOf } from '@/server/sync/RecentChanges';
 import { SharedReads } from '@/server/sync/SharedReads';
+import { liveView } from './liveView';
 
 const MAX_BATCH = 32;
 
@@ -85,11 +87,12 @@ export class Connections {
       })),
     );
     if (targets.length === 0) return;
-    const sql = SharedReads.at(this.server, await this.server.db.position());
+    const upTo = await recentChangesOf(this.server).catchUp();
+    const sql = SharedReads.at(this.server, upTo);
     const composed = await Promise.all(
       targets.map(async ({ roomId, compose, socket }) => {
         const session = sessionOf(socket);
-        const view = await viewRoom(sql, session, roomId);
+        const view = await liveView(this.server, session, roomId, upTo);
         return { socket, packets: await compose({ session, sql, view }) };
       }),
     );

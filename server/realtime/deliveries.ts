@@ -33,7 +33,7 @@ function deliverEvent(
     roomId,
     async ({ session, view, sql }) => {
       const event = await (reading ??= findEvent(sql, eventId));
-      if (!event || !view.sees(event)) return [];
+      if (!event || event.position < 0 || !view.sees(event)) return [];
       if (view.membership === 'invite' && view.ignores(event.sender)) return [];
       const [payload] = await toClientEvents(sql, view, [event], { bundle: false });
       const signal = sealedName ?? CALL_SIGNALS.find((name) => event.type === `m.${name}`);

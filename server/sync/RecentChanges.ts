@@ -79,6 +79,11 @@ export class RecentChanges {
     return this.newest[kind].get(subject) ?? this.horizon;
   }
 
+  /** The same for all that a user's view of a room is read from. */
+  lastChangeOfView(userId: string, roomId: string): number {
+    return Math.max(this.lastChange('state', roomId), this.lastChange('accountData', userId));
+  }
+
   /** False only if it is certain that there was no such change after `position`. */
   since(position: number, kind: ChangeKind, subject: string): boolean {
     return this.lastChange(kind, subject) > position;

@@ -33,9 +33,8 @@ function followsOn({ since, fullState }: RoomsLook, { membership, position }: Us
 function recallStanding(look: RoomsLook, roomId: string): Standing | undefined {
   const { server, session, changes, upTo } = look;
   const lastChange = Math.max(
-    changes.lastChange('state', roomId),
+    changes.lastChangeOfView(session.userId, roomId),
     changes.lastChange('redactions', roomId),
-    changes.lastChange('accountData', session.userId),
   );
   const kept = memosOf(server).standings.recall(keyOf(look, roomId), upTo, lastChange);
   if (!kept || !followsOn(look, kept.room)) return undefined;

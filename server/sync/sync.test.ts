@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startTestServer, type TestServer } from '@/server/testing/startTestServer';
 import { twoInARoom } from '@/server/testing/twoInARoom';
 
@@ -30,6 +30,34 @@ describe('long polls', () => {
     expect(rooms.map(bodies)).toEqual([['hello'], ['hello'], ['hello']]);
     const txnIds = rooms.map((room) => room.timeline.events[0].unsigned.transaction_id);
     expect(txnIds).toEqual([undefined, undefined, 'mine']);
+  });
+
+  it('read nothing about the user again for a message, until it changes', async () => {
+    const { alice, bob, roomId } = await twoInARoom(server);
+    async function receive(body: string) {
+      await alice.send(roomId, body);
+      const reads = (['all', 'get'] as const).map((name) => vi.spyOn(server.homeserver.db, name));
+      const reply = await bob.sync();
+      const asked = reads.flatMap(({ mock }) => mock.calls as unknown[][]);
+      for (const spy of reads) spy.mockRestore();
+      const room = reply.rooms?.join[roomId];
+      return {
+        bodies: room ? bodies(room) : [],
+        keys: reply.device_one_time_keys_count.signed_curve25519,
+        readsAboutBob: asked.filter((call) => JSON.stringify(call).includes(bob.userId)).length,
+      };
+    }
+    await bob.ok('POST', '/keys/upload', { one_time_keys: { 'signed_curve25519:a': 'key' } });
+    await receive('first');
+    expect(await receive('second')).toEqual({ bodies: ['second'], keys: 1, readsAboutBob: 0 });
+
+    await alice.ok('POST', '/keys/claim', {
+      one_time_keys: { [bob.userId]: { [bob.deviceId]: 'signed_curve25519' } },
+    });
+    await bob.ok('PUT', `/user/${bob.userId}/account_data/m.ignored_user_list`, {
+      ignored_users: { [alice.userId]: {} },
+    });
+    expect(await receive('third')).toMatchObject({ bodies: [], keys: 0 });
   });
 
   it("time out empty, whatever happens in other people's rooms", async () => {
