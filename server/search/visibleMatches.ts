@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { SEARCH_KEYS } from '@/protocol/search/document';
 import type { IndexHit } from '@/protocol/search/ftsIndex';
 import type { SearchQuery } from '@/protocol/search/query';
+import { erasedSenders } from '@/server/rooms/events/erasure';
 import { findEvents } from '@/server/rooms/events/storedEvents';
 import { viewRooms, type RoomView, type Viewer } from '@/server/rooms/RoomView';
 import { matchesFilter, type EventFilter } from '@/server/rooms/timeline/eventFilter';
@@ -53,7 +54,8 @@ export async function visibleMatches(
       const wanted =
         (keys?.includes(SEARCH_KEYS[type] ?? '') ?? true) &&
         matchesFilter(filter, { type, sender, roomId, content: contents.get(eventId) ?? {} });
-      if (wanted && view && isVisible(view, hit)) matches.push({ id, eventId, view });
+      if (!wanted || !view || !isVisible(view, hit)) continue;
+      if ((await erasedSenders(sql, view, [hit])).size === 0) matches.push({ id, eventId, view });
     }
     if (matches.length >= limit || hits.length < size) return matches.slice(0, limit);
     below = hits.at(-1)?.id;

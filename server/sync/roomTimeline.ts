@@ -1,6 +1,9 @@
+import { stateSlot } from '@/protocol/stateResolution/stateMap';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
 import { FIRST_POSITION, type RoomView } from '@/server/rooms/RoomView';
+import { stateChangesBetween } from '@/server/rooms/state/readState';
 import { readTimeline } from '@/server/rooms/timeline/readTimeline';
+import type { Sql } from '@/server/storage/sql';
 import type { UserRoom } from './changedRooms';
 import type { RoomsLook } from './RoomsLook';
 
@@ -24,8 +27,31 @@ export interface Timeline {
   limited: boolean;
 }
 
+/**
+ * Without `state_after`, a client takes the last state event that it is shown for the room's state.
+ * Resolves to the newest of `events`, themselves newest first, that lost after a fork.
+ */
+async function newestLoser(
+  sql: Sql,
+  view: RoomView,
+  events: StoredEvent[],
+  upTo: number,
+): Promise<StoredEvent | undefined> {
+  const shown = events.filter(({ stateKey }) => stateKey !== undefined);
+  const oldest = shown.at(-1);
+  if (!oldest) return undefined;
+  const standing = await stateChangesBetween(sql, view.roomId, oldest.position - 1, upTo);
+  const standingIds = new Set(standing.map(({ eventId }) => eventId));
+  const settled = new Set<string>();
+  return shown.find(({ eventId, type, stateKey }) => {
+    const slot = stateSlot(type, stateKey);
+    if (standingIds.has(eventId)) settled.add(slot);
+    return !settled.has(slot);
+  });
+}
+
 export async function readSyncTimeline(
-  { sql, filter, since }: RoomsLook,
+  { server, sql, filter, since, useStateAfter }: RoomsLook,
   { view, after = FIRST_POSITION, upTo }: RoomSpan,
 ): Promise<Timeline> {
   // It stops at hidden history, since a client works out the state from an unbroken timeline.
@@ -38,6 +64,12 @@ export async function readSyncTimeline(
     limit: Math.min(filter.room?.timeline?.limit ?? DEFAULT_LIMIT, MAX_LIMIT),
     filter: filter.room?.timeline,
   });
+  const mayFork = server.settings.federates && !useStateAfter;
+  const loser = mayFork ? await newestLoser(sql, view, page.events, upTo) : undefined;
+  if (loser) {
+    const events = page.events.filter(({ position }) => position > loser.position).reverse();
+    return { events, start: loser.position, limited: true };
+  }
   // A room that is new to a device need not follow on from what the device holds of it.
   const mayHaveGap = to > after || (since !== undefined && after === FIRST_POSITION);
   return { events: page.events.reverse(), start: page.end, limited: page.more || mayHaveGap };

@@ -1,5 +1,6 @@
 import { toClientEvents } from '@/server/rooms/events/clientEvents';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
+import { loadGraphEvents } from '@/server/rooms/graph/graphEvents';
 import type { RoomView } from '@/server/rooms/RoomView';
 import type { RoomsLook } from './RoomsLook';
 
@@ -8,6 +9,8 @@ function likeness(view: RoomView, events: StoredEvent[]): string | undefined {
   let key = '';
   for (const { position, sender, txnId, redactedBy } of events) {
     if (redactedBy || (txnId && sender === view.viewer.userId)) return undefined;
+    // Whose words were erased depends on when the viewer came.
+    if (position < view.firstJoin) key += `${view.firstJoin}:`;
     key += `${position} ${view.membershipAt(position)} ${view.seesPosition(position)} `;
   }
   return key;
@@ -15,12 +18,20 @@ function likeness(view: RoomView, events: StoredEvent[]): string | undefined {
 
 /** As a JSON array, which is made once for all the long polls that one message wakes. */
 export async function serialiseEvents(
-  { sql, shared }: RoomsLook,
+  { sql, shared, filter }: RoomsLook,
   view: RoomView,
   events: StoredEvent[],
   { bundle }: { bundle: boolean },
 ): Promise<string> {
   if (events.length === 0) return '[]';
+  if (filter.event_format === 'federation') {
+    const shown = await toClientEvents(sql, view, events, { bundle });
+    const signed = await loadGraphEvents(
+      sql,
+      events.map(({ eventId }) => eventId),
+    );
+    return JSON.stringify(shown.map((event) => ({ ...signed.get(event.event_id)?.pdu, ...event })));
+  }
   const serialise = async (): Promise<string> =>
     JSON.stringify(await toClientEvents(sql, view, events, { omitRoomId: true, bundle }));
   const key = shared && !bundle && likeness(view, events);

@@ -1,19 +1,21 @@
-import { Type, type Static } from 'typebox';
+import { Type, type Static, type TArray, type TString } from 'typebox';
 import { parseJson } from '@/server/http/parseJson';
 import { validate } from '@/server/http/validate';
 import type { JsonObject } from '@/protocol/json';
 
-const Names = Type.Array(Type.String({ maxLength: 255 }), { maxItems: 1000 });
+const namesLike = (pattern: string): TArray<TString> =>
+  Type.Array(Type.String({ maxLength: 255, pattern }), { maxItems: 1000 });
+const [Names, UserIds, RoomIds] = [namesLike(''), namesLike('^@'), namesLike('^!')];
 
 export const EventFilter = Type.Partial(
   Type.Object({
     limit: Type.Integer({ minimum: 0 }),
     types: Names,
     not_types: Names,
-    senders: Names,
-    not_senders: Names,
-    rooms: Names,
-    not_rooms: Names,
+    senders: UserIds,
+    not_senders: UserIds,
+    rooms: RoomIds,
+    not_rooms: RoomIds,
     contains_url: Type.Boolean(),
     lazy_load_members: Type.Boolean(),
     include_redundant_members: Type.Boolean(),
