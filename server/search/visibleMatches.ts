@@ -30,6 +30,19 @@ function isVisible(view: RoomView, { position, editPosition, sender }: IndexHit)
   );
 }
 
+async function erasedByRoom(
+  sql: DialectSql,
+  views: Map<string, RoomView>,
+  hits: IndexHit[],
+): Promise<Map<string, Set<string>>> {
+  const erased = new Map<string, Set<string>>();
+  for (const [roomId, view] of views) {
+    const own = hits.filter((hit) => hit.roomId === roomId);
+    erased.set(roomId, await erasedSenders(sql, view, own));
+  }
+  return erased;
+}
+
 /**
  * The newest `limit` matches that the viewer may see. It reads on however many are hidden, since
  * a page that ended early would tell that they exist.
@@ -48,6 +61,7 @@ export async function visibleMatches(
     for (const view of await viewRooms(sql, viewer, [...newRooms])) views.set(...view);
     const loaded = filter?.contains_url === undefined ? [] : hits.map((hit) => hit.eventId);
     const contents = new Map((await findEvents(sql, loaded)).map((e) => [e.eventId, e.content]));
+    const erased = await erasedByRoom(sql, views, hits);
     for (const hit of hits) {
       const { id, eventId, roomId, type, sender } = hit;
       const view = views.get(roomId);
@@ -55,7 +69,7 @@ export async function visibleMatches(
         (keys?.includes(SEARCH_KEYS[type] ?? '') ?? true) &&
         matchesFilter(filter, { type, sender, roomId, content: contents.get(eventId) ?? {} });
       if (!wanted || !view || !isVisible(view, hit)) continue;
-      if ((await erasedSenders(sql, view, [hit])).size === 0) matches.push({ id, eventId, view });
+      if (!erased.get(roomId)?.has(sender)) matches.push({ id, eventId, view });
     }
     if (matches.length >= limit || hits.length < size) return matches.slice(0, limit);
     below = hits.at(-1)?.id;

@@ -1,6 +1,6 @@
 import { findEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import { LAST_POSITION } from '@/server/rooms/RoomView';
-import { memberEventsAt, stateAt, stateChangesBetween } from '@/server/rooms/state/readState';
+import { changedStateIds, memberEventsAt, stateAt } from '@/server/rooms/state/readState';
 import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
 import type { Sql } from '@/server/storage/sql';
 import type { RoomsLook } from './RoomsLook';
@@ -56,7 +56,8 @@ export async function readSyncState(
   if (known !== undefined) {
     const lazy = members ? await memberEventsAt(sql, roomId, end, members) : [];
     const hasChanged = changes.since(known, 'state', roomId);
-    atEnd = hasChanged ? [...lazy, ...(await stateChangesBetween(sql, roomId, known, end))] : lazy;
+    const ids = hasChanged ? await changedStateIds(sql, roomId, known, end) : [];
+    atEnd = [...lazy, ...(await findEvents(sql, ids))];
   } else if (statePosition === LAST_POSITION && room.lastPosition <= end) {
     const ids = await currentStateIds(sql, roomId, members);
     atEnd = await findEvents(

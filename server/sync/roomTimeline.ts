@@ -1,7 +1,7 @@
 import { stateSlot } from '@/protocol/stateResolution/stateMap';
 import type { StoredEvent } from '@/server/rooms/events/storedEvents';
 import { FIRST_POSITION, type RoomView } from '@/server/rooms/RoomView';
-import { stateChangesBetween } from '@/server/rooms/state/readState';
+import { changedStateIds } from '@/server/rooms/state/readState';
 import { readTimeline } from '@/server/rooms/timeline/readTimeline';
 import type { Sql } from '@/server/storage/sql';
 import type { UserRoom } from './changedRooms';
@@ -40,8 +40,7 @@ async function newestLoser(
   const shown = events.filter(({ stateKey }) => stateKey !== undefined);
   const oldest = shown.at(-1);
   if (!oldest) return undefined;
-  const standing = await stateChangesBetween(sql, view.roomId, oldest.position - 1, upTo);
-  const standingIds = new Set(standing.map(({ eventId }) => eventId));
+  const standingIds = new Set(await changedStateIds(sql, view.roomId, oldest.position - 1, upTo));
   const settled = new Set<string>();
   return shown.find(({ eventId, type, stateKey }) => {
     const slot = stateSlot(type, stateKey);

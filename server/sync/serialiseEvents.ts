@@ -7,10 +7,11 @@ import type { RoomsLook } from './RoomsLook';
 /** Equal for all to whom these events read alike. Undefined if they hold something personal. */
 function likeness(view: RoomView, events: StoredEvent[]): string | undefined {
   let key = '';
-  for (const { position, sender, txnId, redactedBy } of events) {
+  for (const { position, sender, txnId, redactedBy, senderErasedAt, stateKey } of events) {
     if (redactedBy || (txnId && sender === view.viewer.userId)) return undefined;
     // Whose words were erased depends on when the viewer came.
-    if (position < view.firstJoin) key += `${view.firstJoin}:`;
+    const mayShowErased = senderErasedAt !== undefined || (stateKey && stateKey !== sender);
+    if (mayShowErased) key += `${view.firstJoin}:`;
     key += `${position} ${view.membershipAt(position)} ${view.seesPosition(position)} `;
   }
   return key;

@@ -2,7 +2,7 @@ import type { ClientEvent, UnsignedData } from '@/protocol/events';
 import type { RoomView } from '@/server/rooms/RoomView';
 import type { Sql } from '@/server/storage/sql';
 import { findBundles, type Bundle } from './bundles';
-import { erasedSenders, isPersonal } from './erasure';
+import { isPersonal } from './erasure';
 import { findEvents, type StoredEvent } from './storedEvents';
 
 export interface SerialiseOptions {
@@ -81,9 +81,10 @@ export async function toClientEvents(
   const linked = new Map<string | undefined, StoredEvent>();
   for (const event of await findEvents(sql, linkedIds)) linked.set(event.eventId, event);
   const bundles = bundle ? await findBundles(sql, view, events) : undefined;
-  const erased = await erasedSenders(sql, view, [...events, ...linked.values()]);
   const shown = (event: StoredEvent): StoredEvent =>
-    erased.has(event.sender) && isPersonal(event.sender, event.stateKey)
+    event.senderErasedAt !== undefined &&
+    event.senderErasedAt < view.firstJoin &&
+    isPersonal(event.sender, event.stateKey)
       ? withoutWords(event)
       : event;
   const { userId, deviceId } = view.viewer;
@@ -98,7 +99,7 @@ export async function toClientEvents(
       unsigned.transaction_id = event.txnId;
     }
     if (event.replacesState) unsigned.replaces_state = event.replacesState;
-    const previous = linked.get(previousIdOf(event));
+    const previous = linked.size > 0 && linked.get(previousIdOf(event));
     if (previous) unsigned.prev_content = shown(previous).content;
     const redaction = linked.get(event.redactedBy);
     if (redaction) {

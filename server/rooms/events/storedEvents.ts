@@ -21,10 +21,14 @@ export interface StoredEvent {
   relType: string | undefined;
   txnDevice: string | undefined;
   txnId: string | undefined;
+  /** The position at which its sender asked to be erased. */
+  senderErasedAt?: number;
 }
 
 type EventRow = {
-  [Key in keyof StoredEvent]: undefined extends StoredEvent[Key] ? string | null : StoredEvent[Key];
+  [Key in keyof StoredEvent]: undefined extends StoredEvent[Key]
+    ? StoredEvent[Key] | null
+    : StoredEvent[Key];
 };
 
 const selectWith =
@@ -32,7 +36,8 @@ const selectWith =
   e.state_key AS "stateKey", e.sender, e.origin_server_ts AS "originServerTs", e.content,
   e.replaces_state AS "replacesState", e.redacts, e.redacted_by AS "redactedBy",
   e.relates_to AS "relatesTo", e.rel_type AS "relType", e.txn_device AS "txnDevice",
-  e.txn_id AS "txnId" FROM events AS e`);
+  e.txn_id AS "txnId",
+  (SELECT position FROM erased_users WHERE user_id = e.sender) AS "senderErasedAt" FROM events AS e`);
 
 /** `clauses` follows `FROM events AS e`. Nothing here asks who may see the events. */
 export async function selectEvents(
@@ -57,6 +62,7 @@ export async function selectEvents(
     relType: row.relType ?? undefined,
     txnDevice: row.txnDevice ?? undefined,
     txnId: row.txnId ?? undefined,
+    senderErasedAt: row.senderErasedAt ?? undefined,
   }));
 }
 

@@ -119,21 +119,18 @@ export async function stateAt(
   return members ? [...state, ...(await memberEventsAt(sql, roomId, position, members))] : state;
 }
 
-/** The newest event of each piece of state that changed after `after`, up to `upTo`. */
-export async function stateChangesBetween(
+/** The ID of the newest event of each piece of state that changed after `after`, up to `upTo`. */
+export async function changedStateIds(
   sql: Sql,
   roomId: string,
   after: number,
   upTo: number,
-): Promise<StoredEvent[]> {
+): Promise<string[]> {
   const changes = await sql.all<{ type: string; state_key: string; event_id: string | null }>(
     `SELECT type, state_key, event_id FROM state_changes
     WHERE room_id = ? AND position > ? AND position <= ? ORDER BY position`,
     [roomId, after, Math.min(upTo, LAST_POSITION)],
   );
   const newest = new Map(changes.map((c) => [`${c.type}\0${c.state_key}`, c.event_id]));
-  return findEvents(
-    sql,
-    [...newest.values()].filter((eventId) => eventId !== null),
-  );
+  return [...newest.values()].filter((eventId) => eventId !== null);
 }
