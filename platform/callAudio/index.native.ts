@@ -1,4 +1,5 @@
 import InCallManager from 'react-native-incall-manager';
+import { keepRunning } from './keepRunning';
 import type { CallAudio } from './types';
 
 const VIBRATION_MS = [0, 800, 1200, 800];
@@ -19,7 +20,11 @@ export const callAudio: CallAudio = {
 
   hold(media) {
     InCallManager.start({ media });
-    return () => InCallManager.stop();
+    const release = keepRunning(media);
+    return () => {
+      release();
+      InCallManager.stop();
+    };
   },
 
   setSpeaker: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),

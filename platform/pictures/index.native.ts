@@ -1,8 +1,9 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { PICTURE_QUALITY, type Bitmap, type Pictures } from './types';
 
+const LOAD_LIMIT_MS = 10_000;
 const FORMATS = {
   'image/jpeg': SaveFormat.JPEG,
   'image/png': SaveFormat.PNG,
@@ -28,14 +29,28 @@ async function decode(source: Parameters<typeof ImageManipulator.manipulate>[0])
   };
 }
 
+/** Until then the player has no length, and on iOS no frames. */
+function loaded(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const fail = (): void => reject(new Error('The video cannot be played.'));
+    const check = ({ status }: Pick<VideoPlayer, 'status'>): void => {
+      if (status === 'readyToPlay') resolve();
+      if (status === 'error') fail();
+    };
+    player.addListener('statusChange', check);
+    check(player);
+    setTimeout(fail, LOAD_LIMIT_MS);
+  });
+}
+
 export const pictures: Pictures = {
   decodeImage: (file) => decode((file as File).uri),
 
   async decodeVideo(file) {
-    const player = createVideoPlayer(null);
+    const player = createVideoPlayer((file as File).uri);
     try {
-      await player.replaceAsync((file as File).uri);
-      const [frame] = await player.generateThumbnailsAsync(0);
+      await loaded(player);
+      const [frame] = await player.generateThumbnailsAsync([0]);
       if (!frame) throw new Error('The video has no picture.');
       return { firstFrame: await decode(frame), durationMs: player.duration * 1000 || undefined };
     } finally {

@@ -1,3 +1,4 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import {
   mediaDevices,
   permissions,
@@ -17,6 +18,9 @@ export const webRtc: WebRtc = {
     for (const name of video ? ['microphone', 'camera'] : ['microphone']) {
       if (!(await permissions.request({ name }))) throw new CaptureError('denied');
     }
+    // Without it, Android 12 and later hide headsets. A call works whatever the answer.
+    if (Platform.OS === 'android' && Platform.Version >= 31)
+      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
     const stream = await mediaDevices
       .getUserMedia({ audio: true, video: video ?? false } as PhoneConstraints)
       .catch(() => Promise.reject(new CaptureError('noDevice')));

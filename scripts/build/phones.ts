@@ -1,6 +1,7 @@
 import { buildEnginePage } from '@/scripts/enginePage';
 import { run, step } from '@/scripts/steps';
 import { writeFile } from 'node:fs/promises';
+import { checkPhoneProjects } from './phoneProjects';
 import { EXPO_ENV } from './web';
 
 /** The page that phones run Olm in. Metro needs it for any iOS or Android build. */
@@ -12,8 +13,12 @@ export async function writeEnginePage(): Promise<void> {
 /** Exporting both bundles catches imports that only the web accepts. */
 export async function buildPhoneBundles(): Promise<void> {
   await writeEnginePage();
+  await step('Writing the iOS and Android projects', checkPhoneProjects);
   await step('Exporting the iOS and Android bundles', () =>
-    // Hermes has no bytecode compiler for Linux on Arm.
-    run('npx expo export -p ios -p android --no-bytecode --output-dir dist/phones', EXPO_ENV),
+    // These only serve as a check: Xcode and Gradle bundle and compile for themselves.
+    run(
+      'npx expo export -p ios -p android --no-bytecode --no-minify --output-dir dist/phones',
+      EXPO_ENV,
+    ),
   );
 }
