@@ -21,6 +21,13 @@ jest.mock('@gorhom/bottom-sheet', () => {
   return { __esModule: true, default: View, BottomSheetScrollView: View };
 });
 
+// Native code moves a layer into its host. Here it stays put, so the host must not hide it.
+jest.mock('react-native-teleport', () => ({
+  Portal: ({ children }) => children,
+  PortalProvider: ({ children: [app] }) => app,
+  PortalHost: () => null,
+}));
+
 // Nothing has a size here, so a list would draw no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
@@ -42,6 +49,10 @@ jest.mock('@/platform/cryptoEngine', () => ({
 
 // These reach for native code as soon as they are imported, and jest-expo does not supply it.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('react-native-background-actions', () => ({
+  isRunning: () => false,
+  start: jest.fn(async () => {}),
+}));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: () => {},
