@@ -114,6 +114,7 @@ export async function foundCommunity(env: Environment, messages: number): Promis
     return { visitor, rooms, recoveryKey, signingKey: signerOf(homeserver).publicKey };
   } finally {
     await Promise.all(Object.values(cast).map(({ session }) => session.close()));
+    await Promise.all(Object.values(cast).map(({ session }) => session.media.wipe()));
     await close();
   }
 }

@@ -9,7 +9,7 @@ import { TestDevice } from '@/services/testing/TestDevice';
 import { foundCommunity } from './community';
 import { SAMPLE_PASSWORD } from './people';
 
-const MESSAGES = 20_000;
+const MESSAGES = 10_000;
 
 const folder = mkdtempSync(join(tmpdir(), 'parley-demo-'));
 // So that the sample devices' files go with it.
@@ -35,6 +35,6 @@ The demo is running at ${url}
   Password       ${SAMPLE_PASSWORD}
   Recovery key   ${recoveryKey}
 
-Sign in, choose "Unlock your history" and paste the recovery key, as on any new device.
+Sign in, choose "Unlock" and paste the recovery key, as on any new device.
 Or choose "Continue as guest" and open the Lobby. Ctrl-C stops the demo and deletes its data.`);
 });

@@ -29,6 +29,11 @@ it('backs up a busy server, and brings everything back', async () => {
   await ann.ok('POST', '/keys/upload', { one_time_keys: { 'curve25519:a': 'key' } });
   const { content_uri: mxc } = await ann.ok('POST', '/_matrix/media/v3/upload', { a: 'file' });
 
+  const keyBackup = { algorithm: 'm.megolm_backup.v1.curve25519-aes-sha2', auth_data: {} };
+  const { version } = await ann.ok('POST', '/room_keys/version', keyBackup);
+  const key = { first_message_index: 0, forwarded_count: 0, is_verified: true, session_data: {} };
+  await ann.ok('PUT', `/room_keys/keys/${roomId}/s?version=${version}`, key);
+
   let isBusy = true;
   const chatter = (async () => {
     while (isBusy) await ann.send(roomId, 'meanwhile');
@@ -59,11 +64,15 @@ it('backs up a busy server, and brings everything back', async () => {
     room_events: { results: [{ result: { event_id: saved } }] },
   });
 
+  const renumbered = (await again.ok('GET', '/room_keys/version')).version;
+  expect(renumbered).not.toBe(version);
+  expect(await again.ok('GET', `/room_keys/keys/${roomId}/s?version=${renumbered}`)).toEqual(key);
+
   // The device had synced beyond the backup.
   const next = await again.send(roomId, 'after');
   const reply = await again.sync({ since });
   expect(reply.rooms.join[roomId].timeline.events).toMatchObject([{ event_id: next }]);
-  expect(reply.device_one_time_keys_count.curve25519 ?? 0).toBe(0);
+  expect(reply.device_one_time_keys_count).toEqual({ signed_curve25519: 0 });
 });
 
 it('says so when a backup lacks files, and restores nothing from a damaged one', async () => {

@@ -31,8 +31,13 @@ async function verify(manifest: Manifest, databaseFile: string, media: MediaStor
 
 /** Devices and other servers remember what happened after the backup. The database does not. */
 async function rejoinThePresent(tx: Transaction, { createdTs, evicted }: Manifest): Promise<void> {
+  const leap = Math.max(Date.now() - createdTs, LEAST_ELAPSED_MS) * POSITIONS_PER_MS;
   // A device whose token lay ahead of the stream would skip new messages until it caught up.
-  await tx.nextPosition(Math.max(Date.now() - createdTs, LEAST_ELAPSED_MS) * POSITIONS_PER_MS);
+  await tx.nextPosition(leap);
+  // Devices take their newer room keys for backed up. To a new version they send them all again.
+  for (const table of ['backups', 'backup_keys']) {
+    await tx.run(`UPDATE ${table} SET version = version + ?`, [leap]);
+  }
   // Some were used since, and a second use could not be decrypted. Devices upload new ones.
   await tx.run('DELETE FROM one_time_keys');
   await tx.run('DELETE FROM media WHERE store_key IN (?)', [evicted]);

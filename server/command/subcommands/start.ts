@@ -7,6 +7,7 @@ import { serve } from '@/server/command/serve';
 import { wholeNumber } from '@/server/command/terminal';
 import { readSettings } from '@/server/settings';
 import { StartupError } from '@/server/StartupError';
+import { tuneEngine } from '@/server/tuneEngine';
 
 /** The build puts the web app in `dist/web`, and this code in `dist/server`. */
 const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
@@ -17,6 +18,7 @@ interface StartFlags {
 }
 
 async function start({ lan, lanPort }: StartFlags): Promise<void> {
+  tuneEngine();
   const env = { WEB_DIR: BUILT_WEB_APP, ...process.env };
   const onLan = lan && (await serveLan(env, lan === true ? findLanAddress() : lan.trim(), lanPort));
   const server = onLan || (await serve(readSettings(env)));
