@@ -15,8 +15,6 @@ import { CodeBlock } from './CodeBlock';
 import { Spans } from './Spans';
 import { Table } from './Table';
 
-const MARKER = { minWidth: 16 };
-
 function Details({ summary, blocks }: { summary: Span[]; blocks: Block[] }): ReactNode {
   const { t } = useTranslation('timeline');
   const { tone } = use(AppearanceContext);
@@ -67,7 +65,7 @@ function BlockView({ block }: { block: Block }): ReactNode {
         <View role="list">
           {block.items.map((item, index) => (
             <View key={index} role="listitem" className={row}>
-              <Text tone={tone} style={MARKER} className="shrink-0 text-right">
+              <Text tone={tone} className="min-w-4 shrink-0 text-right">
                 {block.start === undefined ? '•' : `${block.start + index}.`}
               </Text>
               <Blocks blocks={item} className="shrink" />

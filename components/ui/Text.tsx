@@ -51,8 +51,7 @@ export function Text({
   const cap = Platform.OS === 'web' && props.maxFontSizeMultiplier;
   return (
     <NativeText
-      // A browser otherwise keeps text as wide as its longest word, and overflows.
-      className={clsx('min-w-0', SIZES[size], WEIGHTS[weight], TONES[tone], className)}
+      className={clsx(SIZES[size], WEIGHTS[weight], TONES[tone], className)}
       {...(cap && { style: capped(size, cap) })}
       {...props}
     />

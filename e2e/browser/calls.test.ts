@@ -29,7 +29,7 @@ it('9. Room with 2 members. Start a video call, and the other accepts → both s
 
   await button(bob, 'Minimise the call').click();
   await say(bob, 'Still here');
-  await button(bob, 'Return to call').click();
+  await bob.getByRole('button', { name: 'Return to call' }).click();
   await button(bob, 'Hang up').click();
   await seeNo(button(alice, 'Hang up'));
   await see(message(alice, 'Still here'));

@@ -1,4 +1,5 @@
-import { palettes, themeVariables } from '@/utils/theme';
+import { create } from 'zustand';
+import { palettes, themeVariables, type ColorScheme } from '@/utils/theme';
 import type { ApplyAppearance } from './types';
 
 export const applyAppearance: ApplyAppearance = (scheme) => {
@@ -10,3 +11,12 @@ export const applyAppearance: ApplyAppearance = (scheme) => {
   style.colorScheme = scheme;
   document.querySelector('meta[name=theme-color]')?.setAttribute('content', palettes[scheme].bar);
 };
+
+// Read once. Chromium drops the event of a change that a render has read first, as React Native's hook can.
+const prefersDark = matchMedia('(prefers-color-scheme: dark)');
+const useIsDark = create(() => prefersDark.matches);
+prefersDark.addEventListener('change', ({ matches }) => useIsDark.setState(matches));
+
+export function useSystemScheme(): ColorScheme {
+  return useIsDark() ? 'dark' : 'light';
+}

@@ -1,7 +1,8 @@
 // A list may have no end, so Tab visits one of its rows and goes on. Arrow keys move among them.
 
 const ROW = '[data-row]';
-const CONTROL = 'a[href], button:enabled, [tabindex="0"]:not([aria-disabled=true])';
+export const CONTROL =
+  'a[href], button:enabled, input, textarea, [tabindex="0"]:not([aria-disabled=true])';
 
 const indexOf = (row: HTMLElement): number => Number(row.dataset.row);
 

@@ -24,7 +24,7 @@ export function ShortCodeView({ code }: { code: ShortCode }): ReactNode {
           <NativeText aria-hidden allowFontScaling={false} className="text-[36px] leading-[48px]">
             {symbol}
           </NativeText>
-          <Text size="caption" maxFontSizeMultiplier={1.3} className="max-w-full text-center">
+          <Text size="caption" maxFontSizeMultiplier={1.2} className="max-w-full text-center">
             {t(`emoji.${name}`)}
           </Text>
         </View>

@@ -35,19 +35,19 @@ export function SendFailure({ entry }: { entry: TimelineEntry }): ReactNode {
     if (txnId && (await confirm(question))) await outbox.cancel(txnId);
   });
   return (
-    <View className={entry.isOwn ? 'items-end' : 'items-start'}>
+    <View className={entry.isOwn ? 'max-w-full items-end' : 'max-w-full items-start'}>
       {failure && failure.code !== 'ConnectionError' && (
         <Text size="caption" tone="muted" className="pt-1">
           {describeFailure(failure)}
         </Text>
       )}
-      <View className="flex-row items-center">
+      <View className="max-w-full flex-row items-center">
         <Touchable
-          className="min-h-11 flex-row items-center gap-1.5 px-1"
+          className="min-h-11 shrink flex-row items-center gap-1.5 px-1"
           onPress={() => resend.run()}
         >
           <Icon icon={CircleAlert} size={16} tone="danger-ink" />
-          <Text size="small" weight="medium" tone="danger-ink">
+          <Text size="small" weight="medium" tone="danger-ink" className="shrink">
             {t('sending.resend')}
           </Text>
         </Touchable>

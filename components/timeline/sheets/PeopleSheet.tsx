@@ -5,6 +5,7 @@ import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useRoomActions } from '@/context/roomActions';
 import { useTextScale } from '@/platform/textScale';
 import type { Profile } from '@/services/rooms/types';
 
@@ -17,6 +18,7 @@ interface PeopleSheetProps {
 }
 
 export function PeopleSheet({ title, people, onClose }: PeopleSheetProps): ReactNode {
+  const { open } = useRoomActions();
   // Large text both grows a row's lines and adds to them.
   const scale = Math.max(1, useTextScale());
   const { height } = useWindowDimensions();
@@ -29,6 +31,7 @@ export function PeopleSheet({ title, people, onClose }: PeopleSheetProps): React
           renderItem={({ item }) => (
             <ListRow
               title={item.name}
+              onPress={() => open({ kind: 'person', userId: item.userId })}
               leading={<Avatar id={item.userId} name={item.name} mxc={item.avatarUrl} size={36} />}
               detail={
                 <Text tone="muted" numberOfLines={1} className="max-w-[8rem]">
