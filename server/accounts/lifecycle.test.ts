@@ -56,7 +56,7 @@ test('after an erasure, only those who had joined by then read or find its words
   const hits = async (user: TestUser) =>
     (await user.ok('POST', '/search', search)).search_categories.room_events.results;
   expect(bodies(await history(early, room))).toEqual(['quince jelly']);
-  expect(await hits(early)).toHaveLength(1);
+  expect([await hits(early), await hits(late)]).toMatchObject([[{}], []]);
   const seen = JSON.stringify([await history(late, room), await late.sync()]);
   expect(seen).toContain('Orchard');
   expect(seen).not.toMatch(/quince/i);

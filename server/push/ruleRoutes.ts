@@ -15,7 +15,9 @@ const MAX_ROOM_RULES = 5000;
 const MAX_OTHER_RULES = 1000;
 
 const Text = Type.Optional(Type.String({ maxLength: 255 }));
-const Actions = Type.Array(Type.Union([Type.String(), AnyObject]), { maxItems: 20 });
+/** A misspelt action would quietly mute what the rule matches. Extensions have a dot in their names. */
+const Action = Type.String({ pattern: '^(notify|dont_notify|coalesce)$|[.]' });
+const Actions = Type.Array(Type.Union([Action, AnyObject]), { maxItems: 20 });
 const Condition = Type.Object({ kind: Type.String(), key: Text, pattern: Text, is: Text });
 
 interface RuleRef {

@@ -151,6 +151,29 @@ test('a receipt that comes before its event shows when the event does', async ()
   ]);
 });
 
+test("a client without state_after is not left with a fork's losing state", async () => {
+  await putState(alice, room, 'm.room.power_levels', { state_default: 0 });
+  await expect.poll(() => getState(bob, room, 'm.room.power_levels')).toEqual({ state_default: 0 });
+  const content = { name: 'Loser' };
+  const older = await craft('', {
+    type: 'm.room.name',
+    state_key: '',
+    content,
+    origin_server_ts: 1,
+  });
+  await alice.sync();
+  await putState(alice, room, 'm.room.name', { name: 'Winner' });
+  await push(older.pdu);
+  await alice.send(room, 'after');
+  const { state, timeline } = (await alice.sync()).rooms.join[room];
+  const names = [...state.events, ...timeline.events].flatMap((event) => event.content.name ?? []);
+  expect([names, timeline.limited, timeline.events.length]).toEqual([['Winner'], true, 1]);
+
+  const filter = JSON.stringify({ event_format: 'federation', room: { rooms: [room] } });
+  const raw = (await alice.ok('GET', `/sync?filter=${filter}`)).rooms.join[room].timeline.events;
+  expect(raw.at(-1).prev_events).toContain(older.eventId);
+});
+
 test('someone banned cannot speak from before the ban', async () => {
   const backdated = await craft('backdated');
   await moderate(alice, room, 'ban', bob);

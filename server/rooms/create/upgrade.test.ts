@@ -84,3 +84,9 @@ test('an unknown version is refused', async () => {
   const reply = await cast.alice.request('POST', '/createRoom', { room_version: '99' });
   expect(outcome(reply)).toBe('400 M_UNSUPPORTED_ROOM_VERSION');
 });
+
+test('a room cannot name itself as its replacement', async () => {
+  const room = await cast.alice.createRoom();
+  const entombed = await putState(cast.alice, room, 'm.room.tombstone', { replacement_room: room });
+  expect(outcome(entombed)).toBe('400 M_INVALID_PARAM');
+});

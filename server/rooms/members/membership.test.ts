@@ -133,7 +133,10 @@ test('a guest follows a readable room live without joining it', async () => {
   });
   await alice.send(room, 'public');
 
-  const { messages } = (await open()).body;
+  await alice.ok('PUT', `/user/${alice.userId}/rooms/${room}/tags/u.mine`, {});
+  const own = await alice.ok('GET', `/rooms/${room}/initialSync`);
+  const { messages, account_data } = (await open()).body;
+  expect([own.account_data, account_data]).toMatchObject([[{ type: 'm.tag' }], []]);
   expect(bodies(messages.chunk)).toEqual(['public']);
   const poll = guest.ok('GET', `/events?room_id=${room}&from=${messages.end}`);
   await alice.send(room, 'live');

@@ -40,8 +40,16 @@ export const previewRoutes = [
       const state = await stateAt(db, roomId, Math.min(now, requireStatePosition(view)));
       const limit = pageSize(query.limit, INITIAL_EVENTS);
       const { events, end } = await readTimeline(db, view, { dir: 'b', from: now, limit });
+      const own = await db.all<{ type: string; content: string }>(
+        'SELECT type, content FROM account_data WHERE user_id = ? AND room_id = ?',
+        [session.userId, roomId],
+      );
       return {
         room_id: roomId,
+        account_data: own.map(({ type, content }) => ({
+          type,
+          content: JSON.parse(content) as object,
+        })),
         membership: view.membership,
         visibility: (await requireRoom(db, roomId)).published ? 'public' : 'private',
         state: await toClientEvents(db, view, state),
