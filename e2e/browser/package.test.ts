@@ -66,7 +66,8 @@ test('the packed files serve the web app, from any folder', async () => {
   const exited = once(parley, 'exit');
   onTestFinished(() => void parley.kill('SIGKILL'));
   const [url] = /http\S+/.exec(String(await once(parley.stdout, 'data')))!;
-  expect(await (await fetch(url)).text()).toBe(readFileSync('dist/web/index.html', 'utf8'));
+  const page = await fetch(url, { headers: { 'accept-encoding': 'identity' } });
+  expect(await page.text()).toBe(readFileSync('dist/web/index.html', 'utf8'));
   parley.kill();
   expect(await exited).toEqual([0, null]);
 });
