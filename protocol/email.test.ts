@@ -5,6 +5,10 @@ test.each([
   ' Ann@Example.ORG\r\n',
   'ann @ example.org',
   'mailto:ann@example.org',
+  '\u202aann@example.org\u202c',
+  'ａｎｎ＠example。org',
+  'ann@example.org.',
+  'Ann <ann@example.org>;',
   'Lee, Ann <Ann@example.org> ',
 ])('%j is ann@example.org', (typed) => {
   expect(normaliseEmail(typed)).toBe('ann@example.org');

@@ -1,3 +1,5 @@
+import { tidyTyped } from './typed';
+
 /** Parley's own routes for what the standard leaves to an identity server. */
 export const EMAIL_ROUTES = '/_matrix/client/unstable/chat.parley/email';
 
@@ -25,7 +27,9 @@ const ADDRESS =
 /** One address in its stored form. Takes ` Ann@Example.org`, `Ann <ann@…>` and `mailto:ann@…`. */
 export function normaliseEmail(typed: string): string | undefined {
   if (typed.length > 2 * MAX_LENGTH) return undefined;
-  const address = (/^[^<>@]*<([^<>]*)>\s*$/.exec(typed)?.[1] ?? typed)
+  // Copied out of a sentence or a list, it brings the sign that followed it.
+  const text = tidyTyped(typed).replace(/[.,;]$/, '');
+  const address = (/^[^<>@]*<([^<>]*)>\s*$/.exec(text)?.[1] ?? text)
     .split('@')
     .map((part) => part.trim())
     .join('@')

@@ -4,7 +4,7 @@ import { route } from '@/server/http/route';
 import { acknowledgeReset } from '@/server/mail/addresses/passwordReset';
 import { User } from './entities';
 import { confirmIdentity } from './interactiveAuth';
-import { hashPassword, hasPassword, Password } from './passwords';
+import { hashPassword, hasPassword, Password, pinPassword } from './passwords';
 import { signOutEverywhere } from './sessions';
 
 export const changePasswordRoute = route({
@@ -24,9 +24,11 @@ export const changePasswordRoute = route({
     if (!(await hasPassword(server.db, userId))) {
       throw forbidden('This account has no password to change.');
     }
+    const requireSamePassword = await pinPassword(server.db, userId);
     await confirmIdentity(server, session, auth, 'change your password');
     const passwordHash = await hashPassword(password);
     await server.db.write(async (tx) => {
+      await requireSamePassword(tx);
       await tx.repository(User).update({ userId }, { passwordHash });
       if (body.logout_devices !== false) await signOutEverywhere(server, tx, userId, deviceId);
     });

@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
-import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import { localpartOf, serverNameOf } from '@/protocol/ids';
+import { forbidden, invalidParam, MatrixError } from '@/protocol/MatrixError';
 import { appservicesOf, requireNamespace } from '@/server/appservices/registrations';
 import {
   requireService,
@@ -8,13 +9,23 @@ import {
 } from '@/server/appservices/serviceSessions';
 import { accessTokenOf } from '@/server/http/accessToken';
 import { route } from '@/server/http/route';
-import { claimedUserId, isCorrectPassword, PasswordClaim } from './passwords';
+import { claimedUserId, isCorrectPassword, PasswordClaim, pinPassword } from './passwords';
 import { deleteDevices, NewDevice, openSession, signOutEverywhere } from './sessions';
 import { Tickets } from './tickets';
 import { refuseIfDeactivated } from './users';
 
 /** What single sign-on hands to the client, to be exchanged for a session. */
 export const loginTokens = new Tickets<{ userId: string }>('login', 2 * 60_000);
+
+/** Names the two slips that no password could put right. */
+function requireLocalName(userId: string, serverName: string): void {
+  if (localpartOf(userId).includes('@')) {
+    throw invalidParam('Sign in with your username, not with an email address.');
+  }
+  if (serverNameOf(userId) !== serverName) {
+    throw invalidParam(`That account is not on ${serverName}. Enter its own server's address.`);
+  }
+}
 
 export const loginRoutes = [
   route({
@@ -59,11 +70,16 @@ export const loginRoutes = [
         throw new MatrixError(400, 'M_UNKNOWN', 'This server does not offer that kind of login.');
       }
       const userId = claimedUserId(server, body);
+      requireLocalName(userId, server.settings.serverName);
+      const requireSamePassword = await pinPassword(server.db, userId);
       if (!(await isCorrectPassword(server, userId, body.password, request.ip))) {
         await refuseIfDeactivated(server.db, userId);
         throw forbidden('Incorrect username or password.');
       }
-      return server.db.write((tx) => openSession(server, tx, userId, body));
+      return server.db.write(async (tx) => {
+        await requireSamePassword(tx);
+        return openSession(server, tx, userId, body);
+      });
     },
   }),
   route({

@@ -1,6 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { Type, type Static } from 'typebox';
-import { MatrixError } from '@/protocol/MatrixError';
+import { forbidden, MatrixError } from '@/protocol/MatrixError';
+import { tidyTyped } from '@/protocol/typed';
 import type { Homeserver } from '@/server/Homeserver';
 import { limitRate, resetRate } from '@/server/http/rateLimits';
 import type { Sql } from '@/server/storage/sql';
@@ -22,13 +23,29 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
+async function storedHash(sql: Sql, userId: string): Promise<string | null | undefined> {
+  return (await sql.repository(User).findOneBy({ userId }))?.passwordHash;
+}
+
 export async function hasPassword(sql: Sql, userId: string): Promise<boolean> {
-  return Boolean((await sql.repository(User).findOneBy({ userId }))?.passwordHash);
+  return Boolean(await storedHash(sql, userId));
+}
+
+/**
+ * Checking a password is slow enough for a reset to land before the write that the check allows.
+ * Call this before the check, and its result inside that write.
+ */
+export async function pinPassword(sql: Sql, userId: string): Promise<(tx: Sql) => Promise<void>> {
+  const pinned = await storedHash(sql, userId);
+  return async (tx) => {
+    if ((await storedHash(tx, userId)) !== pinned)
+      throw forbidden('The password has just been changed.');
+  };
 }
 
 /** Takes `alice`, `Alice ` or `@alice:example.org`. */
 export function toUserId(server: Homeserver, typed: string): string {
-  const name = typed.trim().toLowerCase().replace(/^@/, '');
+  const name = tidyTyped(typed).toLowerCase().replace(/^@/, '');
   return name.includes(':') ? `@${name}` : `@${name}:${server.settings.serverName}`;
 }
 
@@ -50,9 +67,9 @@ export async function isCorrectPassword(
 ): Promise<boolean> {
   const guesser = `${userId} ${address}`;
   await limitRate(server, 'wrongPassword', guesser);
-  const user = await server.db.repository(User).findOneBy({ userId });
-  if (!user?.passwordHash || !password) return false;
-  const isCorrect = await verify(user.passwordHash, password.normalize('NFKC'));
+  const passwordHash = await storedHash(server.db, userId);
+  if (!passwordHash || !password) return false;
+  const isCorrect = await verify(passwordHash, password.normalize('NFKC'));
   if (isCorrect) await resetRate(server, 'wrongPassword', guesser);
   return isCorrect;
 }

@@ -138,6 +138,7 @@ describe('push rules', () => {
       actions: ['notify'],
     });
     expect((await user.request('PUT', path('.m.rule.reaction'), { actions: [] })).status).toBe(400);
+    expect((await user.request('PUT', path('typo'), { actions: ['notfy'] })).status).toBe(400);
     expect((await user.request('DELETE', path('.m.rule.reaction'))).status).toBe(400);
     expect((await user.request('GET', path('absent/enabled'))).status).toBe(404);
   });

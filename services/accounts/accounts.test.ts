@@ -9,7 +9,7 @@ import { withProof } from './interactiveAuth';
 
 const server = useServer();
 const closedServer = useServer({ REGISTRATION: 'closed' });
-const tokenServer = useServer({ REGISTRATION: 'token' });
+const tokenServer = useServer({ REGISTRATION: 'token', REGISTRATION_TOKEN: 'open-sesame' });
 
 afterEach(async () => expect(await TestDevice.closeAll()).toEqual([]));
 
@@ -20,6 +20,7 @@ it.each([
   ['localhost.example.org', 'https://localhost.example.org'],
   ['https://example.org/chat/app/room/x?y', 'https://example.org/chat'],
   ['@alice:example.org', 'https://example.org'],
+  ['\u200bｅｘａｍｐｌｅ。org：8448', 'https://example.org:8448'],
   ['two words', undefined],
   ['ftp://example.org', undefined],
   ['', undefined],
@@ -31,7 +32,7 @@ it('signs in however the name is typed, by the short route', async () => {
     localpartOf(userId),
     ` ${localpartOf(userId).toUpperCase()} `,
     userId,
-    userId.slice(1),
+    `\u202a${userId.slice(1).replace(':', '：')}\u202c`,
   ]) {
     const device = await TestDevice.signIn(`${server().url.replace('http://', '')}/`, typed);
     expect(device.userId).toBe(userId);
@@ -42,6 +43,15 @@ it('signs in however the name is typed, by the short route', async () => {
     expect([...device.env.secrets.values.values()]).toContain(token);
     expect([...device.env.preferences.values.values()].join()).not.toContain(token);
   }
+});
+
+it('takes a registration token from a pasted link', async () => {
+  const { url } = tokenServer();
+  const form = { server: url, username: 'pasted', password: PASSWORD };
+  const token = ` ${url}/app/register#token=open-sesame\n`;
+  const session = await new TestDevice('').accounts.register({ ...form, token });
+  expect(session.account.userId).toBe('@pasted:localhost');
+  await session.close();
 });
 
 it('follows .well-known', async () => {
@@ -66,6 +76,12 @@ it('says why it failed', async () => {
   const form = { server: server().url, username: userId, password: PASSWORD };
   const reasonOf = (attempt: Promise<unknown>) => attempt.catch((error) => error.reason);
   expect(await reasonOf(accounts.signIn({ ...form, password: 'wrong' }))).toBe('wrongCredentials');
+  await expect(accounts.signIn({ ...form, username: 'ann@example.org' })).rejects.toThrow(
+    'not with an email',
+  );
+  await expect(accounts.signIn({ ...form, username: '@ann:example.org' })).rejects.toThrow(
+    'not on localhost',
+  );
   expect(await reasonOf(accounts.register(form))).toBe('usernameTaken');
   expect(await reasonOf(accounts.register({ ...form, username: 'two words' }))).toBe(
     'invalidUsername',

@@ -1,5 +1,6 @@
 import { localpartOf } from '@/protocol/ids';
 import type { JsonObject } from '@/protocol/json';
+import { tidyTyped } from '@/protocol/typed';
 import { AuthChallenge } from '@/services/http/errors';
 import type { Http } from '@/services/http/types';
 import type { Credentials } from '@/services/session/types';
@@ -35,7 +36,7 @@ async function credentialsFrom(
 
 /** `alice`, `Alice `, `@alice` and `alice:example.org` as a server takes them. */
 export function normaliseUsername(typed: string): string {
-  const name = typed.trim().replace(/^@/, '').toLowerCase();
+  const name = tidyTyped(typed).replace(/^@/, '').toLowerCase();
   return name.includes(':') ? `@${name}` : name;
 }
 
@@ -68,7 +69,8 @@ export async function registerUser(
   fields: JsonObject,
   typedToken?: string,
 ): Promise<Credentials> {
-  const token = typedToken?.trim();
+  // An invitation's link, or the operator's, ends in the token.
+  const token = tidyTyped(typedToken ?? '').replace(/^https?:\S*[?#]token=/i, '');
   const request = answerChallenges(
     (auth) =>
       http.request('POST', '/register', {

@@ -1,4 +1,5 @@
 import { asObject, asString } from '@/protocol/json';
+import { tidyTyped } from '@/protocol/typed';
 import { HttpClient } from '@/services/http/HttpClient';
 import { isTransient } from '@/services/http/errors';
 import type { Environment } from '@/services/session/types';
@@ -11,7 +12,8 @@ const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])(:\d+)?$/;
 
 /** A password goes over plain HTTP only to this machine, or where `http://` was typed. */
 export function normaliseServer(typed: string): string | undefined {
-  const [, scheme, rawHost, path = ''] = ADDRESS.exec(typed.trim().replace(/^@[^:]*:/, '')) ?? [];
+  const [, scheme, rawHost, path = ''] =
+    ADDRESS.exec(tidyTyped(typed).replace(/^@[^:]*:/, '')) ?? [];
   const host = rawHost?.toLowerCase();
   if (!host) return undefined;
   // The address of the web app, copied from a browser, names its server too.

@@ -2,6 +2,7 @@ import { afterEach, expect, test } from 'vitest';
 import { usePost } from '@/server/mail/testing/usePost';
 import { createRoom } from '@/services/rooms/actions/create';
 import { searchUsers } from '@/services/rooms/actions/directory';
+import { toRoomLink } from '@/services/rooms/actions/membership';
 import { TestDevice } from '@/services/testing/TestDevice';
 import {
   claimInvitation,
@@ -31,6 +32,21 @@ test('people are found by their address, however it is typed', async () => {
   expect(await searchUsers(session, 'Bob <BOB@example.org> ')).toMatchObject([
     { userId: bob.userId },
   ]);
+});
+
+test('people and rooms are found by an ID, however it is typed', async () => {
+  const bob = await post.server.register();
+  const { session } = await TestDevice.register(post.server.url);
+  for (const typed of [
+    bob.userId.toUpperCase(),
+    `<${bob.userId}>,`,
+    `https://matrix.to/#/${encodeURIComponent(bob.userId)}`,
+    `\u202a${bob.userId.replace('@', '＠').replace(':', '：')}`,
+  ])
+    expect((await searchUsers(session, typed))[0]?.userId).toBe(bob.userId);
+  expect(await searchUsers(session, '12:30')).toEqual([]);
+  for (const typed of ['＃Trip', '\u200btrip ', '＃trip：localhost'])
+    expect(toRoomLink(session, typed).room).toBe('#trip:localhost');
 });
 
 test('a revoked invite leaves the list, and its link is refused', async () => {

@@ -321,3 +321,18 @@ it('knows an invite that nobody ended from one that was', async () => {
   const verdicts = invites.map((entry) => wasAbandoned(bob.session.db, entry));
   expect(await Promise.all(verdicts)).toEqual([true, false]);
 });
+
+it('leaves a message unread when the call after it is taken', async () => {
+  const { alice, bob, roomId } = await twoPeople();
+  const badge = () => bob.session.rooms.get(roomId)!.unreadCount;
+  await alice.say(roomId, 'the door code is 4711');
+  await expect.poll(badge).toBe(1);
+  await alice.session.calls.place(roomId, 'voice');
+  await expect.poll(badge).toBe(2);
+  callOf(bob).answer();
+  await seeCall([alice, bob], { state: 'connected' });
+  callOf(alice).hangUp();
+  await seeCall(bob, { state: 'ended' });
+  await catchUp(bob);
+  await expect.poll(badge).toBe(1);
+});

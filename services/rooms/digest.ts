@@ -1,7 +1,9 @@
 import type { Reader } from '@/database/Database';
 import { asString } from '@/protocol/json';
+import { CALL_STARTS } from '@/services/calls/eventTypes';
 import { currentContent } from '@/services/events/edits';
 import { entryKind } from '@/services/events/entryKind';
+import { readEvents, readRelations } from '@/services/events/eventRows';
 import type { RoomEvent } from '@/services/events/types';
 import type { EntryKind } from '@/services/timeline/types';
 import { readProfiles, selectMembers } from './memberRows';
@@ -22,6 +24,17 @@ function previewOf(event: RoomEvent, tail: RoomEvent[], senderName: string): Mes
     event.type === 'm.sticker' ? 'image' : PREVIEW_KINDS.find((each) => msgtype === `m.${each}`);
   const text = (asString(body) ?? '').slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ').trim();
   return { ...base, kind: kind ?? 'text', text };
+}
+
+/** The message of a preview that other events have pushed out of the tail, as it stands now. */
+async function reread(
+  reader: Reader,
+  roomId: string,
+  preview: MessagePreview,
+): Promise<MessagePreview> {
+  const [event] = await readEvents(reader, roomId, [preview.eventId]);
+  if (!event) return preview;
+  return previewOf(event, await readRelations(reader, roomId, [event.eventId]), preview.senderName);
 }
 
 async function heroIdsOf(reader: Reader, record: RoomRecord, userId: string): Promise<string[]> {
@@ -55,7 +68,7 @@ export async function digestRoom(
     (event) =>
       event === latest ||
       (event.stateKey === viewer.userId && !isProfileChange(event)) ||
-      event.type === 'm.call.invite',
+      CALL_STARTS.includes(event.type),
   );
   const earlierPreview = preview && !viewer.ignored.has(preview.sender) ? preview : undefined;
   return {
@@ -64,7 +77,7 @@ export async function digestRoom(
     inviter: inviterId ? profiles.get(inviterId) : undefined,
     preview: latest
       ? previewOf(latest, tail, profiles.get(latest.sender)?.name ?? '')
-      : earlierPreview,
+      : earlierPreview && (await reread(reader, roomId, earlierPreview)),
     lastActivityTs: activity?.ts ?? (record.lastActivityTs || (tail[0]?.ts ?? 0)),
   };
 }

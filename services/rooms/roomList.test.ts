@@ -150,3 +150,15 @@ it('leaves a room where it is in the list when the user changes their name', asy
   await alice.session.sync.catchUp();
   expect(alice.session.rooms.get(roomId).lastActivityTs).toBe(lastActivityTs);
 });
+
+it('edits and deletes a preview that other events have buried', async () => {
+  const { alice, bob, roomId } = await pair(server().url);
+  const preview = () => alice.session.rooms.get(roomId)!.preview;
+  const eventId = await bob.say(roomId, 'my PIN is 1234');
+  await expect.poll(preview).toMatchObject({ eventId });
+  await post(bob, roomId, Array(60).fill({}), 'org.example.noise');
+  await bob.session.outbox.edit(roomId, eventId, { body: 'never mind' });
+  await expect.poll(preview).toMatchObject({ text: 'never mind' });
+  await bob.session.outbox.redact(roomId, eventId);
+  await expect.poll(preview).toBeUndefined();
+});

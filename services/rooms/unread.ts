@@ -1,8 +1,8 @@
 import type { Reader } from '@/database/Database';
-import { CALL_MARK } from '@/protocol/callSignals';
+import { isOfCall } from '@/protocol/callSignals';
 import { asObject } from '@/protocol/json';
 import type { Ruleset } from '@/protocol/push/pushRules';
-import { CALL_EVENTS } from '@/services/calls/eventTypes';
+import { CALL_STARTS } from '@/services/calls/eventTypes';
 import { entryKind } from '@/services/events/entryKind';
 import type { RoomEvent } from '@/services/events/types';
 import { judgeFor, needsDeviceToJudge } from '@/services/push/judge';
@@ -13,7 +13,7 @@ import type { RoomRecord } from './roomRecord';
 /** How many of a room's newest events the device looks at, not counting those of calls. */
 const TAIL_LENGTH = 60;
 const LONGEST_TAIL = 1000;
-const COUNTED: (EntryKind | undefined)[] = ['message', 'undecryptable', 'call'];
+const COUNTED: (EntryKind | undefined)[] = ['message', 'undecryptable'];
 
 export interface Viewer {
   userId: string;
@@ -24,9 +24,10 @@ export interface ViewerWithRules extends Viewer {
   rules: Partial<Ruleset>;
 }
 
-/** Whether the user has read everything up to this event. Posting counts as reading. */
+/** Whether the user has read everything up to this event. Posting counts as reading, but a call does not. */
 export function isReadMarker(event: RoomEvent, record: RoomRecord, userId: string): boolean {
-  const isOwnPost = event.sender === userId && event.stateKey === undefined && !event.relation;
+  const isOwnPost =
+    event.sender === userId && event.stateKey === undefined && !event.relation && !isOfCall(event);
   return isOwnPost || event.eventId === record.serverReadId || event.eventId === record.localReadId;
 }
 
@@ -51,7 +52,7 @@ export async function readTail(
   limit = TAIL_LENGTH,
 ): Promise<RoomEvent[]> {
   const tail = await readLiveEnd(reader, record.roomId, limit);
-  const others = tail.filter(({ type, content }) => !CALL_EVENTS.has(type) && !content[CALL_MARK]);
+  const others = tail.filter((event) => !isOfCall(event));
   const isEnough =
     tail.length < limit ||
     limit === LONGEST_TAIL ||
@@ -70,9 +71,14 @@ export function findUnread(
   const marker = tail.findIndex(
     (event) => isReadMarker(event, record, userId) || isArrival(event, userId),
   );
-  const unread = (marker < 0 ? tail : tail.slice(0, marker)).filter((event) =>
-    COUNTED.includes(entryKind(event, ignored)),
-  );
+  const unseen = marker < 0 ? tail : tail.slice(0, marker);
+  // Answering, declining or joining deals with the calls so far.
+  const tookPart = unseen.findIndex((event) => event.sender === userId && isOfCall(event));
+  const unread = unseen.filter((event, index) => {
+    const kind = entryKind(event, ignored);
+    if (tookPart >= 0 && index >= tookPart && isOfCall(event)) return false;
+    return kind === 'call' ? CALL_STARTS.includes(event.type) : COUNTED.includes(kind);
+  });
   return { unread, isAll: marker >= 0 };
 }
 

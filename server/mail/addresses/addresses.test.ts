@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { EMAIL_ROUTES } from '@/protocol/email';
 import { passwordOf, submit, usePost } from '@/server/mail/testing/usePost';
 import type { TestUser } from '@/server/testing/TestUser';
@@ -100,6 +100,33 @@ test('the password is chosen at the link, once, and whoever asked cannot set ano
   expect((await reset(claim)).status).toBe(200);
   expect((await reset(claim)).status).toBe(401);
 });
+
+test.each(['sign in', 'change the password', 'add an address'] as const)(
+  'the old password cannot %s by a request that is under way at a reset',
+  async (what) => {
+    const ann = await post.server.register();
+    const address = await post.verify(ann);
+    const claim = await post.request('3pid', `thief-${address}`);
+    await post.confirm(`thief-${address}`, ann.userId);
+    await post.request('password', address);
+    const { link } = await post.mailbox.next(address);
+    const attempts = {
+      'sign in': () => post.server.request('POST', '/login', passwordOf(ann)),
+      'change the password': () =>
+        ann.request('POST', '/account/password', { new_password: 'x', auth: passwordOf(ann) }),
+      'add an address': () => add(ann, claim),
+    };
+
+    // The reset lands between the check of the password and the write that it allows.
+    const { db } = post.server.homeserver;
+    vi.spyOn(db, 'write').mockImplementationOnce(async (job) => {
+      await submit(link, 'a new password');
+      return db.write(job);
+    });
+    expect((await attempts[what]()).status).not.toBe(200);
+    vi.restoreAllMocks();
+  },
+);
 
 test('a change of password ends the links that were sent before it', async () => {
   const ann = await post.server.register();

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { invalidParam, MatrixError } from '@/protocol/MatrixError';
 import { confirmIdentity } from '@/server/accounts/interactiveAuth';
-import { toUserId } from '@/server/accounts/passwords';
+import { pinPassword, toUserId } from '@/server/accounts/passwords';
 import { findAccount } from '@/server/accounts/users';
 import { route } from '@/server/http/route';
 import { linkPages } from '@/server/mail/linkPages';
@@ -62,9 +62,11 @@ export const confirmAddressRoutes = [
     auth: 'user',
     body: Type.Object({ ...ValidationClaim.properties, auth: Type.Optional(Type.Unknown()) }),
     async handle({ server, session, body }) {
+      const requireSamePassword = await pinPassword(server.db, session.userId);
       // An address can reset the password, so a borrowed device must not be enough to add one.
       await confirmIdentity(server, session, body.auth, 'add an email address to your account');
       await server.db.write(async (tx) => {
+        await requireSamePassword(tx);
         const { address, userId } = await additions.spend(server, tx, body);
         if (userId !== session.userId) {
           const reason = 'The link was confirmed for another account.';

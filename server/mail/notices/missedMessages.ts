@@ -1,11 +1,11 @@
-import { CALL_MARK } from '@/protocol/callSignals';
+import { isOfCall } from '@/protocol/callSignals';
 import { asString } from '@/protocol/json';
 import { compileRules } from '@/protocol/push/evaluate';
 import { ignoredUsers } from '@/server/accountData/accountData';
 import { rulesOf } from '@/server/push/userRules';
 import { MAIN_THREAD, receiptsOfUser, UNTHREADED } from '@/server/receipts/receipts';
 import { bareClientEvent } from '@/server/rooms/events/clientEvents';
-import type { StoredEvent } from '@/server/rooms/events/storedEvents';
+import { selectEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import type { Room } from '@/server/rooms/roomRecords';
 import { viewRoom } from '@/server/rooms/RoomView';
 import { currentStateEvent, powerLevelsOf } from '@/server/rooms/state/readState';
@@ -40,14 +40,15 @@ async function readTest(sql: Sql, userId: string, roomId: string): Promise<Test>
   };
 }
 
-/** Whoever writes in a room has read what came before. */
+/** Whoever writes in a room has read what came before. Taking part in a call is not writing. */
 async function lastWrote(sql: Sql, userId: string, roomId: string, after: number): Promise<number> {
-  const own = await sql.get<{ position: number }>(
-    `SELECT position FROM events WHERE room_id = ? AND position > ? AND sender = ?
-       AND type <> 'm.room.member' AND status = 'timeline' ORDER BY position DESC LIMIT 1`,
+  const own = await selectEvents(
+    sql,
+    `WHERE e.room_id = ? AND e.position > ? AND e.sender = ? AND e.type <> 'm.room.member'
+       AND e.status = 'timeline' ORDER BY e.position DESC LIMIT ${MAX_MESSAGES}`,
     [roomId, after, userId],
   );
-  return own?.position ?? after;
+  return own.find((event) => !isOfCall(event))?.position ?? after;
 }
 
 /**
@@ -68,7 +69,7 @@ export async function missedMessages(
   const isRead = await readTest(sql, userId, roomId);
   const accept: Test = (event) =>
     MESSAGE_TYPES.includes(event.type) &&
-    !(CALL_MARK in event.content) &&
+    !isOfCall(event) &&
     !event.redactedBy &&
     view.membershipAt(event.position) === 'join' &&
     !isRead(event) &&

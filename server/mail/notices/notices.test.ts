@@ -72,6 +72,14 @@ test.each<[string, (scene: Scene, eventId: string) => Promise<unknown>]>([
   expect(await two.after(10)).toEqual([]);
 });
 
+test('declining a call does not count as reading', async () => {
+  const { alice, bob, roomId, after } = await scene();
+  await alice.send(roomId, 'hello');
+  await bob.send(roomId, {}, 'm.call.reject');
+  await bob.send(roomId, { [CALL_MARK]: 'signal' }, 'm.room.encrypted');
+  expect(await after(10)).toHaveLength(1);
+});
+
 test('a room set to mentions only mails a mention and nothing else', async () => {
   const { alice, bob, roomId, after } = await scene();
   await bob.ok('PUT', `/pushrules/global/room/${roomId}`, { actions: [] });

@@ -1,7 +1,9 @@
 import type { JoinRule } from '@/protocol/events';
 import { normaliseEmail } from '@/protocol/email';
-import { isUserId } from '@/protocol/ids';
+import { localpartOf, serverNameOf } from '@/protocol/ids';
 import { asArray, asObject, asString, type JsonObject } from '@/protocol/json';
+import { parseLink } from '@/protocol/links/parseLink';
+import { tidyTyped } from '@/protocol/typed';
 import { isTransient } from '@/services/http/errors';
 import { findByEmail } from '@/services/accounts/emailInvites';
 import { path } from '@/services/http/path';
@@ -120,6 +122,20 @@ export async function previewRoom(
   return toPreview({ ...summary, room_id: found.room_id }, servers);
 }
 
+/** Whom an ID or a link names. Old accounts have capitals, but most capitals are a keyboard's doing. */
+async function namedUser(session: SessionCore, text: string): Promise<Profile | undefined> {
+  const lacksSigil = /^[^\s/:]+:[^\s/]+\.[a-z]/i.test(text);
+  const link = parseLink(text) ?? (lacksSigil ? parseLink(`@${text}`) : undefined);
+  if (link?.kind !== 'user') return undefined;
+  const usual = link.userId.toLowerCase();
+  const asTyped = `@${localpartOf(link.userId)}:${serverNameOf(usual)}`;
+  for (const userId of new Set([asTyped, usual])) {
+    const profile = await fetchProfile(session, userId).catch(() => undefined);
+    if (profile) return profile;
+  }
+  return { userId: usual, name: usual };
+}
+
 /** People by name or ID. A whole user ID is offered even if the directory does not list it. */
 export async function searchUsers(
   session: SessionCore,
@@ -141,7 +157,6 @@ export async function searchUsers(
       name: asString(user.display_name) || String(user.user_id),
       avatarUrl: asString(user.avatar_url),
     }));
-  const userId = term.toLowerCase();
-  if (!isUserId(userId) || found.some((user) => user.userId.toLowerCase() === userId)) return found;
-  return [await fetchProfile(session, userId).catch(() => ({ userId, name: userId })), ...found];
+  const named = await namedUser(session, tidyTyped(term));
+  return named ? [named, ...found.filter(({ userId }) => userId !== named.userId)] : found;
 }

@@ -1,6 +1,7 @@
 import { serverNameOf } from '@/protocol/ids';
 import { asArray } from '@/protocol/json';
 import { parseLink, type RoomLink } from '@/protocol/links/parseLink';
+import { tidyTyped } from '@/protocol/typed';
 import { hasStatus } from '@/services/http/errors';
 import { path } from '@/services/http/path';
 import type { Session } from '@/services/session/Session';
@@ -50,8 +51,9 @@ export async function joinRoom(
 
 /** The room that pasted text names. A bare name is an alias on the user's own server. */
 export function toRoomLink(session: SessionCore, pasted: string): RoomLink {
-  const isName = /^#?[^\s:/@!#]+(:[^\s/]+)?$/.test(pasted.trim());
-  const link = parseLink(pasted) ?? (isName ? parseLink(toAlias(session, pasted)) : undefined);
+  const text = tidyTyped(pasted);
+  const isName = /^#?[^\s:/@!#]+(:[^\s/]+)?$/.test(text);
+  const link = parseLink(pasted) ?? parseLink(isName ? toAlias(session, text) : text);
   if (link?.kind !== 'room') throw new InvalidAddress('This is not the address of a room.');
   return link;
 }

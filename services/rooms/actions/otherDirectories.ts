@@ -1,6 +1,7 @@
 import { isServerName } from '@/protocol/ids';
 import { asArray, type JsonObject } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
+import { tidyTyped } from '@/protocol/typed';
 import type { SessionCore } from '@/services/session/types';
 import { publicRooms } from './directory';
 
@@ -14,8 +15,7 @@ export function directoriesIn(content: JsonObject | undefined): string[] {
 
 /** Takes a server's name, its web address, or the ID of a user or a room address there. */
 export function toServerName(typed: string): string {
-  return typed
-    .trim()
+  return tidyTyped(typed)
     .toLowerCase()
     .replace(/^(https?:\/\/|[@#][^:]*:)/, '')
     .replace(/\/.*/, '');

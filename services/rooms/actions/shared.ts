@@ -1,6 +1,7 @@
 import { isUserId, serverNameOf } from '@/protocol/ids';
 import type { JsonObject } from '@/protocol/json';
 import { parseLink } from '@/protocol/links/parseLink';
+import { tidyTyped } from '@/protocol/typed';
 import { hasStatus } from '@/services/http/errors';
 import { path } from '@/services/http/path';
 import type { SessionCore } from '@/services/session/types';
@@ -71,13 +72,14 @@ export async function changeAccountData(
 
 /** Takes a link, a full ID, or a bare username on the user's own server. */
 export function toUserId({ account }: SessionCore, typed: string): string {
-  const link = parseLink(typed);
+  const text = tidyTyped(typed);
+  const link = parseLink(text);
   // Old accounts elsewhere may have capitals; here they are a phone keyboard's doing.
   const isOwnServer = (id: string): boolean =>
     serverNameOf(id).toLowerCase() === serverNameOf(account.userId);
   if (link?.kind === 'user')
     return isOwnServer(link.userId) ? link.userId.toLowerCase() : link.userId;
-  const name = typed.trim().replace(/^@/, '').toLowerCase();
+  const name = text.replace(/^@/, '').toLowerCase();
   const userId = name.includes(':') ? `@${name}` : `@${name}:${serverNameOf(account.userId)}`;
   if (link || !name || /[\s@]/.test(name) || !isUserId(userId))
     throw new InvalidAddress('This is not a user ID.');
@@ -86,6 +88,10 @@ export function toUserId({ account }: SessionCore, typed: string): string {
 
 /** Takes `general`, `#General ` or a full alias. */
 export function toAlias({ account }: SessionCore, typed: string): string {
-  const name = typed.trim().replace(/^#/, '').replace(/\s+/g, '-').toLowerCase();
+  const name = tidyTyped(typed)
+    .replace(/^#\s*/, '')
+    .replace(/\s*:\s*/, ':')
+    .replace(/\s+/g, '-')
+    .toLowerCase();
   return name.includes(':') ? `#${name}` : `#${name}:${serverNameOf(account.userId)}`;
 }

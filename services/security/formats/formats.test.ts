@@ -11,7 +11,19 @@ const key = Uint8Array.from({ length: 32 }, (_, index) => index);
 
 describe('a recovery key', () => {
   it('is read back with any spacing', () => {
-    const gap = fc.constantFrom('', ' ', '  ', '\n', '\r\n', '\t', '\u00a0', '\u200b', '-');
+    const gap = fc.constantFrom(
+      '',
+      ' ',
+      '  ',
+      '\n',
+      '\r\n',
+      '\t',
+      '\u00a0',
+      '\u200b',
+      '\u202a',
+      '-',
+      '`',
+    );
     const property = fc.property(
       fc.uint8Array({ minLength: 32, maxLength: 32 }),
       gap,

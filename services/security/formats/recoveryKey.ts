@@ -1,5 +1,6 @@
 import { base58 } from '@scure/base';
 import type { Bytes } from '@/platform/primitives/types';
+import { tidyTyped } from '@/protocol/typed';
 
 const PREFIX = [0x8b, 0x01];
 const KEY_BYTES = 32;
@@ -11,9 +12,9 @@ export function encodeRecoveryKey(key: Bytes): string {
   return base58.encode(Uint8Array.from([...bytes, parityOf(bytes)])).replace(/.{4}(?!$)/g, '$& ');
 }
 
-/** Undefined for a mistyped key. Spacing is ignored, with the invisible kinds that pasting adds. */
+/** Undefined for a mistyped key. Spacing, dashes and quotation marks are ignored. */
 export function decodeRecoveryKey(text: string): Bytes | undefined {
-  const compact = text.replace(/[\s\u00ad\u200b-\u200f\u2060-]/g, '');
+  const compact = tidyTyped(text).replace(/[\s"“”`-]/g, '');
   if (!/^[1-9A-HJ-NP-Za-km-z]{48}$/.test(compact)) return undefined;
   const bytes = base58.decode(compact);
   const valid =
