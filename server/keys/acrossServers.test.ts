@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startFederatedServer } from '@/server/federation/testing/federatedServers';
-import { addressedRoom, said } from '@/server/federation/testing/sharedRoomCases';
+import { addressedRoom, membershipSeenBy, said } from '@/server/federation/testing/sharedRoomCases';
 import { receiveEdu } from '@/server/federation/transactions/edus';
 import type { TestServer } from '@/server/testing/startTestServer';
 import { acrossServersCases, gathering } from './testing/acrossServersCases';
@@ -91,4 +91,19 @@ test('a server that is down is a failure in a query, and gets its messages on it
   for (const device of [bob, second]) {
     await gathering(device, (sync) => sync.to_device?.events).toMatchObject([{ content }]);
   }
+});
+
+test('someone who leaves and returns between two syncs learns of the keys that changed meanwhile', async () => {
+  const [ann, bob] = await Promise.all([here.register(), there.register()]);
+  const content = { algorithm: 'm.megolm.v1.aes-sha2' };
+  const { room, enter } = await addressedRoom(bob, {
+    initial_state: [{ type: 'm.room.encryption', content }],
+  });
+  await enter(ann);
+  await ann.sync();
+  await ann.ok('POST', `/rooms/${room}/leave`, {});
+  await expect.poll(() => membershipSeenBy(bob, room, ann)).toBe('leave');
+  await publishDevice(bob);
+  await enter(ann);
+  expect((await ann.sync()).device_lists.changed).toContain(bob.userId);
 });

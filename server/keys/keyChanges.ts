@@ -75,14 +75,16 @@ async function movedUsers(
   roomIds: readonly string[],
 ): Promise<string[]> {
   if (roomIds.length === 0) return [];
+  // Someone who left and came back has not been told of the keys that changed meanwhile.
   const rooms = await sql.all<{
     room_id: string;
     membership: string;
     position: number;
-    newly_encrypted: number;
+    starts_afresh: number;
   }>(
     `SELECT m.room_id, m.membership, m.position,
-       MAX(CASE WHEN c.type = 'm.room.encryption' THEN 1 ELSE 0 END) AS newly_encrypted
+       MAX(CASE WHEN c.type = 'm.room.encryption' OR (c.state_key = m.user_id AND c.value <> 'join')
+         THEN 1 ELSE 0 END) AS starts_afresh
      FROM state_changes c
      JOIN rooms ON rooms.room_id = c.room_id AND rooms.encryption IS NOT NULL
      JOIN memberships m ON m.room_id = c.room_id AND m.user_id = ?
@@ -96,7 +98,7 @@ async function movedUsers(
     const isJoined = room.membership === 'join';
     const wasJoined = await wasJoinedAt(sql, room.room_id, viewerId, after);
     if (!isJoined && !wasJoined) continue;
-    const everyone = isJoined !== wasJoined || room.newly_encrypted === 1;
+    const everyone = isJoined !== wasJoined || room.starts_afresh === 1;
     const members = sql.all<{ user_id: string }>(
       `SELECT DISTINCT state_key AS user_id FROM state_changes
        WHERE room_id = ? AND type = 'm.room.member' AND position > ? AND position <= ?`,
