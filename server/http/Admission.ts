@@ -7,8 +7,12 @@ const SLICE_MS = 10;
 const MOST_PER_SLICE = 64;
 /** A burst is waited out. Overload is a queue that is both this long and this old. */
 const OVERLOAD = { waiting: 100, ms: 2000 };
+/** Overload is over when nobody has waited too long for this time. */
+const OVERLOAD_LASTS_MS = 5000;
 /** Once overloaded, the longest wait. */
-const SHORT_WAIT_MS = 250;
+const SHORT_WAIT_MS = 500;
+/** A caller who is refused with this many waiting is refused at once for this long. */
+const FLOOD = { waiting: 16, ms: 2000 };
 
 interface Waiter {
   since: number;
@@ -36,6 +40,8 @@ function workClock(): () => number {
 export class Admission {
   /** By caller, in the order of their turns. */
   private readonly lanes = new Map<string, Waiter[]>();
+  /** Until when. */
+  private readonly barred = new Map<string, number>();
   private waiting = 0;
   private sliceEnd: number | undefined;
   private isDraining = false;
@@ -51,6 +57,7 @@ export class Admission {
 
   /** Gives nothing if the request may start at once. Else a promise, which may reject with a 503. */
   admit(callerOf: () => string): Promise<void> | undefined {
+    if (this.barred.size > 0 && this.isBarred(callerOf())) return Promise.reject(tooBusy());
     if (this.waiting === 0 && this.hasTime()) return undefined;
     return new Promise((start, refuse) => {
       const caller = callerOf();
@@ -64,6 +71,11 @@ export class Admission {
 
   noteConnection(): void {
     this.hasAccepted = true;
+  }
+
+  private isBarred(caller: string): boolean {
+    for (const [other, until] of this.barred) if (until <= this.now()) this.barred.delete(other);
+    return this.barred.has(caller);
   }
 
   private hasTime(): boolean {
@@ -113,10 +125,15 @@ export class Admission {
     const cutOff = this.worked() - (isOverloaded ? SHORT_WAIT_MS : OVERLOAD.ms);
     for (const [caller, lane] of this.lanes) {
       if ((lane[0]?.since ?? cutOff) >= cutOff) continue;
-      const overdue = lane.splice(0, lane.findLastIndex(({ since }) => since < cutOff) + 1);
+      const isFlood = lane.length >= FLOOD.waiting;
+      if (isFlood) this.barred.set(caller, this.now() + FLOOD.ms);
+      const overdue = lane.splice(
+        0,
+        lane.findLastIndex(({ since }) => isFlood || since < cutOff) + 1,
+      );
       for (const { refuse } of overdue) refuse(tooBusy());
       this.waiting -= overdue.length;
-      this.overloadedUntil = this.now() + OVERLOAD.ms;
+      this.overloadedUntil = this.now() + OVERLOAD_LASTS_MS;
       if (lane.length === 0) this.lanes.delete(caller);
     }
   }

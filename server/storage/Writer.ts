@@ -9,6 +9,11 @@ import { Unavailable } from './Unavailable';
 /** New jobs are refused while the queue is both this long and this old. */
 const OVERLOAD = { waiting: 1000, ms: 1000 };
 
+/** While the event loop is busy, groups begin at least this long after one another. */
+const GATHER_MS = 25;
+/** It is idle when this many turns pass in this time. */
+const IDLE = { turns: 3, ms: 0.5 };
+
 interface Job {
   since: number;
   work(tx: Transaction): Promise<unknown>;
@@ -31,6 +36,7 @@ export class Writer {
   private readonly chores: (() => Promise<void>)[] = [];
   /** The last position that this group has taken, if any. It is stored once, before the commit. */
   private position: number | undefined;
+  private committedAt = 0;
   private draining: Promise<void> | undefined;
 
   constructor(
@@ -63,12 +69,25 @@ export class Writer {
 
   private async drain(): Promise<void> {
     do {
-      // Requests that have already arrived get the chance to join the group.
-      await nextTurn();
+      await this.gather();
       if (this.waiting.length > 0) await this.commitGroup();
+      this.committedAt = performance.now();
       for (const chore of this.chores.splice(0)) await chore();
     } while (this.waiting.length + this.chores.length > 0);
     this.draining = undefined;
+  }
+
+  /**
+   * Lets requests that have already arrived join the group. A busy node waits for more, since a
+   * commit and the polls that it wakes cost much less together than apart. An idle one never waits.
+   */
+  private async gather(): Promise<void> {
+    for (;;) {
+      const began = performance.now();
+      for (let turn = 0; turn < IDLE.turns; turn++) await nextTurn();
+      const now = performance.now();
+      if (now - began < IDLE.ms || now - this.committedAt > GATHER_MS) return;
+    }
   }
 
   private async commitGroup(): Promise<void> {
