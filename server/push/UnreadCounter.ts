@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { isOfCall } from '@/protocol/callSignals';
 import { MODERATOR_LEVEL, type PowerLevels } from '@/protocol/PowerLevels';
 import { defaultRules } from '@/protocol/push/defaultRules';
 import { compileRules, type PushEvaluator, type PushOutcome } from '@/protocol/push/evaluate';
@@ -117,14 +118,19 @@ export class UnreadCounter {
     let notifications = 0;
     let highlights = 0;
     let scanned = 0;
+    let tookPart = false;
     const inHand = room.newest?.events.filter(({ position }) => position > after).reverse();
     let page: TimelinePage = { events: inHand ?? [], end: room.newest?.start ?? upTo, more: true };
     for (let limit = 8; ; limit = Math.min(limit * 4, 256)) {
       for (const event of page.events) {
         if (endsUnread(room.view, event) || ++scanned > MAX_UNREAD)
           return { notifications, highlights };
-        // What it erased may have been counted.
-        if (earlier && event.redacts) return this.tally(room, upTo, undefined);
+        // Answering, declining or joining deals with the calls so far.
+        tookPart ||= event.sender === room.view.viewer.userId && isOfCall(event);
+        // Those calls, or what this erased, may have been counted.
+        if (earlier?.notifications && (tookPart || event.redacts))
+          return this.tally(room, upTo, undefined);
+        if (tookPart && isOfCall(event)) continue;
         // Rules cannot tell an encrypted reaction from a message.
         if (event.redactedBy || event.relType === 'm.annotation') continue;
         const thread = event.relType === 'm.thread' ? event.relatesTo : MAIN_THREAD;
@@ -175,7 +181,8 @@ export class UnreadCounter {
 }
 
 /** Nothing is unread from before the user joined, or from before they last wrote. */
-function endsUnread(view: RoomView, { position, sender, type }: StoredEvent): boolean {
-  const isOwn = sender === view.viewer.userId && type !== 'm.room.member';
+function endsUnread(view: RoomView, event: StoredEvent): boolean {
+  const { position, sender, type } = event;
+  const isOwn = sender === view.viewer.userId && type !== 'm.room.member' && !isOfCall(event);
   return isOwn || view.membershipAt(position) !== 'join';
 }
