@@ -1,10 +1,13 @@
 import { SERVICES_FEATURE, type OfferedService } from '@/protocol/integrations';
-import { notFound } from '@/protocol/MatrixError';
+import { forbidden, notFound } from '@/protocol/MatrixError';
 import { memberProfile } from '@/server/accounts/users';
 import type { Homeserver } from '@/server/Homeserver';
 import { route } from '@/server/http/route';
+import { aliasesOf } from '@/server/rooms/directory/aliases';
+import { removeAlias } from '@/server/rooms/directory/removeAlias';
 import { changeMembership } from '@/server/rooms/members/changeMembership';
 import { requireJoined } from '@/server/rooms/members/memberships';
+import { powerLevelsOf } from '@/server/rooms/state/readState';
 import { appservicesOf, type Appservice } from './registrations';
 
 /** One that is sent no events could not accept an invite. */
@@ -27,7 +30,7 @@ export const offerRoutes = [
       services: await Promise.all(offeredBy(server).map((service) => describe(server, service))),
     }),
   }),
-  // A bridge hears a room for as long as any of its users is in it, so all of them must go.
+  // A bridge hears a room for as long as it has a user or an address there, so all of them must go.
   route({
     method: 'DELETE',
     under: 'unstable',
@@ -38,6 +41,13 @@ export const offerRoutes = [
       if (!service) throw notFound('This server has no such bot or bridge.');
       await server.db.write(async (tx) => {
         await requireJoined(tx, roomId, sender);
+        if (!(await powerLevelsOf(tx, roomId)).mayKick(sender, userId)) {
+          throw forbidden('Only someone who may kick it can remove a bot or bridge.');
+        }
+        for (const alias of await aliasesOf(tx, roomId)) {
+          if (service.covers('aliases', alias, { exclusively: true }))
+            await removeAlias(server, tx, { alias, roomId, sender });
+        }
         const members = await tx.all<{ user_id: string }>(
           "SELECT user_id FROM memberships WHERE room_id = ? AND membership IN ('join', 'invite')",
           [roomId],
