@@ -61,7 +61,6 @@ export const HitRow = memo(function HitRow({
       )}
       <View className="flex-1 gap-0.5">
         <View className={clsx('flex-row items-center gap-x-1.5', isLarge && 'flex-wrap')}>
-          {' '}
           <Text
             weight="medium"
             numberOfLines={1}
