@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { CALL_MARK } from '@/protocol/callSignals';
 import { startTestServer, type TestServer } from '@/server/testing/startTestServer';
 import type { TestUser } from '@/server/testing/TestUser';
 import { twoInARoom } from '@/server/testing/twoInARoom';
@@ -35,6 +36,26 @@ describe('unread counts', () => {
     expect(await badge(bob, roomId)).toEqual([0, 0]);
     expect(await badge(alice, roomId)).toEqual([1, 0]);
   });
+
+  it.each([false, true])(
+    'lose only the call when one declines it (encrypted: %s)',
+    async (isSealed) => {
+      const { alice, bob, roomId } = await twoInARoom(server);
+      const signal = (user: TestUser, type: string, mark: string) =>
+        user.send(
+          roomId,
+          isSealed ? { [CALL_MARK]: mark } : {},
+          isSealed ? 'm.room.encrypted' : type,
+        );
+      await alice.send(roomId, 'unread');
+      await signal(alice, 'm.call.invite', 'start');
+      expect(await badge(bob, roomId)).toEqual([2, 0]);
+      await signal(bob, 'm.call.reject', 'signal');
+      expect(await badge(bob, roomId)).toEqual([1, 0]);
+      await signal(alice, 'm.call.invite', 'start');
+      expect(await badge(bob, roomId)).toEqual([2, 0]);
+    },
+  );
 
   it('leave out what was said before one joined', async () => {
     const { alice, roomId } = await twoInARoom(server);
