@@ -198,8 +198,8 @@ test('a bridge finds itself in the power levels of its rooms, unless it asks for
   expect((await bot.ok('GET', '/capabilities')).capabilities['m.room_versions'].default).toBe('11');
 });
 
-test('a bridge is offered, and whoever may kick removes it with all its users', async () => {
-  const { server, bot, id, register, ann } = await scene();
+test('a bridge is offered, and whoever may kick removes it, so that it hears no more', async () => {
+  const { server, bot, id, register, received, ann } = await scene();
   const routes = '/_matrix/client/unstable/chat.parley.services';
   expect((await ann.ok('GET', routes)).services).toMatchObject([
     { user_id: bot.userId, kind: 'bridge' },
@@ -209,10 +209,17 @@ test('a bridge is offered, and whoever may kick removes it with all its users', 
   await register('irc_zed');
   await bot.ok('POST', `/join/${room}?user_id=${id('@irc_zed')}`, {});
   await Promise.all([bot.join(room), bob.join(room)]);
+  await bot.ok('PUT', `/directory/room/${encodeURIComponent(id('#irc_chat'))}`, { room_id: room });
 
   const removal = `${routes}/rooms/${room}/${bot.userId}`;
   expect((await bob.request('DELETE', removal)).status).toBe(403);
   await ann.ok('DELETE', removal);
   const { joined } = await ann.ok('GET', `/rooms/${room}/joined_members`);
   expect(Object.keys(joined).sort()).toEqual([ann.userId, bob.userId].sort());
+
+  const secret = await ann.send(room, 'among ourselves');
+  const later = await bot.send(await bot.createRoom(), 'elsewhere');
+  const heard = () => received().map(({ event_id }) => event_id);
+  await expect.poll(heard).toContain(later);
+  expect(heard()).not.toContain(secret);
 });

@@ -5,12 +5,12 @@ import { forbidden, invalidParam, MatrixError } from '@/protocol/MatrixError';
 import { requireNamespace } from '@/server/appservices/registrations';
 import { resolveAlias } from '@/server/federation/directory/remoteAliases';
 import { route } from '@/server/http/route';
-import { appendEvent } from '@/server/rooms/events/appendEvent';
 import { requireJoined } from '@/server/rooms/members/memberships';
 import { requireRoom } from '@/server/rooms/roomRecords';
 import { LAST_POSITION, viewRoom } from '@/server/rooms/RoomView';
-import { currentStateEvent, maySetState } from '@/server/rooms/state/readState';
-import { addAlias, advertisedAliases, aliasesOf, keepAliases, requireAlias } from './aliases';
+import { maySetState } from '@/server/rooms/state/readState';
+import { addAlias, aliasesOf, requireAlias } from './aliases';
+import { removeAlias } from './removeAlias';
 
 const type = 'm.room.canonical_alias';
 
@@ -59,12 +59,7 @@ export const aliasRoutes = [
         if (!managesAddresses && creator !== sender && !service) {
           throw forbidden("Only an address's maker or the room's admins may remove it.");
         }
-        await tx.run('DELETE FROM room_aliases WHERE alias = ?', [alias]);
-
-        const advertised = (await currentStateEvent(tx, roomId, type))?.content ?? {};
-        if (!managesAddresses || !advertisedAliases(advertised).includes(alias)) return;
-        const content = keepAliases(advertised, (other) => other !== alias);
-        await appendEvent(server, tx, { roomId, sender, type, stateKey: '', content });
+        await removeAlias(server, tx, { alias, roomId, sender });
       }),
   }),
   route({
