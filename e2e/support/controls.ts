@@ -6,7 +6,7 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name, e
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 
-export const roomRows = (page: Page) => page.getByTestId('room-row').filter({ visible: true });
+const roomRows = (page: Page) => page.getByTestId('room-row').filter({ visible: true });
 export const roomRow = (page: Page, name: string) =>
   roomRows(page).filter({ has: page.getByText(name, { exact: true }) });
 

@@ -57,7 +57,7 @@ function textsOf({ type, content }: BasicEvent): (string | undefined)[] {
 }
 
 /** The ID of the event that this one edits. */
-export function editedEventId(content: JsonObject): string | undefined {
+function editedEventId(content: JsonObject): string | undefined {
   const relation = asObject(content['m.relates_to']);
   return relation.rel_type === 'm.replace' ? asString(relation.event_id) : undefined;
 }

@@ -33,7 +33,7 @@ const DAY = /^(\d{4})(?:[-/.](\d\d?)(?:[-/.](\d\d?))?)?$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 /** A year, month or day starts at local midnight. An ISO instant in UTC is exact. */
-export function parseDate(value: string): number | undefined {
+function parseDate(value: string): number | undefined {
   if (INSTANT.test(value)) return Number.isNaN(Date.parse(value)) ? undefined : Date.parse(value);
   const [, year, month = '1', day = '1'] = DAY.exec(value) ?? [];
   const date = new Date(Number(year), Number(month) - 1, Number(day));

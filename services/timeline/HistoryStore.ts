@@ -18,7 +18,7 @@ import { placePage } from './placers';
 import type { History, HistoryCoverage } from './types';
 
 export const PAGE_SIZE = 30;
-export const LAZY_MEMBERS = JSON.stringify({ lazy_load_members: true });
+const LAZY_MEMBERS = JSON.stringify({ lazy_load_members: true });
 const LONGEST_LINEAGE = 50;
 const MOST_REACTIONS = 200;
 

@@ -11,7 +11,7 @@ export interface IndexUnderTest {
 
 type Case = [written: string | JsonObject, hits: string[], misses?: string[]];
 
-export const CASES: Case[] = [
+const CASES: Case[] = [
   ['晚上一起吃饭', ['吃饭', '一起吃', '饭', '晚', '晚上 吃饭'], ['晚饭', '起饭']],
   ['庭の鈴虫', ['鈴虫', '庭', 'の鈴']],
   ['我买iPhone手机', ['iphone', '买iphone手', '手机']],

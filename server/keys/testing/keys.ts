@@ -2,7 +2,7 @@ import { generateKeyPairSync, sign } from 'node:crypto';
 import { encodeBase64, decodeBase64 } from '@/protocol/base64';
 import { signJson } from '@/protocol/signing';
 
-export function newSigner(name, id?) {
+function newSigner(name, id?) {
   const pair = generateKeyPairSync('ed25519');
   const publicKey = encodeBase64(decodeBase64(pair.publicKey.export({ format: 'jwk' }).x!));
   const keyId = `ed25519:${id ?? publicKey}`;

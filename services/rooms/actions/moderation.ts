@@ -54,7 +54,7 @@ export async function ban(
 }
 
 /** Queues the deletion of someone's messages of the last week, up to 1,000. Returns how many. */
-export async function removeRecentMessages(
+async function removeRecentMessages(
   { env, http, outbox }: SessionCore,
   roomId: string,
   userId: string,

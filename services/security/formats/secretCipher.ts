@@ -55,7 +55,7 @@ export async function describeKey(key: Bytes): Promise<JsonObject> {
   return { algorithm: SECRET_STORAGE_ALGORITHM, iv, mac };
 }
 
-export async function keyMatches(key: Bytes, { iv, mac }: JsonObject): Promise<boolean> {
+async function keyMatches(key: Bytes, { iv, mac }: JsonObject): Promise<boolean> {
   // The check is optional in the standard; without it, each secret's own MAC decides.
   if (typeof iv !== 'string' || typeof mac !== 'string') return true;
   const check = await encryptSecret(key, '', CHECK_PLAINTEXT, decodeBase64(iv));

@@ -4,7 +4,7 @@ export const NOON = new Date(2026, 2, 4, 12).getTime();
 
 let count = 0;
 
-export const person = (name: string) => ({ userId: `@${name}:example.org`, name });
+const person = (name: string) => ({ userId: `@${name}:example.org`, name });
 
 export function said(name: string, body: string, rest: Partial<TimelineEntry> = {}): TimelineEntry {
   const id = `$event${++count}`;
