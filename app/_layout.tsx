@@ -8,6 +8,7 @@ import { Gate } from '@/components/frame/Gate';
 import { ThemeRoot } from '@/components/frame/ThemeRoot';
 import { startCrashReports } from '@/context/crashReports';
 import { restoreLanguage } from '@/context/language';
+import { LayerHost } from '@/platform/layers';
 
 startCrashReports();
 restoreLanguage();
@@ -20,14 +21,16 @@ const OPEN_ROUTES = ['register', 'reset-password', 'invite', 'sso'];
 export default function RootLayout(): ReactNode {
   return (
     <ThemeRoot>
-      <Frame>
-        <Stack
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ route, children }) => (
-            <Gate needsSession={!OPEN_ROUTES.includes(route.name)}>{children}</Gate>
-          )}
-        />
-      </Frame>
+      <LayerHost>
+        <Frame>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) => (
+              <Gate needsSession={!OPEN_ROUTES.includes(route.name)}>{children}</Gate>
+            )}
+          />
+        </Frame>
+      </LayerHost>
     </ThemeRoot>
   );
 }

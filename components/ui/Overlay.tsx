@@ -1,28 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { restoreFocus } from '@/platform/keyboard';
+import { Layer } from '@/platform/layers';
+import type { LayerProps } from '@/platform/layers/types';
 import { ToastView } from './ToastView';
 
-interface OverlayProps {
-  label: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
 /** A clear layer over the whole window. It holds the focus, and closes on Escape or Android's Back. */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+export function Overlay({ label, onClose, children }: LayerProps): ReactNode {
   useEffect(() => restoreFocus, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose}>
       {children}
       <ToastView />
-    </Modal>
+    </Layer>
   );
 }

@@ -10,9 +10,9 @@ import type { Files } from './types';
 const temporary = new PhoneFolder(new Directory(Paths.cache, 'temporary'));
 const emptied = temporary.clear();
 
-/** Another person chose the name, and it becomes part of a path. */
+/** Another person chose the name. It becomes part of a URI, which Android parses strictly. */
 const safeName = (name: string): string =>
-  name.replace(/[/\\:*?"<>|%#\0]|^\.+/g, '_').slice(-80) || 'file';
+  name.replace(/[/\\:*?"<>|%#[\]^`{}\0]|^\.+/g, '_').slice(-80) || 'file';
 
 // The library's own streams read a kilobyte at a time, and its `slice` reads the whole file.
 async function* chunks(file: Blob): AsyncIterable<Bytes> {
@@ -47,7 +47,9 @@ async function share(file: Blob, name: string, mimeType: string): Promise<void> 
 async function saveToFolder(file: Blob, name: string, mimetype: string): Promise<void> {
   const directory = await Directory.pickDirectoryAsync().catch(() => undefined);
   if (!directory) return;
-  await (file as File).copy(directory.createFile(safeName(name), mimetype), { overwrite: true });
+  // `copy` would delete the new document first, and its address would then lead nowhere.
+  const target = directory.createFile(safeName(name), mimetype);
+  for await (const chunk of chunks(file)) target.write(chunk, { append: true });
 }
 
 export const files: Files = {
