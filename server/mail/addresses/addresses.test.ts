@@ -1,5 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { EMAIL_ROUTES } from '@/protocol/email';
+import { User } from '@/server/accounts/entities';
+import { hashPassword } from '@/server/accounts/passwords';
 import { passwordOf, submit, usePost } from '@/server/mail/testing/usePost';
 import type { TestUser } from '@/server/testing/TestUser';
 
@@ -105,11 +107,8 @@ test.each(['sign in', 'change the password', 'add an address'] as const)(
   'the old password cannot %s by a request that is under way at a reset',
   async (what) => {
     const ann = await post.server.register();
-    const address = await post.verify(ann);
-    const claim = await post.request('3pid', `thief-${address}`);
-    await post.confirm(`thief-${address}`, ann.userId);
-    await post.request('password', address);
-    const { link } = await post.mailbox.next(address);
+    const claim = await post.request('3pid', 'thief@example.org');
+    await post.confirm('thief@example.org', ann.userId);
     const attempts = {
       'sign in': () => post.server.request('POST', '/login', passwordOf(ann)),
       'change the password': () =>
@@ -117,14 +116,17 @@ test.each(['sign in', 'change the password', 'add an address'] as const)(
       'add an address': () => add(ann, claim),
     };
 
-    // The reset lands between the check of the password and the write that it allows.
+    // The new password lands between the check of the old one and the write that it allows.
     const { db } = post.server.homeserver;
-    vi.spyOn(db, 'write').mockImplementationOnce(async (job) => {
-      await submit(link, 'a new password');
-      return db.write(job);
+    const write = db.write.bind(db);
+    const passwordHash = await hashPassword('a new password');
+    vi.spyOn(db, 'write').mockImplementation(async (job) => {
+      await write((tx) => tx.repository(User).update({ userId: ann.userId }, { passwordHash }));
+      return write(job);
     });
-    expect((await attempts[what]()).status).not.toBe(200);
+    const { status } = await attempts[what]();
     vi.restoreAllMocks();
+    expect(status).toBeOneOf([401, 403]);
   },
 );
 
