@@ -25,7 +25,7 @@ interface TimelineListProps {
 }
 
 const ANCHORED = { startRenderingFromBottom: true };
-const DRAW_DISTANCE = 600;
+const DRAW_DISTANCE = 500;
 const ROWS_ABOVE_FOCUS = 3;
 
 const keyOf = (item: ListItem): string => item.key;

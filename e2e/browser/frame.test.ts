@@ -143,10 +143,16 @@ test('the name and the theme are kept', async () => {
 
 test('an insecure page says so instead of failing', async () => {
   const page = await app.newDevice();
-  await page.addInitScript(() =>
-    Object.defineProperty(window, 'isSecureContext', { value: false }),
-  );
-  await page.goto('');
+  // Playwright answers for this name itself, from the test's server.
+  const origin = 'http://parley.test';
+  await page.context().route('**/*', async (route) => {
+    const url = app.server.url + new URL(route.request().url()).pathname;
+    await route
+      .fetch({ url })
+      .then((response) => route.fulfill({ response }))
+      .catch(() => {});
+  });
+  await page.goto(`${origin}/app/`);
   await see(page.getByText("This page isn't secure"));
   expect(await button(page, 'Sign in').count()).toBe(0);
 });

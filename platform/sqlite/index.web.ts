@@ -3,6 +3,7 @@ import type { Outcome, SqliteHost } from './sqlite.worker';
 import type { Sqlite, SqlResult, SqlStatement } from './types';
 
 const WORKER_URL = '/app/workers/sqlite.js';
+const MOST_CALLS_A_MESSAGE = 50;
 
 interface Call {
   statements: SqlStatement[];
@@ -48,19 +49,21 @@ export const sqlite: Sqlite = {
     let isClosed = false;
     async function sendWaiting(): Promise<void> {
       const calls = waiting.splice(0);
+      if (calls.length === 0) return;
       const outcomes = await host
         .run(calls.map((call) => call.statements))
         .catch((error: unknown) => calls.map(() => String(error)));
       calls.forEach((call, index) => call.settle(outcomes[index]));
     }
-    /** Calls made in the same turn travel to the worker as one message. */
+    /** Calls of one turn travel together. Of many, SQLite runs the first while the rest are made. */
     function run(statements: SqlStatement[]): Promise<SqlResult> {
       return new Promise((resolve, reject) => {
         const settle = (outcome?: Outcome): void =>
           typeof outcome === 'object' ? resolve(outcome) : reject(new Error(outcome));
-        if (isClosed) settle('The database is closed.');
-        else if (waiting.push({ statements, settle }) === 1)
-          queueMicrotask(() => void sendWaiting());
+        if (isClosed) return settle('The database is closed.');
+        const count = waiting.push({ statements, settle });
+        if (count === 1) queueMicrotask(() => void sendWaiting());
+        else if (count === MOST_CALLS_A_MESSAGE) void sendWaiting();
       });
     }
     return {

@@ -98,6 +98,8 @@ export class Client implements SessionCore {
   }
 
   async open(): Promise<void> {
+    // The first sync needs this, and reports it if it fails. It travels while the database is read.
+    this.http.serverInfo().catch(() => undefined);
     for (const part of this.parts) await part.load?.();
     const unwatch = this.env.network.watch((state) => {
       const { connected, metered } = this.network.get();
