@@ -99,15 +99,15 @@ export async function longPoll(
   const timer = isOver ? undefined : setTimeout(end, timeoutMs);
   connection.once('close', end);
   try {
-    for (;;) {
+    while (!connection.destroyed) {
       const woken = new Promise<void>((resolve) => (wake = resolve));
       const reply = await lookOnce(request, watch, isOver);
       if (deviceChanged) await checkSession();
       deviceChanged = false;
       if (reply) return reply;
       await woken;
-      if (connection.destroyed) return undefined;
     }
+    return undefined;
   } finally {
     clearTimeout(timer);
     for (const cleanUp of cleanUps) cleanUp();
