@@ -8,10 +8,10 @@ function simulate(share: number) {
     () => time * share,
     () => time,
   );
-  async function request(caller: string) {
+  async function request(caller: string, isPatient = false) {
     const arrived = time;
     try {
-      await admission.admit(() => caller);
+      await admission.admit(() => caller, isPatient);
       time += 50;
       return { status: 200, took: time - arrived, retryAfter: undefined };
     } catch (error: any) {
@@ -41,7 +41,10 @@ it('refuses a flood with a retry time, serves others meanwhile, and recovers', a
 
   expect(await request('flooder')).toMatchObject({ status: 503, took: 0 });
   await request('first');
-  const crowd = await Promise.all(Array.from({ length: 500 }, (_, n) => request(`user ${n}`)));
+  const arriving = Array.from({ length: 500 }, (_, n) => request(`user ${n}`));
+  const poll = request('listener', true);
+  const crowd = await Promise.all(arriving);
+  expect((await poll).status).toBe(200);
   expect(crowd.filter(({ status }) => status === 200).length).toBeGreaterThanOrEqual(10);
   expect(Math.max(...crowd.map(({ took }) => took))).toBeLessThanOrEqual(600);
 

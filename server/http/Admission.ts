@@ -16,6 +16,7 @@ const FLOOD = { waiting: 16, ms: 2000 };
 
 interface Waiter {
   since: number;
+  isPatient: boolean;
   start(): void;
   refuse(error: Error): void;
 }
@@ -55,14 +56,17 @@ export class Admission {
     private readonly now = (): number => performance.now(),
   ) {}
 
-  /** Gives nothing if the request may start at once. Else a promise, which may reject with a 503. */
-  admit(callerOf: () => string): Promise<void> | undefined {
+  /**
+   * Gives nothing if the request may start at once. Else a promise, which may reject with a 503.
+   * A patient request is refused only as part of a flood.
+   */
+  admit(callerOf: () => string, isPatient = false): Promise<void> | undefined {
     if (this.barred.size > 0 && this.isBarred(callerOf())) return Promise.reject(tooBusy());
     if (this.waiting === 0 && this.hasTime()) return undefined;
     return new Promise((start, refuse) => {
       const caller = callerOf();
       const lane = this.lanes.get(caller) ?? [];
-      lane.push({ since: (this.workedByThisTurn ??= this.worked()), start, refuse });
+      lane.push({ since: (this.workedByThisTurn ??= this.worked()), isPatient, start, refuse });
       this.lanes.set(caller, lane);
       this.waiting++;
       if (!this.isDraining) void this.drain();
@@ -127,14 +131,15 @@ export class Admission {
       if ((lane[0]?.since ?? cutOff) >= cutOff) continue;
       const isFlood = lane.length >= FLOOD.waiting;
       if (isFlood) this.barred.set(caller, this.now() + FLOOD.ms);
-      const overdue = lane.splice(
-        0,
-        lane.findLastIndex(({ since }) => isFlood || since < cutOff) + 1,
-      );
-      for (const { refuse } of overdue) refuse(tooBusy());
-      this.waiting -= overdue.length;
+      const kept: Waiter[] = [];
+      for (const waiter of lane) {
+        if (isFlood || (waiter.since < cutOff && !waiter.isPatient)) waiter.refuse(tooBusy());
+        else kept.push(waiter);
+      }
+      this.waiting -= lane.length - kept.length;
       this.overloadedUntil = this.now() + OVERLOAD_LASTS_MS;
-      if (lane.length === 0) this.lanes.delete(caller);
+      if (kept.length > 0) this.lanes.set(caller, kept);
+      else this.lanes.delete(caller);
     }
   }
 }

@@ -47,7 +47,7 @@ function readInput(request: FastifyRequest): Input {
 
 function handlerFor(server: Homeserver, route: Route, short?: Translation): RouteHandlerMethod {
   return async (request, reply) => {
-    await admissionOf(server).admit(() => accessTokenOf(request) ?? request.ip);
+    await admissionOf(server).admit(() => accessTokenOf(request) ?? request.ip, route.isPatient);
     if (reply.raw.destroyed) return reply;
     const session = await authorise(server, request, route.auth);
     const rate = route.rate ?? (route.method === 'GET' ? undefined : 'write');

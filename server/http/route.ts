@@ -51,6 +51,8 @@ interface RouteOptions<Path, Query, Body, Auth> {
   body?: Body;
   maxBodyBytes?: number;
   stream?: boolean;
+  /** Under overload it waits, for a route that costs less the later it is answered. */
+  isPatient?: boolean;
 }
 
 export interface Route extends RouteOptions<string, TSchema, TSchema, AuthLevel> {

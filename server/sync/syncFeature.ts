@@ -18,6 +18,7 @@ const syncRoute = route({
   method: 'GET',
   path: '/sync',
   auth: 'guest',
+  isPatient: true,
   query: Type.Partial(
     Type.Object({
       since: Type.String(),
