@@ -36,3 +36,15 @@ export const createFederation = migration('Federation1790000000700', ({ clustere
     PRIMARY KEY (room_id, event_id)
   ) ${clustered}`,
 ]);
+
+// Pieces of a joined room's state that could not be verified, by their senders' servers.
+export const createAwaitedState = migration('AwaitedState1790000000710', () => [
+  `CREATE TABLE awaited_state (
+    event_id TEXT PRIMARY KEY,
+    room_id TEXT NOT NULL,
+    server_name TEXT NOT NULL,
+    pdu TEXT NOT NULL,
+    since_ts BIGINT NOT NULL
+  )`,
+  'CREATE INDEX awaited_state_by_server ON awaited_state (server_name)',
+]);

@@ -12,8 +12,11 @@ export function aclAllows(acl: JsonObject, serverName: string): boolean {
   return !(isIp && acl.allow_ip_literals === false) && !lists(acl.deny) && lists(acl.allow);
 }
 
-export async function requireAllowedByAcl(sql: Sql, roomId: string, origin: string): Promise<void> {
+export async function isBarred(sql: Sql, roomId: string, origin: string): Promise<boolean> {
   const acl = await currentStateEvent(sql, roomId, 'm.room.server_acl');
-  if (acl && !aclAllows(acl.content, origin))
-    throw forbidden('That server is barred from this room.');
+  return acl !== undefined && !aclAllows(acl.content, origin);
+}
+
+export async function requireAllowedByAcl(sql: Sql, roomId: string, origin: string): Promise<void> {
+  if (await isBarred(sql, roomId, origin)) throw forbidden('That server is barred from this room.');
 }

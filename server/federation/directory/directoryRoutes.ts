@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { notFound } from '@/protocol/MatrixError';
-import { requireAllowedByAcl } from '@/server/federation/serverAcl';
+import { isBarred } from '@/server/federation/serverAcl';
 import { federationRoute } from '@/server/federation/transport/federationRoute';
 import {
   DirectoryBody,
@@ -29,7 +29,7 @@ async function serverMaySee(
   outline: Outline,
   origin: string,
 ): Promise<boolean> {
-  if (room.localOnly) return false;
+  if (room.localOnly || (await isBarred(sql, room.roomId, origin))) return false;
   if (isOpenToAnyone(outline)) return true;
   for (const roomId of [room.roomId, ...(await allowedRoomIds(sql, room))]) {
     if (await hasMembersIn(sql, roomId, origin)) return true;
@@ -83,7 +83,6 @@ export const directoryRoutes = [
 
       const room = await describe(params.roomId);
       if (!room) throw notFound('There is no such room, or it is private.');
-      await requireAllowedByAcl(db, params.roomId, origin);
       const children: Outline[] = [];
       for (const { state_key } of room.children_state.slice(0, MAX_CHILDREN)) {
         const child = await describe(state_key);

@@ -12,6 +12,7 @@ import type { Homeserver } from '@/server/Homeserver';
 import { saveState } from '@/server/rooms/graph/forks';
 import { loadGraphEvents } from '@/server/rooms/graph/graphEvents';
 import { requireRoom } from '@/server/rooms/roomRecords';
+import { readSnapshot } from '@/server/rooms/state/snapshots';
 import type { Sql } from '@/server/storage/sql';
 import { unknownAmong, type RoomRules } from './judgeEvent';
 import { saveOutliers } from './saveEvent';
@@ -91,8 +92,13 @@ export async function borrowStateAfter(source: Source, eventId: string): Promise
   const singles = await Promise.all(lacking.map((id) => fetchEvent(source, id)));
   await keepOutliers(source, [...events, ...singles.flat()]);
 
+  const unknown = new Set(await unknownAmong(server.db, stateIds));
   const state = await stateOf(server.db, source, stateIds);
-  return server.db.write(async (tx) =>
-    saveState(tx, state, (await requireRoom(tx, rules.roomId)).snapshotId),
-  );
+  return server.db.write(async (tx) => {
+    const { snapshotId } = await requireRoom(tx, rules.roomId);
+    // What the room's own state awaits keeps its place in this one too.
+    const own = unknown.size > 0 ? await readSnapshot(tx, snapshotId) : [];
+    const awaited = [...own].filter(([, id]) => unknown.has(id));
+    return saveState(tx, new Map([...awaited, ...state]), snapshotId);
+  });
 }

@@ -1,18 +1,20 @@
+import { asArray } from '@/protocol/json';
 import { prevIdsOf } from '@/protocol/pdu';
 import type { SignedEvent } from '@/protocol/signing';
+import { addHistoryEdge, historyDepth } from '@/server/federation/history/historyEdges';
 import {
   encoded,
   federationRequest,
   ignoreRefusal,
 } from '@/server/federation/transport/federationRequest';
-import { loadGraphEvent } from '@/server/rooms/graph/graphEvents';
+import { hasMembersIn } from '@/server/rooms/members/roomServers';
 import { requireRoom } from '@/server/rooms/roomRecords';
-import type { Sql } from '@/server/storage/sql';
 import type { Source } from './fetchContext';
 import { unplacedAmong } from './judgeEvent';
 import { placeInOrder } from './placeInOrder';
 import { inGraphOrder } from './saveEvent';
 import { parseEvents, verifyEvents } from './verifyEvent';
+import { withWholeCopies } from './wholeCopies';
 
 export const MISSING_PER_REQUEST = 100;
 const MAX_MISSING = 10_000;
@@ -29,14 +31,35 @@ export function reachableFrom(startIds: string[], events: SignedEvent[]): Signed
   return [...reached].flatMap((eventId) => byId.get(eventId) ?? []);
 }
 
-/** The depth at which this server first joined. What lies below is history, and not news. */
-async function firstLiveDepth(sql: Sql, roomId: string): Promise<number> {
-  const first = await sql.get<{ event_id: string }>(
-    `SELECT event_id FROM events WHERE room_id = ? AND status = 'timeline' AND position > 0
-    ORDER BY position LIMIT 1`,
-    [roomId],
-  );
-  return (await loadGraphEvent(sql, first?.event_id ?? ''))?.pdu.depth ?? 0;
+/** Those events that `origin` shows before `latest`, and that have no place here yet. */
+async function askForMissing(
+  { server, origin, rules }: Source,
+  earliest: string[],
+  latest: SignedEvent[],
+): Promise<SignedEvent[]> {
+  const reply = await federationRequest(server, origin, {
+    method: 'POST',
+    path: encoded`/v1/get_missing_events/${rules.roomId}`,
+    body: {
+      earliest_events: earliest,
+      latest_events: latest.slice(0, MAX_LATEST).map(({ eventId }) => eventId),
+      limit: MISSING_PER_REQUEST,
+    },
+  }).catch(ignoreRefusal);
+  const offered = parseEvents(asArray(reply?.events).slice(0, MISSING_PER_REQUEST), rules);
+  const offeredIds = offered.map(({ eventId }) => eventId);
+  const unplaced = await unplacedAmong(server.db, rules.roomId, offeredIds);
+  return offered.filter(({ eventId }) => unplaced.includes(eventId));
+}
+
+/** A branch that began before we joined is cited by nothing in the history that we are fetching. */
+async function leaveToBackfill({ server, rules }: Source, events: SignedEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  await server.db.write(async (tx) => {
+    for (const { eventId, pdu } of events) {
+      await addHistoryEdge(tx, rules.roomId, eventId, pdu.depth + 1);
+    }
+  });
 }
 
 /**
@@ -47,42 +70,41 @@ export async function fillGapBefore(source: Source, event: SignedEvent): Promise
   const { server, origin, rules } = source;
   const { db } = server;
   const { roomId, extremities } = await requireRoom(db, rules.roomId);
-  const floor = await firstLiveDepth(db, roomId);
+  // Any server can make us ask, and the tips would tell a stranger whenever someone speaks.
+  const isMember = await hasMembersIn(db, roomId, origin);
+  const floor = await historyDepth(db, roomId);
   const shown = new Set<string>();
   const missing: SignedEvent[] = [];
+  const older: SignedEvent[] = [];
 
   for (let open = [event]; missing.length < MAX_MISSING;) {
     const cited = open.flatMap(({ pdu }) => prevIdsOf(pdu)).filter((id) => !shown.has(id));
-    const wanted = await unplacedAmong(db, roomId, cited);
-    open = open.filter(({ pdu }) => prevIdsOf(pdu).some((prevId) => wanted.includes(prevId)));
+    const wanted = new Set(await unplacedAmong(db, roomId, cited));
+    open = open.filter(({ pdu }) => prevIdsOf(pdu).some((prevId) => wanted.has(prevId)));
     if (open.length === 0) break;
-    const reply = await federationRequest(server, origin, {
-      method: 'POST',
-      path: encoded`/v1/get_missing_events/${roomId}`,
-      body: {
-        earliest_events: extremities,
-        latest_events: open.slice(0, MAX_LATEST).map(({ eventId }) => eventId),
-        limit: MISSING_PER_REQUEST,
-      },
-    }).catch(ignoreRefusal);
-
-    const offered = parseEvents(reply?.events, rules).filter(({ eventId }) => !shown.has(eventId));
-    const unplaced = await unplacedAmong(
-      db,
-      roomId,
-      offered.map(({ eventId }) => eventId),
-    );
+    const offered = await askForMissing(source, isMember ? extremities : [], open);
     const found = reachableFrom(
-      wanted,
-      offered.filter(({ eventId }) => unplaced.includes(eventId)),
+      [...wanted],
+      offered.filter(({ eventId }) => !shown.has(eventId)),
     );
     if (found.length === 0) break;
     for (const { eventId } of found) shown.add(eventId);
     const news = found.filter(({ pdu }) => pdu.depth >= floor && pdu.prev_events.length > 0);
+    older.push(...found.filter(({ pdu }) => pdu.depth < floor));
     missing.push(...news);
     open.push(...news);
   }
-  const verified = await verifyEvents(server, missing, rules.version);
+  const verified = await withWholeCopies(
+    source,
+    await verifyEvents(server, missing, rules.version),
+  );
   await placeInOrder(source, inGraphOrder(verified, prevIdsOf), 'live');
+  if (isMember) {
+    const cited = new Set([event, ...verified].flatMap(({ pdu }) => prevIdsOf(pdu)));
+    await leaveToBackfill(
+      source,
+      older.filter(({ eventId }) => cited.has(eventId)),
+    );
+  }
   return shown;
 }

@@ -3,6 +3,7 @@ import { MatrixError } from '@/protocol/MatrixError';
 import { authIdsOf, prevIdsOf } from '@/protocol/pdu';
 import type { SignedEvent } from '@/protocol/signing';
 import type { Sql, Transaction } from '@/server/storage/sql';
+import { admitAwaited } from './awaitedState';
 import { borrowStateAfter, fetchAuthChain, type Source } from './fetchContext';
 import { unknownAmong, unplacedAmong } from './judgeEvent';
 import { placeEvent, type Placing } from './placeEvent';
@@ -70,6 +71,7 @@ export async function placeInOrder(
     for (const event of waiting.slice(0, EVENTS_PER_WRITE)) {
       if (!(await canPlace(tx, event, placing))) return;
       refusals.set(event.eventId, await placeEvent(server, tx, event, placing));
+      if (event.pdu.state_key !== undefined) await admitAwaited(server, tx, [event.eventId]);
       waiting.shift();
     }
   }

@@ -13,6 +13,7 @@ import { rulesOf, unknownAmong, unplacedAmong } from './judgeEvent';
 import { fillGapBefore } from './missingEvents';
 import { placeInOrder } from './placeInOrder';
 import { parseEvents, verifyEvent, type VerifiedEvent } from './verifyEvent';
+import { makeWhole } from './wholeCopies';
 
 type Results = Record<string, { error?: string }>;
 
@@ -23,7 +24,10 @@ export async function receiveEvent(source: Source, event: VerifiedEvent): Promis
   const { eventId, pdu } = event;
   if (pdu.prev_events.length === 0) return 'The event follows no other.';
   const unplaced = await unplacedAmong(db, roomId, [eventId, ...prevIdsOf(pdu)]);
-  if (!unplaced.includes(eventId)) return undefined;
+  if (!unplaced.includes(eventId)) {
+    await makeWhole(source, event);
+    return undefined;
+  }
   if (unplaced.length > 1) {
     const shown = await fillGapBefore(source, event);
     // Else a server could cite an event that does not exist, and dictate the state at it.
@@ -77,15 +81,9 @@ export async function receiveEvents(
     // The others count us in before we have stored the room.
     await joinsEnded(server, roomId);
     const room = await findRoom(server.db, roomId);
-    return (
-      room &&
-      receiveInRoom(
-        server,
-        origin,
-        room,
-        pdus.filter((pdu) => roomIdOf(pdu) === roomId),
-      )
-    );
+    if (!room || room.localOnly) return undefined;
+    const theirs = pdus.filter((pdu) => roomIdOf(pdu) === roomId);
+    return receiveInRoom(server, origin, room, theirs);
   });
   const merged: Results = Object.assign({}, ...(await Promise.all(results)));
   // What was cut short must not be acknowledged, or it would never be sent again.

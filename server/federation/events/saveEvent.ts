@@ -10,6 +10,7 @@ import { describeEvent, insertEvent, type Standing } from '@/server/rooms/events
 import { findEvents, selectEvents, type StoredEvent } from '@/server/rooms/events/storedEvents';
 import { loadGraphEvent, type EventStatus } from '@/server/rooms/graph/graphEvents';
 import type { Sql, Transaction } from '@/server/storage/sql';
+import { abandonAwaited, admitAwaited } from './awaitedState';
 import { refusalByAuthEvents, unknownAmong, type RoomRules } from './judgeEvent';
 import { isSameEvent, type RoomFormat, type VerifiedEvent } from './verifyEvent';
 
@@ -87,6 +88,7 @@ export async function saveEvent(
   const copy = await takeBestCopy(tx, event, format);
   const stored = describeEvent(copy, format, { ...standing, redactedBy: copy.redactedBy });
   await insertEvent(tx, stored, copy.pdu, standing);
+  if (standing.status === 'rejected') await abandonAwaited(tx, event.eventId);
   return stored;
 }
 
@@ -102,7 +104,7 @@ async function saveOutlier(tx: Transaction, event: VerifiedEvent, rules: RoomRul
 
 /** Stores state and auth events, each judged by those that it cites. One that lacks any is left out. */
 export async function saveOutliers(
-  { db }: Homeserver,
+  server: Homeserver,
   events: VerifiedEvent[],
   rules: RoomRules,
 ): Promise<void> {
@@ -113,8 +115,13 @@ export async function saveOutliers(
   );
   while (ordered.length > 0) {
     const chunk = ordered.splice(0, OUTLIERS_PER_WRITE);
-    await db.write(async (tx) => {
+    await server.db.write(async (tx) => {
       for (const event of chunk) await saveOutlier(tx, event, rules);
+      await admitAwaited(
+        server,
+        tx,
+        chunk.map(({ eventId }) => eventId),
+      );
     });
   }
 }

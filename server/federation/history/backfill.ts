@@ -16,26 +16,19 @@ import { inTurn } from '@/server/cluster/turns';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { serversIn } from '@/server/rooms/members/roomServers';
 import { findRoom, requireRoom } from '@/server/rooms/roomRecords';
-import type { Sql, Transaction } from '@/server/storage/sql';
+import type { Transaction } from '@/server/storage/sql';
+import { addHistoryEdge, historyEdges } from './historyEdges';
 import { placeHistory } from './placeHistory';
 
 export const BACKFILL_BATCH = 100;
-const EDGES_PER_REQUEST = 5;
+/** A server may send more than it was asked for. The rest is asked for again. */
+const MAX_PER_REPLY = 2 * BACKFILL_BATCH;
 const BATCHES_AFTER_JOIN = 100;
 
 /** `exhausted`: there is no more, or nobody has it. `unreachable`: no server that may have it answers. */
 export type Outcome = 'fetched' | 'exhausted' | 'unreachable';
 
 const roundsOf = perServer(() => new Map<string, Promise<Outcome>>());
-
-/** The newest of the events at which our copy of a room's history stops. */
-export async function historyEdges(sql: Sql, roomId: string): Promise<string[]> {
-  const rows = await sql.all<{ event_id: string }>(
-    `SELECT event_id FROM history_edges WHERE room_id = ? ORDER BY depth DESC LIMIT ${EDGES_PER_REQUEST}`,
-    [roomId],
-  );
-  return rows.map((row) => row.event_id);
-}
 
 /** Notes which predecessors of `events` are still to be fetched. */
 export async function addHistoryEdges(
@@ -48,10 +41,7 @@ export async function addHistoryEdges(
   );
   for (const { eventId } of events) depths.delete(eventId);
   for (const eventId of await unplacedAmong(tx, roomId, [...depths.keys()])) {
-    await tx.run(
-      'INSERT INTO history_edges (room_id, event_id, depth) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
-      [roomId, eventId, depths.get(eventId)],
-    );
+    await addHistoryEdge(tx, roomId, eventId, depths.get(eventId) ?? 0);
   }
 }
 
@@ -63,7 +53,8 @@ async function backfillFrom(source: Source, edges: string[]): Promise<Outcome> {
     path,
     query: { v: edges, limit: BACKFILL_BATCH },
   });
-  const events = inGraphOrder(reachableFrom(edges, parseEvents(reply.pdus, rules)), prevIdsOf);
+  const offered = reachableFrom(edges, parseEvents(reply.pdus, rules));
+  const events = inGraphOrder(offered.slice(0, MAX_PER_REPLY), prevIdsOf);
   const eventIds = events.map(({ eventId }) => eventId);
   const verified = await verifyEvents(server, events, rules.version);
   await placeInOrder(source, verified, 'history');

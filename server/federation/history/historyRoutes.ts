@@ -69,7 +69,9 @@ export const historyRoutes = [
       const event = await loadGraphEvent(server.db, params.eventId);
       if (!event || event.status === 'rejected') throw notFound(NO_SUCH_EVENT);
       const room = await requireSharedRoom(server.db, event.roomId, origin);
-      return asTransaction(server, await asSeenBy(server.db, origin, room, [event]));
+      const pdus = await asSeenBy(server.db, origin, room, [event]);
+      if (pdus.length === 0) throw notFound(NO_SUCH_EVENT);
+      return asTransaction(server, pdus);
     },
   }),
   federationRoute({

@@ -7,7 +7,8 @@ import {
   type TimelinePage,
   type TimelineQuery,
 } from '@/server/rooms/timeline/readTimeline';
-import { backfill, historyEdges, type Outcome } from './backfill';
+import { backfill, type Outcome } from './backfill';
+import { historyEdges } from './historyEdges';
 
 const BATCHES_PER_PAGE = 10;
 const BATCHES_PER_LINK = 20;

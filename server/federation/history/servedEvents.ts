@@ -23,7 +23,10 @@ export async function requireSharedRoom(sql: Sql, roomId: string, origin: string
   return room;
 }
 
-/** What a server may not see goes redacted, so that its copy of the graph has no holes. */
+/**
+ * What a server may not see goes redacted, so that its copy of the graph has no holes. One that is
+ * not in the room keeps no copy, and is not told who was there and who spoke.
+ */
 export async function asSeenBy(
   sql: Sql,
   origin: string,
@@ -34,10 +37,11 @@ export async function asSeenBy(
   const isMember = await hasMembersIn(sql, room.roomId, origin);
   const authored = events.map(({ pdu, position }) => ({ sender: pdu.sender, position }));
   const erased = await erasedSenders(sql, view, authored);
-  return events.map(({ pdu, status, position }) => {
+  return events.flatMap(({ pdu, status, position }) => {
     // An outlier's position says only when it was fetched.
     const isVisible =
       status === 'outlier' ? isMember && pdu.state_key !== undefined : view.seesPosition(position);
+    if (!isVisible && !isMember) return [];
     const isErased = erased.has(pdu.sender) && isPersonal(pdu.sender, pdu.state_key);
     return isVisible && !isErased ? pdu : redactEvent(pdu, room.version);
   });

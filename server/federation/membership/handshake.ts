@@ -1,5 +1,5 @@
-import { isUserId } from '@/protocol/ids';
-import { asObject, type JsonObject } from '@/protocol/json';
+import { isUserId, serverNameOf } from '@/protocol/ids';
+import { asObject, asString, type JsonObject } from '@/protocol/json';
 import { MatrixError } from '@/protocol/MatrixError';
 import type { UnsignedPdu } from '@/protocol/pdu';
 import { findRoomVersion, ROOM_VERSIONS } from '@/protocol/roomVersions';
@@ -85,6 +85,9 @@ export async function shakeHands(
   const format = { roomId, version };
   const template = asObject(made.event);
   const { join_authorised_via_users_server } = asObject(template.content);
+  // We sign as the sender's server, which would pass for our word as the authoriser's too.
+  if (serverNameOf(asString(join_authorised_via_users_server) ?? '') === server.settings.serverName)
+    throw badReply(destination, 'named someone here as having allowed the join');
   const extra =
     kind === 'join' && isUserId(join_authorised_via_users_server)
       ? { join_authorised_via_users_server }

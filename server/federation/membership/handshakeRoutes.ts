@@ -127,6 +127,9 @@ function sendRoute(kind: Handshake): Route {
           throw invalidParam('The event cites unknown events.');
         const refusal = await placeEvent(server, tx, event, placing);
         if (refusal) throw forbidden(refusal);
+        // An event that was accepted long ago is accepted again, but earns no look at the room.
+        if (kind !== 'leave' && (await membershipOf(tx, room.roomId, sender)) !== kind)
+          throw forbidden(`That ${kind} no longer stands.`);
         return loadGraphEvent(tx, event.eventId);
       });
       return replyTo(server, kind, stored as GraphEvent);

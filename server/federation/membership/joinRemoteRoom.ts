@@ -2,8 +2,9 @@ import { powerLevelsIn } from '@/protocol/auth/roomState';
 import { serverNameOf } from '@/protocol/ids';
 import { forbidden } from '@/protocol/MatrixError';
 import { authIdsOf } from '@/protocol/pdu';
-import type { StateMap } from '@/protocol/stateResolution/stateMap';
+import type { SignedEvent } from '@/protocol/signing';
 import { inTurn, turnsEnded } from '@/server/cluster/turns';
+import { awaitState } from '@/server/federation/events/awaitedState';
 import {
   keepOutliers,
   LARGE_REPLY,
@@ -19,6 +20,7 @@ import {
 } from '@/server/federation/events/judgeEvent';
 import { fillGapBefore } from '@/server/federation/events/missingEvents';
 import { receiveEvent } from '@/server/federation/events/receiveEvents';
+import { awaitedLanesOf } from '@/server/federation/events/retryAwaited';
 import { takeBestCopy } from '@/server/federation/events/saveEvent';
 import {
   authoriserOf,
@@ -36,10 +38,11 @@ import type { MembershipDraft } from '@/server/rooms/members/changeMembership';
 import { findRoom, type Room } from '@/server/rooms/roomRecords';
 import { readCurrentState, replaceCurrentState } from '@/server/rooms/state/applyStateEvent';
 import { readSnapshot } from '@/server/rooms/state/snapshots';
-import type { Transaction } from '@/server/storage/sql';
+import type { Sql, Transaction } from '@/server/storage/sql';
 import { shakeHands } from './handshake';
 import { ensureRoom } from './outsideMemberships';
 
+const idsOf = (events: SignedEvent[]): string[] => events.map(({ eventId }) => eventId);
 const joining = (roomId: string): string => `join ${roomId}`;
 
 export const joinsEnded = (server: Homeserver, roomId: string): Promise<void> =>
@@ -54,8 +57,13 @@ async function retireOutsideEvents(tx: Transaction, roomId: string): Promise<voi
 }
 
 /** Fetches what happened while nobody here was in the room, so that it stands before the join. */
-async function catchUp(source: Source, join: VerifiedEvent, state: StateMap): Promise<void> {
+async function catchUp(
+  source: Source,
+  join: VerifiedEvent,
+  stateEvents: SignedEvent[],
+): Promise<void> {
   const { server, rules } = source;
+  const state = await stateOf(server.db, source, idsOf(stateEvents));
   await server.db.write(async (tx) => {
     const room = await ensureRoom(tx, rules);
     await retireOutsideEvents(tx, room.roomId);
@@ -68,16 +76,44 @@ async function catchUp(source: Source, join: VerifiedEvent, state: StateMap): Pr
   await fillGapBefore(source, join);
 }
 
+/** Without such a piece of state, messages would go out in the clear or be shown to too many. */
+function guardsMessages({ pdu: { type, content } }: SignedEvent): boolean {
+  const hides = content.history_visibility === 'joined' || content.history_visibility === 'invited';
+  return type === 'm.room.encryption' || (type === 'm.room.history_visibility' && hides);
+}
+
+/** Those of the state's events that are not stored, as they could not be verified. */
+async function unverifiedAmong(
+  { origin }: Source,
+  sql: Sql,
+  stateEvents: SignedEvent[],
+): Promise<SignedEvent[]> {
+  const unknown = new Set(await unknownAmong(sql, idsOf(stateEvents)));
+  const unverified = stateEvents.filter(
+    ({ eventId, pdu }) => unknown.has(eventId) && pdu.state_key !== undefined,
+  );
+  if (unverified.some(guardsMessages))
+    throw badReply(origin, 'sent a room whose privacy settings could not be verified');
+  return unverified;
+}
+
 /** Takes the state that another server gave as the room's, and our join as its only tip. */
 async function adoptRoom(
-  { server, rules }: Source,
+  source: Source,
   tx: Transaction,
   join: VerifiedEvent,
-  state: StateMap,
+  stateEvents: SignedEvent[],
 ): Promise<void> {
+  const { server, rules } = source;
+  const state = await stateOf(tx, source, idsOf(stateEvents));
+  const unverified = await unverifiedAmong(source, tx, stateEvents);
+  // A name, unlike a hash, could later be given to quite another event.
+  const toAwait = rules.version.eventIds === 'named' ? [] : unverified;
+  const awaited = await awaitState(server, tx, rules.roomId, toAwait);
+  for (const { pdu } of toAwait) awaitedLanesOf(server).wakeOnCommit(tx, serverNameOf(pdu.sender));
   const room = await ensureRoom(tx, rules);
   if (room.snapshotId === null) await addHistoryEdges(tx, room.roomId, [join]);
-  room.snapshotId = await saveState(tx, state, room.snapshotId);
+  room.snapshotId = await saveState(tx, new Map([...awaited, ...state]), room.snapshotId);
   const before = await stateFor(tx, room.snapshotId, join.pdu, rules);
   const refusal =
     (await refusalByAuthEvents(tx, join, rules)) ?? refusalBy(before, join.pdu, rules);
@@ -128,13 +164,8 @@ async function joinThrough(
   if ((await unknownAmong(db, [createEventId, ...authIdsOf(pdu)])).length > 0) {
     throw badReply(origin, 'sent a room whose founding events could not be verified');
   }
-  const state = await stateOf(
-    db,
-    source,
-    stateEvents.map(({ eventId }) => eventId),
-  );
-  if (known?.snapshotId) await catchUp(source, join, state);
-  await db.write((tx) => adoptRoom(source, tx, join, state));
+  if (known?.snapshotId) await catchUp(source, join, stateEvents);
+  await db.write((tx) => adoptRoom(source, tx, join, stateEvents));
   backfillAfterJoin(server, format.roomId);
   return join.eventId;
 }

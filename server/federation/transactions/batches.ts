@@ -39,7 +39,9 @@ export async function sendBatch(
   if (fresh.length === 0) return;
   const eventIds = fresh.flatMap(({ eventId }) => eventId ?? []);
   const events = await loadGraphEvents(server.db, eventIds);
-  const pdus = eventIds.flatMap((id) => events.get(id) ?? []).map(({ pdu }) => canonicalJson(pdu));
+  const pdus = eventIds
+    .flatMap((id) => events.get(id) ?? [])
+    .map(({ pdu }) => canonicalJson(pdu, false));
   const edus = fresh.flatMap(({ edu }) => edu ?? []);
   const origin = JSON.stringify(server.settings.serverName);
   const body = `{"edus":[${edus.join()}],"origin":${origin},"origin_server_ts":${server.now()},"pdus":[${pdus.join()}]}`;

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { Type, type Static } from 'typebox';
+import { MatrixError } from '@/protocol/MatrixError';
 import { MAX_EVENT_BYTES } from '@/protocol/pdu';
 import { receiveEvents } from '@/server/federation/events/receiveEvents';
 import { federationRoute } from '@/server/federation/transport/federationRoute';
@@ -8,6 +9,8 @@ import { MAX_BATCH } from './batches';
 import { receiveEdu } from './edus';
 
 const MAX_EDUS = 100;
+/** A server sends one at a time, but may have given up on some that we are still working on. */
+const MAX_UNDER_WAY = 10;
 
 const TransactionBody = Type.Object({
   pdus: Type.Optional(Type.Array(Type.Unknown(), { maxItems: MAX_BATCH })),
@@ -19,14 +22,27 @@ const repliesOf = perServer(
   () => new LRUCache<string, Promise<object>>({ max: 5000, ttl: 60 * 60_000 }),
 );
 
+const underWayOf = perServer(() => new Map<string, number>());
+
 async function receiveTransaction(
   server: Homeserver,
   origin: string,
   { pdus = [], edus = [] }: Static<typeof TransactionBody>,
 ): Promise<object> {
-  const results = await receiveEvents(server, origin, pdus);
-  for (const edu of edus) await receiveEdu(server, origin, edu);
-  return { pdus: results };
+  const underWay = underWayOf(server);
+  const count = (): number => underWay.get(origin) ?? 0;
+  if (count() >= MAX_UNDER_WAY) {
+    throw new MatrixError(429, 'M_LIMIT_EXCEEDED', 'Too many transactions are under way.');
+  }
+  underWay.set(origin, count() + 1);
+  try {
+    const results = await receiveEvents(server, origin, pdus);
+    for (const edu of edus) await receiveEdu(server, origin, edu);
+    return { pdus: results };
+  } finally {
+    if (count() > 1) underWay.set(origin, count() - 1);
+    else underWay.delete(origin);
+  }
 }
 
 export const transactionRoute = federationRoute({

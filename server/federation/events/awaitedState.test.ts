@@ -1,0 +1,92 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { hashAndSignEvent } from '@/protocol/signing';
+import { startFederatedServer, whileCutOff } from '@/server/federation/testing/federatedServers';
+import {
+  addressedRoom,
+  membershipSeenBy,
+  said,
+  stateIds,
+} from '@/server/federation/testing/sharedRoomCases';
+import { proposeEvent } from '@/server/rooms/events/appendEvent';
+import { sha256, signerOf } from '@/server/rooms/signingKey';
+import { snapshotLookup } from '@/server/rooms/state/readState';
+import { writeSnapshot } from '@/server/rooms/state/snapshots';
+import { moderate, putState } from '@/server/rooms/testing/roomActions';
+import type { TestServer } from '@/server/testing/startTestServer';
+import type { TestUser } from '@/server/testing/TestUser';
+import { awaitState } from './awaitedState';
+import { rulesOf } from './judgeEvent';
+import { saveOutliers } from './saveEvent';
+
+let home: TestServer, away: TestServer;
+let alice: TestUser, bob: TestUser;
+
+beforeAll(async () => {
+  [home, away] = [await startFederatedServer(), await startFederatedServer()];
+  [alice, bob] = [await home.register(), await away.register()];
+});
+afterAll(() => Promise.all([home.close(), away.close()]));
+
+/** Someone on a server that has never heard of Bob's, and the room that she will join. */
+async function scene(options?: object) {
+  const third = await startFederatedServer();
+  onTestFinished(third.close);
+  const { room, enter } = await addressedRoom(alice, options);
+  await enter(bob);
+  return { carol: await third.register(), room, enter };
+}
+
+test('a member whose server was down at our join counts once it is back, and is heard', async () => {
+  const { carol, room, enter } = await scene({ power_level_content_override: { invite: 0 } });
+  const dan = await home.register();
+  await moderate(bob, room, 'invite', dan);
+  await expect.poll(() => membershipSeenBy(alice, room, dan)).toBe('invite');
+  await enter(dan);
+  await alice.send(room, 'before');
+  await expect.poll(() => said(bob, room)).toEqual(['before']);
+  await whileCutOff(away, async () => {
+    await bob.send(room, 'aside');
+    await enter(carol);
+    expect(await said(carol, room)).toEqual(['before']);
+    expect(await membershipSeenBy(carol, room, bob)).toBeUndefined();
+    await carol.sync();
+  });
+
+  await expect.poll(() => membershipSeenBy(carol, room, dan), { timeout: 30_000 }).toBe('join');
+  await expect.poll(() => stateIds(carol, room)).toEqual(await stateIds(alice, room));
+  expect((await carol.sync()).rooms.join[room].state.events).toContainEqual(
+    expect.objectContaining({ state_key: bob.userId }),
+  );
+  await expect.poll(() => membershipSeenBy(bob, room, carol)).toBe('join');
+  await bob.send(room, 'back');
+  await expect.poll(() => said(carol, room)).toEqual(['before', 'aside', 'back']);
+  await carol.send(room, 'welcome');
+  await expect.poll(() => said(bob, room)).toContain('welcome');
+});
+
+test('a room is not joined while the event that encrypts it cannot be verified', async () => {
+  const events = { 'm.room.encryption': 0 };
+  const { carol, room, enter } = await scene({ power_level_content_override: { events } });
+  await putState(bob, room, 'm.room.encryption', { algorithm: 'm.megolm.v1.aes-sha2' });
+  await expect.poll(() => stateIds(alice, room)).toEqual(await stateIds(bob, room));
+  await whileCutOff(away, () => expect(enter(carol)).rejects.toThrow('privacy settings'));
+});
+
+test('awaited state that the rules forbid never counts', async () => {
+  const { homeserver } = home;
+  const { db } = homeserver;
+  const roomId = await alice.createRoom();
+  const draft = { roomId, sender: alice.userId, type: 'm.room.name', stateKey: '', content: {} };
+  const { event, room } = await proposeEvent(homeserver, db, draft);
+  const unfounded = { ...event, auth_events: [] };
+  const signed = hashAndSignEvent(unfounded, room.version, signerOf(homeserver), sha256);
+  const snapshotId = await db.write(async (tx) => {
+    await awaitState(homeserver, tx, roomId, [signed]);
+    const id = await tx.nextPosition();
+    await writeSnapshot(tx, id, room.snapshotId, [{ ...draft, eventId: signed.eventId }]);
+    return id;
+  });
+  await saveOutliers(homeserver, [{ ...signed, isIntact: true }], await rulesOf(db, room));
+  const state = await snapshotLookup(db, snapshotId, [['m.room.name', '']]);
+  expect(state('m.room.name', '')).toBeUndefined();
+});
