@@ -43,6 +43,48 @@ function restrictImports(folder, forbiddenFolders, ...otherPatterns) {
   };
 }
 
+/** What Node and browsers have, and a phone does not: Hermes, with Expo's additions. */
+function restrictToHermes() {
+  const message = 'Phones lack this; see docs/phones.md.';
+  const members = {
+    Array: 'fromAsync',
+    Intl: 'DisplayNames|DurationFormat|ListFormat|Locale|RelativeTimeFormat|Segmenter',
+    Map: 'groupBy',
+    Object: 'groupBy',
+    Promise: 'try',
+    RegExp: 'escape',
+    Uint8Array: 'fromBase64|fromHex',
+    AbortSignal: 'abort',
+  };
+  const iterator = '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]';
+  const selectors = [
+    ...Object.entries(members).map(
+      ([owner, names]) => `MemberExpression[object.name=${owner}][property.name=/^(${names})$/]`,
+    ),
+    'MemberExpression[property.name=/^(toSorted|throwIfAborted|toBase64|toHex)$/]',
+    'MemberExpression[property.name=reason]:matches([object.name=signal], [object.property.name=signal])',
+    `CallExpression${iterator}[callee.object.callee.object.name!=Object][callee.property.name!=next]`,
+    'Literal[regex.flags=/v/]',
+  ];
+  // React Native's own Blob cannot be made from bytes.
+  const names =
+    'Blob Buffer crypto FinalizationRegistry indexedDB Iterator localStorage WebAssembly'.split(
+      ' ',
+    );
+  return {
+    files: [
+      ...APP_LAYERS.filter((layer) => layer !== 'platform').map((layer) => `${layer}/**`),
+      'platform/**/*.{native,ios,android}.*',
+    ],
+    // Only the server resolves state.
+    ignores: [...TESTS, '**/*.{web,node}.*', 'protocol/stateResolution/**'],
+    rules: {
+      'no-restricted-syntax': ['error', ...selectors.map((selector) => ({ selector, message }))],
+      'no-restricted-globals': ['error', ...names.map((name) => ({ name, message }))],
+    },
+  };
+}
+
 export default defineConfig(
   {
     ignores: [
@@ -93,5 +135,6 @@ export default defineConfig(
       ...(['services', 'database', 'protocol'].includes(layer) ? [noReact] : []),
     ),
   ),
+  restrictToHermes(),
   restrictImports('server', APP_LAYERS.slice(0, -1), noReact),
 );

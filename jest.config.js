@@ -26,8 +26,6 @@ function project(platform) {
 
 /** Screen tests run once as each phone would. Everything else runs in Vitest. */
 module.exports = {
-  // Something in the mounted app outlives the tests, and would keep a single process running.
-  forceExit: true,
   projects: ['ios', 'android'].map(project),
   testTimeout: 60_000,
 };

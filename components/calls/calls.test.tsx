@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import service from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { permissions } from 'react-native-webrtc';
 import { press, renderSignedIn, withStandInServer } from '@/components/testing/renderApp';
@@ -36,11 +38,13 @@ async function ring() {
 
 test('a phone rings, answers, switches to its loudspeaker, and gives the audio back', async () => {
   jest.mocked(permissions.request).mockResolvedValue(true);
+  AppState.currentState = 'active';
   await ring();
   await waitFor(() => expect(InCallManager.startRingtone).toHaveBeenCalled());
   await press('Accept');
   await waitFor(() => expect(InCallManager.start).toHaveBeenCalledWith({ media: 'audio' }));
   expect(InCallManager.stopRingtone).toHaveBeenCalled();
+  expect(service.start).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   await waitFor(() => expect(server().socket.sent[0]?.[0]).toBe('call.answer'));
 
   await press('Speaker', 'switch');

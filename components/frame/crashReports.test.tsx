@@ -8,6 +8,9 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { version: '1.0.0', extra: {} } },
 }));
 
+// Bugsnag retries a failed report for as long as the process lives, which would keep Jest running.
+jest.useFakeTimers();
+
 const SECRETS = /dinner|syt_token|EsTc/;
 
 it('reports to Bugsnag only with a key, with no text or secrets, and silently if it is down', async () => {

@@ -1,7 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { adoptSession, useAppState } from '@/context/appState';
+import { adoptSession, launchApp, useAppState } from '@/context/appState';
 import { StandInServer } from '@/services/testing/standIns/StandInServer';
 
 let mockServer: StandInServer;
@@ -29,6 +29,9 @@ export function renderApp(location = '/') {
 }
 
 export async function renderSignedIn(location = '/') {
+  // Launching later would open the account a second time, and the first session would never close.
+  launchApp();
+  await waitFor(() => expect(useAppState.getState().phase).toBe('open'));
   const session = await mockServer.signIn();
   adoptSession(session);
   renderApp(location);

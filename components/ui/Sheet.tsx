@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ConfirmDialog } from './ConfirmDialog';
 import { lazyComponent } from './lazyComponent';
 import { Overlay } from './Overlay';
 import type { SheetPanelProps } from './SheetPanel';
@@ -17,8 +16,6 @@ export function Sheet({ visible, ...panel }: SheetProps): ReactNode {
   return (
     <Overlay label={panel.title} onClose={panel.onClose}>
       <SheetPanel {...panel} />
-
-      <ConfirmDialog />
     </Overlay>
   );
 }

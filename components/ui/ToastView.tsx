@@ -6,15 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback } from '@/context/feedback';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createTopLayerHook } from './topLayer';
+import { useIsTopLayer } from './topLayer';
 
 const SHOWN_MS = { info: 2500, error: 6000 };
 
-// A modal covers everything outside it, so each has a toast view, and the topmost one draws.
-const useIsTopLayer = createTopLayerHook();
-
 /** Sits under the title bar, where neither the keyboard nor a sheet covers it. */
 export function ToastView(): ReactNode {
+  // An overlay covers everything outside it, so each has a toast view, and the topmost one draws.
   const onTop = useIsTopLayer();
   const toast = useFeedback((feedback) => (onTop ? feedback.toast : undefined));
   const insets = useSafeAreaInsets();
