@@ -62,7 +62,7 @@ test('Hydrogen signs in to our server, and has an encrypted chat with our app', 
   await button(theirs, 'Send file').last().click();
   const menu = { name: 'menu.txt', mimeType: 'text/plain', buffer: Buffer.from('Lunch: soup') };
   await (await chooser).setFiles(menu);
-  await button(ours, 'Open menu.txt').click();
+  await ours.getByRole('button', { name: /^Open menu.txt/ }).click();
   const saved = ours.waitForEvent('download');
   await button(ours, 'Save').last().click();
   expect(await readFile(await (await saved).path(), 'utf8')).toBe('Lunch: soup');
