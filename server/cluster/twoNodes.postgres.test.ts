@@ -1,9 +1,12 @@
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { browse } from '@/server/sso/testing/browse';
+import { IdentityProvider } from '@/server/sso/testing/IdentityProvider';
 import type { TestServer } from '@/server/testing/startTestServer';
-import type { TestUser } from '@/server/testing/TestUser';
+import { sendRequest, type TestUser } from '@/server/testing/TestUser';
 import { twoInARoom } from '@/server/testing/twoInARoom';
 import { leasesOf } from './leases';
+import { startBalancer } from './testing/startBalancer';
 import { at, twoNodes } from './testing/twoNodes';
 import { inTurn, turnsEnded } from './turns';
 
@@ -120,6 +123,47 @@ test('typing starts on one node and stops on the other, and each change is synce
   await expect
     .poll(() => received.map(([, payload]) => payload.user_ids.length))
     .toEqual([1, 0, 1, 0]);
+});
+
+test('presence that is set on one node is synced on the other, and renewed by a poll there', async () => {
+  const { alice, bob } = await twoInARoom(a);
+  const path = `/presence/${alice.userId}/status`;
+  const watcher = at(b, bob);
+  await watcher.sync();
+  await alice.ok('PUT', path, { presence: 'unavailable', status_msg: 'at lunch' });
+  expect((await watcher.sync()).presence.events).toMatchObject([
+    { sender: alice.userId, content: { presence: 'unavailable', status_msg: 'at lunch' } },
+  ]);
+
+  await at(b, alice).sync({ set_presence: 'online' });
+  expect(await bob.ok('GET', path)).toMatchObject({ presence: 'online', status_msg: 'at lunch' });
+  // A node that still took her for online would skip the write.
+  await alice.ok('PUT', path, { presence: 'offline' });
+  await expect
+    .poll(() =>
+      at(b, alice)
+        .sync({ set_presence: 'online' })
+        .then(() => bob.ok('GET', path)),
+    )
+    .toMatchObject({ presence: 'online' });
+});
+
+test('single sign-on takes each step on another node, and its token works once', async () => {
+  const provider = await IdentityProvider.open();
+  onTestFinished(() => provider.close());
+  const urls: string[] = [];
+  const front = await startBalancer(urls);
+  for (const node of await twoNodes({ ...provider.settings, PUBLIC_URL: front })) {
+    onTestFinished(node.close);
+    urls.push(node.url);
+  }
+  provider.serve(front);
+
+  const query = new URLSearchParams({ redirectUrl: `${front}/app/sso` });
+  const { token } = await browse('ann', `${front}/_matrix/client/v3/login/sso/redirect?${query}`);
+  const exchange = () => sendRequest(front, 'POST', '/login', { type: 'm.login.token', token });
+  expect((await exchange()).body.user_id).toBe('@ann:localhost');
+  expect((await exchange()).status).toBe(403);
 });
 
 test('a sign-out holds on the other node at once, and ends its socket and long poll', async () => {

@@ -19,6 +19,7 @@ import { explain } from './explain';
 interface Address {
   port: number;
   secret: string;
+  usesPostgres: boolean;
 }
 
 export interface Outcome {
@@ -45,7 +46,8 @@ export async function openControlChannel(server: Homeserver): Promise<() => Prom
     working.add(work);
   });
   await once(listener.listen(0, '127.0.0.1').unref(), 'listening');
-  const address: Address = { port: (listener.address() as AddressInfo).port, secret };
+  const { port } = listener.address() as AddressInfo;
+  const address: Address = { port, secret, usesPostgres: server.db.isShared };
   await writeFile(join(dataDir, CONTROL_FILE), JSON.stringify(address), { mode: 0o600 });
 
   return async () => {
@@ -57,15 +59,14 @@ export async function openControlChannel(server: Homeserver): Promise<() => Prom
 }
 
 /** Gives nothing if the server has yet to open its channel, or has closed it. */
-export async function callServer(
-  dataDir: string,
-  call: OperationCall,
-): Promise<Outcome | undefined> {
+export async function findServer(dataDir: string): Promise<Address | undefined> {
   const text = await readFile(join(dataDir, CONTROL_FILE), 'utf8').catch(
     (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? '' : Promise.reject(error)),
   );
-  if (!text) return undefined;
-  const { port, secret } = JSON.parse(text) as Address;
+  return text ? (JSON.parse(text) as Address) : undefined;
+}
+
+export async function callServer({ port, secret }: Address, call: OperationCall): Promise<Outcome> {
   // Not fetch, which gives up on an answer after five minutes.
   const outgoing = request({
     host: '127.0.0.1',

@@ -11,7 +11,7 @@ import {
 import { readSettings, type Settings } from '@/server/settings';
 import { startServer } from '@/server/startServer';
 import { StartupError } from '@/server/StartupError';
-import { callServer } from './controlChannel';
+import { callServer, findServer } from './controlChannel';
 import { LOCK_FILE, lockDataDir } from './dataDirLock';
 import { requireStoredServer } from './storedServer';
 
@@ -42,7 +42,8 @@ export async function operate<Name extends OperationName>(
     if (lock) {
       return (await runHere(settings, { name, input }).finally(lock.release)) as ResultOf<Name>;
     }
-    const outcome = await callServer(dataDir, { name, input });
+    const address = await findServer(dataDir);
+    const outcome = address && (await callServer(address, { name, input }));
     if (outcome?.failure) throw new StartupError(outcome.failure);
     if (outcome) return outcome.result as ResultOf<Name>;
     await setTimeout(RETRY_MS);

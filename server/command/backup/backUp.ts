@@ -2,6 +2,7 @@ import { chmod, mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { version } from '@/package.json';
+import { findServer } from '@/server/command/controlChannel';
 import { requireStoredServer } from '@/server/command/storedServer';
 import { DiskMediaStore } from '@/server/media/DiskMediaStore';
 import { createMediaStore } from '@/server/media/MediaStore';
@@ -18,6 +19,10 @@ export interface BackupCounts {
 
 /** The database first: a file is stored before its row, so every upload that it names exists. */
 export async function backUp(settings: Settings, folder: string): Promise<BackupCounts> {
+  // A move to PostgreSQL leaves the SQLite file behind, and a copy of that would look sound.
+  if (!settings.databaseUrl && (await findServer(settings.dataDir))?.usesPostgres) {
+    throw new StartupError('This server runs on PostgreSQL. Give DATABASE_URL as for the server.');
+  }
   requireStoredServer(settings);
   await mkdir(folder, { recursive: true });
   if ((await readdir(folder)).length > 0) {

@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { newInstall, refusal, temporaryFolder } from '@/server/command/testing/operator';
 import { signerOf } from '@/server/rooms/signingKey';
 import { connect } from '@/server/storage/postgres/connections';
-import { isOnPostgres } from '@/server/testing/postgres';
+import { createTestDatabase, isOnPostgres } from '@/server/testing/postgres';
 import { TestUser } from '@/server/testing/TestUser';
 
 /** A dump is of a whole database, so a schema of the tests' shared one will not do. */
@@ -92,4 +92,15 @@ it('says so when a backup lacks files, and restores nothing from a damaged one',
 
   rmSync(join(original.dataDir, upload));
   expect(await original.parley(['backup', temporaryFolder()])).toEqual(refusal('lacks uploads'));
+});
+
+it('does not save the SQLite file that a move to PostgreSQL left behind', async ({ skip }) => {
+  skip(!isOnPostgres());
+  const DATABASE_URL = await createTestDatabase();
+  const before = newInstall();
+  await (await before.start()).close();
+  const moved = newInstall({ DATA_DIR: before.dataDir, DATABASE_URL });
+  await moved.parley(['move-to-postgres']);
+  await moved.start();
+  expect(await before.parley(['backup', temporaryFolder()])).toEqual(refusal('DATABASE_URL'));
 });

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import pg from 'pg';
 import { openDatabase } from '@/server/openDatabase';
 import { StartupError } from '@/server/StartupError';
 import { connect } from '@/server/storage/postgres/connections';
@@ -8,8 +9,12 @@ import { SELECT_FILES, type BackupEngine, type StoredFile } from './BackupEngine
 /** The password goes by the environment, as anyone can read a program's arguments. */
 async function runTool(tool: string, databaseUrl: string, args: string[]): Promise<void> {
   const url = new URL(databaseUrl);
-  const password = url.password && { PGPASSWORD: decodeURIComponent(url.password) };
+  // As the server reads it, which also takes `?password=` and a bare percent sign.
+  const { password: PGPASSWORD } = new pg.Client(databaseUrl);
+  const password = PGPASSWORD && { PGPASSWORD };
   url.password = '';
+  // Not through `searchParams`, which would write spaces in a way that libpq does not read.
+  url.search = url.search.replace(/(?<=[?&])password=[^&]*&?/, '');
   const common = ['--dbname', url.href, '--no-password', '--no-owner', '--no-privileges'];
   try {
     await promisify(execFile)(tool, [...common, ...args], { env: { ...process.env, ...password } });

@@ -43,7 +43,7 @@ async function rejoinThePresent(tx: Transaction, { createdTs, evicted }: Manifes
   await tx.run('DELETE FROM media WHERE store_key IN (?)', [evicted]);
 }
 
-/** The database comes last, so a restore that was cut short can simply be run again. */
+/** The database comes last, so a restore that was cut short before it can simply be run again. */
 export async function restore(settings: Settings, folder: string): Promise<Manifest> {
   const manifest = await readManifest(folder);
   if ((manifest.database === 'postgres') !== Boolean(settings.databaseUrl)) {
