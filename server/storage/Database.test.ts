@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { statSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createTestDatabase, isOnPostgres } from '@/server/testing/postgres';
 import { Database } from './Database';
@@ -28,6 +30,20 @@ async function open(given?) {
     (await db.all<any>('SELECT text FROM notes ORDER BY text')).map(({ text }) => text);
   return { db, location, insert, texts };
 }
+
+it('scrubs its log once a backup has stopped reading it', async ({ skip }) => {
+  skip(isOnPostgres());
+  const { db, location, insert } = await open();
+  await insert('kept');
+  const backup = new Sqlite(location, { readonly: true });
+  backup.exec('BEGIN; SELECT * FROM notes');
+  await insert('deleted');
+  await db.scrub();
+  const logBytes = () => statSync(`${location}-wal`).size;
+  expect(logBytes()).toBeGreaterThan(0);
+  backup.close();
+  await expect.poll(logBytes).toBe(0);
+});
 
 it('undoes a failed job, with its hooks and positions, and commits the rest of its group', async () => {
   const { db } = await open();

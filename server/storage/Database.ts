@@ -14,6 +14,8 @@ const createStorage = migration('Storage1790000000000', () => [
   'CREATE TABLE server_values (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
 ]);
 
+const SCRUB_AGAIN_MS = 1000;
+
 /** SQLite's file, or PostgreSQL's address. */
 export type Location = string | { url: string };
 
@@ -26,10 +28,12 @@ export class Database implements DialectSql {
   /** Whether other nodes may be using the database. */
   readonly isShared: boolean;
   readonly hints: Hints;
+  private nextScrub?: NodeJS.Timeout;
 
   private constructor(
     private readonly engine: Engine,
     private readonly writer: Writer,
+    private readonly onError: (error: unknown) => void,
   ) {
     this.dialect = engine.reader.dialect;
     this.isShared = this.dialect.name === 'postgres';
@@ -46,7 +50,7 @@ export class Database implements DialectSql {
     const engine = await (typeof location === 'string'
       ? openSqlite(location, schema)
       : openPostgres(location.url, schema, onError));
-    return new Database(engine, new Writer(engine.writer, onError));
+    return new Database(engine, new Writer(engine.writer, onError), onError);
   }
 
   all<Row>(sql: string, params?: readonly SqlParam[]): Promise<Row[]> {
@@ -74,13 +78,21 @@ export class Database implements DialectSql {
     return this.writer.write(job);
   }
 
-  /** Empties SQLite's write-ahead log, which still holds the text of rows that were deleted. */
+  /**
+   * Empties SQLite's write-ahead log, which still holds the text of rows that were deleted. During
+   * a backup, that happens when the backup has been read.
+   */
   async scrub(): Promise<void> {
-    await this.writer.betweenGroups(() => this.engine.scrub());
+    await this.writer.betweenGroups(async () => {
+      clearTimeout(this.nextScrub);
+      if (await this.engine.scrub()) return;
+      this.nextScrub = setTimeout(() => void this.scrub().catch(this.onError), SCRUB_AGAIN_MS);
+    });
   }
 
   async close(): Promise<void> {
     await this.writer.idle();
+    clearTimeout(this.nextScrub);
     await this.engine.close();
   }
 }

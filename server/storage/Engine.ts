@@ -22,7 +22,7 @@ export interface Engine {
   readonly hints: Hints;
   /** At least as new as every commit that came before the call. */
   position(): Promise<number>;
-  /** Called with no transaction open. */
-  scrub(): Promise<void>;
+  /** Called with no transaction open. Resolves to false if another process stood in the way. */
+  scrub(): Promise<boolean>;
   close(): Promise<void>;
 }

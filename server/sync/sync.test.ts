@@ -74,6 +74,20 @@ describe('long polls', () => {
     await poll;
   });
 
+  it('end with a 401 when the sign-out commits while they wait to record presence', async () => {
+    const { bob } = await twoInARoom(server);
+    await bob.sync();
+    const { db } = server.homeserver;
+    const write = db.write.bind(db);
+    vi.spyOn(db, 'write').mockImplementationOnce(async (job) => {
+      await bob.ok('POST', '/logout');
+      return write(job);
+    });
+    onTestFinished(() => void vi.restoreAllMocks());
+    const poll = bob.sync({ timeout: 2000, set_presence: 'online' });
+    await expect(poll).rejects.toThrow('M_UNKNOWN_TOKEN');
+  });
+
   it('are answered when the server stops, and resume after it restarts', async () => {
     const own = await startTestServer();
     onTestFinished(own.close);

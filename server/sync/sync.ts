@@ -4,6 +4,8 @@ import { GLOBAL } from '@/server/accountData/accountData';
 import type { Session } from '@/server/accounts/sessions';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
+import { notePoll } from '@/server/presence/ownPresence';
+import type { PresenceState } from '@/server/presence/presence';
 import { matchesFilter } from '@/server/rooms/timeline/eventFilter';
 import { formatToken, type StreamToken } from '@/server/storage/stream';
 import { typingOf } from '@/server/typing/Typing';
@@ -18,6 +20,7 @@ export interface SyncRequest extends SyncOptions {
   server: Homeserver;
   session: Session;
   since: StreamToken | undefined;
+  presence: PresenceState | undefined;
 }
 
 const sectionsOf = perServer(({ features }) => features.flatMap(({ sync }) => sync ?? []));
@@ -79,7 +82,8 @@ export async function longPoll(
   const { server, session } = request;
   const watch = UserWatch.of(server, session.userId);
   let isOver = timeoutMs === 0 || !request.since || request.fullState || server.stopping.aborted;
-  let deviceChanged = false;
+  // Where reads take a round trip, a sign-out may have come between the token's check and this.
+  let deviceChanged = !isOver && server.db.isShared;
   let wake = (): void => undefined;
   const end = (): void => {
     isOver = true;
@@ -99,6 +103,7 @@ export async function longPoll(
   const timer = isOver ? undefined : setTimeout(end, timeoutMs);
   connection.once('close', end);
   try {
+    await notePoll(server, session.userId, request.presence);
     while (!connection.destroyed) {
       const woken = new Promise<void>((resolve) => (wake = resolve));
       const reply = await lookOnce(request, watch, isOver);

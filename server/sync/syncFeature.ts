@@ -5,7 +5,6 @@ import type { Feature } from '@/server/Feature';
 import { authorise } from '@/server/http/mountRoute';
 import { route } from '@/server/http/route';
 import { topics } from '@/server/Notifier';
-import { notePoll } from '@/server/presence/ownPresence';
 import { PresenceState } from '@/server/presence/presence';
 import { parseToken } from '@/server/storage/stream';
 import { createFilters, filterRoutes, resolveFilter } from './filters';
@@ -39,13 +38,13 @@ const syncRoute = route({
         'This token is ahead of the server. Sync afresh.',
       );
     }
-    await notePoll(server, session.userId, query.set_presence);
     reply.header('cache-control', 'no-store');
     return longPoll(
       {
         server,
         session,
         since,
+        presence: query.set_presence,
         filter: await resolveFilter(server, session.userId, query.filter),
         fullState: query.full_state ?? false,
         useStateAfter: query.use_state_after ?? false,

@@ -51,7 +51,7 @@ export async function openPostgres(
     hints,
     position: () => reader.position(),
     // Old rows stay in PostgreSQL's files until it vacuums and reuses their space.
-    scrub: () => Promise.resolve(),
+    scrub: () => Promise.resolve(true),
     async close() {
       await Promise.all([hints.close(), reader.close(), writer.close()]);
     },

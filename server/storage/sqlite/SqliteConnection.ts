@@ -106,6 +106,18 @@ export class SqliteConnection implements WritableSql {
     if (this.inTransaction) this.prepared('COMMIT').statement.run();
   }
 
+  /** False while a backup reads. To wait for that would stop the whole process. */
+  emptyLog(): boolean {
+    const patience = Number(this.handle.pragma('busy_timeout', { simple: true }));
+    this.handle.pragma('busy_timeout = 0');
+    try {
+      const isBusy = this.handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
+      return !isBusy;
+    } finally {
+      this.handle.pragma(`busy_timeout = ${patience}`);
+    }
+  }
+
   private prepared(sql: string): Prepared {
     let prepared = this.statements.get(sql);
     if (!prepared) this.statements.set(sql, (prepared = prepare(this.handle, sql)));

@@ -65,7 +65,7 @@ export async function openSqlite(file: string, schema: Schema): Promise<Engine> 
     position: () => readPosition(reader()),
     async scrub() {
       releaseSnapshots();
-      await writing.get('PRAGMA wal_checkpoint(TRUNCATE)');
+      return writing.emptyLog();
     },
     async close() {
       await reading.dataSource.destroy();
