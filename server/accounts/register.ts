@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Type, type Static } from 'typebox';
 import { isNewLocalpart, isUserId, localpartOf, serverNameOf } from '@/protocol/ids';
+import { isWebhookBot } from '@/protocol/integrations';
 import { asObject } from '@/protocol/json';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import { requireNamespace, type Appservice } from '@/server/appservices/registrations';
@@ -32,11 +33,17 @@ const Registration = Type.Object({
   auth: Type.Optional(Type.Unknown()),
 });
 
+/** Who asks for a name, where that opens names that are closed to people. */
+interface Applicant {
+  service?: Appservice;
+  isWebhook?: boolean;
+}
+
 export async function checkAvailable(
   server: Homeserver,
   sql: Sql,
   userId: string,
-  service?: Appservice,
+  { service, isWebhook }: Applicant = {},
 ): Promise<void> {
   const isLocal = serverNameOf(userId) === server.settings.serverName;
   if (!isLocal || !isUserId(userId) || !isNewLocalpart(localpartOf(userId))) {
@@ -44,6 +51,9 @@ export async function checkAvailable(
     throw new MatrixError(400, 'M_INVALID_USERNAME', rule);
   }
   requireNamespace(server, service, 'users', userId);
+  if (isWebhookBot(userId) && !isWebhook) {
+    throw new MatrixError(400, 'M_EXCLUSIVE', 'Names of this form are reserved for webhooks.');
+  }
   if (await findAccount(sql, userId)) {
     throw new MatrixError(400, 'M_USER_IN_USE', 'This username is taken.');
   }
@@ -58,10 +68,10 @@ export async function createAccount(
   {
     isGuest = !passwordHash,
     displayName,
-    service,
-  }: { isGuest?: boolean; displayName?: string; service?: Appservice } = {},
+    ...applicant
+  }: { isGuest?: boolean; displayName?: string } & Applicant = {},
 ): Promise<void> {
-  await checkAvailable(server, tx, userId, service);
+  await checkAvailable(server, tx, userId, applicant);
   await tx.repository(User).insert({
     userId,
     passwordHash,
