@@ -26,6 +26,7 @@ export interface Attachment {
   width?: number;
   height?: number;
   durationMs?: number;
+  isAnimated: boolean;
 }
 
 export const UNKNOWN_TYPE = 'application/octet-stream';
@@ -85,5 +86,6 @@ export function readAttachment(content: JsonObject): Attachment {
     width: positive(info.w),
     height: positive(info.h),
     durationMs: positive(info.duration),
+    isAnimated: info.is_animated === true || info.mimetype === 'image/gif',
   };
 }

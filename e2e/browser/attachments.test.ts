@@ -15,6 +15,7 @@ import {
   say,
 } from '@/e2e/support/conversation';
 import { silentWav, recordVideo, onePagePdf } from '@/e2e/support/sampleFiles';
+import { locatedWebp } from '@/services/media/testing/locatedWebp';
 
 const logged: string[] = [];
 const app = useApp(
@@ -100,6 +101,17 @@ test('any file is sent whole, and one over the limit is refused by name of the l
   await see(
     (await open(page, 'drawing.svg')).getByText('Save this file to open it in another app.'),
   );
+});
+
+test('an animation still moves in the room and when saved, and has lost its location', async () => {
+  const user = await app.server.register();
+  const page = await openRoom(app, user, roomPath(await user.createRoom()));
+  await attach(page, 'Gallery', ['wave.webp', 'image/webp', await locatedWebp()]);
+  const { pages, exif } = await sharp(await save(page, 'wave.webp')).metadata();
+  expect({ pages, exif }).toEqual({ pages: 2, exif: undefined });
+  // Its thumbnail, which is a still, is 800 pixels wide.
+  const shown = button(page, 'Open wave.webp').locator('img').first();
+  await expect.poll(() => shown.evaluate((img) => img.naturalWidth)).toBe(900);
 });
 
 test('audio and video play, a PDF is shown, and the camera takes a photo and a video', async () => {

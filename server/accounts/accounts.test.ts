@@ -39,6 +39,11 @@ describe('registration', () => {
     expect(reply.body.errcode).toBe('M_INVALID_USERNAME');
   });
 
+  it("keeps the names of webhooks' bots from people", async () => {
+    await expect(server.register('Webhook-0123456789AB')).rejects.toThrow('M_EXCLUSIVE');
+    expect((await server.register('webhook-fan')).userId).toBe('@webhook-fan:localhost');
+  });
+
   it('gives a name to only one of those who race for it', async () => {
     const results = await Promise.allSettled([1, 2, 3].map(() => server.register('raced')));
     expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);

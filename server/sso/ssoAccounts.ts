@@ -1,4 +1,5 @@
 import { normaliseEmail } from '@/protocol/email';
+import { isWebhookBot } from '@/protocol/integrations';
 import { toUserId } from '@/server/accounts/passwords';
 import { createAccount } from '@/server/accounts/register';
 import { findAccount } from '@/server/accounts/users';
@@ -40,7 +41,7 @@ async function freeUserId(server: Homeserver, sql: Sql, identity: Identity): Pro
     .slice(0, MAX_LOCALPART);
   for (let number = 1; ; number++) {
     const userId = toUserId(server, `${wish || 'user'}${number > 1 ? number : ''}`);
-    if (!(await findAccount(sql, userId))) return userId;
+    if (!isWebhookBot(userId) && !(await findAccount(sql, userId))) return userId;
   }
 }
 

@@ -54,7 +54,7 @@ export async function addWebhook(
     const existing = await tx.all('SELECT id FROM webhooks WHERE room_id = ?', [roomId]);
     if (existing.length >= MAX_PER_ROOM)
       throw forbidden(`A room can have ${MAX_PER_ROOM} webhooks.`);
-    await createAccount(server, tx, bot, unknownPassword);
+    await createAccount(server, tx, bot, unknownPassword, { isWebhook: true });
     await tx.run(
       'INSERT INTO webhooks (token_hash, id, room_id, unencrypted) VALUES (?, ?, ?, ?)',
       [hashOf(token), id, roomId, Number(unencrypted)],

@@ -1,12 +1,14 @@
 import { files } from '@/platform/files';
-import type { Folder } from '@/platform/files/types';
+import type { Chunks, Folder } from '@/platform/files/types';
 import type { Picture } from '@/platform/pictures/types';
+import type { Bytes } from '@/platform/primitives/types';
 import type { AttachmentKind, MediaSource } from '@/protocol/attachments';
 import type { JsonObject } from '@/protocol/json';
 import { isTransient } from '@/services/http/errors';
 import { addressing } from '@/services/sending/outgoing';
 import type { RepliedTo, UploadContext, Uploader } from '@/services/sending/types';
 import type { SessionCore } from '@/services/session/types';
+import { FileGone } from './errors';
 import { cacheKeyOf } from './MediaRequest';
 import type { MediaService } from './MediaService';
 import { blanked, type Blank } from './movie/blanks';
@@ -23,6 +25,8 @@ export interface OutgoingAttachment {
   thumbnail?: Picture;
   /** Parts of the file that must not leave the device. */
   blanks?: Blank[];
+  /** An animated picture without its tags, which is sent in place of the file. */
+  animation?: Bytes;
 }
 
 /** Stored with the queued message. The files themselves wait in the outbox's folder. */
@@ -47,13 +51,24 @@ export class AttachmentOutbox implements Uploader {
 
   /** Resolves with the transaction ID once queued. Offline, the size is checked at upload. */
   async send(roomId: string, attachment: OutgoingAttachment, replyTo?: RepliedTo): Promise<string> {
-    const { kind, blob, name, mimetype, thumbnail, durationMs } = attachment;
-    await this.media.checkSize(blob.size).catch((error: unknown) => {
+    const {
+      kind,
+      blob,
+      name,
+      mimetype,
+      thumbnail,
+      durationMs,
+      animation,
+      blanks = [],
+    } = attachment;
+    const size = animation?.length ?? blob.size;
+    await this.media.checkSize(size).catch((error: unknown) => {
       if (!isTransient(error)) throw error;
     });
     const info = {
       mimetype,
-      size: blob.size,
+      size,
+      is_animated: animation && true,
       w: attachment.width,
       h: attachment.height,
       duration: durationMs && Math.round(durationMs),
@@ -65,12 +80,12 @@ export class AttachmentOutbox implements Uploader {
       },
     };
     const job: AttachmentJob = {
-      file: await this.keep(blob, attachment.blanks),
+      file: await this.keep(animation ? [animation] : blanked(files.chunks(blob), blanks)),
       name,
       mimetype,
       info,
       thumbnail: thumbnail && {
-        file: await this.keep(thumbnail.blob),
+        file: await this.keep(files.chunks(thumbnail.blob)),
         mimetype: thumbnail.mimetype,
       },
     };
@@ -101,7 +116,7 @@ export class AttachmentOutbox implements Uploader {
 
   async read(file: string): Promise<Blob> {
     const blob = await this.folder.read(file);
-    if (!blob) throw new Error('The file to send is no longer on this device.');
+    if (!blob) throw new FileGone('The file to send is no longer on this device.');
     return blob;
   }
 
@@ -109,9 +124,9 @@ export class AttachmentOutbox implements Uploader {
     return this.folder.clear();
   }
 
-  private async keep(blob: Blob, blanks: Blank[] = []): Promise<string> {
+  private async keep(chunks: Chunks): Promise<string> {
     const name = randomName();
-    await this.folder.write(name, blanked(files.chunks(blob), blanks));
+    await this.folder.write(name, chunks);
     return name;
   }
 

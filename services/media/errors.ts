@@ -13,6 +13,11 @@ export class DamagedFile extends Error {
   override readonly name = 'DamagedFile';
 }
 
+/** The copy that waited to be sent is no longer on this device. */
+export class FileGone extends Error {
+  override readonly name = 'FileGone';
+}
+
 /** The photo holds a location, and this device cannot decode it to take that out. */
 export class LocationNotRemovable extends Error {
   override readonly name = 'LocationNotRemovable';

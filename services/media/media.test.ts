@@ -111,6 +111,16 @@ test('a file over the limit is refused before anything is uploaded', async () =>
   expect(alice.faults.matching(/upload\?/)).toEqual([]);
 });
 
+test('a file queued offline that proves too large fails with the limit', async () => {
+  const { alice, roomId } = await inRoom();
+  alice.faults.goOffline();
+  await alice.session.media.attachments.send(roomId, photo(3 * MB + 1));
+  await alice.restart(() => alice.faults.goOnline());
+  const { state } = await alice.open(roomId);
+  const { entries } = await until(state, ({ entries }) => entries.at(-1)?.failure);
+  expect(entries.at(-1).failure).toMatchObject({ code: 'FileTooLarge', maxMegabytes: 3 });
+});
+
 test('what loads unasked stops at its bound, whatever the message claims', async () => {
   const { media } = (await TestDevice.register(server.url)).session;
   const source = await media.upload(new Blob([randomBytes(MB)]), { encrypt: false });

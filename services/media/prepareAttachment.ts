@@ -3,6 +3,7 @@ import type { PickedFile } from '@/platform/pickers/types';
 import { pictures } from '@/platform/pictures';
 import type { Bitmap, Picture, PictureType } from '@/platform/pictures/types';
 import { UNKNOWN_TYPE } from '@/protocol/attachments';
+import { untaggedAnimation } from './animations';
 import type { OutgoingAttachment } from './AttachmentOutbox';
 import { LocationNotRemovable, VideoTagsNotRemovable } from './errors';
 
@@ -18,6 +19,7 @@ const PHOTO_TYPES: Record<string, PictureType> = {
   'image/avif': 'image/jpeg',
   'image/tiff': 'image/jpeg',
   'image/png': 'image/png',
+  'image/apng': 'image/png',
   'image/webp': 'image/webp',
 };
 
@@ -34,11 +36,21 @@ function renamed(name: string, mimetype: string): string {
   return `${name.replace(/\.\w{1,5}$/, '')}.${mime.getExtension(mimetype)}`;
 }
 
-/** Drawing a photo afresh keeps its orientation and drops every tag, its location among them. */
+async function asAnimation(file: OutgoingAttachment): Promise<OutgoingAttachment | undefined> {
+  const found = untaggedAnimation(new Uint8Array(await file.blob.arrayBuffer()));
+  return found && { ...file, kind: 'image', mimetype: found.mimetype, animation: found.bytes };
+}
+
+/**
+ * Drawing a photo afresh keeps its orientation and drops every tag, its location among them. It
+ * would also freeze an animation, whose tags are cut out instead.
+ */
 async function preparePhoto(file: OutgoingAttachment): Promise<OutgoingAttachment> {
   const type = PHOTO_TYPES[file.mimetype];
+  const animated = type && type !== 'image/jpeg' ? await asAnimation(file) : undefined;
   const bitmap = await pictures.decodeImage(file.blob).catch(() => undefined);
   if (!bitmap) {
+    if (animated) return animated;
     if (type && (await (await import('./hasLocation')).hasLocation(file.blob))) {
       throw new LocationNotRemovable();
     }
@@ -47,9 +59,10 @@ async function preparePhoto(file: OutgoingAttachment): Promise<OutgoingAttachmen
   try {
     const { width, height } = bitmap;
     if (!type) return { ...file, kind: 'image', width, height };
-    const photo = await encodeScaled(bitmap, type, Math.sqrt(MAX_PHOTO_PIXELS / (width * height)));
     const scale = thumbnailScale(bitmap);
     const thumbnail = scale < 1 ? await encodeScaled(bitmap, type, scale) : undefined;
+    if (animated) return { ...animated, width, height, thumbnail };
+    const photo = await encodeScaled(bitmap, type, Math.sqrt(MAX_PHOTO_PIXELS / (width * height)));
     return { ...photo, kind: 'image', name: renamed(file.name, photo.mimetype), thumbnail };
   } finally {
     bitmap.release();

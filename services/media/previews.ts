@@ -29,7 +29,7 @@ export function avatarPreview(media: MediaService, url: string, sizePx: number):
 
 export function attachmentPreview(
   media: MediaService,
-  { kind, source, thumbnail, mimetype, size = 0 }: Attachment,
+  { kind, source, thumbnail, mimetype, isAnimated, size = 0 }: Attachment,
   unsent?: AttachmentJob,
 ): Preview | undefined {
   if (unsent) {
@@ -40,9 +40,9 @@ export function attachmentPreview(
       load: () => media.attachments.read(part.file),
     };
   }
-  const isAnimated = mimetype === 'image/gif' && size <= MAX_UNASKED_BYTES;
-  if (thumbnail && !isAnimated) return fromServer(media, thumbnail);
+  const plays = kind === 'image' && isAnimated && size <= MAX_UNASKED_BYTES;
+  if (thumbnail && !plays) return fromServer(media, thumbnail);
   if (kind !== 'image' || !source) return undefined;
-  if ('file' in source || isAnimated) return fromServer(media, { source, mimetype });
+  if ('file' in source || plays) return fromServer(media, { source, mimetype });
   return fromServer(media, { source, thumbnail: { width: 640, height: 480, method: 'scale' } });
 }

@@ -1,7 +1,9 @@
-import { MatrixError, notFound } from '@/protocol/MatrixError';
+import { MatrixError } from '@/protocol/MatrixError';
 import { isTransient, retryAfterMs } from '@/services/http/errors';
+import { FileTooLarge } from '@/services/media/errors';
 import type { Client } from '@/services/session/Client';
 import { sleep } from '@/utils/clock';
+import { TargetNotSent } from './errors';
 import type { OutboxStore } from './OutboxStore';
 import { isLocalId, refersTo, type Outgoing } from './outgoing';
 
@@ -10,9 +12,11 @@ const RETRY_DELAYS_MS = [2000, 4000, 8000, 16_000, 32_000];
 function failureOf(error: unknown): Outgoing['failure'] {
   const { name, message } = error instanceof Error ? error : new Error(String(error));
   return {
-    code: error instanceof MatrixError ? error.errcode : name,
+    code: name,
     message,
     transient: isTransient(error),
+    ...(error instanceof MatrixError && { code: error.errcode, status: error.status }),
+    ...(error instanceof FileTooLarge && { maxMegabytes: error.maxMegabytes }),
   };
 }
 
@@ -77,7 +81,7 @@ export class RoomSender {
       if (!message) return;
       try {
         if (isLocalId(refersTo(message) ?? '$'))
-          throw notFound('The message that this refers to was not sent.');
+          throw new TargetNotSent('The message that this refers to was not sent.');
         return await this.attempt(message, signal);
       } catch (error) {
         if (isOver()) return;

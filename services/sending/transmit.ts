@@ -1,7 +1,7 @@
 import { asString, type JsonObject } from '@/protocol/json';
-import { forbidden } from '@/protocol/MatrixError';
 import { path } from '@/services/http/path';
 import type { Client } from '@/services/session/Client';
+import { NotInRoom } from './errors';
 import type { Outgoing } from './outgoing';
 
 const SEND_TIMEOUT_MS = 30_000;
@@ -10,7 +10,7 @@ const SEND_TIMEOUT_MS = 30_000;
 export async function isEncrypted({ rooms, sync }: Client, roomId: string): Promise<boolean> {
   if (rooms.get(roomId)?.membership !== 'join') await sync.catchUp();
   const room = rooms.get(roomId);
-  if (room?.membership !== 'join') throw forbidden('You are not in this room.');
+  if (room?.membership !== 'join') throw new NotInRoom('You are not in this room.');
   return room.encrypted;
 }
 

@@ -5,6 +5,10 @@ export interface SendFailure {
   /** The server's `errcode`, or the name of the error, such as `ConnectionError`. */
   code: string;
   message: string;
+  /** The HTTP status, if it was the server that refused. */
+  status?: number;
+  /** The server's limit, if the file was over it. */
+  maxMegabytes?: number;
 }
 
 /** The `id` and sender of the entry replied to. */

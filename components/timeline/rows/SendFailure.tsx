@@ -8,17 +8,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { confirm } from '@/context/feedback';
+import { describeSendFailure } from '@/hooks/describeSendFailure';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
-import { i18n } from '@/locales/i18n';
-import type { SendFailure as Failure } from '@/services/sending/types';
 import type { TimelineEntry } from '@/services/timeline/types';
-
-function describeFailure({ code, message }: Failure): string {
-  if (code === 'FileTooLarge') return i18n.t('timeline:sending.fileTooLarge');
-  if (code === 'IdentityChangedError') return i18n.t('timeline:sending.identityChanged');
-  return message;
-}
 
 export function SendFailure({ entry }: { entry: TimelineEntry }): ReactNode {
   const { t } = useTranslation('timeline');
@@ -38,7 +31,7 @@ export function SendFailure({ entry }: { entry: TimelineEntry }): ReactNode {
     <View className={entry.isOwn ? 'max-w-full items-end' : 'max-w-full items-start'}>
       {failure && failure.code !== 'ConnectionError' && (
         <Text size="caption" tone="muted" className="pt-1">
-          {describeFailure(failure)}
+          {describeSendFailure(failure)}
         </Text>
       )}
       <View className="max-w-full flex-row items-center">
