@@ -37,13 +37,14 @@ export const createFederation = migration('Federation1790000000700', ({ clustere
   ) ${clustered}`,
 ]);
 
-// Pieces of a joined room's state that could not be verified, by their senders' servers.
+// Pieces of state that could not be verified, by their senders' servers. `is_news`: after our join.
 export const createAwaitedState = migration('AwaitedState1790000000710', () => [
   `CREATE TABLE awaited_state (
     event_id TEXT PRIMARY KEY,
     room_id TEXT NOT NULL,
     server_name TEXT NOT NULL,
     pdu TEXT NOT NULL,
+    is_news INTEGER NOT NULL,
     since_ts BIGINT NOT NULL
   )`,
   'CREATE INDEX awaited_state_by_server ON awaited_state (server_name)',

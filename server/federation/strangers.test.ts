@@ -1,16 +1,18 @@
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { findRoomVersion } from '@/protocol/roomVersions';
-import { hashAndSignEvent } from '@/protocol/signing';
+import { hashAndSignEvent, signJson } from '@/protocol/signing';
+import { startListener } from '@/server/outbound/testing/startListener';
 import { loadGraphEvent } from '@/server/rooms/graph/graphEvents';
-import { sha256, signerOf } from '@/server/rooms/signingKey';
+import { sha256, signerFromSeed, signerOf } from '@/server/rooms/signingKey';
 import { currentStateEvent } from '@/server/rooms/state/readState';
-import { moderate, putState } from '@/server/rooms/testing/roomActions';
+import { act, moderate, putState } from '@/server/rooms/testing/roomActions';
 import type { TestServer } from '@/server/testing/startTestServer';
 import type { TestUser } from '@/server/testing/TestUser';
 import { startFederatedServer } from './testing/federatedServers';
 import { addressedRoom } from './testing/sharedRoomCases';
 import { onEdu } from './transactions/edus';
 import * as transport from './transport/federationRequest';
+import { refreshKeys } from './transport/serverKeys';
 
 const { encoded } = transport;
 let home: TestServer, away: TestServer;
@@ -29,7 +31,7 @@ const ask = (path: string, rest: object = {}): Promise<any> =>
 const transact = (body: object) => ask(`/v1/send/${++transactions}`, { method: 'PUT', body });
 
 /** A message from Bob, who is not in the room. */
-function intrusion(room_id: string, after: string) {
+function intrusion(room_id: string, after: string, changes: object = {}) {
   const event = {
     room_id,
     sender: bob.userId,
@@ -39,6 +41,7 @@ function intrusion(room_id: string, after: string) {
     depth: 100,
     prev_events: [after],
     auth_events: [],
+    ...changes,
   };
   return hashAndSignEvent(event, findRoomVersion('12')!, signerOf(away.homeserver), sha256);
 }
@@ -125,4 +128,41 @@ test('a server has only so many transactions under way', async () => {
   await expect(Promise.race(sent).finally(open)).rejects.toMatchObject({ status: 429 });
   await Promise.allSettled(sent);
   expect(await send()).toEqual({ pdus: {} });
+});
+
+test('a made-up invitation does not push the name of a room that our people have left', async () => {
+  const room = await bob.createRoom({ name: 'Secret plans', invite: [alice.userId] });
+  await alice.join(room);
+  await act(alice, room, 'leave');
+  const [dora, gateway] = [await home.register(), await startListener()];
+  const names = { app_id: 'a', pushkey: 'k', app_display_name: 'A', device_display_name: 'D' };
+  const data = { url: `${gateway.url}/_matrix/push/v1/notify` };
+  await dora.ok('POST', '/pushers/set', { ...names, kind: 'http', lang: 'en', data });
+  const invitation = {
+    type: 'm.room.member',
+    state_key: dora.userId,
+    content: { membership: 'invite' },
+  };
+  const { eventId, pdu } = intrusion(room, '$none', invitation);
+  const body = { room_version: '12', event: pdu };
+  await ask(encoded`/v2/invite/${room}/${eventId}`, { method: 'PUT', body });
+  await expect.poll(() => gateway.heard).toHaveLength(1);
+  expect(JSON.stringify([gateway.heard, await dora.sync()])).not.toContain('Secret plans');
+});
+
+test('only so many keys of one server are kept', async () => {
+  const { db } = home.homeserver;
+  const signer = signerFromSeed('keys.test', 'ed25519:new', 'A'.repeat(43));
+  await db.write(async (tx) => {
+    for (let n = 0; n < 100; n++) {
+      await tx.run(`INSERT INTO server_keys VALUES (?, ?, '', 1, '{}')`, [signer.name, `old${n}`]);
+    }
+  });
+  const verify_keys = { [signer.keyId]: { key: signer.publicKey } };
+  const keys = { server_name: signer.name, valid_until_ts: Date.now(), verify_keys };
+  watchRequests().mockResolvedValue(signJson(keys, signer));
+  await refreshKeys(home.homeserver, signer.name);
+  const kept = await db.all('SELECT key_id FROM server_keys WHERE server_name = ?', [signer.name]);
+  expect(kept).toHaveLength(100);
+  expect(kept).toContainEqual({ key_id: signer.keyId });
 });

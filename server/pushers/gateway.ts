@@ -12,11 +12,11 @@ import type { StoredPusher } from './pushers';
 async function details(sql: Sql, event: StoredEvent, userId: string): Promise<object> {
   const { roomId, type, sender, content } = event;
   const isTarget = event.stateKey === userId;
-  // Of a room on other servers we know only what the invitation shows.
-  const shown = isTarget ? await strippedState(sql, roomId, userId) : [];
+  // Only what the invitation shows: any server can send one, for a room that our people have left.
+  const shown = isTarget ? await strippedState(sql, roomId, userId) : undefined;
   async function contentOf(wanted: string, key = ''): Promise<JsonObject | undefined> {
-    const stripped = shown.find((each) => each.type === wanted && each.state_key === key);
-    return (stripped ?? (await currentStateEvent(sql, roomId, wanted, key)))?.content;
+    if (!shown) return (await currentStateEvent(sql, roomId, wanted, key))?.content;
+    return shown.find((each) => each.type === wanted && each.state_key === key)?.content;
   }
   return {
     type,

@@ -14,8 +14,8 @@ import { writeSnapshot } from '@/server/rooms/state/snapshots';
 import { moderate, putState } from '@/server/rooms/testing/roomActions';
 import type { TestServer } from '@/server/testing/startTestServer';
 import type { TestUser } from '@/server/testing/TestUser';
-import { awaitState } from './awaitedState';
 import { rulesOf } from './judgeEvent';
+import { awaitedLanesOf, awaitState } from './retryAwaited';
 import { saveOutliers } from './saveEvent';
 
 let home: TestServer, away: TestServer;
@@ -33,11 +33,22 @@ async function scene(options?: object) {
   onTestFinished(third.close);
   const { room, enter } = await addressedRoom(alice, options);
   await enter(bob);
-  return { carol: await third.register(), room, enter };
+  return { third, carol: await third.register(), room, enter };
+}
+
+/** Ends the waits between tries, until nothing is awaited any more. */
+async function caughtUp({ homeserver }: TestServer, ...others: TestServer[]) {
+  const awaited = () => {
+    for (const { serverName } of others) awaitedLanesOf(homeserver).retryNow(serverName);
+    return homeserver.db.all('SELECT 1 FROM awaited_state');
+  };
+  await expect.poll(awaited, { interval: 500, timeout: 30_000 }).toEqual([]);
 }
 
 test('a member whose server was down at our join counts once it is back, and is heard', async () => {
-  const { carol, room, enter } = await scene({ power_level_content_override: { invite: 0 } });
+  const { third, carol, room, enter } = await scene({
+    power_level_content_override: { invite: 0 },
+  });
   const dan = await home.register();
   await moderate(bob, room, 'invite', dan);
   await expect.poll(() => membershipSeenBy(alice, room, dan)).toBe('invite');
@@ -52,7 +63,8 @@ test('a member whose server was down at our join counts once it is back, and is 
     await carol.sync();
   });
 
-  await expect.poll(() => membershipSeenBy(carol, room, dan), { timeout: 30_000 }).toBe('join');
+  await caughtUp(third, away, home);
+  expect(await membershipSeenBy(carol, room, dan)).toBe('join');
   await expect.poll(() => stateIds(carol, room)).toEqual(await stateIds(alice, room));
   expect((await carol.sync()).rooms.join[room].state.events).toContainEqual(
     expect.objectContaining({ state_key: bob.userId }),
@@ -62,6 +74,35 @@ test('a member whose server was down at our join counts once it is back, and is 
   await expect.poll(() => said(carol, room)).toEqual(['before', 'aside', 'back']);
   await carol.send(room, 'welcome');
   await expect.poll(() => said(bob, room)).toContain('welcome');
+});
+
+test('someone who joined while we were away, and whose server then went down, counts later', async () => {
+  const newcomer = await startFederatedServer();
+  onTestFinished(newcomer.close);
+  const carol = await newcomer.register();
+  const [open, closing] = [await addressedRoom(alice), await addressedRoom(alice)];
+  for (const { enter } of [open, closing]) await enter(bob);
+  await whileCutOff(away, async () => {
+    for (const { enter } of [open, closing]) await enter(carol);
+    await newcomer.stop();
+    await putState(alice, closing.room, 'm.room.join_rules', { join_rule: 'invite' });
+  });
+  for (const { room } of [open, closing]) {
+    await alice.send(room, 'meanwhile');
+    await expect.poll(() => said(bob, room)).toEqual(['meanwhile']);
+    await bob.send(room, 'merged');
+    expect(await membershipSeenBy(bob, room, carol)).toBeUndefined();
+  }
+
+  await newcomer.restart();
+  await caughtUp(away, newcomer);
+  expect(await stateIds(bob, open.room)).toEqual(await stateIds(alice, open.room));
+  await bob.send(open.room, 'welcome');
+  await expect.poll(() => said(carol, open.room)).toEqual(['meanwhile', 'merged', 'welcome']);
+  await carol.send(open.room, 'back');
+  await expect.poll(() => said(bob, open.room)).toContain('back');
+  // Like any event that comes late, it must suit the room as it now is.
+  expect(await membershipSeenBy(bob, closing.room, carol)).toBeUndefined();
 });
 
 test('a room is not joined while the event that encrypts it cannot be verified', async () => {
@@ -80,13 +121,14 @@ test('awaited state that the rules forbid never counts', async () => {
   const { event, room } = await proposeEvent(homeserver, db, draft);
   const unfounded = { ...event, auth_events: [] };
   const signed = hashAndSignEvent(unfounded, room.version, signerOf(homeserver), sha256);
+  const rules = await rulesOf(db, room);
   const snapshotId = await db.write(async (tx) => {
-    await awaitState(homeserver, tx, roomId, [signed]);
+    await awaitState({ server: homeserver, origin: '', rules }, tx, [signed], { isNews: false });
     const id = await tx.nextPosition();
     await writeSnapshot(tx, id, room.snapshotId, [{ ...draft, eventId: signed.eventId }]);
     return id;
   });
-  await saveOutliers(homeserver, [{ ...signed, isIntact: true }], await rulesOf(db, room));
+  await saveOutliers(homeserver, [{ ...signed, isIntact: true }], rules);
   const state = await snapshotLookup(db, snapshotId, [['m.room.name', '']]);
   expect(state('m.room.name', '')).toBeUndefined();
 });

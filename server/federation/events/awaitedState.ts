@@ -1,42 +1,28 @@
-import { serverNameOf } from '@/protocol/ids';
-import type { SignedEvent } from '@/protocol/signing';
-import { slotOf, stateSlot, type StateMap } from '@/protocol/stateResolution/stateMap';
+import { authEventKeys, type StateKey } from '@/protocol/auth/authEvents';
+import { stateSlot } from '@/protocol/stateResolution/stateMap';
 import type { Homeserver } from '@/server/Homeserver';
 import { topics } from '@/server/Notifier';
 import { findEvents } from '@/server/rooms/events/storedEvents';
-import { requireRoom } from '@/server/rooms/roomRecords';
+import { loadGraphEvent, type GraphEvent } from '@/server/rooms/graph/graphEvents';
+import { requireRoom, type Room } from '@/server/rooms/roomRecords';
 import { applyStateEvent } from '@/server/rooms/state/applyStateEvent';
-import { currentStateEvent } from '@/server/rooms/state/readState';
+import { currentStateEvent, currentStateLookup } from '@/server/rooms/state/readState';
 import { readSnapshotPart } from '@/server/rooms/state/snapshots';
-import type { Transaction } from '@/server/storage/sql';
+import type { Sql, Transaction } from '@/server/storage/sql';
+import { refusalBy, rulesOf } from './judgeEvent';
 
-/**
- * A join's state may hold events that cannot be verified yet, as their servers are down. Left out,
- * they would be missing from every later state, and a member would be a stranger here for good. So
- * snapshots name them from the start. An ID that is not stored counts for nothing, and since it is
- * a hash, only that very event can come to fill its place.
- */
-export async function awaitState(
-  server: Homeserver,
-  tx: Transaction,
-  roomId: string,
-  events: SignedEvent[],
-): Promise<StateMap> {
-  for (const { eventId, pdu } of events) {
-    await tx.run(
-      `INSERT INTO awaited_state (event_id, room_id, server_name, pdu, since_ts)
-      VALUES (?, ?, ?, ?, ?) ON CONFLICT (event_id) DO UPDATE SET pdu = excluded.pdu,
-        since_ts = excluded.since_ts`,
-      [eventId, roomId, serverNameOf(pdu.sender), JSON.stringify(pdu), server.now()],
-    );
-  }
-  return new Map(events.map(({ eventId, pdu }) => [slotOf(pdu), eventId]));
-}
-
-/** For a piece of state that is being rejected: if it was awaited, no snapshot may go on naming it. */
+/** For an event that is refused: if it was awaited, no snapshot may go on naming it. */
 export async function abandonAwaited(tx: Transaction, eventId: string): Promise<void> {
   if (!(await tx.run('DELETE FROM awaited_state WHERE event_id = ?', [eventId]))) return;
   await tx.run('UPDATE snapshot_entries SET event_id = NULL WHERE event_id = ?', [eventId]);
+}
+
+/** Awaited state that came as news has escaped resolution, so the room as it is now must allow it. */
+async function isAllowedNow(sql: Sql, room: Room, eventId: string): Promise<boolean> {
+  const { pdu } = (await loadGraphEvent(sql, eventId)) as GraphEvent;
+  const keys: StateKey[] = [['m.room.create', ''], ...authEventKeys(pdu, room.version)];
+  const state = await currentStateLookup(sql, room.roomId, keys);
+  return !refusalBy(state, pdu, await rulesOf(sql, room));
 }
 
 /** Lets those of `eventIds` that were awaited, and are now stored, into the room's current state. */
@@ -45,21 +31,24 @@ export async function admitAwaited(
   tx: Transaction,
   eventIds: string[],
 ): Promise<void> {
-  const rows = await tx.all<{ id: string }>(
-    'SELECT event_id AS id FROM awaited_state WHERE event_id IN (?)',
+  const rows = await tx.all<{ id: string; is_news: number }>(
+    'SELECT event_id AS id, is_news FROM awaited_state WHERE event_id IN (?)',
     [eventIds],
   );
-  if (rows.length === 0) return;
-  for (const event of await findEvents(
-    tx,
-    rows.map(({ id }) => id),
-  )) {
+  const isNews = new Map(rows.map((row) => [row.id, row.is_news === 1]));
+  for (const event of await findEvents(tx, [...isNews.keys()])) {
     const { eventId, roomId, type, stateKey = '' } = event;
-    await tx.run('DELETE FROM awaited_state WHERE event_id = ?', [eventId]);
     const room = await requireRoom(tx, roomId);
     const state = await readSnapshotPart(tx, room.snapshotId, [[type, stateKey]]);
-    if (state.get(stateSlot(type, stateKey)) !== eventId) continue;
-    if (await currentStateEvent(tx, roomId, type, stateKey)) continue;
+    const isDue =
+      state.get(stateSlot(type, stateKey)) === eventId &&
+      !(await currentStateEvent(tx, roomId, type, stateKey));
+    if (isDue && isNews.get(eventId) && !(await isAllowedNow(tx, room, eventId))) {
+      await abandonAwaited(tx, eventId);
+      continue;
+    }
+    await tx.run('DELETE FROM awaited_state WHERE event_id = ?', [eventId]);
+    if (!isDue) continue;
     const position = await tx.nextPosition();
     await applyStateEvent(server, tx, room, { ...event, position });
     await tx.run('UPDATE rooms SET last_position = ? WHERE room_id = ?', [position, roomId]);

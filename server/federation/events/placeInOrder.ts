@@ -4,7 +4,8 @@ import { authIdsOf, prevIdsOf } from '@/protocol/pdu';
 import type { SignedEvent } from '@/protocol/signing';
 import type { Sql, Transaction } from '@/server/storage/sql';
 import { admitAwaited } from './awaitedState';
-import { borrowStateAfter, fetchAuthChain, type Source } from './fetchContext';
+import { borrowStateAfter } from './borrowState';
+import { fetchAuthChain, type Source } from './fetchContext';
 import { unknownAmong, unplacedAmong } from './judgeEvent';
 import { placeEvent, type Placing } from './placeEvent';
 import type { VerifiedEvent } from './verifyEvent';
@@ -40,9 +41,10 @@ async function fetchLacking(
   placing: Required<Placing>,
 ): Promise<Refusal> {
   const { db } = source.server;
+  const isNews = placing.as !== 'history';
   try {
     for (const prevId of (await lackingFor(db, event, placing)).states) {
-      placing.borrowed.set(prevId, await borrowStateAfter(source, prevId));
+      placing.borrowed.set(prevId, await borrowStateAfter(source, prevId, { isNews }));
     }
     if (await canPlace(db, event, placing)) return undefined;
     await fetchAuthChain(source, event.eventId);

@@ -1,10 +1,14 @@
+import { serverNameOf } from '@/protocol/ids';
 import { authIdsOf, type Pdu } from '@/protocol/pdu';
+import type { SignedEvent } from '@/protocol/signing';
+import { slotOf, type StateMap } from '@/protocol/stateResolution/stateMap';
 import { askAny, badReply, ignoreRefusal } from '@/server/federation/transport/federationRequest';
 import { perServer, type Homeserver } from '@/server/Homeserver';
 import { Lanes } from '@/server/outbound/Lanes';
 import { serversIn } from '@/server/rooms/members/roomServers';
 import { requireRoom } from '@/server/rooms/roomRecords';
-import { fetchAuthChain } from './fetchContext';
+import type { Transaction } from '@/server/storage/sql';
+import { fetchAuthChain, type Source } from './fetchContext';
 import { rulesOf, unknownAmong } from './judgeEvent';
 import { saveOutliers } from './saveEvent';
 import { verifyEvents } from './verifyEvent';
@@ -14,6 +18,7 @@ const LONGEST_WAIT_MS = 60 * 60_000;
 const GIVE_UP_MS = 30 * 24 * 60 * 60_000;
 const STILL_AWAITED = `FROM awaited_state JOIN rooms USING (room_id)
   WHERE local_count > 0 AND since_ts > ?`;
+const RENEW = 'UPDATE SET pdu = excluded.pdu, is_news = 0, since_ts = excluded.since_ts';
 
 interface Awaited {
   eventId: string;
@@ -62,3 +67,31 @@ export const awaitedLanesOf = perServer(
       },
     }),
 );
+
+/**
+ * The state that another server gives may hold events that cannot be verified yet, as their servers
+ * are down. Left out, they would be missing from every later state, and a member would be a stranger
+ * here for good. So snapshots name them from the start. An ID that is not stored counts for nothing,
+ * and since it is a hash, only that very event can come to fill its place. Resolves to their entries.
+ */
+export async function awaitState(
+  { server, rules }: Source,
+  tx: Transaction,
+  events: SignedEvent[],
+  { isNews }: { isNews: boolean },
+): Promise<StateMap> {
+  const entries: StateMap = new Map();
+  if (rules.version.eventIds === 'named') return entries;
+  for (const { eventId, pdu } of events) {
+    if (pdu.state_key === undefined) continue;
+    const name = serverNameOf(pdu.sender);
+    await tx.run(
+      `INSERT INTO awaited_state (event_id, room_id, server_name, pdu, is_news, since_ts)
+      VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT (event_id) DO ${isNews ? 'NOTHING' : RENEW}`,
+      [eventId, rules.roomId, name, JSON.stringify(pdu), Number(isNews), server.now()],
+    );
+    awaitedLanesOf(server).wakeOnCommit(tx, name);
+    entries.set(slotOf(pdu), eventId);
+  }
+  return entries;
+}

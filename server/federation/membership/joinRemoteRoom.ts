@@ -4,7 +4,6 @@ import { forbidden } from '@/protocol/MatrixError';
 import { authIdsOf } from '@/protocol/pdu';
 import type { SignedEvent } from '@/protocol/signing';
 import { inTurn, turnsEnded } from '@/server/cluster/turns';
-import { awaitState } from '@/server/federation/events/awaitedState';
 import {
   keepOutliers,
   LARGE_REPLY,
@@ -20,7 +19,7 @@ import {
 } from '@/server/federation/events/judgeEvent';
 import { fillGapBefore } from '@/server/federation/events/missingEvents';
 import { receiveEvent } from '@/server/federation/events/receiveEvents';
-import { awaitedLanesOf } from '@/server/federation/events/retryAwaited';
+import { awaitState } from '@/server/federation/events/retryAwaited';
 import { takeBestCopy } from '@/server/federation/events/saveEvent';
 import {
   authoriserOf,
@@ -89,9 +88,7 @@ async function unverifiedAmong(
   stateEvents: SignedEvent[],
 ): Promise<SignedEvent[]> {
   const unknown = new Set(await unknownAmong(sql, idsOf(stateEvents)));
-  const unverified = stateEvents.filter(
-    ({ eventId, pdu }) => unknown.has(eventId) && pdu.state_key !== undefined,
-  );
+  const unverified = stateEvents.filter(({ eventId }) => unknown.has(eventId));
   if (unverified.some(guardsMessages))
     throw badReply(origin, 'sent a room whose privacy settings could not be verified');
   return unverified;
@@ -107,10 +104,7 @@ async function adoptRoom(
   const { server, rules } = source;
   const state = await stateOf(tx, source, idsOf(stateEvents));
   const unverified = await unverifiedAmong(source, tx, stateEvents);
-  // A name, unlike a hash, could later be given to quite another event.
-  const toAwait = rules.version.eventIds === 'named' ? [] : unverified;
-  const awaited = await awaitState(server, tx, rules.roomId, toAwait);
-  for (const { pdu } of toAwait) awaitedLanesOf(server).wakeOnCommit(tx, serverNameOf(pdu.sender));
+  const awaited = await awaitState(source, tx, unverified, { isNews: false });
   const room = await ensureRoom(tx, rules);
   if (room.snapshotId === null) await addHistoryEdges(tx, room.roomId, [join]);
   room.snapshotId = await saveState(tx, new Map([...awaited, ...state]), room.snapshotId);

@@ -53,6 +53,13 @@ async function saveKeys(
         [name, keyId, publicKey, validUntil, JSON.stringify(document)],
       );
     }
+    // Anyone can make us ask, and a server could name new keys each time.
+    await tx.run(
+      `DELETE FROM server_keys WHERE server_name = ? AND key_id NOT IN (
+        SELECT key_id FROM server_keys WHERE server_name = ?
+        ORDER BY valid_until DESC LIMIT ${MAX_KEYS})`,
+      [name, name],
+    );
   });
 }
 

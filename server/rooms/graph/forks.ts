@@ -43,6 +43,17 @@ export async function saveState(
   return snapshotId;
 }
 
+/** A state may name an event that cannot be verified yet. It holds a place that nothing else takes. */
+async function keepAwaited(sql: Sql, states: StateMap[], resolved: StateMap): Promise<void> {
+  const lost = states.flatMap((state) => [...state].filter(([slot]) => !resolved.has(slot)));
+  if (lost.length === 0) return;
+  const stored = await loadGraphEvents(
+    sql,
+    lost.map(([, eventId]) => eventId),
+  );
+  for (const [slot, eventId] of lost) if (!stored.has(eventId)) resolved.set(slot, eventId);
+}
+
 /** Forks that hold only messages share a snapshot, and cost nothing to resolve. */
 export async function resolveSnapshots(
   tx: Transaction,
@@ -59,6 +70,7 @@ export async function resolveSnapshots(
     verify: verifySignature,
     sha1: (text) => hash('sha1', text),
   });
+  await keepAwaited(tx, states, resolved);
   const distances = states.map((state) => stateChanges(state, resolved).size);
   return saveState(tx, resolved, distinct[distances.indexOf(Math.min(...distances))] ?? null);
 }
