@@ -35,7 +35,7 @@ export function useComposer(target: ComposeTarget | undefined): Composer {
   useEffect(() => () => typing.set(roomId, false), [typing, roomId]);
 
   const setText = (next: string): void => {
-    search.crawler.giveWay();
+    search.giveWay();
     setError(undefined);
     if (editing) return setEdit({ target: editing, text: next });
     if (draft === '') crypto.prepareToSend(roomId);

@@ -7,7 +7,7 @@ export function useTimeline(roomId: string, eventId?: string): Timeline | undefi
   const { search, timelines } = useSession();
   const [timeline, setTimeline] = useState<Timeline>();
   useLayoutEffect(() => {
-    search.crawler.giveWay();
+    search.giveWay();
     const opened = timelines.open(roomId, { eventId });
     setTimeline(opened);
     return () => opened.close();

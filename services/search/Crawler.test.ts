@@ -22,10 +22,10 @@ it('fetches no page for as long as the user keeps typing', async () => {
   const crawler = new Crawler(core as any, index as any);
   const pass = (ms: number) => setImmediate(clock.advance(ms));
 
-  crawler.giveWay();
+  index.quiet.begin();
   crawler.start();
   for (let keystroke = 0; keystroke < 10; keystroke++) {
-    crawler.giveWay();
+    index.quiet.begin();
     await pass(200);
   }
   expect(fillOlder).not.toHaveBeenCalled();

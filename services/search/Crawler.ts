@@ -53,11 +53,6 @@ export class Crawler {
     this.wake();
   }
 
-  /** Holds back the next page and the next batch for a moment, as the user is busy. */
-  giveWay(): void {
-    this.index.quiet.begin();
-  }
-
   /** Lasts until the app closes. */
   allowMetered(): void {
     this.meteredAllowed = true;

@@ -26,9 +26,14 @@ export class Search implements Lifecycle {
     this.crawler.start();
   }
 
+  /** Holds back fetching and indexing for a moment, as the user is busy. */
+  giveWay(): void {
+    this.index.quiet.begin();
+  }
+
   /** Close the run when its results are no longer shown. */
   open(request: SearchRequest): SearchRun {
-    if (request.typed) this.crawler.giveWay();
+    if (request.typed) this.giveWay();
     return new SearchRun(this.core, this.index, request);
   }
 }
