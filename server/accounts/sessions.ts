@@ -1,8 +1,9 @@
 import { hash, randomBytes } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import { Type, type Static } from 'typebox';
 import { forbidden, MatrixError } from '@/protocol/MatrixError';
 import type { Appservice } from '@/server/appservices/registrations';
-import type { Homeserver } from '@/server/Homeserver';
+import { perServer, type Homeserver } from '@/server/Homeserver';
 import type { Transaction } from '@/server/storage/sql';
 import { Device } from './entities';
 import { deviceDeleted, tokenRevoked, type DeviceRef } from './hooks';
@@ -64,12 +65,30 @@ export async function openSession(
   };
 }
 
+/** By token. While writes are backed up, every request of a device would otherwise add another. */
+const lastNotedOf = perServer(() => new LRUCache<string, number>({ max: 10_000 }));
+
+function noteSeen(server: Homeserver, tokenHash: string, device: DeviceRef, address: string): void {
+  const now = server.now();
+  if (now - (lastNotedOf(server).get(tokenHash) ?? -Infinity) < LAST_SEEN_PRECISION_MS) return;
+  lastNotedOf(server).set(tokenHash, now);
+  server.db
+    .write((tx) =>
+      tx.run(
+        'UPDATE devices SET last_seen_ts = ?, last_seen_ip = ? WHERE user_id = ? AND device_id = ?',
+        [now, address, device.userId, device.deviceId],
+      ),
+    )
+    .catch(() => server.log.warn('Could not record when a device was last seen'));
+}
+
 export async function authenticate(
   server: Homeserver,
   token: string | undefined,
   from?: { readonly ip: string },
 ): Promise<Session> {
   if (!token) throw new MatrixError(401, 'M_MISSING_TOKEN', 'This request needs an access token.');
+  const tokenHash = hashToken(token);
   const row = await server.db.get<{
     user_id: string;
     device_id: string;
@@ -79,26 +98,18 @@ export async function authenticate(
   }>(
     `SELECT user_id, device_id, is_guest, last_seen_ts, last_seen_ip
      FROM devices JOIN users USING (user_id) WHERE token_hash = ?`,
-    [hashToken(token)],
+    [tokenHash],
   );
   if (!row) {
     throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'This session has ended. Sign in again.', {
       soft_logout: false,
     });
   }
-  const now = server.now();
-  if (from && (!row.last_seen_ip || now - row.last_seen_ts > LAST_SEEN_PRECISION_MS)) {
-    const address = from.ip;
-    server.db
-      .write((tx) =>
-        tx.run(
-          'UPDATE devices SET last_seen_ts = ?, last_seen_ip = ? WHERE user_id = ? AND device_id = ?',
-          [now, address, row.user_id, row.device_id],
-        ),
-      )
-      .catch(() => server.log.warn('Could not record when a device was last seen'));
+  const session = { userId: row.user_id, deviceId: row.device_id, isGuest: row.is_guest === 1 };
+  if (from && (!row.last_seen_ip || server.now() - row.last_seen_ts > LAST_SEEN_PRECISION_MS)) {
+    noteSeen(server, tokenHash, session, from.ip);
   }
-  return { userId: row.user_id, deviceId: row.device_id, isGuest: row.is_guest === 1 };
+  return session;
 }
 
 export function requireSelf(session: Session, userId: string): void {
