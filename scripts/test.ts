@@ -21,5 +21,5 @@ runScript(async () => {
     'npx vitest run --project "unit*" --project "server*" --project "client*" --project faults',
   );
   await check('Screen tests', 'npx jest');
-  await check('Browser tests', 'npx vitest run --project browser');
+  await check('Browser tests', 'npx vitest run --project "browser*"');
 });
