@@ -11,12 +11,9 @@ function connect(path: string): SqlConnection {
     max: 200,
     memoMethod: (sql) => database.prepare(sql),
   });
-  function execute(sql: string, values: SqlValue[]): SqlResult {
+  // Every number is bound as a float, as on iOS. Android and the web bind whole ones as integers.
+  function execute(sql: string, params: SqlValue[]): SqlResult {
     const statement = statements.memo(sql);
-    // Every number would be bound as a float, where the other platforms bind whole ones as integers.
-    const params = values.map((value) =>
-      Number.isSafeInteger(value) ? BigInt(value as number) : value,
-    );
     if (statement.reader) return { rows: statement.all(params), changes: 0, lastInsertRowId: 0 };
     const { changes, lastInsertRowid } = statement.run(params);
     return { rows: [], changes, lastInsertRowId: Number(lastInsertRowid) };
