@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { SafeArea } from '@/components/ui/SafeArea';
@@ -14,12 +14,10 @@ import { showToast } from '@/context/feedback';
 import type { Speaker } from '@/hooks/calls/useCallAudio';
 import { useCallStatus } from '@/hooks/calls/useCallStatus';
 import { useAction } from '@/hooks/useAction';
+import { useShortWindow } from '@/hooks/useShortWindow';
 import type { Call, CallView } from '@/services/calls/types';
 import { CallControls } from './CallControls';
 import { Stage } from './Stage';
-
-/** Below this, as on a phone on its side, the controls stand beside the tiles. */
-const SHORT_HEIGHT = 480;
 
 interface CallScreenProps {
   call: Call;
@@ -31,7 +29,7 @@ interface CallScreenProps {
 export function CallScreen({ call, view, title, speaker }: CallScreenProps): ReactNode {
   const { t } = useTranslation(['calls', 'common']);
   const status = useCallStatus(view);
-  const isShort = useWindowDimensions().height < SHORT_HEIGHT;
+  const isShort = useShortWindow();
   const minimise = (): void => useCallWindow.setState({ minimised: call });
   const copy = useAction(async (link: string) => {
     await Clipboard.setStringAsync(link);

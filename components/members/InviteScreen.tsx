@@ -39,7 +39,12 @@ function Invite({ room, details }: RoomProps): ReactNode {
   }
 
   return (
-    <Screen title={t('invite.title')} subtitle={roomTitle(room)} back={infoHref(room.roomId)}>
+    <Screen
+      column
+      title={t('invite.title')}
+      subtitle={roomTitle(room)}
+      back={infoHref(room.roomId)}
+    >
       <UserPicker
         whenNobody={emailOptions}
         rowProps={(user) => {

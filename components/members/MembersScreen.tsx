@@ -41,6 +41,7 @@ function Members({ room, details }: RoomProps): ReactNode {
 
   return (
     <Screen
+      column
       title={t('members.title')}
       subtitle={t('members.count', { count: room.joinedCount })}
       back={infoHref(roomId)}

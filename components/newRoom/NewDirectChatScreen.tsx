@@ -20,7 +20,7 @@ export function NewDirectChatScreen(): ReactNode {
   });
 
   return (
-    <Screen title={t('new.direct')} back="/">
+    <Screen column title={t('new.direct')} back="/">
       {session.account.isGuest ? (
         <GuestNotice />
       ) : (

@@ -9,6 +9,7 @@ import {
 } from '@/components/testing/renderApp';
 import { MessageBody } from '@/components/timeline/rows/MessageBody';
 import { adoptSession } from '@/context/appState';
+import { describeSendFailure } from '@/hooks/describeSendFailure';
 import { TEST_USER } from '@/services/testing/standIns/StandInServer';
 
 jest.mock('@/components/timeline/rows/MessageBody', () => ({
@@ -77,6 +78,7 @@ test('receipts show five avatars and then a count, and a tap lists everyone', as
   first.rooms.join[roomId].ephemeral = ephemeral;
   jest.spyOn(server().rooms, 'sync').mockReturnValueOnce(first);
   await renderSignedIn(path());
+  await screen.findByText('hi');
   await screen.findByText('+2', { includeHiddenElements: true });
   expect(screen.getAllByText(/^[B-H]$/, { includeHiddenElements: true })).toHaveLength(5);
   fireEvent.press(screen.getByLabelText(/^Read by/));
@@ -156,6 +158,15 @@ test('a refused message gives the reason, and is discarded only after a question
     expect(screen.queryByText('unwanted', { includeHiddenElements: true })).toBeNull(),
   );
   expect(await session.db.all('SELECT * FROM outbox')).toEqual([]);
+});
+
+test.each([
+  [{ code: 'FileTooLarge', maxMegabytes: 3 }, 'File too large (max 3 MB)'],
+  [{ code: 'NotInRoom' }, 'You are no longer in this room.'],
+  [{ code: 'M_UNKNOWN', status: 502 }, 'The server ran into a problem. Try again in a moment.'],
+  [{ code: 'TypeError' }, 'Something went wrong. Try again.'],
+])('the failure %j is told in words that are translated', (failure, words) => {
+  expect(describeSendFailure({ ...failure, message: 'From the code.' })).toBe(words);
 });
 
 test('a message is reported with a reason', async () => {

@@ -30,6 +30,7 @@ export function RoomGate({ address, eventId, via }: RoomGateProps): ReactNode {
 
   if (!room) {
     const isUnknown = hasStatus(error, 400, 404);
+    const reason = hasStatus(error, 502) ? t('gate.unreachable') : describeError(error);
     return (
       <RoomFrame>
         {error === undefined ? (
@@ -38,7 +39,7 @@ export function RoomGate({ address, eventId, via }: RoomGateProps): ReactNode {
           <EmptyState
             icon={DoorClosed}
             title={t(isUnknown ? 'gate.notFound' : 'gate.failed')}
-            message={isUnknown ? t('gate.notFoundHint') : describeError(error)}
+            message={isUnknown ? t('gate.notFoundHint') : reason}
           >
             <Button label={t('common:retry')} onPress={retry} />
           </EmptyState>

@@ -7,6 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
@@ -19,20 +20,24 @@ const WAYS_IN = [
   { name: 'space', path: '/new/space', icon: Boxes, forGuests: false },
 ] as const;
 
-/** The floating button, and the sheet that it opens. */
-export function NewButton(): ReactNode {
+/** The button, which floats or stands in the title bar, and the sheet that it opens. */
+export function NewButton({ inBar }: { inBar?: boolean }): ReactNode {
   const { t } = useTranslation('rooms');
   const { isGuest } = useSession().account;
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touchable
-        aria-label={t('new.button')}
-        onPress={() => setOpen(true)}
-        className="absolute bottom-4 right-4 h-14 w-14 items-center justify-center rounded-2xl bg-accent shadow-lg"
-      >
-        <Icon icon={Plus} size={28} tone="on-accent" />
-      </Touchable>
+      {inBar ? (
+        <IconButton icon={Plus} label={t('new.button')} onPress={() => setOpen(true)} />
+      ) : (
+        <Touchable
+          aria-label={t('new.button')}
+          onPress={() => setOpen(true)}
+          className="absolute bottom-4 right-4 h-14 w-14 items-center justify-center rounded-2xl bg-accent shadow-lg"
+        >
+          <Icon icon={Plus} size={28} tone="on-accent" />
+        </Touchable>
+      )}
       <Sheet visible={open} title={t('new.button')} onClose={() => setOpen(false)}>
         {WAYS_IN.filter(({ forGuests }) => forGuests || !isGuest).map(({ name, path, icon }) => (
           <ListRow

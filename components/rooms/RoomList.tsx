@@ -16,6 +16,7 @@ import { useObservable } from '@/hooks/useObservable';
 import { useQuickFirstDraw } from '@/hooks/useQuickFirstDraw';
 import { useRoomSearch } from '@/hooks/useRoomSearch';
 import { useSession } from '@/hooks/useSession';
+import { useShortWindow } from '@/hooks/useShortWindow';
 import { desktopInput } from '@/platform/desktopInput';
 import { filterRooms } from '@/services/rooms/filters';
 import type { RoomSummary } from '@/services/rooms/types';
@@ -46,6 +47,8 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
   const rooms = useRoomSearch(filtered, query);
   const quickFirstDraw = useQuickFirstDraw(DRAW_DISTANCE, rooms.length > 0);
 
+  // A floating button would cover too much of a short list.
+  const isShort = useShortWindow();
   const { roomId: routeRoomId } = useGlobalSearchParams<{ roomId?: string }>();
   const openRoomId = inSidebar ? routeRoomId : undefined;
   const [menuRoom, setMenuRoom] = useState<RoomSummary>();
@@ -65,13 +68,16 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
         title={space ? roomTitle(space) : t('list.title')}
         leading={<SpacePicker spaces={spaces} chosen={space} />}
         actions={
-          space && (
-            <IconButton
-              icon={Compass}
-              label={t('spaces.browse')}
-              onPress={() => router.navigate(roomHref(space.roomId))}
-            />
-          )
+          <>
+            {space && (
+              <IconButton
+                icon={Compass}
+                label={t('spaces.browse')}
+                onPress={() => router.navigate(roomHref(space.roomId))}
+              />
+            )}
+            {isShort && <NewButton inBar />}
+          </>
         }
       />
       <List
@@ -103,7 +109,7 @@ export function RoomList({ inSidebar }: { inSidebar?: boolean }): ReactNode {
         }
         ListEmptyComponent={<EmptyRoomList inSpace={!!space} />}
       />
-      <NewButton />
+      {!isShort && <NewButton />}
       {menuRoom && <RoomMenu room={menuRoom} onClose={() => setMenuRoom(undefined)} />}
     </View>
   );

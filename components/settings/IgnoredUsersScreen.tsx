@@ -19,7 +19,7 @@ export function IgnoredUsersScreen(): ReactNode {
   const { run, busy } = useAction((userId: string) => setIgnored(session, userId, false));
 
   return (
-    <Screen title={t('ignored.title')} back="/settings">
+    <Screen column title={t('ignored.title')} back="/settings">
       {userIds.length === 0 ? (
         <EmptyState icon={UserX} title={t('ignored.nobody')} message={t('ignored.hint')} />
       ) : (

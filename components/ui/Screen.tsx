@@ -5,11 +5,13 @@ import { TitleBar, type TitleBarProps } from './TitleBar';
 interface ScreenProps extends TitleBarProps {
   /** Puts the content in a padded, scrolling column of readable width, as forms and settings want. */
   scroll?: boolean;
+  /** The same column, for content that does its own scrolling. */
+  column?: boolean;
   children: ReactNode;
 }
 
 /** A title bar above a page. The app's frame keeps it clear of notches and the keyboard. */
-export function Screen({ scroll, children, ...titleBar }: ScreenProps): ReactNode {
+export function Screen({ scroll, column, children, ...titleBar }: ScreenProps): ReactNode {
   return (
     <View className="flex-1 bg-page">
       <TitleBar {...titleBar} />
@@ -17,6 +19,8 @@ export function Screen({ scroll, children, ...titleBar }: ScreenProps): ReactNod
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
           <View className="w-full max-w-2xl grow gap-6 self-center p-4 pb-8">{children}</View>
         </ScrollView>
+      ) : column ? (
+        <View className="w-full max-w-2xl flex-1 self-center">{children}</View>
       ) : (
         children
       )}

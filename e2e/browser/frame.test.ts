@@ -81,6 +81,20 @@ test('a second tab offers "Use here", and the first gives way', async () => {
   await see(button(second, 'Use here'));
 });
 
+test('a page that is slow to go after a reload is not taken for another tab', async () => {
+  const page = await app.newDevice();
+  await page.addInitScript(() => {
+    const linger = async () => {
+      const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+      while (!(await navigator.locks.query()).pending?.length) await pause(50);
+      await pause(1500);
+    };
+    void navigator.locks.request('parley.database', linger);
+  });
+  await page.goto('');
+  await see(field(page, 'Username'));
+});
+
 test('turning the phone either way keeps what is typed in a form', async () => {
   const { user } = await userWithRooms('Garden');
   const page = await app.signedIn(user);

@@ -37,7 +37,9 @@ async function openLobby(cast: Cast): Promise<string> {
     alias: 'lobby',
   });
   await cast.ada.say(roomId, 'Welcome! Guests can read and write here without an account.');
+  await cast.ada.say(roomId, 'See you on Sunday! The route is at https://example.org/walk');
   await sendPicture(cast.bo, roomId);
+  await cast.bo.say(roomId, 'This is what we hope to see.');
   await cast.bo.say(roomId, 'We samples do not answer. To chat, be a guest in a private window.');
   return roomId;
 }
