@@ -167,11 +167,25 @@ describe('a message stays readable', () => {
     const mend = alice.faults.rewrite(/keys\/query/, () => ({ failures }));
     const first = await alice.say(roomId, 'first');
     mend();
-    clock.advance(60_000);
     await expectToRead(bob, roomId, await alice.say(roomId, 'second'), 'second');
     await expectToRead(bob, roomId, first, '(missingKey)');
     clock.advance(HOUR);
     await expectToRead(bob, roomId, first, 'first');
+  });
+
+  it("when the recipient's server was silent, and is left alone for a while", async () => {
+    const clock = new TestClock();
+    const { alice, bob, roomId } = await scenes.pair({ clock });
+    const mend = alice.faults.rewrite(/keys\/query/, () => {
+      clock.advance(10_000);
+      return { failures: { [scenes.server.serverName]: {} } };
+    });
+    const refresh = () => alice.session.crypto.devices.refresh([bob.userId]);
+    expect(await refresh()).toContain(bob.userId);
+    mend();
+    expect(await refresh()).toContain(bob.userId);
+    clock.advance(60_000);
+    await expectToRead(bob, roomId, await alice.say(roomId, 'hello'), 'hello');
   });
 
   it('after a soft logout, and after starting offline', async () => {

@@ -11,8 +11,11 @@ import { readOwners, writeDevice, type OwnerRecord } from './records';
 
 const USERS_PER_QUERY = 250;
 const FEDERATION_TIMEOUT_MS = 10_000;
-/** A server that did not answer is left alone this long, or it would hold up every message. */
-const SILENT_SERVER_PAUSE_MS = 60_000;
+/**
+ * A server that failed is left alone for this many times as long as that took, or one that is
+ * silent would hold up every message. A passing error comes quickly, and so delays no new device.
+ */
+const PAUSE_PER_WAIT = 6;
 
 /**
  * Fetches device lists. Two races are ruled out: queries run one at a time, so an older reply
@@ -39,9 +42,11 @@ export class KeyQueries {
       const wanted = force ? [...new Set([...outdated, ...requested])] : outdated;
       const isSilent = (userId: string): boolean =>
         (this.silentUntil.get(serverNameOf(userId)) ?? 0) > this.core.env.clock.now();
+      const unanswered = force ? [] : wanted.filter(isSilent);
       const reachable = force ? wanted : wanted.filter((userId) => !isSilent(userId));
-      for (const batch of chunks(reachable, USERS_PER_QUERY)) await this.query(batch);
-      return wanted.filter(isSilent);
+      for (const batch of chunks(reachable, USERS_PER_QUERY))
+        unanswered.push(...(await this.query(batch)));
+      return unanswered;
     });
   }
 
@@ -54,7 +59,7 @@ export class KeyQueries {
     return userIds.filter((userId) => !current.has(userId));
   }
 
-  private async query(userIds: string[]): Promise<void> {
+  private async query(userIds: string[]): Promise<string[]> {
     const { db, http, env, account } = this.core;
     const [own, ...before] = await db.write((tx) => {
       tx.run(
@@ -65,17 +70,18 @@ export class KeyQueries {
       return readOwners(tx, [account.userId, ...userIds]);
     });
     const device_keys = Object.fromEntries(userIds.map((userId) => [userId, []]));
+    const askedAt = env.clock.now();
     const reply = await http.request('POST', '/keys/query', {
       body: { device_keys, timeout: FEDERATION_TIMEOUT_MS },
     });
 
-    const answered = before.filter(({ userId }) => {
-      const server = serverNameOf(userId);
-      const isSilent = server in asObject(reply.failures);
-      if (isSilent) this.silentUntil.set(server, env.clock.now() + SILENT_SERVER_PAUSE_MS);
-      else this.silentUntil.delete(server);
-      return !isSilent;
-    });
+    const hasFailed = (userId: string): boolean => serverNameOf(userId) in asObject(reply.failures);
+    const pauseEnd = askedAt + (env.clock.now() - askedAt) * (1 + PAUSE_PER_WAIT);
+    for (const userId of userIds) {
+      if (hasFailed(userId)) this.silentUntil.set(serverNameOf(userId), pauseEnd);
+      else this.silentUntil.delete(serverNameOf(userId));
+    }
+    const answered = before.filter(({ userId }) => !hasFailed(userId));
     const signer = { userId: account.userId, userSigningKey: own?.identity?.userSigningKey };
     const check = (owner: OwnerRecord): Promise<OwnerRecord> =>
       checkReply(this.engine, reply, owner, signer);
@@ -92,6 +98,7 @@ export class KeyQueries {
         checked.map((owner) => owner.userId),
       );
     });
+    return userIds.filter(hasFailed);
   }
 }
 
