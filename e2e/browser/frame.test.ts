@@ -1,5 +1,7 @@
 import { DESKTOP, PHONE, PHONE_LANDSCAPE, see, seeNo, useApp } from '@/e2e/support/app';
 import { button, field, roomRow, tab } from '@/e2e/support/controls';
+import { signIn } from '@/e2e/support/signIn';
+import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
 
 const app = useApp();
@@ -169,4 +171,16 @@ test('an insecure page says so instead of failing', async () => {
   await page.goto(`${origin}/app/`);
   await see(page.getByText("This page isn't secure"));
   expect(await button(page, 'Sign in').count()).toBe(0);
+});
+
+test('a database from before the latest migrations is brought up to date in the browser', async () => {
+  const { user } = await userWithRooms('Kitchen');
+  const page = await app.newDevice();
+  const body = new Sqlite(':memory:').exec('CREATE TABLE earlier (id)').serialize();
+  await page.context().route('**/blank.db', (route) => route.fulfill({ body }));
+  const migrations = page.waitForResponse(/runMigrations/);
+  await page.goto('');
+  await signIn(page, user);
+  await migrations;
+  await see(page.getByText('Kitchen'));
 });

@@ -12,7 +12,14 @@ import { validate } from '@/server/http/validate';
 import { linkPages } from '@/server/mail/linkPages';
 import type { Sql } from '@/server/storage/sql';
 import { ownerOfAddress, requireEmail } from './addresses';
-import { deadLink, TokenRequest, UNCONFIRMED, ValidationClaim, Validations, type Claim } from './Validations';
+import {
+  deadLink,
+  TokenRequest,
+  UNCONFIRMED,
+  ValidationClaim,
+  Validations,
+  type Claim,
+} from './Validations';
 
 const TITLE = 'Reset your password';
 
