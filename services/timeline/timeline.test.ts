@@ -123,7 +123,7 @@ it('shows a kicked member nothing from after the kick', async () => {
   await scrollToEnd(timeline, 'newer');
   expect(textsOf(timeline)).toEqual(['before']);
   await bob.session.outbox.sendText(roomId, { body: 'still here?' });
-  await expect.poll(() => lastEntry(timeline).failure?.code).toBe('M_FORBIDDEN');
+  await expect.poll(() => lastEntry(timeline).failure?.code).toBe('NotInRoom');
 });
 
 it('opens an old message with its later edit, and fetches what a reply quotes', async () => {
