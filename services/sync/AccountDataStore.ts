@@ -51,11 +51,13 @@ export class AccountDataStore implements AccountData {
   }
 
   async set(type: string, content: JsonObject): Promise<void> {
-    const { account, db, http } = this.client;
+    const { account, db, http, sync } = this.client;
     await http.request('PUT', path`/user/${account.userId}/account_data/${type}`, {
       body: content,
     });
-    await db.write((tx) => this.write(tx, [{ type, content }]));
+    // A sync that is on its way may still leave someone out, so only a later one may lift that.
+    if (type === IGNORED_USERS) await sync.catchUp().catch(() => undefined);
+    else await db.write((tx) => this.write(tx, [{ type, content }]));
   }
 
   write(tx: Transaction, events: BasicEvent[]): void {

@@ -1,5 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterEach, expect, it } from 'vitest';
-import { kick } from '@/services/rooms/actions/moderation';
+import { kick, setIgnored } from '@/services/rooms/actions/moderation';
 import { lastEntry, pair, post, scrollToEnd } from '@/services/testing/rooms';
 import { TestClock } from '@/services/testing/TestClock';
 import { TestDevice, textsOf } from '@/services/testing/TestDevice';
@@ -124,6 +125,26 @@ it('shows a kicked member nothing from after the kick', async () => {
   expect(textsOf(timeline)).toEqual(['before']);
   await bob.session.outbox.sendText(roomId, { body: 'still here?' });
   await expect.poll(() => lastEntry(timeline).failure?.code).toBe('NotInRoom');
+});
+
+it('fetches what a late sync left out for someone who is no longer ignored', async () => {
+  const { alice, bob, roomId } = await pair(server().url);
+  const timeline = await alice.open(roomId);
+  await setIgnored(alice.session, bob.userId, true);
+  await alice.session.sync.catchUp();
+  let lifted;
+  async function action(forward) {
+    await post(bob, roomId, ['hidden']);
+    await post(alice, roomId, ['own']);
+    const reply = await forward();
+    lifted = setIgnored(alice.session, bob.userId, false);
+    await Promise.race([lifted, sleep(300)]);
+    return reply;
+  }
+  alice.faults.add({ match: /sync\?.*timeout=0/, action, times: 1 });
+  await alice.session.sync.catchUp();
+  await lifted;
+  await expect.poll(() => textsOf(timeline)).toEqual(['hidden', 'own']);
 });
 
 it('opens an old message with its later edit, and fetches what a reply quotes', async () => {
